@@ -1,0 +1,501 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organisations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("single", "group", name="organisationtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("group_sharing", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "hi", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lowercase")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "schools",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_schools_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
+    )
+    op.create_index(op.f("ix_schools_org_id"), "schools", ["org_id"], unique=False)
+    op.create_table(
+        "classes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("term", sa.Text(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_classes_school_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_classes")),
+    )
+    op.create_index(op.f("ix_classes_school_id"), "classes", ["school_id"], unique=False)
+    op.create_index(
+        "uq_classes_active_code",
+        "classes",
+        ["school_id", sa.literal_column("lower(code)")],
+        unique=True,
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "student",
+                "teacher",
+                "schoolManager",
+                "groupManager",
+                "viewer",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "active",
+                "removed",
+                name="membershipstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'groupManager') = (school_id IS NULL)",
+            name=op.f("ck_memberships_only_group_manager_lacks_school"),
+        ),
+        sa.CheckConstraint(
+            "email IS NOT NULL OR role = 'student'",
+            name=op.f("ck_memberships_only_student_lacks_email"),
+        ),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_memberships_email_is_lowercase")),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_memberships_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_memberships_school_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_org_id"), "memberships", ["org_id"], unique=False)
+    op.create_index(op.f("ix_memberships_school_id"), "memberships", ["school_id"], unique=False)
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_index(
+        "uq_memberships_email_role",
+        "memberships",
+        ["email", "org_id", "school_id", "role"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("email IS NOT NULL AND status <> 'removed'"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, membership_id) = 1",
+            name=op.f("ck_auth_sessions_has_one_principal"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_auth_sessions_membership_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_membership_id"), "auth_sessions", ["membership_id"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "class_teachers",
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_class_teachers_class_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["memberships.id"], name=op.f("fk_class_teachers_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("class_id", "teacher_id", name=op.f("pk_class_teachers")),
+    )
+    op.create_index(
+        op.f("ix_class_teachers_teacher_id"), "class_teachers", ["teacher_id"], unique=False
+    )
+    op.create_table(
+        "enrolments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("enrolled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unenrolled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "unenrolled_at >= enrolled_at", name=op.f("ck_enrolments_ends_after_start")
+        ),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_enrolments_class_id")),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_enrolments_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_enrolments")),
+    )
+    op.create_index(op.f("ix_enrolments_class_id"), "enrolments", ["class_id"], unique=False)
+    op.create_index(op.f("ix_enrolments_student_id"), "enrolments", ["student_id"], unique=False)
+    op.create_index(
+        "uq_enrolments_current",
+        "enrolments",
+        ["class_id", "student_id"],
+        unique=True,
+        postgresql_where=sa.text("unenrolled_at IS NULL"),
+    )
+    op.create_table(
+        "lesson_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=False),
+        sa.Column("objectives", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="planstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_save_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'draft' OR title <> ''", name=op.f("ck_lesson_plans_published_has_title")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["memberships.id"], name=op.f("fk_lesson_plans_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_lesson_plans_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_plans")),
+    )
+    op.create_index(
+        op.f("ix_lesson_plans_owner_id_updated_at"),
+        "lesson_plans",
+        ["owner_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_lesson_plans_school_id"), "lesson_plans", ["school_id"], unique=False)
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("video", "pdf", "image", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("storage_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_media_files_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["memberships.id"], name=op.f("fk_media_files_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+        sa.UniqueConstraint("storage_name", name=op.f("uq_media_files_storage_name")),
+    )
+    op.create_table(
+        "timetable_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.CheckConstraint(
+            "end_time > start_time", name=op.f("ck_timetable_slots_ends_after_start")
+        ),
+        sa.CheckConstraint(
+            "weekday BETWEEN 1 AND 7", name=op.f("ck_timetable_slots_weekday_is_iso")
+        ),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_timetable_slots_class_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timetable_slots")),
+    )
+    op.create_index(
+        op.f("ix_timetable_slots_class_id"), "timetable_slots", ["class_id"], unique=False
+    )
+    op.create_table(
+        "usage_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "student",
+                "teacher",
+                "schoolManager",
+                "groupManager",
+                "viewer",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "planCreated",
+                "planShared",
+                "sessionRun",
+                "assessmentGraded",
+                "activityCompleted",
+                "signIn",
+                name="usageeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("grade", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_usage_events_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_usage_events_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_usage_events")),
+    )
+    op.create_index(
+        op.f("ix_usage_events_membership_id_at"),
+        "usage_events",
+        ["membership_id", "at"],
+        unique=False,
+    )
+    op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum("home", "class", name="activityphase", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum("video", "preread", name="activitytype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
+        ),
+        sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
+    op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
+    op.create_table(
+        "assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_assignments_class_id")),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_assignments_plan_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assignments")),
+        sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
+    )
+    op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
+    op.create_table(
+        "socket_connections",
+        sa.Column("sid", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_socket_connections_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_socket_connections_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_auth_session_id"),
+        "socket_connections",
+        ["auth_session_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_socket_connections_membership_id"),
+        "socket_connections",
+        ["membership_id"],
+        unique=False,
+    )
+    op.create_table(
+        "activity_progress",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("played_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("position_sec", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(percent = 100) = (completed_at IS NOT NULL)",
+            name=op.f("ck_activity_progress_complete_at_100"),
+        ),
+        sa.CheckConstraint(
+            "percent BETWEEN 0 AND 100", name=op.f("ck_activity_progress_percent_in_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["activity_id"], ["activities.id"], name=op.f("fk_activity_progress_activity_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_activity_progress_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_activity_progress_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_progress")),
+        sa.UniqueConstraint(
+            "assignment_id",
+            "student_id",
+            "activity_id",
+            name=op.f("uq_activity_progress_assignment_id_student_id_activity_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
+    op.drop_table("activity_progress")
+    op.drop_index(op.f("ix_socket_connections_membership_id"), table_name="socket_connections")
+    op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
+    op.drop_table("assignments")
+    op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_media_id"), table_name="activities")
+    op.drop_table("activities")
+    op.drop_index(op.f("ix_usage_events_membership_id_at"), table_name="usage_events")
+    op.drop_table("usage_events")
+    op.drop_index(op.f("ix_timetable_slots_class_id"), table_name="timetable_slots")
+    op.drop_table("timetable_slots")
+    op.drop_table("media_files")
+    op.drop_index(op.f("ix_lesson_plans_school_id"), table_name="lesson_plans")
+    op.drop_index(op.f("ix_lesson_plans_owner_id_updated_at"), table_name="lesson_plans")
+    op.drop_table("lesson_plans")
+    op.drop_index(
+        "uq_enrolments_current",
+        table_name="enrolments",
+        postgresql_where=sa.text("unenrolled_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_enrolments_student_id"), table_name="enrolments")
+    op.drop_index(op.f("ix_enrolments_class_id"), table_name="enrolments")
+    op.drop_table("enrolments")
+    op.drop_index(op.f("ix_class_teachers_teacher_id"), table_name="class_teachers")
+    op.drop_table("class_teachers")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_membership_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(
+        "uq_memberships_email_role",
+        table_name="memberships",
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("email IS NOT NULL AND status <> 'removed'"),
+    )
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_index(op.f("ix_memberships_school_id"), table_name="memberships")
+    op.drop_index(op.f("ix_memberships_org_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(
+        "uq_classes_active_code",
+        table_name="classes",
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_classes_school_id"), table_name="classes")
+    op.drop_table("classes")
+    op.drop_index(op.f("ix_schools_org_id"), table_name="schools")
+    op.drop_table("schools")
+    op.drop_table("users")
+    op.drop_table("organisations")

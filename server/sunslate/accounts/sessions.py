@@ -1,0 +1,62 @@
+"""Starts, renews and revokes sessions."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from sunslate.accounts.schemas import Account, Credentials, SignInResult
+from sunslate.auth.models import AuthSession, User
+from sunslate.auth.tokens import generate_token, hash_token
+from sunslate.clock import get_current_time
+from sunslate.errors import UnauthenticatedError
+from sunslate.extensions import db
+from sunslate.realtime.models import SocketConnection
+from sunslate.realtime.service import disconnect_sockets
+from sunslate.schools.access import list_session_memberships
+from sunslate.usage.service import record_daily_sign_in
+
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+
+
+def authenticate_user(credentials: Credentials) -> User:
+    user = db.session.scalar(select(User).where(User.email == credentials.email))
+    if user is None:
+        # Hash anyway, so that the response time does not reveal whether the account exists.
+        generate_password_hash(credentials.password)
+    elif check_password_hash(user.password_hash, credentials.password):
+        return user
+    raise UnauthenticatedError("invalid_credentials", "The email or password is incorrect")
+
+
+def start_session(
+    *, user_id: UUID | None = None, membership_id: UUID | None = None
+) -> SignInResult:
+    token = generate_token()
+    session = AuthSession(
+        token_hash=hash_token(token),
+        user_id=user_id,
+        membership_id=membership_id,
+        expires_at=get_current_time() + SESSION_IDLE_TIMEOUT,
+    )
+    db.session.add(session)
+    return SignInResult(token=token, **dict(renew_session(session)))
+
+
+def renew_session(session: AuthSession) -> Account:
+    """Postpone the session's expiry, record today's use of the app and return the account."""
+    session.expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
+    memberships = list_session_memberships(session)
+    for membership in memberships:
+        record_daily_sign_in(membership)
+    return Account(
+        id=session.user_id or session.membership_id, user=session.user, memberships=memberships
+    )
+
+
+def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    """Delete the `AuthSession` rows that match `condition`, and disconnect their sockets."""
+    session_ids = select(AuthSession.id).where(condition)
+    disconnect_sockets(SocketConnection.auth_session_id.in_(session_ids))
+    db.session.execute(delete(AuthSession).where(condition))

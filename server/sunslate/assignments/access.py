@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, false, select
+from sqlalchemy.orm import contains_eager
+
+from sunslate.assignments.models import Assignment
+from sunslate.classes.access import is_class_student
+from sunslate.classes.models import Class
+from sunslate.clock import get_current_date
+from sunslate.errors import NotFoundError
+from sunslate.extensions import db
+from sunslate.plans.models import Activity
+from sunslate.schools.access import is_school_in_scope, load_authorised_record
+from sunslate.schools.models import Membership, Role, School
+
+
+def has_assignment_started(school: School) -> ColumnElement[bool]:
+    return Assignment.start_date <= get_current_date(school.timezone)
+
+
+def is_assigned_to_student(membership: Membership) -> ColumnElement[bool]:
+    if membership.role is not Role.STUDENT:
+        return false()
+    return and_(
+        is_class_student(membership, Assignment.class_id),
+        has_assignment_started(membership.require_school()),
+    )
+
+
+def get_assignment(
+    membership: Membership, assignment_id: UUID, is_allowed: ColumnElement[bool]
+) -> Assignment:
+    return load_authorised_record(
+        select(Assignment)
+        .join(Assignment.school_class)
+        .options(contains_eager(Assignment.school_class))
+        .where(Assignment.id == assignment_id),
+        is_in_scope=is_school_in_scope(membership, Class.school_id),
+        is_allowed=is_allowed,
+    )
+
+
+def get_student_assignment(membership: Membership, assignment_id: UUID) -> Assignment:
+    return get_assignment(membership, assignment_id, is_assigned_to_student(membership))
+
+
+def get_published_activity(assignment: Assignment, activity_id: UUID) -> Activity:
+    """Return the activity even if it was removed: progress made offline can arrive after that."""
+    activity = db.session.get(Activity, activity_id)
+    if activity is None or activity.plan_id != assignment.plan_id or not activity.is_published:
+        raise NotFoundError("Activity not found")
+    return activity

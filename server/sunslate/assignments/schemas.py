@@ -1,0 +1,102 @@
+from datetime import UTC, date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from sunslate.classes.schemas import ClassSummary, TimetableSlotDetail
+from sunslate.plans.schemas import MAX_DURATION_SECONDS, ActivityDetail, ActivitySummary
+from sunslate.schemas import Page, RequestModel, ResponseModel
+from sunslate.schools.schemas import MembershipName
+
+Second = Annotated[int, Field(ge=0, le=MAX_DURATION_SECONDS)]
+Deadline = Annotated[
+    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
+]
+
+
+class AssignmentCreation(RequestModel):
+    plan_id: UUID
+    class_ids: list[UUID] = Field(min_length=1, max_length=50)
+    start_date: date
+    due_at: Deadline
+
+
+class ProgressReport(RequestModel):
+    """A video reports its playback. For any other activity, a report means that it is complete."""
+
+    played_ranges: list[tuple[Second, Second]] = Field(default=[], max_length=2000)
+    position_sec: Second = 0
+    duration_sec: Second = 0
+
+
+class AssignmentSummary(ResponseModel):
+    id: UUID
+    plan_id: UUID
+    class_id: UUID
+    title: str
+    start_date: date
+    due_at: datetime
+
+
+class AssignmentList(ResponseModel):
+    items: list[AssignmentSummary]
+
+
+class Progress(ResponseModel):
+    assignment_id: UUID
+    activity_id: UUID
+    student_id: UUID
+    percent: int
+    completed_at: datetime | None
+    played_ranges: list[tuple[int, int]]
+    position_sec: int
+
+
+class StudentAssignment(AssignmentSummary):
+    school_class: ClassSummary
+    objectives: str
+    activities: list[ActivityDetail]
+    progress: list[Progress]
+
+
+class DueActivity(ResponseModel):
+    assignment: AssignmentSummary
+    school_class: ClassSummary
+    activity: ActivitySummary
+    percent: int
+
+
+class DueActivityPage(Page):
+    items: list[DueActivity]
+
+
+class AssignmentCompletion(ResponseModel):
+    assignment: AssignmentSummary
+    completion_percent: float | None
+
+
+class StudentCompletion(ResponseModel):
+    student: MembershipName
+    completion_percent: float | None
+
+
+class ClassCompletion(ResponseModel):
+    school_class: ClassSummary
+    completion_percent: float | None
+    assignments: list[AssignmentCompletion]
+    students: list[StudentCompletion]
+
+
+class ClassOverview(ResponseModel):
+    """A class with its latest started assignment. A student gets their own completion only."""
+
+    school_class: ClassSummary
+    teachers: list[MembershipName]
+    timetable: list[TimetableSlotDetail]
+    student_count: int
+    current: AssignmentCompletion | None
+
+
+class ClassOverviewList(ResponseModel):
+    items: list[ClassOverview]

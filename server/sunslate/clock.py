@@ -1,0 +1,16 @@
+"""The source of the current time. SQL takes it as a parameter and never calls now()."""
+
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_current_date(timezone: str) -> date:
+    return convert_to_local_date(get_current_time(), timezone)
+
+
+def convert_to_local_date(timestamp: datetime, timezone: str) -> date:
+    return timestamp.astimezone(ZoneInfo(timezone)).date()

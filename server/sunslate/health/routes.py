@@ -1,0 +1,31 @@
+from apiflask import APIBlueprint
+from redis import RedisError
+from sqlalchemy import select
+
+from sunslate.auth.access import allow_anonymous
+from sunslate.errors import UnavailableError
+from sunslate.extensions import db, get_redis
+from sunslate.http import NO_CONTENT
+
+blueprint = APIBlueprint("health", __name__)
+
+
+@blueprint.get("/health")
+@allow_anonymous
+@blueprint.output({}, status_code=204)
+def check_health() -> str:
+    """Answer 204 if PostgreSQL and Redis respond, and 503 otherwise."""
+    db.session.execute(select(1))
+    try:
+        get_redis().ping()
+    except RedisError as error:
+        raise UnavailableError("unavailable", "Redis is unavailable") from error
+    return NO_CONTENT
+
+
+@blueprint.get("/health/reachability")
+@allow_anonymous
+@blueprint.output({}, status_code=204)
+def check_reachability() -> str:
+    """Answer 204 without doing any work. Devices poll it to detect that they are online."""
+    return NO_CONTENT

@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from apiflask.fields import UploadFile
+from pydantic import Field
+
+from sunslate.media.models import MediaKind
+from sunslate.schemas import RequestModel, ResponseModel
+
+
+class MediaUpload(RequestModel):
+    file: UploadFile
+
+
+class MediaQuery(RequestModel):
+    token: str = Field(max_length=200)
+
+
+class Media(ResponseModel):
+    id: UUID
+    url: str
+    kind: MediaKind
+    file_name: str
+    size_bytes: int

@@ -1,0 +1,59 @@
+"""Applies the editor's list of activities to a plan."""
+
+from sunslate.clock import get_current_time
+from sunslate.errors import InvalidInputError
+from sunslate.media.models import MediaFile, MediaKind
+from sunslate.plans.access import get_attachable_media
+from sunslate.plans.models import Activity, ActivityType, LessonPlan
+from sunslate.plans.schemas import ActivityContent
+from sunslate.schools.models import Membership
+
+MEDIA_KIND_BY_ACTIVITY_TYPE = {ActivityType.VIDEO: MediaKind.VIDEO}
+
+
+def replace_activities(
+    owner: Membership, plan: LessonPlan, contents: list[ActivityContent]
+) -> None:
+    remove_unlisted_activities(plan, contents)
+    activities_by_id = {activity.id: activity for activity in plan.all_activities}
+    for order, content in enumerate(contents):
+        activity = activities_by_id.get(content.id) or Activity(id=content.id, type=content.type)
+        update_activity(owner, activity, content)
+        activity.order = order
+        if content.id not in activities_by_id:
+            plan.all_activities.append(activity)
+
+
+def remove_unlisted_activities(plan: LessonPlan, contents: list[ActivityContent]) -> None:
+    listed_ids = {content.id for content in contents}
+    for activity in plan.activities:
+        if activity.id in listed_ids:
+            continue
+        if activity.is_published:
+            activity.removed_at = get_current_time()
+        else:
+            plan.all_activities.remove(activity)
+
+
+def update_activity(owner: Membership, activity: Activity, content: ActivityContent) -> None:
+    if content.type is not activity.type:
+        raise InvalidInputError("invalid_input", f"type of activity {activity.id} cannot change")
+    if content.media_id != activity.media_id:
+        activity.media = get_activity_media(owner, content)
+    activity.phase = content.phase
+    activity.title = content.title
+    activity.body = content.body
+    activity.duration_sec = content.duration_sec
+    activity.removed_at = None
+
+
+def get_activity_media(owner: Membership, content: ActivityContent) -> MediaFile | None:
+    if content.media_id is None:
+        return None
+    media_file = get_attachable_media(owner, content.media_id)
+    if media_file.kind is not MEDIA_KIND_BY_ACTIVITY_TYPE.get(content.type):
+        raise InvalidInputError(
+            "unsupported_media_type",
+            f"Media of kind {media_file.kind} cannot be attached to type {content.type}",
+        )
+    return media_file

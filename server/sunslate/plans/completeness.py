@@ -1,0 +1,35 @@
+"""What a plan must contain before students see it."""
+
+from collections.abc import Iterable
+
+from sunslate.errors import FieldError, InvalidInputError
+from sunslate.plans.models import Activity, ActivityType, LessonPlan
+from sunslate.plans.rich_text import has_visible_text
+
+
+def require_complete_plan(plan: LessonPlan, activities: Iterable[Activity]) -> None:
+    """Raise `plan_incomplete`, naming every missing field of `plan` and of `activities`."""
+    missing_fields = []
+    if not plan.title:
+        missing_fields.append("title")
+    if not plan.activities:
+        missing_fields.append("activities")
+    for activity in activities:
+        if not activity.title:
+            missing_fields.append(f"activities.{activity.id}.title")
+        if not has_content(activity):
+            missing_fields.append(f"activities.{activity.id}.content")
+    if missing_fields:
+        raise InvalidInputError(
+            "plan_incomplete",
+            "A published plan requires a title and at least one activity, each complete",
+            [FieldError(field=field, message="Required") for field in missing_fields],
+        )
+
+
+def has_content(activity: Activity) -> bool:
+    match activity.type:
+        case ActivityType.VIDEO:
+            return activity.media is not None
+        case ActivityType.PREREAD:
+            return has_visible_text(activity.body)

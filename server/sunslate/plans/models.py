@@ -1,0 +1,99 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from sunslate.clock import get_current_time
+from sunslate.media.models import MediaFile
+from sunslate.orm import Record
+
+
+class PlanStatus(StrEnum):
+    DRAFT = "draft"
+    PUBLISHED = "published"
+    ARCHIVED = "archived"
+
+
+class ActivityPhase(StrEnum):
+    HOME = "home"
+    CLASS = "class"
+
+
+class ActivityType(StrEnum):
+    VIDEO = "video"
+    PREREAD = "preread"
+
+
+class Activity(Record):
+    """A step of a plan. Students see it from `published_at`.
+
+    A published activity is never deleted: `removed_at` takes it out of the plan and keeps results.
+    """
+
+    __tablename__ = "activities"
+    __table_args__ = (
+        CheckConstraint("duration_sec > 0", name="duration_is_positive"),
+        CheckConstraint("published_at IS NULL OR title <> ''", name="published_has_title"),
+    )
+
+    plan_id: Mapped[UUID] = mapped_column(
+        ForeignKey("lesson_plans.id", ondelete="CASCADE"), index=True
+    )
+    order: Mapped[int]
+    phase: Mapped[ActivityPhase]
+    type: Mapped[ActivityType]
+    title: Mapped[str]
+    media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)
+    body: Mapped[str | None]
+    duration_sec: Mapped[int | None]
+    published_at: Mapped[datetime | None]
+    removed_at: Mapped[datetime | None]
+
+    media: Mapped[MediaFile | None] = relationship(lazy="joined")
+
+    @property
+    def is_published(self) -> bool:
+        return self.published_at is not None
+
+    @property
+    def media_url(self) -> str | None:
+        return self.media.url if self.media else None
+
+
+class LessonPlan(Record):
+    __tablename__ = "lesson_plans"
+    __table_args__ = (
+        CheckConstraint("status = 'draft' OR title <> ''", name="published_has_title"),
+        Index(None, "owner_id", "updated_at"),
+    )
+
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("schools.id"), index=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    title: Mapped[str] = mapped_column(default="")
+    subject: Mapped[str] = mapped_column(default="")
+    grade: Mapped[str] = mapped_column(default="")
+    objectives: Mapped[str] = mapped_column(default="")
+    status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.DRAFT)
+    version: Mapped[int] = mapped_column(default=1)
+    last_save_id: Mapped[UUID | None]
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    all_activities: Mapped[list[Activity]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    @property
+    def activities(self) -> list[Activity]:
+        """The activities that have not been removed, in order."""
+        current = [activity for activity in self.all_activities if activity.removed_at is None]
+        return sorted(current, key=lambda activity: activity.order)
+
+    @property
+    def home_activity_count(self) -> int:
+        return sum(activity.phase is ActivityPhase.HOME for activity in self.activities)
+
+    @property
+    def class_activity_count(self) -> int:
+        return sum(activity.phase is ActivityPhase.CLASS for activity in self.activities)

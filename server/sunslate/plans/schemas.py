@@ -1,0 +1,92 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field, field_validator
+
+from sunslate.media.schemas import Media
+from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
+from sunslate.plans.rich_text import RichText
+from sunslate.schemas import Label, Page, RequestModel, ResponseModel, Title
+
+MAX_ACTIVITY_COUNT = 100
+MAX_DURATION_SECONDS = 24 * 60 * 60
+
+
+class ActivityContent(RequestModel):
+    """An activity as the editor holds it. The app generates `id`."""
+
+    id: UUID
+    phase: ActivityPhase
+    type: ActivityType
+    title: Title
+    media_id: UUID | None = None
+    body: RichText | None = None
+    duration_sec: int | None = Field(default=None, gt=0, le=MAX_DURATION_SECONDS)
+
+
+class PlanSave(RequestModel):
+    """The whole content of a plan.
+
+    `version` is the one that the edit is based on; 0 creates the plan. `saveId` is random and is
+    returned as `lastSaveId`, by which a client recognises a save whose response it did not get.
+    """
+
+    version: int = Field(ge=0)
+    save_id: UUID
+    title: Title
+    subject: Label
+    grade: Label
+    objectives: RichText
+    activities: list[ActivityContent] = Field(max_length=MAX_ACTIVITY_COUNT)
+
+    @field_validator("activities")
+    @classmethod
+    def require_unique_ids(cls, activities: list[ActivityContent]) -> list[ActivityContent]:
+        if len({activity.id for activity in activities}) < len(activities):
+            raise ValueError("activities has a repeated id")
+        return activities
+
+
+class PlanPublication(RequestModel):
+    version: int = Field(ge=1)
+
+
+class ActivitySummary(ResponseModel):
+    id: UUID
+    plan_id: UUID
+    order: int
+    phase: ActivityPhase
+    type: ActivityType
+    title: str
+    duration_sec: int | None
+
+
+class ActivityDetail(ActivitySummary):
+    media: Media | None
+    media_url: str | None
+    body: str | None
+    is_published: bool
+
+
+class PlanSummary(ResponseModel):
+    id: UUID
+    school_id: UUID
+    owner_id: UUID
+    title: str
+    subject: str
+    grade: str
+    status: PlanStatus
+    updated_at: datetime
+    home_activity_count: int
+    class_activity_count: int
+
+
+class PlanDetail(PlanSummary):
+    version: int
+    last_save_id: UUID | None
+    objectives: str
+    activities: list[ActivityDetail]
+
+
+class PlanPage(Page):
+    items: list[PlanSummary]

@@ -1,0 +1,1 @@
+"""The entry module of each production process."""

@@ -1,0 +1,92 @@
+"""The membership that a request acts as, and the rule that every feature's access module applies.
+
+A record outside the membership's schools is 404. One inside them that it may not use is 403.
+"""
+
+from typing import TypeVar
+from uuid import UUID
+
+from flask import request
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, select
+from sqlalchemy.orm import joinedload
+
+from sunslate.auth.access import get_current_session
+from sunslate.auth.models import AuthSession
+from sunslate.errors import ForbiddenError, NotFoundError
+from sunslate.extensions import db
+from sunslate.schools.models import Membership, MembershipStatus, Role, School
+
+Model = TypeVar("Model")
+
+MEMBERSHIP_HEADER = "X-Membership-Id"
+
+
+def list_session_memberships(session: AuthSession) -> list[Membership]:
+    belongs_to_session = (
+        Membership.user_id == session.user_id
+        if session.user_id
+        else Membership.id == session.membership_id
+    )
+    return list(
+        db.session.scalars(
+            select(Membership)
+            .where(belongs_to_session, Membership.status == MembershipStatus.ACTIVE)
+            .options(joinedload(Membership.organisation), joinedload(Membership.school))
+            .order_by(Membership.created_at, Membership.id)
+        )
+    )
+
+
+def get_session_membership(session: AuthSession, membership_id: str | None) -> Membership:
+    """Return the active membership `membership_id` of `session`, or its oldest if that is None."""
+    for membership in list_session_memberships(session):
+        if membership_id in (None, str(membership.id)):
+            return membership
+    raise ForbiddenError("The session has no such active membership", "membership_required")
+
+
+def get_current_membership() -> Membership:
+    return get_session_membership(get_current_session(), request.headers.get(MEMBERSHIP_HEADER))
+
+
+def require_role(membership: Membership, *roles: Role) -> None:
+    if membership.role not in roles:
+        raise ForbiddenError(f"Role {membership.role} is not one of: {', '.join(roles)}")
+
+
+def has_role(membership: Membership, *roles: Role) -> ColumnElement[bool]:
+    return literal(membership.role in roles)
+
+
+def is_school_in_scope(
+    membership: Membership, school_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+) -> ColumnElement[bool]:
+    """Match the membership's school or, for a group manager, every school of the organisation."""
+    if membership.role is Role.GROUP_MANAGER:
+        school_ids = select(School.id).where(School.org_id == membership.org_id)
+        return school_id.in_(school_ids.correlate(None))
+    return school_id == membership.school_id
+
+
+def load_authorised_record(
+    statement: Select[Model], *, is_in_scope: ColumnElement[bool], is_allowed: ColumnElement[bool]
+) -> Model:
+    """Load and authorise the one record that `statement` selects, in one query."""
+    model_name = statement.column_descriptions[0]["name"]
+    row = db.session.execute(statement.add_columns(is_allowed).where(is_in_scope)).one_or_none()
+    if row is None:
+        raise NotFoundError(f"{model_name} not found")
+    record: Model
+    record, has_permission = row
+    if not has_permission:
+        raise ForbiddenError(f"The membership lacks this permission on the {model_name}")
+    return record
+
+
+def get_school(membership: Membership, school_id: UUID, *roles: Role) -> School:
+    """Return the school if `membership` holds one of `roles` in it."""
+    return load_authorised_record(
+        select(School).where(School.id == school_id),
+        is_in_scope=is_school_in_scope(membership, School.id),
+        is_allowed=has_role(membership, *roles),
+    )

@@ -1,0 +1,35 @@
+"""One transaction per request, task or socket event, with side effects after the commit."""
+
+import logging
+from collections.abc import Callable
+
+from flask import Response
+
+from sunslate.extensions import db
+
+logger = logging.getLogger(__name__)
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits, and never if it rolls back."""
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+def commit_transaction() -> None:
+    callbacks = db.session.info.pop(CALLBACKS_KEY, [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            # The data is committed, so a Redis outage must not turn the response into an error.
+            logger.exception("After-commit callback failed")
+
+
+def finish_request_transaction(response: Response) -> Response:
+    """Commit if `response` is a success. Otherwise the session's teardown rolls back."""
+    if response.status_code < 400:
+        commit_transaction()
+    return response

@@ -1,0 +1,43 @@
+from datetime import datetime, time
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import exists, select
+
+from sunslate.clock import get_current_date
+from sunslate.extensions import db
+from sunslate.schools.models import Membership
+from sunslate.usage.models import UsageEvent, UsageEventKind
+
+
+def record_usage_event(
+    membership: Membership,
+    kind: UsageEventKind,
+    *,
+    grade: str | None = None,
+    subject: str | None = None,
+) -> None:
+    db.session.add(
+        UsageEvent(
+            school_id=membership.school_id,
+            membership_id=membership.id,
+            role=membership.role,
+            kind=kind,
+            grade=grade or None,
+            subject=subject or None,
+        )
+    )
+
+
+def record_daily_sign_in(membership: Membership) -> None:
+    """Record `signIn` once per day of the school's time zone, since a token outlives a day."""
+    if membership.school is None:
+        return
+    timezone = membership.school.timezone
+    day_start = datetime.combine(get_current_date(timezone), time.min, ZoneInfo(timezone))
+    is_recorded = exists().where(
+        UsageEvent.membership_id == membership.id,
+        UsageEvent.kind == UsageEventKind.SIGN_IN,
+        UsageEvent.at >= day_start,
+    )
+    if not db.session.scalar(select(is_recorded)):
+        record_usage_event(membership, UsageEventKind.SIGN_IN)

@@ -1,0 +1,31 @@
+from sunslate.schools.models import Role
+from tests.support.client import record_statements
+from tests.support.factories import create_membership, create_plan, create_published_plan
+
+
+def test_list_omits_plans_of_colleagues(teacher_client, school):
+    create_plan(create_membership(school, Role.TEACHER))
+
+    assert teacher_client.get("/plans").json["items"] == []
+
+
+def test_list_is_paginated_newest_first(teacher_client, teacher):
+    for title in ["Oldest", "Middle", "Newest"]:
+        create_plan(teacher, title=title)
+
+    first_page = teacher_client.get("/plans?limit=2").json
+    last_page = teacher_client.get(f"/plans?limit=2&offset={first_page['nextOffset']}").json
+
+    plans = first_page["items"] + last_page["items"]
+    assert [plan["title"] for plan in plans] == ["Newest", "Middle", "Oldest"]
+    assert last_page["nextOffset"] is None
+
+
+def test_list_runs_a_fixed_number_of_statements(teacher_client, teacher):
+    for _ in range(5):
+        create_published_plan(teacher)
+
+    with record_statements() as statements:
+        teacher_client.get("/plans")
+
+    assert len(statements) == 4
