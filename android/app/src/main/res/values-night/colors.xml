@@ -1,0 +1,3 @@
+<resources>
+    <color name="splash_background">#121217</color>
+</resources>
