@@ -1,0 +1,48 @@
+import './src/i18n';
+
+import { type ReactElement, useEffect } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { ToastHost } from './src/components/ToastHost';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { PlatformContext } from './src/platform/context';
+import type { DevicePlatform } from './src/platform/types';
+import { watchConnectivity } from './src/services/connectivity';
+import { useTheme } from './src/theme';
+
+interface AppProps {
+  platform: DevicePlatform;
+}
+
+export function App({ platform }: AppProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { serverUrl } = platform.config;
+
+  useEffect(() => watchConnectivity(serverUrl), [serverUrl]);
+
+  return (
+    <PlatformContext value={platform}>
+      <GestureHandlerRootView
+        style={[styles.root, { backgroundColor: colors.background }]}
+      >
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PlatformContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

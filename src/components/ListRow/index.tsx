@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type Tone, useTheme } from '../../theme';
+import { Text } from '../Text';
+import { Touchable, type TouchableProps } from '../Touchable';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'disabled'
+> {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Content under the subtitle, such as a progress bar. */
+  children?: ReactNode;
+  /** A button beside the pressable area. It replaces the chevron. */
+  action?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  action,
+  onPress,
+  hasChevron = !action,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="label" tone={titleTone} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          onPress={() => onPress()}
+          style={styles.content}
+          {...touchableProps}
+        >
+          {content}
+          {hasChevron && (
+            <ChevronRight size={sizes.icon} color={colors.secondaryText} />
+          )}
+        </Touchable>
+      ) : (
+        <View accessible role="group" style={styles.content}>
+          {content}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  action: { flexDirection: 'row', marginRight: -spacing.md },
+});

@@ -1,0 +1,70 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+
+import { spacing, useTheme } from '../../theme';
+import { ListCardCell } from '../ListCard/ListCardCell';
+import { type ScrollOptions, useScrollProps } from './useScrollProps';
+
+interface ScreenListProps<Item> extends ScrollOptions {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  /** An infinite query, whose next page is fetched near the end of the list. */
+  pagination?: Pick<
+    UseInfiniteQueryResult,
+    'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'
+  >;
+}
+
+/** A virtualised list that looks like one card and fills the screen. */
+export function ScreenList<Item>({
+  items,
+  getKey,
+  renderRow,
+  emptyState,
+  header,
+  pagination,
+  ...scrollOptions
+}: ScreenListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const scrollProps = useScrollProps(scrollOptions);
+
+  function fetchNextPage(): void {
+    if (pagination?.hasNextPage) {
+      void pagination.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <ListCardCell index={index} rowCount={items.length}>
+          {renderRow(item)}
+        </ListCardCell>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        pagination?.isFetchingNextPage ? (
+          <ActivityIndicator
+            color={colors.secondaryText}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+      onEndReached={fetchNextPage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.md },
+  spinner: { margin: spacing.lg },
+});

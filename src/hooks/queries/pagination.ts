@@ -1,0 +1,16 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+import type { Page } from '../../services/api/schema';
+
+/** The options of `useInfiniteQuery` that every paginated list shares. */
+export const offsetPagination = {
+  initialPageParam: 0,
+  getNextPageParam: <LastPage extends Page>(page: LastPage): number | null =>
+    page.nextOffset,
+};
+
+export function flattenPages<Item>({
+  pages,
+}: InfiniteData<Page & { items: Item[] }>): Item[] {
+  return pages.flatMap(page => page.items);
+}

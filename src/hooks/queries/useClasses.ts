@@ -1,0 +1,57 @@
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  ClassCompletion,
+  ClassOverview,
+  SchoolLabels,
+} from '../../services/api/schema';
+import { useApi } from '../useSession';
+
+export const classKeys = {
+  all: ['classes'] as const,
+  list: () => [...classKeys.all, 'list'] as const,
+  completion: (classId: string) =>
+    [...classKeys.all, 'completion', classId] as const,
+  labels: (schoolId: string | null) =>
+    [...classKeys.all, 'labels', schoolId] as const,
+};
+
+export function useClasses(): UseQueryResult<ClassOverview[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: classKeys.list(),
+    queryFn: async () => (await api.get('/classes')).items,
+  });
+}
+
+export function useClassCompletion(
+  classId: string,
+): UseQueryResult<ClassCompletion> {
+  const api = useApi();
+  return useQuery({
+    queryKey: classKeys.completion(classId),
+    queryFn: () =>
+      api.get('/classes/{class_id}/completion', {
+        path: { class_id: classId },
+      }),
+  });
+}
+
+export function useSchoolLabels(
+  schoolId: string | null,
+): UseQueryResult<SchoolLabels> {
+  const api = useApi();
+  return useQuery({
+    queryKey: classKeys.labels(schoolId),
+    queryFn: schoolId
+      ? () =>
+          api.get('/schools/{school_id}/labels', {
+            path: { school_id: schoolId },
+          })
+      : skipToken,
+  });
+}

@@ -1,0 +1,90 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
+
+import type {
+  DueActivityPage,
+  Progress,
+  ProgressReport,
+  StudentAssignment,
+} from '../../services/api/schema';
+import { showErrorToast } from '../../store/toastStore';
+import { useMembership } from '../useSession';
+import { useEnqueueRequest } from '../useSyncQueue';
+import { assignmentKeys } from './useAssignments';
+import { classKeys } from './useClasses';
+
+/** `percent` is this device's estimate, shown until the server has calculated its own. */
+export type ReportProgress = (percent: number, report?: ProgressReport) => void;
+
+function cacheProgress(queryClient: QueryClient, progress: Progress): void {
+  const { assignmentId, activityId, percent } = progress;
+  queryClient.setQueryData<StudentAssignment>(
+    assignmentKeys.detail(assignmentId),
+    assignment =>
+      assignment && {
+        ...assignment,
+        progress: [
+          ...assignment.progress.filter(
+            other => other.activityId !== activityId,
+          ),
+          progress,
+        ],
+      },
+  );
+
+  function updatePage(page: DueActivityPage): DueActivityPage {
+    const items = page.items.map(item =>
+      item.assignment.id === assignmentId && item.activity.id === activityId
+        ? { ...item, percent }
+        : item,
+    );
+    return { ...page, items: items.filter(item => item.percent < 100) };
+  }
+
+  queryClient.setQueryData<InfiniteData<DueActivityPage>>(
+    assignmentKeys.dueActivities(),
+    data => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
+
+export function useReportProgress(
+  assignmentId: string,
+  activityId: string,
+): ReportProgress {
+  const queryClient = useQueryClient();
+  const enqueueRequest = useEnqueueRequest();
+  const studentId = useMembership().id;
+  // One viewing's reports are cumulative and replace each other. An earlier viewing's stay queued.
+  const [key] = useState(() => `progress:${generateUuid()}`);
+
+  return useCallback(
+    (percent, report = {}) => {
+      const isComplete = percent === 100;
+      cacheProgress(queryClient, {
+        assignmentId,
+        activityId,
+        studentId,
+        percent,
+        completedAt: isComplete ? new Date().toISOString() : null,
+        playedRanges: report.playedRanges ?? [],
+        positionSec: report.positionSec ?? 0,
+      });
+      enqueueRequest(
+        'put',
+        '/assignments/{assignment_id}/activities/{activity_id}/progress',
+        {
+          path: { assignment_id: assignmentId, activity_id: activityId },
+          body: report,
+          key,
+          staleQueryKeys: isComplete ? [assignmentKeys.all, classKeys.all] : [],
+        },
+      ).catch(showErrorToast);
+    },
+    [queryClient, enqueueRequest, assignmentId, activityId, studentId, key],
+  );
+}

@@ -1,0 +1,40 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  Autosave,
+  type AutosaveOptions,
+  type AutosaveState,
+  type VersionedRecord,
+} from '../services/sync/Autosave';
+
+export interface AutosaveResult<
+  Draft,
+  Saved extends VersionedRecord,
+> extends AutosaveState<Draft, Saved> {
+  autosave: Autosave<Draft, Saved>;
+}
+
+/** Reads the callbacks of `options` once. `options.saved` may change, as a query's data does. */
+export function useAutosave<Draft, Saved extends VersionedRecord>(
+  options: AutosaveOptions<Draft, Saved>,
+): AutosaveResult<Draft, Saved> {
+  const [autosave] = useState(() => new Autosave(options));
+
+  useEffect(() => autosave.start(), [autosave]);
+
+  // Timers are suspended in the background, where the system may also end the process.
+  useEffect(
+    () => focusManager.subscribe(() => void autosave.flush()),
+    [autosave],
+  );
+
+  useEffect(() => {
+    if (options.saved) {
+      autosave.receiveSaved(options.saved);
+    }
+  }, [autosave, options.saved]);
+
+  return { ...useStore(autosave.store), autosave };
+}

@@ -1,0 +1,23 @@
+import assign from './assign.json';
+import auth from './auth.json';
+import classes from './classes.json';
+import common from './common.json';
+import home from './home.json';
+import media from './media.json';
+import planEditor from './planEditor.json';
+import plans from './plans.json';
+import settings from './settings.json';
+import viewer from './viewer.json';
+
+export const en = {
+  assign,
+  auth,
+  classes,
+  common,
+  home,
+  media,
+  planEditor,
+  plans,
+  settings,
+  viewer,
+};

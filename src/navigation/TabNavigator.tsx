@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMembership } from '../hooks/useSession';
+import { ClassListScreen } from '../screens/classes/ClassListScreen';
+import { StudentHomeScreen } from '../screens/home/StudentHomeScreen';
+import { TeacherHomeScreen } from '../screens/home/TeacherHomeScreen';
+import { PlanListScreen } from '../screens/plans/PlanListScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { Role } from '../services/api/schema';
+import { TabBar } from './TabBar';
+
+export type TabParamList = {
+  Home: undefined;
+  Classes: undefined;
+  Plans: undefined;
+  Settings: undefined;
+};
+
+interface TabDefinition {
+  name: keyof TabParamList;
+  icon: LucideIcon;
+  component: ComponentType;
+}
+
+const settingsTab: TabDefinition = {
+  name: 'Settings',
+  icon: Settings,
+  component: SettingsScreen,
+};
+
+const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
+  teacher: [
+    { name: 'Home', icon: House, component: TeacherHomeScreen },
+    { name: 'Classes', icon: UsersRound, component: ClassListScreen },
+    { name: 'Plans', icon: NotebookPen, component: PlanListScreen },
+    settingsTab,
+  ],
+  student: [
+    { name: 'Home', icon: House, component: StudentHomeScreen },
+    settingsTab,
+  ],
+  schoolManager: [settingsTab],
+  groupManager: [settingsTab],
+  viewer: [settingsTab],
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS_BY_ROLE[role].map(({ name, icon: Icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

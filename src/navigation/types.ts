@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AuthStackParamList } from './AuthStack';
+import type { ClassParamList } from './groups/classScreens';
+import type { PlanParamList } from './groups/planScreens';
+import type { StudyParamList } from './groups/studyScreens';
+import type { TabParamList } from './TabNavigator';
+
+export type MainStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & ClassParamList &
+  PlanParamList &
+  StudyParamList;
+
+export type MainScreenProps<Name extends keyof MainStackParamList> =
+  NativeStackScreenProps<MainStackParamList, Name>;
+
+declare global {
+  // React Navigation types `useNavigation` from this interface.
+  namespace ReactNavigation {
+    interface RootParamList extends MainStackParamList, AuthStackParamList {}
+  }
+}

@@ -1,0 +1,78 @@
+import type { ComponentType } from 'react';
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+  durationSec?: number;
+}
+
+export type PickResult =
+  | { status: 'picked'; file: LocalFile }
+  | { status: 'cancelled' | 'denied' | 'unavailable' };
+
+export type DocumentKind = 'csv' | 'pdf' | 'video' | 'image';
+
+export interface Pickers {
+  /** Asks for the permission that `source` needs at the time of the call. */
+  pickMedia(
+    kind: 'video' | 'image',
+    source: 'library' | 'camera',
+  ): Promise<PickResult>;
+  pickDocument(kind: DocumentKind): Promise<PickResult>;
+}
+
+export interface TransferResponse {
+  status: number;
+  body: string;
+}
+
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  file: LocalFile;
+  fields?: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: (sentBytes: number) => void;
+}
+
+export interface ShareRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+}
+
+/** A transfer resolves for every HTTP status. It rejects on a network failure or an abort. */
+export interface FileTransfers {
+  /** Posts `file` as the multipart field "file". */
+  uploadFile(request: UploadRequest): Promise<TransferResponse>;
+  /** Downloads `url` and, on success, opens the share sheet. `body` is set only for an error. */
+  shareDownload(request: ShareRequest): Promise<TransferResponse>;
+}
+
+/** Values have no time zone: a date is `YYYY-MM-DD` and a time is `HH:mm`. */
+export interface DatePickerProps {
+  isVisible: boolean;
+  mode: 'date' | 'time';
+  title: string;
+  value: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
+
+export interface CrashReporter {
+  setUser(user: { id: string; role?: string } | null): void;
+  reportError(error: unknown): void;
+}
+
+/** The device capabilities that need native code. `App` receives an implementation. */
+export interface DevicePlatform {
+  config: { serverUrl: string };
+  pickers: Pickers;
+  files: FileTransfers;
+  crashReporter: CrashReporter;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Keeps the screen on while it is mounted. */
+  KeepAwake: ComponentType;
+}

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildClassOverview } from '../../../test/builders/classes';
+import { buildActivity, buildPlan } from '../../../test/builders/plans';
+import { pressButton, pressControl, renderScreen } from '../../../test/render';
+import { server } from '../../../test/server';
+
+async function submitDates(startDate: string, dueDate: string) {
+  await pressControl('checkbox', /Maths 8A/);
+  await pressButton(/^Start date/);
+  fireEvent.changeText(screen.getByLabelText('Date picker'), startDate);
+  await pressButton(/^Homework due/);
+  fireEvent.changeText(screen.getByLabelText('Date picker'), dueDate);
+  await pressButton('Assign');
+}
+
+beforeEach(async () => {
+  server.setResponse(
+    'get',
+    '/plans/{plan_id}',
+    buildPlan({ status: 'published', activities: [buildActivity()] }),
+  );
+  server.setResponse('get', '/classes', { items: [buildClassOverview()] });
+  server.setResponse('post', '/assignments', { items: [] });
+  await renderScreen('teacher', 'PlanEditor', { planId: 'plan-1' });
+  await pressButton('Assign to a class');
+});
+
+it("sends the due time in the school's time zone", async () => {
+  await submitDates('2099-03-01', '2099-03-03');
+
+  await screen.findByText('Assigned to 1 class');
+  expect(server.listRequests('post', '/assignments')[0].body).toMatchObject({
+    startDate: '2099-03-01',
+    dueAt: '2099-03-03T18:29:00.000Z',
+  });
+});
+
+it('rejects a due date before the start date', async () => {
+  await submitDates('2099-03-03', '2099-03-01');
+
+  expect(
+    await screen.findByText("The due date can't be before the start date."),
+  ).toBeOnTheScreen();
+});
+
+it('requires a class', async () => {
+  await pressButton('Assign');
+
+  expect(
+    await screen.findByText('Choose at least one class.'),
+  ).toBeOnTheScreen();
+});

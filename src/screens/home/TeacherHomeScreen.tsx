@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Panes } from '../../components/Panes';
+import { ScreenScrollView, TabScreen } from '../../components/Screen';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useMembership } from '../../hooks/useSession';
+import { getFirstName, joinDetails } from '../../utils/format';
+import { NewPlanButton } from '../plans/NewPlanButton';
+import { RecentPlansSection } from '../plans/RecentPlansSection';
+import { TodayClassesSection } from './TodayClassesSection';
+
+export function TeacherHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, school } = useMembership();
+  const { isTablet } = useLayout();
+  const dates = useDateFormatter();
+
+  return (
+    <TabScreen
+      overline={joinDetails(school?.name, isTablet && dates.formatLongDate())}
+      title={t('home.greeting', { name: getFirstName(displayName) })}
+      actions={isTablet && <NewPlanButton variant="primary" />}
+    >
+      <ScreenScrollView>
+        <Panes
+          startFraction={0.6}
+          start={<TodayClassesSection />}
+          end={<RecentPlansSection />}
+        />
+      </ScreenScrollView>
+    </TabScreen>
+  );
+}

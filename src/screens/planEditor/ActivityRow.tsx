@@ -1,0 +1,83 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { ActivityTile } from '../../components/ActivityTile';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow } from '../../components/ListRow';
+import { UploadActions } from '../../components/MediaField/UploadActions';
+import { UploadProgress } from '../../components/MediaField/UploadProgress';
+import { PhaseBadge } from '../../components/PhaseBadge';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatDuration, joinDetails } from '../../utils/format';
+import type { ActivityDraft } from './planDraft';
+import type { PlanEditorState } from './usePlanEditor';
+
+interface ActivityRowProps {
+  editor: PlanEditorState;
+  activity: ActivityDraft;
+  onOpen: () => void;
+}
+
+export function ActivityRow({
+  editor,
+  activity,
+  onOpen,
+}: ActivityRowProps): ReactElement {
+  const { t } = useTranslation();
+  const removeDialog = useDisclosure();
+  const { id, type, phase, durationSec } = activity;
+  const title = activity.title || t('planEditor.untitledActivity');
+  const upload = editor.uploads[id];
+  const details = joinDetails(
+    t(`common.activityTypes.${type}`),
+    durationSec !== null && formatDuration(durationSec),
+  );
+
+  const action = upload ? (
+    <UploadActions
+      upload={upload}
+      onUpload={file => editor.startUpload(id, file)}
+      onCancelUpload={() => editor.cancelUpload(id)}
+    />
+  ) : (
+    <ActionMenu
+      title={title}
+      actions={[
+        { label: t('common.edit'), icon: Pencil, onPress: onOpen },
+        {
+          label: t('common.remove'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: removeDialog.open,
+        },
+      ]}
+    />
+  );
+
+  return (
+    <>
+      <ListRow
+        leading={<ActivityTile type={type} />}
+        title={title}
+        subtitle={upload ? undefined : details}
+        trailing={<PhaseBadge phase={phase} />}
+        action={action}
+        onPress={onOpen}
+      >
+        {upload && <UploadProgress upload={upload} />}
+      </ListRow>
+      <ConfirmDialog
+        isOpen={removeDialog.isOpen}
+        onClose={removeDialog.close}
+        isDestructive
+        title={t('planEditor.removeTitle', { title })}
+        message={t('planEditor.removeMessage')}
+        confirmLabel={t('common.remove')}
+        onConfirm={() => editor.removeActivity(id)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildMedia } from '../../../test/builders/plans';
+import {
+  pressButton,
+  pressDialogButton,
+  renderScreen,
+} from '../../../test/render';
+import { MEGABYTE } from '../../utils/format';
+
+let platform;
+
+async function pickVideo(sizeBytes = 4 * MEGABYTE) {
+  const file = {
+    uri: 'file:///lesson.mp4',
+    name: 'lesson.mp4',
+    mimeType: 'video/mp4',
+    sizeBytes,
+  };
+  platform.pickers.pickMedia.mockResolvedValue({ status: 'picked', file });
+  await pressButton('Library');
+}
+
+async function startEndlessUpload() {
+  platform.files.uploadFile.mockImplementation(
+    ({ onProgress }) => new Promise(() => onProgress(MEGABYTE)),
+  );
+  await pickVideo();
+  await pressButton('Done');
+}
+
+beforeEach(async () => {
+  ({ platform } = await renderScreen('teacher', 'PlanEditor'));
+  await pressButton('Video');
+});
+
+it('rejects a video over 500 MB before uploading it', async () => {
+  await pickVideo(501 * MEGABYTE);
+
+  expect(
+    await screen.findByText('This file is 501 MB. The limit is 500 MB.'),
+  ).toBeOnTheScreen();
+  expect(platform.files.uploadFile).not.toHaveBeenCalled();
+});
+
+it("opens the device's settings after a denied permission", async () => {
+  platform.pickers.pickMedia.mockResolvedValue({ status: 'denied' });
+  await pressButton('Camera');
+
+  await pressButton('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('shows the progress in the activity list', async () => {
+  await startEndlessUpload();
+
+  expect(await screen.findByText('Uploading 1 MB of 4 MB')).toBeOnTheScreen();
+});
+
+it('aborts a cancelled upload', async () => {
+  await startEndlessUpload();
+
+  await pressButton('Cancel upload');
+
+  expect(platform.files.uploadFile.mock.calls[0][0].signal.aborted).toBe(true);
+});
+
+it('attaches the video after a failed upload is retried', async () => {
+  platform.files.uploadFile
+    .mockRejectedValueOnce(new Error('timeout'))
+    .mockResolvedValue({ status: 201, body: JSON.stringify(buildMedia()) });
+  await pickVideo();
+
+  await pressDialogButton('Video', 'Retry upload');
+
+  expect(await screen.findByText('Uploaded · 1 MB')).toBeOnTheScreen();
+});

@@ -1,0 +1,56 @@
+import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
+import {
+  type Query,
+  QueryClient,
+  type QueryPersister,
+} from '@tanstack/react-query';
+
+import { isRetryableError } from '../api/ApiError';
+import type { CappedStorage } from './CappedStorage';
+
+/** Increment it when a response changes shape, so that entries in the old shape are dropped. */
+const CACHE_FORMAT_VERSION = '1';
+const STALE_TIME_MS = 5_000;
+
+export function createQueryClient(persister?: QueryPersister): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        persister,
+        staleTime: STALE_TIME_MS,
+        networkMode: 'offlineFirst',
+        retry: (failureCount, error) =>
+          failureCount < 1 && isRetryableError(error),
+        retryDelay: 300,
+      },
+      // An offline mutation fails visibly. Work that must survive goes through the sync queue.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Creates a client that stores each query of `membershipId` as one entry of `storage`. */
+export function createPersistedQueryClient(
+  storage: CappedStorage,
+  membershipId: string | undefined,
+): QueryClient {
+  const persister = createQueryPersister({
+    storage,
+    prefix: membershipId,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    refetchOnRestore: 'always',
+  });
+  const queryClient = createQueryClient(persister.persisterFn);
+  // The persister stores fetched data only, so store the result of `setQueryData` here.
+  queryClient.getQueryCache().subscribe(event => {
+    const isManualUpdate =
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      event.action.manual;
+    if (isManualUpdate && event.query.options.persister) {
+      void persister.persistQuery(event.query as Query);
+    }
+  });
+  return queryClient;
+}

@@ -1,0 +1,131 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import {
+  focusManager,
+  onlineManager,
+  type QueryClient,
+} from '@tanstack/react-query';
+import type { Socket } from 'socket.io-client';
+
+import type { DevicePlatform } from '../../platform/types';
+import { endSession, updateSession } from '../../store/sessionStore';
+import { showErrorToast } from '../../store/toastStore';
+import { ApiClient } from '../api/ApiClient';
+import type { ApiError } from '../api/ApiError';
+import { CappedStorage } from '../cache/CappedStorage';
+import { createPersistedQueryClient } from '../cache/queryClient';
+import { recheckConnectivity } from '../connectivity';
+import { createSocket, openSocket } from '../socket';
+import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
+
+interface SessionIdentity {
+  token: string;
+  accountId: string;
+  membershipId: string | undefined;
+}
+
+/**
+ * Everything that holds one user's token or data. Each sign-in and each switch of membership
+ * gets a new instance, so that nothing of one user is shown to, or sent as, the next.
+ */
+export class SessionServices {
+  readonly api: ApiClient;
+  readonly queryClient: QueryClient;
+  readonly syncQueue: SyncQueue;
+  readonly socket: Socket;
+  private readonly cacheStorage: CappedStorage;
+  private isSignedOut = false;
+
+  constructor(
+    private readonly platform: DevicePlatform,
+    private readonly identity: SessionIdentity,
+  ) {
+    const { token, accountId, membershipId } = identity;
+    this.api = this.createApiClient(membershipId);
+    this.cacheStorage = new CappedStorage(
+      createAsyncStorage(`cache-${accountId}`),
+    );
+    this.queryClient = createPersistedQueryClient(
+      this.cacheStorage,
+      membershipId,
+    );
+    this.syncQueue = new SyncQueue(
+      createAsyncStorage(`sync-${accountId}`),
+      entry => this.sendSyncEntry(entry),
+    );
+    this.socket = createSocket(platform.config.serverUrl, {
+      token,
+      membershipId,
+    });
+  }
+
+  /** Starts the background work, and returns the function that stops it. */
+  start(): () => void {
+    void this.renewSession();
+    const stopFunctions = [
+      this.syncQueue.start(),
+      focusManager.subscribe(
+        isFocused => isFocused && void this.renewSession(),
+      ),
+      onlineManager.subscribe(isOnline => isOnline && void this.renewSession()),
+      () => this.queryClient.clear(),
+    ];
+    if (this.identity.membershipId) {
+      stopFunctions.push(
+        openSocket(this.socket, () => void this.renewSession()),
+      );
+    }
+    return () => stopFunctions.forEach(stop => stop());
+  }
+
+  /** Postpones the token's expiry and reloads the account. On failure the stored account stays. */
+  async renewSession(): Promise<void> {
+    const account = await this.api.post('/auth/renew').catch(() => null);
+    if (account) {
+      updateSession(this.identity.token, { account });
+    }
+  }
+
+  /** Works offline. The sync queue stays on the device for this user's next sign-in. */
+  async signOut(): Promise<void> {
+    this.isSignedOut = true;
+    try {
+      await this.cacheStorage.destroy();
+    } finally {
+      endSession(this.identity.token);
+    }
+  }
+
+  private createApiClient(membershipId: string | undefined): ApiClient {
+    return new ApiClient(
+      this.platform,
+      { token: this.identity.token, membershipId },
+      error => this.handleApiError(error),
+    );
+  }
+
+  /** The one handler for errors that concern the session rather than a single request. */
+  private handleApiError(error: ApiError): void {
+    if (this.isSignedOut) {
+      return;
+    }
+    if (error.code === 'unauthenticated') {
+      showErrorToast(error);
+      void this.signOut();
+    } else if (error.code === 'membership_required') {
+      void this.renewSession();
+    } else if (error.code === 'network_error' && onlineManager.isOnline()) {
+      recheckConnectivity();
+    }
+  }
+
+  private async sendSyncEntry({
+    membershipId,
+    request,
+    staleQueryKeys,
+  }: SyncEntry): Promise<void> {
+    await this.createApiClient(membershipId).sendRequest(request);
+    for (const queryKey of staleQueryKeys) {
+      void this.queryClient.invalidateQueries({ queryKey });
+    }
+  }
+}

@@ -1,0 +1,99 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildSignInResult } from '../../../test/builders/accounts';
+import { buildDueActivity } from '../../../test/builders/assignments';
+import { buildPage } from '../../../test/builders/pages';
+import {
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+  setOnline,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import { socketServer } from '../../../test/socketServer';
+
+function listCacheKeys() {
+  return createAsyncStorage('cache-student-user').getAllKeys();
+}
+
+async function renderCachedHome() {
+  server.setResponse('get', '/due-activities', buildPage([buildDueActivity()]));
+  await renderApp('student');
+  await waitFor(async () => expect(await listCacheKeys()).not.toEqual([]));
+}
+
+async function signOut() {
+  await pressControl('tab', 'Settings');
+  await pressButton('Sign out');
+  await pressDialogButton('Sign out?', 'Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+}
+
+it('shows cached content under a banner after an offline restart', async () => {
+  await renderCachedHome();
+  await screen.unmountAsync();
+  server.reset();
+  await setOnline(false);
+
+  await renderApp();
+
+  expect(await screen.findByText('Halves and quarters')).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it("deletes the user's cache on sign-out", async () => {
+  await renderCachedHome();
+
+  await signOut();
+
+  expect(await listCacheKeys()).toEqual([]);
+});
+
+it('revokes the token of an offline sign-out after reconnecting', async () => {
+  await renderApp('student');
+  await setOnline(false);
+  await signOut();
+
+  await setOnline(true);
+
+  expect(server.listRequests('post', '/auth/sign-out')).toMatchObject([
+    { headers: { Authorization: 'Bearer student-token' } },
+  ]);
+});
+
+it('returns to sign-in after a 401', async () => {
+  server.setError('get', '/due-activities', 401, 'unauthenticated');
+
+  await renderApp('student');
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+it('reloads the memberships when the server ends the socket', async () => {
+  await renderApp('teacher');
+  server.setResponse(
+    'post',
+    '/auth/renew',
+    buildSignInResult('teacher', { memberships: [] }),
+  );
+
+  await act(async () => socketServer.disconnectClients());
+
+  expect(
+    await screen.findByText('Your account is not linked to a school yet.'),
+  ).toBeOnTheScreen();
+});
+
+it('attaches only the user id and role to crash reports', async () => {
+  const { platform } = await renderApp('teacher');
+
+  expect(platform.crashReporter.setUser).toHaveBeenLastCalledWith({
+    id: 'teacher-user',
+    role: 'teacher',
+  });
+});

@@ -1,0 +1,75 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type {
+  Account,
+  OwnMembership,
+  SignInResult,
+} from '../services/api/schema';
+import { deviceStorage } from './deviceStorage';
+import { usePreferencesStore } from './preferencesStore';
+
+export interface StoredSession {
+  token: string;
+  account: Account;
+  selectedMembershipId?: string;
+}
+
+interface SessionState {
+  session: StoredSession | null;
+  /** Tokens of sessions that ended on this device and that the server has yet to revoke. */
+  unrevokedTokens: string[];
+}
+
+export const useSessionStore = create<SessionState>()(
+  persist((): SessionState => ({ session: null, unrevokedTokens: [] }), {
+    name: 'session',
+    version: 1,
+    skipHydration: true,
+    storage: createJSONStorage(() => deviceStorage),
+  }),
+);
+
+export function getActiveMembership({
+  account,
+  selectedMembershipId,
+}: StoredSession): OwnMembership | undefined {
+  return (
+    account.memberships.find(({ id }) => id === selectedMembershipId) ??
+    account.memberships[0]
+  );
+}
+
+export function startSession({ token, ...account }: SignInResult): void {
+  useSessionStore.setState({ session: { token, account } });
+  if (account.user) {
+    usePreferencesStore.setState({ language: account.user.language });
+  }
+}
+
+/** Ignored unless `token` is current: a response can arrive after its user has signed out. */
+export function updateSession(
+  token: string,
+  changes: Partial<StoredSession>,
+): void {
+  const { session } = useSessionStore.getState();
+  if (session?.token === token) {
+    useSessionStore.setState({ session: { ...session, ...changes } });
+  }
+}
+
+export function endSession(token: string): void {
+  const { session, unrevokedTokens } = useSessionStore.getState();
+  if (session?.token === token) {
+    useSessionStore.setState({
+      session: null,
+      unrevokedTokens: [...unrevokedTokens, token],
+    });
+  }
+}
+
+export function markTokenRevoked(token: string): void {
+  useSessionStore.setState(({ unrevokedTokens }) => ({
+    unrevokedTokens: unrevokedTokens.filter(unrevoked => unrevoked !== token),
+  }));
+}

@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+import { getErrorMessage } from '../i18n/errorMessages';
+
+interface Toast {
+  message: string;
+  kind: 'success' | 'error';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({
+  toast: null,
+}));
+
+export function showToast(
+  message: string,
+  kind: Toast['kind'] = 'success',
+): void {
+  useToastStore.setState({ toast: { message, kind } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

@@ -1,0 +1,6 @@
+export function buildPage<Item>(
+  items: Item[],
+  nextOffset: number | null = null,
+) {
+  return { items, nextOffset };
+}

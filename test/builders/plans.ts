@@ -1,0 +1,55 @@
+import type {
+  ActivityDetail,
+  Media,
+  PlanDetail,
+} from '../../src/services/api/schema';
+
+export function buildMedia(overrides: Partial<Media> = {}): Media {
+  return {
+    id: 'media-1',
+    url: 'https://school.example/media/1.mp4',
+    kind: 'video',
+    fileName: 'lesson.mp4',
+    sizeBytes: 1024 * 1024,
+    ...overrides,
+  };
+}
+
+export function buildActivity(
+  overrides: Partial<ActivityDetail> = {},
+): ActivityDetail {
+  return {
+    id: 'activity-1',
+    planId: 'plan-1',
+    order: 0,
+    phase: 'home',
+    type: 'preread',
+    title: 'Halves and quarters',
+    body: '<p>Two quarters make a half.</p>',
+    media: null,
+    mediaUrl: overrides.media?.url ?? null,
+    durationSec: null,
+    isPublished: true,
+    ...overrides,
+  };
+}
+
+export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
+  return {
+    id: 'plan-1',
+    schoolId: 'school-1',
+    ownerId: 'teacher-membership',
+    title: 'Fractions',
+    subject: 'Maths',
+    grade: '8',
+    objectives: '',
+    status: 'draft',
+    version: 1,
+    lastSaveId: null,
+    updatedAt: '2027-01-11T09:00:00Z',
+    homeActivityCount: 0,
+    classActivityCount: 0,
+    activities: [],
+    ...overrides,
+  };
+}

@@ -1,0 +1,23 @@
+import { TextInput, View } from 'react-native';
+
+import type { DevicePlatform } from '../src/platform/types';
+
+export function createFakePlatform() {
+  return {
+    config: { serverUrl: 'https://school.example' },
+    pickers: {
+      pickMedia: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+      pickDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+    },
+    files: {
+      uploadFile: jest.fn(),
+      shareDownload: jest.fn().mockResolvedValue({ status: 200, body: '' }),
+    },
+    crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
+    DatePicker: ({ isVisible, onConfirm }) =>
+      isVisible && (
+        <TextInput aria-label="Date picker" onChangeText={onConfirm} />
+      ),
+    KeepAwake: () => <View testID="keep-awake" />,
+  } satisfies DevicePlatform;
+}

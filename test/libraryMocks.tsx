@@ -1,0 +1,52 @@
+/** Replaces native code. Each library's own mock is used where it ships one. */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
+jest.mock('socket.io-client', () => ({
+  io: require('./socketServer').createClientSocket,
+}));
+
+jest.mock('react-native-enriched-html', () => {
+  const { Text, TextInput } = require('react-native');
+  return {
+    EnrichedText: ({ children }) => (
+      <Text>{children.replace(/<[^>]*>/g, '')}</Text>
+    ),
+    EnrichedTextInput: ({ onChangeHtml, ...props }) => (
+      <TextInput
+        {...props}
+        onChangeText={value => onChangeHtml({ nativeEvent: { value } })}
+      />
+    ),
+  };
+});
+
+// The preset's mock never calls `onDismiss`, which iOS calls after a modal is hidden.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { Component } = require('react');
+  class Modal extends Component {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+
+    render() {
+      const { View } = require('react-native');
+      return this.props.visible ? <View {...this.props} role="dialog" /> : null;
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
