@@ -1,0 +1,15 @@
+import type { DevicePlatform } from '../../src/platform/types';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileTransfers } from './fileTransfers';
+import { browserPickers } from './pickers';
+
+declare const SERVER_URL: string;
+
+export const browserPlatform: DevicePlatform = {
+  config: { serverUrl: SERVER_URL },
+  pickers: browserPickers,
+  files: browserFileTransfers,
+  crashReporter: { setUser: () => undefined, reportError: console.error },
+  DatePicker: BrowserDatePicker,
+  KeepAwake: () => null,
+};

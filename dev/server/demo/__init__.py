@@ -1,0 +1,19 @@
+"""Demo data: a group of three schools, dated relative to the day on which it is loaded."""
+
+from random import Random
+
+from sqlalchemy import select
+
+from dev.server.demo.lessons import create_lessons
+from dev.server.demo.schools import create_school_group
+from sunslate.auth.models import User
+from sunslate.extensions import db
+
+
+def load_demo_data_once() -> None:
+    if db.session.scalar(select(User.id).limit(1)):
+        return
+    random = Random(1)
+    demo_classes = create_school_group(random)
+    create_lessons(random, demo_classes)
+    db.session.commit()

@@ -1,0 +1,6 @@
+"""The end-to-end tests' entry point: the development server plus routes that arrange test data."""
+
+from dev.server.wsgi import app
+from e2e.server import schools
+
+app.register_blueprint(schools.blueprint)
