@@ -8,6 +8,7 @@ export function buildMedia(overrides: Partial<Media> = {}): Media {
   return {
     id: 'media-1',
     url: 'https://school.example/media/1.mp4',
+    thumbnailUrl: null,
     kind: 'video',
     fileName: 'lesson.mp4',
     sizeBytes: 1024 * 1024,
@@ -26,6 +27,7 @@ export function buildActivity(
     type: 'preread',
     title: 'Halves and quarters',
     body: '<p>Two quarters make a half.</p>',
+    linkUrl: null,
     media: null,
     mediaUrl: overrides.media?.url ?? null,
     durationSec: null,

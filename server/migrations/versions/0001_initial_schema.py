@@ -245,6 +245,7 @@ def upgrade() -> None:
         ),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("storage_name", sa.Text(), nullable=False),
+        sa.Column("thumbnail_name", sa.Text(), nullable=True),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -255,6 +256,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
         sa.UniqueConstraint("storage_name", name=op.f("uq_media_files_storage_name")),
+        sa.UniqueConstraint("thumbnail_name", name=op.f("uq_media_files_thumbnail_name")),
     )
     op.create_table(
         "timetable_slots",
@@ -340,12 +342,21 @@ def upgrade() -> None:
         ),
         sa.Column(
             "type",
-            sa.Enum("video", "preread", name="activitytype", native_enum=False, length=32),
+            sa.Enum(
+                "video",
+                "preread",
+                "image",
+                "link",
+                name="activitytype",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=True),
         sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("link_url", sa.Text(), nullable=True),
         sa.Column("duration_sec", sa.Integer(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),

@@ -24,9 +24,14 @@ class MediaFile(Record):
     kind: Mapped[MediaKind]
     file_name: Mapped[str]
     storage_name: Mapped[str] = mapped_column(unique=True)
+    thumbnail_name: Mapped[str | None] = mapped_column(unique=True)
     size_bytes: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property
     def url(self) -> str:
         return build_signed_url(self.storage_name)
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return build_signed_url(self.thumbnail_name) if self.thumbnail_name else None

@@ -18,6 +18,7 @@ class MediaQuery(RequestModel):
 class Media(ResponseModel):
     id: UUID
     url: str
+    thumbnail_url: str | None
     kind: MediaKind
     file_name: str
     size_bytes: int

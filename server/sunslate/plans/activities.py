@@ -8,7 +8,11 @@ from sunslate.plans.models import Activity, ActivityType, LessonPlan
 from sunslate.plans.schemas import ActivityContent
 from sunslate.schools.models import Membership
 
-MEDIA_KIND_BY_ACTIVITY_TYPE = {ActivityType.VIDEO: MediaKind.VIDEO}
+MEDIA_KIND_BY_ACTIVITY_TYPE = {
+    ActivityType.VIDEO: MediaKind.VIDEO,
+    ActivityType.PREREAD: MediaKind.PDF,
+    ActivityType.IMAGE: MediaKind.IMAGE,
+}
 
 
 def replace_activities(
@@ -43,6 +47,7 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
     activity.phase = content.phase
     activity.title = content.title
     activity.body = content.body
+    activity.link_url = str(content.link_url) if content.link_url else None
     activity.duration_sec = content.duration_sec
     activity.removed_at = None
 

@@ -29,7 +29,9 @@ def require_complete_plan(plan: LessonPlan, activities: Iterable[Activity]) -> N
 
 def has_content(activity: Activity) -> bool:
     match activity.type:
-        case ActivityType.VIDEO:
+        case ActivityType.VIDEO | ActivityType.IMAGE:
             return activity.media is not None
         case ActivityType.PREREAD:
-            return has_visible_text(activity.body)
+            return activity.media is not None or has_visible_text(activity.body)
+        case ActivityType.LINK:
+            return activity.link_url is not None

@@ -24,6 +24,8 @@ class ActivityPhase(StrEnum):
 class ActivityType(StrEnum):
     VIDEO = "video"
     PREREAD = "preread"
+    IMAGE = "image"
+    LINK = "link"
 
 
 class Activity(Record):
@@ -47,6 +49,7 @@ class Activity(Record):
     title: Mapped[str]
     media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)
     body: Mapped[str | None]
+    link_url: Mapped[str | None]
     duration_sec: Mapped[int | None]
     published_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]

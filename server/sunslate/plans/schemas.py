@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, HttpUrl, field_validator
 
 from sunslate.media.schemas import Media
 from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
@@ -21,6 +21,7 @@ class ActivityContent(RequestModel):
     title: Title
     media_id: UUID | None = None
     body: RichText | None = None
+    link_url: HttpUrl | None = None
     duration_sec: int | None = Field(default=None, gt=0, le=MAX_DURATION_SECONDS)
 
 
@@ -65,6 +66,7 @@ class ActivityDetail(ActivitySummary):
     media: Media | None
     media_url: str | None
     body: str | None
+    link_url: str | None
     is_published: bool
 
 

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Link from 'lucide-react-native/icons/link';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
@@ -13,6 +15,8 @@ const APPEARANCE_BY_TYPE: Record<
 > = {
   video: { icon: Play, tone: 'coral' },
   preread: { icon: FileText, tone: 'teal' },
+  image: { icon: ImageIcon, tone: 'green' },
+  link: { icon: Link, tone: 'indigo' },
 };
 
 interface ActivityTileProps {

@@ -24,6 +24,8 @@ const CONTENT_BY_TYPE: Record<
 > = {
   video: VideoContent,
   preread: PrereadContent,
+  image: PrereadContent,
+  link: PrereadContent,
 };
 
 const skeleton = (

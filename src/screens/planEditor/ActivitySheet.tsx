@@ -26,14 +26,25 @@ function ActivityContentField({
   const { t } = useTranslation();
   switch (activity.type) {
     case 'video':
+    case 'image':
       return (
         <MediaField
-          kind="video"
-          label={t('common.activityTypes.video')}
+          kind={activity.type}
+          label={t(`common.activityTypes.${activity.type}`)}
           media={activity.media}
           upload={editor.uploads[activity.id]}
           onUpload={file => editor.startUpload(activity.id, file)}
           onCancelUpload={() => editor.cancelUpload(activity.id)}
+        />
+      );
+    case 'link':
+      return (
+        <TextField
+          label={t('planEditor.linkUrl')}
+          value={activity.linkUrl ?? ''}
+          onChangeText={linkUrl =>
+            editor.updateActivity(activity.id, { linkUrl })
+          }
         />
       );
     case 'preread':

@@ -9,7 +9,14 @@ import type {
 
 export type ActivityDraft = Pick<
   ActivityDetail,
-  'id' | 'phase' | 'type' | 'title' | 'media' | 'body' | 'durationSec'
+  | 'id'
+  | 'phase'
+  | 'type'
+  | 'title'
+  | 'media'
+  | 'body'
+  | 'linkUrl'
+  | 'durationSec'
 >;
 
 export interface PlanDraft extends Pick<
@@ -41,6 +48,7 @@ export function createActivityDraft(type: ActivityType): ActivityDraft {
     title: '',
     media: null,
     body: null,
+    linkUrl: null,
     durationSec: null,
   };
 }
@@ -63,6 +71,7 @@ export function buildPlanContent({
       phase: activity.phase,
       title: activity.title,
       body: activity.body,
+      linkUrl: activity.linkUrl,
       mediaId: activity.media?.id,
       durationSec: activity.durationSec,
     })),
