@@ -5,9 +5,9 @@ import { usePreferencesStore } from '../store/preferencesStore';
 import { DateFormatter } from '../utils/DateFormatter';
 import { useSession } from './useSession';
 
-/** Formats for the school's time zone. A group manager has no school and gets the device's. */
+/** Formats for the active school's time zone, or the device's without a membership. */
 export function useDateFormatter(): DateFormatter {
-  const timeZone = useSession().membership?.school?.timezone;
+  const timeZone = useSession().school?.timezone;
   const language = usePreferencesStore(state => state.language);
   return useMemo(
     () => new DateFormatter(timeZone ?? getTimeZone(), language),

@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type {
   Account,
   OwnMembership,
+  SchoolSummary,
   SignInResult,
 } from '../services/api/schema';
 import { deviceStorage } from './deviceStorage';
@@ -13,6 +14,7 @@ export interface StoredSession {
   token: string;
   account: Account;
   selectedMembershipId?: string;
+  selectedSchoolId?: string;
 }
 
 interface SessionState {
@@ -37,6 +39,15 @@ export function getActiveMembership({
   return (
     account.memberships.find(({ id }) => id === selectedMembershipId) ??
     account.memberships[0]
+  );
+}
+
+export function getActiveSchool(
+  session: StoredSession,
+): SchoolSummary | undefined {
+  const schools = getActiveMembership(session)?.schools ?? [];
+  return (
+    schools.find(({ id }) => id === session.selectedSchoolId) ?? schools[0]
   );
 }
 

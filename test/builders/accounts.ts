@@ -1,6 +1,7 @@
 import type {
   OwnMembership,
   Role,
+  SchoolSummary,
   SignInResult,
 } from '../../src/services/api/schema';
 
@@ -12,19 +13,18 @@ const NAMES_BY_ROLE: Record<Role, string> = {
   viewer: 'Farah Khan',
 };
 
+export const RIVERSIDE_SCHOOL: SchoolSummary = {
+  id: 'school-1',
+  orgId: 'org-1',
+  name: 'Riverside School',
+  timezone: 'Asia/Kolkata',
+};
+
 export function buildMembership(
   role: Role,
   overrides: Partial<OwnMembership> = {},
 ): OwnMembership {
-  const school =
-    role === 'groupManager'
-      ? null
-      : {
-          id: 'school-1',
-          orgId: 'org-1',
-          name: 'Riverside School',
-          timezone: 'Asia/Kolkata',
-        };
+  const school = role === 'groupManager' ? null : RIVERSIDE_SCHOOL;
   return {
     id: `${role}-membership`,
     userId: `${role}-user`,
@@ -41,6 +41,7 @@ export function buildMembership(
       groupSharing: false,
     },
     school,
+    schools: [RIVERSIDE_SCHOOL],
     ...overrides,
   };
 }

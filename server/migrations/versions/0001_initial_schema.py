@@ -135,6 +135,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("email IS NOT NULL AND status <> 'removed'"),
     )
     op.create_table(
+        "access_codes",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("seed", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_access_codes_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_access_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_access_codes_code_hash")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -171,6 +183,43 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_class_teachers_teacher_id"), "class_teachers", ["teacher_id"], unique=False
     )
+    op.create_table(
+        "email_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "signUp",
+                "invitation",
+                "passwordReset",
+                name="emailtokenpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "hi", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("token_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(purpose = 'invitation') = (membership_id IS NOT NULL)",
+            name=op.f("ck_email_tokens_only_invitation_has_membership"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_email_tokens_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_tokens")),
+        sa.UniqueConstraint("membership_id", name=op.f("uq_email_tokens_membership_id")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_tokens_token_hash")),
+    )
+    op.create_index(op.f("ix_email_tokens_email"), "email_tokens", ["email"], unique=False)
     op.create_table(
         "enrolments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -484,11 +533,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_enrolments_student_id"), table_name="enrolments")
     op.drop_index(op.f("ix_enrolments_class_id"), table_name="enrolments")
     op.drop_table("enrolments")
+    op.drop_index(op.f("ix_email_tokens_email"), table_name="email_tokens")
+    op.drop_table("email_tokens")
     op.drop_index(op.f("ix_class_teachers_teacher_id"), table_name="class_teachers")
     op.drop_table("class_teachers")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_membership_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("access_codes")
     op.drop_index(
         "uq_memberships_email_role",
         table_name="memberships",

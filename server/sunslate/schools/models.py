@@ -40,6 +40,10 @@ class Organisation(Record):
     group_sharing: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    schools: Mapped[list["School"]] = relationship(
+        order_by="[School.created_at, School.id]", viewonly=True
+    )
+
 
 class School(Record):
     __tablename__ = "schools"
@@ -91,6 +95,11 @@ class Membership(Record):
     user: Mapped[User | None] = relationship()
     organisation: Mapped[Organisation] = relationship()
     school: Mapped[School | None] = relationship()
+
+    @property
+    def schools(self) -> list[School]:
+        """The schools in scope: `school` or, for a group manager, all of the organisation's."""
+        return [self.school] if self.school else self.organisation.schools
 
     def require_school(self) -> School:
         """Return `school`, for callers that have already ruled out the group manager role."""

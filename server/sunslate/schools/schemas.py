@@ -32,3 +32,4 @@ class OwnMembership(MembershipName):
     status: MembershipStatus
     organisation: OrganisationSummary
     school: SchoolSummary | None
+    schools: list[SchoolSummary]

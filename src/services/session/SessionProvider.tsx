@@ -11,14 +11,16 @@ import {
 import { usePlatform } from '../../platform/context';
 import {
   getActiveMembership,
+  getActiveSchool,
   type StoredSession,
 } from '../../store/sessionStore';
-import type { Account, OwnMembership } from '../api/schema';
+import type { Account, OwnMembership, SchoolSummary } from '../api/schema';
 import { SessionServices } from './SessionServices';
 
 export interface Session {
   account: Account;
   membership: OwnMembership | undefined;
+  school: SchoolSummary | undefined;
   services: SessionServices;
 }
 
@@ -37,6 +39,7 @@ export function SessionProvider({
   const platform = usePlatform();
   const { token, account } = session;
   const membership = getActiveMembership(session);
+  const school = getActiveSchool(session);
   const [services] = useState(
     () =>
       new SessionServices(platform, {
@@ -46,8 +49,8 @@ export function SessionProvider({
       }),
   );
   const value = useMemo(
-    () => ({ account, membership, services }),
-    [account, membership, services],
+    () => ({ account, membership, school, services }),
+    [account, membership, school, services],
   );
 
   useEffect(() => services.start(), [services]);
