@@ -30,6 +30,7 @@ export const lightColors = {
   accent: '#FFD700',
   onAccent: '#1A1A2E',
   highlight: '#FFF9C4',
+  chartAccent: '#C28500',
   inverseSurface: '#1A1A2E',
   onInverse: '#FFFFFF',
   secondaryOnInverse: '#CFD0DC',
@@ -51,6 +52,7 @@ export const darkColors: Colors = {
   onPrimary: '#1A1A2E',
   iconOnPrimary: '#1A1A2E',
   highlight: '#3D3510',
+  chartAccent: '#F2B300',
   inverseSurface: '#292845',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

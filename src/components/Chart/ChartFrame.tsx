@@ -1,0 +1,132 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { radii, spacing, useTheme } from '../../theme';
+import { Text } from '../Text';
+import { ChartAxes } from './ChartAxes';
+import {
+  CHART_HEIGHT,
+  type ChartProps,
+  type ChartScales,
+  type ChartSeries,
+  clampNumber,
+  createScales,
+  type Domain,
+  listValues,
+  Y_AXIS_WIDTH,
+} from './chartLayout';
+import { type ChartReading, ChartTooltip } from './ChartTooltip';
+
+interface ChartFrameProps extends ChartProps {
+  series: ChartSeries[];
+  domain: Domain;
+  renderMarks: (scales: ChartScales, selectedIndex: number | null) => ReactNode;
+}
+
+function describeReading({ description, entries }: ChartReading): string {
+  const values = entries.map(({ name, valueText }) => `${name} ${valueText}`);
+  return `${description}: ${values.join(', ')}`;
+}
+
+/** What every chart has: gridlines, axes, a value on touch and a text alternative. */
+export function ChartFrame({
+  title,
+  categories,
+  series,
+  domain,
+  formatValue,
+  formatTick,
+  emptyMessage,
+  renderMarks,
+}: ChartFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  if (listValues(series).length === 0) {
+    return (
+      <View style={[styles.empty, { backgroundColor: colors.fill }]}>
+        <Text variant="caption" color="secondaryText" align="center">
+          {emptyMessage}
+        </Text>
+      </View>
+    );
+  }
+
+  const scales = createScales(width, categories.length, domain);
+  const readings = categories.map(({ description }, index) => ({
+    description,
+    entries: series.map(({ name, color, values }) => ({
+      name,
+      color,
+      valueText: formatValue(values[index] ?? null),
+    })),
+  }));
+
+  function getTouchedIndex({ nativeEvent }: GestureResponderEvent): number {
+    const index = Math.round(scales.x.invert(nativeEvent.locationX));
+    return clampNumber(index, 0, categories.length - 1);
+  }
+
+  function toggleSelection(event: GestureResponderEvent): void {
+    const index = getTouchedIndex(event);
+    setSelectedIndex(index === selectedIndex ? null : index);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[title, ...readings.map(describeReading)].join('. ')}
+      style={styles.chart}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={toggleSelection}
+      onResponderMove={event => setSelectedIndex(getTouchedIndex(event))}
+      onResponderTerminate={() => setSelectedIndex(null)}
+    >
+      {width > 0 && (
+        <View style={styles.drawing}>
+          <Svg width={width} height={CHART_HEIGHT}>
+            {scales.yTicks.map(tick => (
+              <Line
+                key={tick}
+                x1={Y_AXIS_WIDTH}
+                x2={width}
+                y1={scales.y(tick)}
+                y2={scales.y(tick)}
+                stroke={colors.border}
+              />
+            ))}
+            {renderMarks(scales, selectedIndex)}
+          </Svg>
+          <ChartAxes
+            scales={scales}
+            categories={categories}
+            formatTick={formatTick}
+          />
+          {selectedIndex !== null && readings[selectedIndex] && (
+            <ChartTooltip
+              reading={readings[selectedIndex]}
+              anchorX={scales.x(selectedIndex)}
+              chartWidth={width}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  // `locationX` is relative to the touched view, so no child may receive the touch.
+  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  empty: {
+    minHeight: CHART_HEIGHT,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    borderRadius: radii.control,
+  },
+});
