@@ -67,7 +67,9 @@ export default defineConfig(
     files: ['App.tsx', '{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
     ignores: JEST_FILES,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: {
+      parserOptions: { project: ['tsconfig.json', 'dev/tsconfig.json'] },
+    },
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',

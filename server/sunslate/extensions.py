@@ -4,8 +4,10 @@ from pathlib import Path
 from typing import Any, Literal, cast
 
 from flask import Flask, current_app
+from flask_babel import Babel
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
@@ -28,6 +30,7 @@ class TypedSocketIO(SocketIO):
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 limiter = Limiter(get_remote_address)
+mailer = Mail()
 socketio = TypedSocketIO()
 
 
@@ -35,6 +38,8 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
+    mailer.init_app(app)
+    Babel(app)
     app.extensions["redis"] = Redis.from_url(settings.redis_url)
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs omit `transports`.
         app,

@@ -13,14 +13,17 @@ CALLBACKS_KEY = "after_commit_callbacks"
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
-    """Call `callback` once the current transaction commits, and never if it rolls back."""
+    """Call `callback` once the current transaction commits, and never if it rolls back.
+
+    A callback that is registered several times runs once.
+    """
     db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
 def commit_transaction() -> None:
     callbacks = db.session.info.pop(CALLBACKS_KEY, [])
     db.session.commit()
-    for callback in callbacks:
+    for callback in dict.fromkeys(callbacks):
         try:
             callback()
         except Exception:

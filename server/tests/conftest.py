@@ -2,6 +2,7 @@ import pytest
 from hypothesis import settings as hypothesis_settings
 
 from sunslate.clock import get_current_time
+from sunslate.extensions import mailer
 from sunslate.schools.models import Role
 from tests.support.client import create_client
 from tests.support.factories import create_class, create_membership, create_school
@@ -17,6 +18,13 @@ def clock(time_machine):
     """The server's clock, with `shift(timedelta)` and `move_to(timestamp)`."""
     time_machine.move_to(get_current_time())
     return time_machine
+
+
+@pytest.fixture
+def sent_mail(database):
+    """The Flask-Mail messages sent during the test. Tasks run eagerly, after each commit."""
+    with mailer.record_messages() as messages:
+        yield messages
 
 
 @pytest.fixture

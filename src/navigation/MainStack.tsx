@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { useLiveNotifications } from '../hooks/queries/useNotifications';
 import { classScreens } from './groups/classScreens';
+import { notificationScreens } from './groups/notificationScreens';
 import { planScreens } from './groups/planScreens';
 import { Stack } from './groups/Stack';
 import { studyScreens } from './groups/studyScreens';
 import { TabNavigator } from './TabNavigator';
 
 export function MainStack(): ReactElement {
+  useLiveNotifications();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {classScreens}
+      {notificationScreens}
       {planScreens}
       {studyScreens}
     </Stack.Navigator>

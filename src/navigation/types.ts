@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthStackParamList } from './AuthStack';
 import type { ClassParamList } from './groups/classScreens';
+import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
 import type { StudyParamList } from './groups/studyScreens';
 import type { TabParamList } from './TabNavigator';
@@ -10,6 +11,7 @@ import type { TabParamList } from './TabNavigator';
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & ClassParamList &
+  NotificationParamList &
   PlanParamList &
   StudyParamList;
 

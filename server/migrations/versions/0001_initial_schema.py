@@ -23,6 +23,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -308,6 +322,74 @@ def upgrade() -> None:
         sa.UniqueConstraint("thumbnail_name", name=op.f("uq_media_files_thumbnail_name")),
     )
     op.create_table(
+        "notification_preferences",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "planShared",
+                "workAssigned",
+                "homeworkReminder",
+                "resultReleased",
+                "resultChanged",
+                "liveSession",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("inbox", "email", name="notificationchannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_notification_preferences_membership_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "membership_id", "kind", "channel", name=op.f("pk_notification_preferences")
+        ),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "planShared",
+                "workAssigned",
+                "homeworkReminder",
+                "resultReleased",
+                "resultChanged",
+                "liveSession",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_title", sa.Text(), nullable=False),
+        sa.Column("source_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_notifications_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_membership_id_created_at"),
+        "notifications",
+        ["membership_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "timetable_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
@@ -521,6 +603,9 @@ def downgrade() -> None:
     op.drop_table("usage_events")
     op.drop_index(op.f("ix_timetable_slots_class_id"), table_name="timetable_slots")
     op.drop_table("timetable_slots")
+    op.drop_index(op.f("ix_notifications_membership_id_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("notification_preferences")
     op.drop_table("media_files")
     op.drop_index(op.f("ix_lesson_plans_school_id"), table_name="lesson_plans")
     op.drop_index(op.f("ix_lesson_plans_owner_id_updated_at"), table_name="lesson_plans")
@@ -561,4 +646,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schools_org_id"), table_name="schools")
     op.drop_table("schools")
     op.drop_table("users")
+    op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_table("outgoing_mail")
     op.drop_table("organisations")

@@ -48,6 +48,7 @@ def environment(tmp_path_factory):
 def app(environment):
     app = create_app()
     app.testing = True
+    app.extensions["mail"].suppress = True
     app.test_client_class = ApiClient
     celery_app.conf.update(task_always_eager=True, task_eager_propagates=True)
     with app.app_context():

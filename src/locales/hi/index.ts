@@ -4,6 +4,7 @@ import classes from './classes.json';
 import common from './common.json';
 import home from './home.json';
 import media from './media.json';
+import notifications from './notifications.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
 import settings from './settings.json';
@@ -16,6 +17,7 @@ export const hi = {
   common,
   home,
   media,
+  notifications,
   planEditor,
   plans,
   settings,

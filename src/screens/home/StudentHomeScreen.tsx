@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationBell } from '../../components/NotificationBell';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
   renderInScrollView,
@@ -26,6 +27,7 @@ export function StudentHomeScreen(): ReactElement {
     <TabScreen
       overline={dates.formatLongDate()}
       title={t('home.greeting', { name: getFirstName(displayName) })}
+      actions={<NotificationBell />}
     >
       <QueryBoundary query={dueQuery} renderFallback={renderInScrollView}>
         {dueActivities => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationBell } from '../../components/NotificationBell';
 import { Panes } from '../../components/Panes';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -21,7 +22,12 @@ export function TeacherHomeScreen(): ReactElement {
     <TabScreen
       overline={joinDetails(school?.name, isTablet && dates.formatLongDate())}
       title={t('home.greeting', { name: getFirstName(displayName) })}
-      actions={isTablet && <NewPlanButton variant="primary" />}
+      actions={
+        <>
+          {isTablet && <NewPlanButton variant="primary" />}
+          <NotificationBell />
+        </>
+      }
     >
       <ScreenScrollView>
         <Panes

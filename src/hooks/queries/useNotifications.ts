@@ -1,0 +1,110 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  NotificationDetail,
+  NotificationPage,
+  NotificationToggle,
+} from '../../services/api/schema';
+import { useApi } from '../useSession';
+import { useSocketEvent } from '../useSocketEvent';
+import { flattenPages, offsetPagination } from './pagination';
+
+const notificationKeys = {
+  inbox: ['notifications', 'inbox'] as const,
+  toggles: ['notifications', 'toggles'] as const,
+};
+
+function useInbox<Selected>(
+  select: (data: InfiniteData<NotificationPage>) => Selected,
+): UseInfiniteQueryResult<Selected> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: notificationKeys.inbox,
+    queryFn: ({ pageParam }) =>
+      api.get('/notifications', { query: { offset: pageParam } }),
+    ...offsetPagination,
+    select,
+  });
+}
+
+export function useNotifications(): UseInfiniteQueryResult<
+  NotificationDetail[]
+> {
+  return useInbox(flattenPages<NotificationDetail>);
+}
+
+export function useUnreadCount(): number {
+  return useInbox(({ pages }) => pages[0]?.unreadCount).data ?? 0;
+}
+
+export function useLiveNotifications(): void {
+  const queryClient = useQueryClient();
+  // A notification announces a lesson, a result or a share, which open screens must show too.
+  useSocketEvent(
+    'notification:new',
+    () => void queryClient.invalidateQueries(),
+  );
+  // Events that were sent during a disconnection are not delivered later.
+  useSocketEvent('connect', () => {
+    void queryClient.refetchQueries(
+      { queryKey: notificationKeys.inbox, stale: true },
+      { cancelRefetch: false },
+    );
+  });
+}
+
+/** The mutation takes a notification's id, or null for all notifications. */
+export function useMarkAsRead(): UseMutationResult<
+  undefined,
+  Error,
+  string | null
+> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: notificationId =>
+      api.post('/notifications/read', { body: { notificationId } }),
+    onSuccess: () =>
+      void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox }),
+  });
+}
+
+export function useNotificationToggles(): UseQueryResult<NotificationToggle[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: notificationKeys.toggles,
+    queryFn: async () => (await api.get('/notification-toggles')).items,
+  });
+}
+
+export function useUpdateNotificationToggle(): UseMutationResult<
+  undefined,
+  Error,
+  NotificationToggle
+> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: body => api.patch('/notification-toggles', { body }),
+    onSuccess: (_response, updated) => {
+      queryClient.setQueryData<NotificationToggle[]>(
+        notificationKeys.toggles,
+        toggles =>
+          toggles?.map(toggle =>
+            toggle.kind === updated.kind && toggle.channel === updated.channel
+              ? updated
+              : toggle,
+          ),
+      );
+    },
+  });
+}

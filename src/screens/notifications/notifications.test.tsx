@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildPage } from '../../../test/builders/pages';
+import {
+  pressButton,
+  pressControl,
+  renderScreen,
+  renderTab,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import { socketServer } from '../../../test/socketServer';
+
+function setInbox(...readTimes: (string | null)[]) {
+  const notifications = readTimes.map((readAt, index) => ({
+    id: `notification-${index}`,
+    kind: 'workAssigned',
+    subjectId: 'assignment-1',
+    subjectTitle: 'Fractions',
+    sourceName: 'Maths 8A',
+    createdAt: '2020-01-06T09:00:00Z',
+    readAt,
+  }));
+  server.setResponse('get', '/notifications', {
+    ...buildPage(notifications),
+    unreadCount: readTimes.filter(readAt => !readAt).length,
+  });
+}
+
+it('updates the unread count when a notification arrives', async () => {
+  setInbox(null);
+  await renderTab('student', 'Home');
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+  setInbox(null, null);
+
+  await act(async () =>
+    socketServer.emitEvent('notification:new', { kind: 'workAssigned' }),
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Notifications, 2 unread' }),
+  ).toBeOnTheScreen();
+});
+
+it('shows guidance in an empty inbox', async () => {
+  setInbox();
+
+  await renderScreen('student', 'Inbox');
+
+  expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
+});
+
+it('marks all notifications as read', async () => {
+  setInbox(null);
+  await renderScreen('student', 'Inbox');
+
+  await pressButton('Mark all as read');
+
+  expect(server.listRequests('post', '/notifications/read')).toMatchObject([
+    { body: { notificationId: null } },
+  ]);
+});
+
+it('turns the e-mail of one kind off', async () => {
+  const items = ['inbox', 'email'].map(channel => ({
+    kind: 'planShared',
+    channel,
+    isEnabled: true,
+  }));
+  server.setResponse('get', '/notification-toggles', { items });
+  server.setResponse('patch', '/notification-toggles', undefined);
+  await renderTab('teacher', 'Settings');
+
+  await pressControl('tab', 'By e-mail');
+  await pressControl('switch', 'Shared plans');
+
+  expect(server.listRequests('patch', '/notification-toggles')[0].body).toEqual(
+    { kind: 'planShared', channel: 'email', isEnabled: false },
+  );
+});
