@@ -7,12 +7,12 @@ from werkzeug.utils import find_modules
 
 
 def register_features(app: Flask) -> None:
-    """Register `blueprint` of each `*routes` module, and import each `*events` and `*tasks` module.
+    """Register each `*routes` blueprint, and import `*models`, `*events` and `*tasks`.
 
-    Socket handlers and tasks register themselves through their decorators.
+    Tables, socket handlers and tasks register themselves when they are imported.
     """
     for module_name in find_modules("sunslate", recursive=True):
         if module_name.endswith("routes"):
             app.register_blueprint(import_module(module_name).blueprint)
-        elif module_name.endswith(("events", "tasks")):
+        elif module_name.endswith(("models", "events", "tasks")):
             import_module(module_name)

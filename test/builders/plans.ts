@@ -28,6 +28,7 @@ export function buildActivity(
     title: 'Halves and quarters',
     body: '<p>Two quarters make a half.</p>',
     linkUrl: null,
+    assessmentId: null,
     media: null,
     mediaUrl: overrides.media?.url ?? null,
     durationSec: null,

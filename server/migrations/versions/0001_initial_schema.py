@@ -10,6 +10,29 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "assessments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("time_limit_min", sa.Integer(), nullable=True),
+        sa.Column("attempts_allowed", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("show_answers", sa.Boolean(), nullable=False),
+        sa.Column("answers_revealed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_save_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "attempts_allowed BETWEEN 1 AND 3", name=op.f("ck_assessments_attempts_in_range")
+        ),
+        sa.CheckConstraint(
+            "closes_at > opens_at", name=op.f("ck_assessments_closes_after_opening")
+        ),
+        sa.CheckConstraint(
+            "time_limit_min > 0", name=op.f("ck_assessments_time_limit_is_positive")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+    )
+    op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -478,6 +501,7 @@ def upgrade() -> None:
                 "preread",
                 "image",
                 "link",
+                "assessment",
                 name="activitytype",
                 native_enum=False,
                 length=32,
@@ -488,13 +512,22 @@ def upgrade() -> None:
         sa.Column("media_id", sa.Uuid(), nullable=True),
         sa.Column("body", sa.Text(), nullable=True),
         sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
         sa.Column("duration_sec", sa.Integer(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
+            "(type = 'assessment') = (assessment_id IS NOT NULL)",
+            name=op.f("ck_activities_assessment_matches_type"),
+        ),
+        sa.CheckConstraint(
             "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
         ),
+        sa.CheckConstraint("assessment_id = id", name=op.f("ck_activities_assessment_shares_id")),
         sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_activities_assessment_id")
+        ),
         sa.ForeignKeyConstraint(
             ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
         ),
@@ -502,6 +535,7 @@ def upgrade() -> None:
             ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.UniqueConstraint("assessment_id", name=op.f("uq_activities_assessment_id")),
     )
     op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
     op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
@@ -521,6 +555,48 @@ def upgrade() -> None:
         sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
     )
     op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
+    op.create_table(
+        "questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "mcq",
+                "multi",
+                "short",
+                "numeric",
+                "long",
+                name="questiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("prompt", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answer_key", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tolerance", sa.Numeric(), nullable=True),
+        sa.Column("points", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("points >= 0", name=op.f("ck_questions_points_not_negative")),
+        sa.CheckConstraint("tolerance >= 0", name=op.f("ck_questions_tolerance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_questions_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_files.id"], name=op.f("fk_questions_image_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+    )
+    op.create_index(
+        op.f("ix_questions_assessment_id"), "questions", ["assessment_id"], unique=False
+    )
+    op.create_index(op.f("ix_questions_image_id"), "questions", ["image_id"], unique=False)
     op.create_table(
         "socket_connections",
         sa.Column("sid", sa.Text(), nullable=False),
@@ -586,14 +662,260 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
     )
+    op.create_table(
+        "assessment_overrides",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("extra_time_min", sa.Integer(), nullable=False),
+        sa.Column("extra_attempts", sa.Integer(), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "extra_time_min >= 0 AND extra_attempts >= 0",
+            name=op.f("ck_assessment_overrides_extras_not_negative"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_assessment_overrides_assessment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"],
+            ["assignments.id"],
+            name=op.f("fk_assessment_overrides_assignment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_assessment_overrides_student_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "assignment_id", "assessment_id", "student_id", name=op.f("pk_assessment_overrides")
+        ),
+    )
+    op.create_index(
+        op.f("ix_assessment_overrides_assessment_id"),
+        "assessment_overrides",
+        ["assessment_id"],
+        unique=False,
+    )
+    op.create_table(
+        "assessment_windows",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "closes_at > opens_at", name=op.f("ck_assessment_windows_closes_after_opening")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_assessment_windows_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"],
+            ["assignments.id"],
+            name=op.f("fk_assessment_windows_assignment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "assignment_id", "assessment_id", name=op.f("pk_assessment_windows")
+        ),
+    )
+    op.create_index(
+        op.f("ix_assessment_windows_assessment_id"),
+        "assessment_windows",
+        ["assessment_id"],
+        unique=False,
+    )
+    op.create_table(
+        "submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "inProgress",
+                "submitted",
+                "graded",
+                "released",
+                name="submissionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_score", sa.Numeric(), server_default="0", nullable=False),
+        sa.Column("manual_score", sa.Numeric(), nullable=True),
+        sa.Column("total_score", sa.Numeric(), server_default="0", nullable=False),
+        sa.Column("max_score", sa.Numeric(), nullable=False),
+        sa.Column("feedback", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "flagged_question_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_confirmed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_late", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("has_unseen_answers", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("grader_id", sa.Uuid(), nullable=True),
+        sa.Column("graded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'inProgress') = (submitted_at IS NULL)",
+            name=op.f("ck_submissions_ended_has_time"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'released') = (released_at IS NOT NULL)",
+            name=op.f("ck_submissions_released_has_time"),
+        ),
+        sa.CheckConstraint(
+            "total_score = auto_score + coalesce(manual_score, 0)",
+            name=op.f("ck_submissions_total_is_sum"),
+        ),
+        sa.CheckConstraint(
+            "total_score BETWEEN 0 AND max_score", name=op.f("ck_submissions_total_in_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_submissions_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_submissions_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["grader_id"], ["memberships.id"], name=op.f("fk_submissions_grader_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_submissions_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
+        sa.UniqueConstraint(
+            "assignment_id",
+            "assessment_id",
+            "student_id",
+            "attempt",
+            name=op.f("uq_submissions_assignment_id_assessment_id_student_id_attempt"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_submissions_assessment_id"), "submissions", ["assessment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_submissions_deadline_at"),
+        "submissions",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'inProgress'"),
+    )
+    op.create_index(
+        op.f("ix_submissions_grader_id_graded_at"),
+        "submissions",
+        ["grader_id", "graded_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
+    op.create_index(op.f("ix_submissions_updated_at"), "submissions", ["updated_at"], unique=False)
+    op.create_index(
+        "uq_submissions_in_progress",
+        "submissions",
+        ["assignment_id", "assessment_id", "student_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'inProgress'"),
+    )
+    op.create_table(
+        "answers",
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("value", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("points", sa.Numeric(), nullable=True),
+        sa.Column("is_manually_graded", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("comment", sa.Text(), server_default="", nullable=False),
+        sa.CheckConstraint("points >= 0", name=op.f("ck_answers_points_not_negative")),
+        sa.CheckConstraint(
+            "points IS NOT NULL OR NOT is_manually_graded",
+            name=op.f("ck_answers_manual_has_points"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_id"], ["questions.id"], name=op.f("fk_answers_question_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_answers_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("submission_id", "question_id", name=op.f("pk_answers")),
+    )
+    op.create_index(op.f("ix_answers_question_id"), "answers", ["question_id"], unique=False)
+    op.create_table(
+        "late_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("value", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "counted",
+                "pending",
+                "discarded",
+                name="lateanswerstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id", "question_id"],
+            ["answers.submission_id", "answers.question_id"],
+            name=op.f("fk_late_answers_submission_id_question_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_late_answers")),
+        sa.UniqueConstraint(
+            "submission_id",
+            "question_id",
+            "revision",
+            name=op.f("uq_late_answers_submission_id_question_id_revision"),
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("late_answers")
+    op.drop_index(op.f("ix_answers_question_id"), table_name="answers")
+    op.drop_table("answers")
+    op.drop_index(
+        "uq_submissions_in_progress",
+        table_name="submissions",
+        postgresql_where=sa.text("status = 'inProgress'"),
+    )
+    op.drop_index(op.f("ix_submissions_updated_at"), table_name="submissions")
+    op.drop_index(op.f("ix_submissions_student_id"), table_name="submissions")
+    op.drop_index(op.f("ix_submissions_grader_id_graded_at"), table_name="submissions")
+    op.drop_index(
+        op.f("ix_submissions_deadline_at"),
+        table_name="submissions",
+        postgresql_where=sa.text("status = 'inProgress'"),
+    )
+    op.drop_index(op.f("ix_submissions_assessment_id"), table_name="submissions")
+    op.drop_table("submissions")
+    op.drop_index(op.f("ix_assessment_windows_assessment_id"), table_name="assessment_windows")
+    op.drop_table("assessment_windows")
+    op.drop_index(op.f("ix_assessment_overrides_assessment_id"), table_name="assessment_overrides")
+    op.drop_table("assessment_overrides")
     op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
     op.drop_table("activity_progress")
     op.drop_index(op.f("ix_socket_connections_membership_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_questions_image_id"), table_name="questions")
+    op.drop_index(op.f("ix_questions_assessment_id"), table_name="questions")
+    op.drop_table("questions")
     op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
     op.drop_table("assignments")
     op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
@@ -649,3 +971,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("organisations")
+    op.drop_table("assessments")

@@ -1,5 +1,6 @@
 """Applies the editor's list of activities to a plan."""
 
+from sunslate.assessments.models import Assessment
 from sunslate.clock import get_current_time
 from sunslate.errors import InvalidInputError
 from sunslate.media.models import MediaFile, MediaKind
@@ -50,6 +51,9 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
     activity.link_url = str(content.link_url) if content.link_url else None
     activity.duration_sec = content.duration_sec
     activity.removed_at = None
+    if activity.type is ActivityType.ASSESSMENT:
+        activity.assessment = activity.assessment or Assessment(id=activity.id)
+        activity.assessment.title = content.title
 
 
 def get_activity_media(owner: Membership, content: ActivityContent) -> MediaFile | None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from sunslate.assessments.completeness import list_incomplete_fields
 from sunslate.errors import FieldError, InvalidInputError
 from sunslate.plans.models import Activity, ActivityType, LessonPlan
 from sunslate.plans.rich_text import has_visible_text
@@ -19,6 +20,9 @@ def require_complete_plan(plan: LessonPlan, activities: Iterable[Activity]) -> N
             missing_fields.append(f"activities.{activity.id}.title")
         if not has_content(activity):
             missing_fields.append(f"activities.{activity.id}.content")
+        if activity.assessment:
+            question_fields = list_incomplete_fields(activity.assessment)
+            missing_fields += [f"activities.{activity.id}.{field}" for field in question_fields]
     if missing_fields:
         raise InvalidInputError(
             "plan_incomplete",
@@ -35,3 +39,5 @@ def has_content(activity: Activity) -> bool:
             return activity.media is not None or has_visible_text(activity.body)
         case ActivityType.LINK:
             return activity.link_url is not None
+        case ActivityType.ASSESSMENT:
+            return activity.assessment is not None and activity.assessment.max_score > 0

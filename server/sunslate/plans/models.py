@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from sunslate.assessments.models import Assessment
 from sunslate.clock import get_current_time
 from sunslate.media.models import MediaFile
 from sunslate.orm import Record
@@ -26,17 +27,23 @@ class ActivityType(StrEnum):
     PREREAD = "preread"
     IMAGE = "image"
     LINK = "link"
+    ASSESSMENT = "assessment"
 
 
 class Activity(Record):
     """A step of a plan. Students see it from `published_at`.
 
     A published activity is never deleted: `removed_at` takes it out of the plan and keeps results.
+    An assessment activity shares its primary key with its `Assessment`.
     """
 
     __tablename__ = "activities"
     __table_args__ = (
         CheckConstraint("duration_sec > 0", name="duration_is_positive"),
+        CheckConstraint("assessment_id = id", name="assessment_shares_id"),
+        CheckConstraint(
+            "(type = 'assessment') = (assessment_id IS NOT NULL)", name="assessment_matches_type"
+        ),
         CheckConstraint("published_at IS NULL OR title <> ''", name="published_has_title"),
     )
 
@@ -50,11 +57,13 @@ class Activity(Record):
     media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)
     body: Mapped[str | None]
     link_url: Mapped[str | None]
+    assessment_id: Mapped[UUID | None] = mapped_column(ForeignKey("assessments.id"), unique=True)
     duration_sec: Mapped[int | None]
     published_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]
 
     media: Mapped[MediaFile | None] = relationship(lazy="joined")
+    assessment: Mapped[Assessment | None] = relationship(cascade="all")
 
     @property
     def is_published(self) -> bool:

@@ -59,6 +59,7 @@ class ActivitySummary(ResponseModel):
     phase: ActivityPhase
     type: ActivityType
     title: str
+    assessment_id: UUID | None
     duration_sec: int | None
 
 

@@ -33,6 +33,7 @@ def create_assessment(plan, questions=None, phase=ActivityPhase.HOME, **override
     assessment = save_record(Assessment, defaults, overrides)
     create_activity(
         plan,
+        id=assessment.id,
         type=ActivityType.ASSESSMENT,
         phase=phase,
         title=assessment.title,

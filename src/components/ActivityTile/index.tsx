@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
@@ -16,7 +17,8 @@ const APPEARANCE_BY_TYPE: Record<
   video: { icon: Play, tone: 'coral' },
   preread: { icon: FileText, tone: 'teal' },
   image: { icon: ImageIcon, tone: 'green' },
-  link: { icon: Link, tone: 'indigo' },
+  link: { icon: Link, tone: 'amber' },
+  assessment: { icon: ListChecks, tone: 'indigo' },
 };
 
 interface ActivityTileProps {

@@ -26,6 +26,7 @@ const CONTENT_BY_TYPE: Record<
   preread: PrereadContent,
   image: PrereadContent,
   link: PrereadContent,
+  assessment: PrereadContent,
 };
 
 const skeleton = (

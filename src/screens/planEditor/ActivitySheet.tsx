@@ -47,6 +47,7 @@ function ActivityContentField({
           }
         />
       );
+    case 'assessment':
     case 'preread':
       return (
         <RichTextField
