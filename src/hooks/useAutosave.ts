@@ -8,6 +8,7 @@ import {
   type AutosaveState,
   type VersionedRecord,
 } from '../services/sync/Autosave';
+import { useSession } from './useSession';
 
 export interface AutosaveResult<
   Draft,
@@ -20,11 +21,12 @@ export interface AutosaveResult<
 export function useAutosave<Draft, Saved extends VersionedRecord>(
   options: AutosaveOptions<Draft, Saved>,
 ): AutosaveResult<Draft, Saved> {
-  const [autosave] = useState(() => new Autosave(options));
+  const { drafts } = useSession().services;
+  const [autosave] = useState(() => new Autosave(options, drafts));
 
   useEffect(() => autosave.start(), [autosave]);
 
-  // Timers are suspended in the background, where the system may also end the process.
+  // Timers are suspended in the background.
   useEffect(
     () => focusManager.subscribe(() => void autosave.flush()),
     [autosave],

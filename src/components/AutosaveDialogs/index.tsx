@@ -28,6 +28,7 @@ export function AutosaveDialogs<Draft, Saved extends VersionedRecord>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, error } = useStore(autosave.store);
+  const isRefused = status === 'failed' || status === 'conflict';
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [dismissedConflict, setDismissedConflict] = useState<unknown>();
   const resolution = useMutation({
@@ -49,21 +50,29 @@ export function AutosaveDialogs<Draft, Saved extends VersionedRecord>({
     ({ data }) => void saveAndLeave(data.action),
   );
 
+  function confirmLeaving(action: NavigationAction): void {
+    if (isRefused) {
+      autosave.discardChanges();
+    }
+    navigation.dispatch(action);
+  }
+
   if (blockedAction) {
+    const messages = [
+      hasUploads && t('common.autosave.leaveUploadMessage'),
+      isRefused && t('common.autosave.leaveMessage'),
+      status === 'retrying' && t('common.autosave.leaveOfflineMessage'),
+    ];
     return (
       <ConfirmDialog
         isOpen
-        isDestructive
+        isDestructive={hasUploads || isRefused}
         title={t('common.autosave.leaveTitle')}
-        message={t(
-          hasUploads
-            ? 'common.autosave.leaveUploadMessage'
-            : 'common.autosave.leaveMessage',
-        )}
+        message={messages.filter(Boolean).join(' ')}
         cancelLabel={t('common.autosave.stay')}
         confirmLabel={t('common.autosave.leave')}
         onClose={() => setBlockedAction(undefined)}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => confirmLeaving(blockedAction)}
       />
     );
   }

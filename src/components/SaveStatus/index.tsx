@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,11 @@ const APPEARANCE_BY_STATUS = {
     icon: CloudUpload,
     tone: 'neutral',
     labelKey: 'common.autosave.saving',
+  },
+  retrying: {
+    icon: CloudOff,
+    tone: 'amber',
+    labelKey: 'common.autosave.savedOnDevice',
   },
   failed: {
     icon: CloudAlert,

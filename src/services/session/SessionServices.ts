@@ -15,6 +15,7 @@ import { CappedStorage } from '../cache/CappedStorage';
 import { createPersistedQueryClient } from '../cache/queryClient';
 import { recheckConnectivity } from '../connectivity';
 import { createSocket, openSocket } from '../socket';
+import { DraftStore } from '../sync/DraftStore';
 import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
 
 interface SessionIdentity {
@@ -31,6 +32,7 @@ export class SessionServices {
   readonly api: ApiClient;
   readonly queryClient: QueryClient;
   readonly syncQueue: SyncQueue;
+  readonly drafts: DraftStore;
   readonly socket: Socket;
   private readonly cacheStorage: CappedStorage;
   private isSignedOut = false;
@@ -51,6 +53,10 @@ export class SessionServices {
     this.syncQueue = new SyncQueue(
       createAsyncStorage(`sync-${accountId}`),
       entry => this.sendSyncEntry(entry),
+    );
+    this.drafts = new DraftStore(
+      createAsyncStorage(`drafts-${membershipId}`),
+      showErrorToast,
     );
     this.socket = createSocket(platform.config.serverUrl, {
       token,
@@ -85,7 +91,7 @@ export class SessionServices {
     }
   }
 
-  /** Works offline. The sync queue stays on the device for this user's next sign-in. */
+  /** Works offline. Drafts and the sync queue stay on the device for this user's next sign-in. */
   async signOut(): Promise<void> {
     this.isSignedOut = true;
     try {

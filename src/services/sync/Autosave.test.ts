@@ -1,7 +1,11 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
 import { ApiError, createNetworkError } from '../api/ApiError';
 import { Autosave } from './Autosave';
+import { DraftStore } from './DraftStore';
 
 let record;
+let stopAutosave;
 const saveDraft = jest.fn();
 
 async function storeDraft(text, { version, saveId }) {
@@ -17,14 +21,39 @@ async function storeDraft(text, { version, saveId }) {
 }
 
 function startAutosave() {
-  const autosave = new Autosave({
-    saved: record,
-    createDraft: saved => saved.text,
-    saveDraft,
-    fetchSaved: async () => record,
-  });
-  autosave.start();
+  const autosave = new Autosave(
+    {
+      draftKey: 'note:1',
+      saved: record,
+      createDraft: saved => saved.text,
+      saveDraft,
+      fetchSaved: async () => record,
+    },
+    new DraftStore(createAsyncStorage('drafts'), jest.fn()),
+  );
+  stopAutosave = autosave.start();
   return autosave;
+}
+
+async function saveAndExit(text) {
+  const autosave = startAutosave();
+  autosave.updateDraft(() => text);
+  await autosave.flush();
+  stopAutosave();
+  await jest.runAllTimersAsync();
+}
+
+async function restartAutosave() {
+  const autosave = startAutosave();
+  await jest.runAllTimersAsync();
+  return autosave.store.getState();
+}
+
+function loseNextResponse() {
+  saveDraft.mockImplementationOnce(async (text, stamp) => {
+    await storeDraft(text, stamp);
+    throw createNetworkError('timeout');
+  });
 }
 
 function saveOnOtherDevice() {
@@ -57,10 +86,7 @@ it('retries after a network error', async () => {
 });
 
 it('reports no conflict with its own save whose response was lost', async () => {
-  saveDraft.mockImplementationOnce(async (text, stamp) => {
-    await storeDraft(text, stamp);
-    throw createNetworkError('timeout');
-  });
+  loseNextResponse();
   const autosave = startAutosave();
   autosave.updateDraft(() => 'a');
   await autosave.flush();
@@ -104,4 +130,41 @@ it('keeps unsaved edits when a newer version is fetched', () => {
   autosave.receiveSaved(record);
 
   expect(autosave.store.getState().draft).toBe('local');
+});
+
+describe('after a restart', () => {
+  it('saves the edit that was made offline', async () => {
+    saveDraft.mockRejectedValueOnce(createNetworkError('offline'));
+    await saveAndExit('local');
+
+    await restartAutosave();
+
+    expect(record.text).toBe('local');
+  });
+
+  it('does not resend an acknowledged edit', async () => {
+    await saveAndExit('local');
+
+    await restartAutosave();
+
+    expect(saveDraft).toHaveBeenCalledTimes(1);
+  });
+
+  it('recognises its own save whose response was lost', async () => {
+    loseNextResponse();
+    await saveAndExit('local');
+
+    expect(await restartAutosave()).toMatchObject({ status: 'saved' });
+  });
+
+  it("reports a conflict between the offline edit and another device's save", async () => {
+    saveDraft.mockRejectedValueOnce(createNetworkError('offline'));
+    await saveAndExit('local');
+    saveOnOtherDevice();
+
+    expect(await restartAutosave()).toMatchObject({
+      status: 'conflict',
+      draft: 'local',
+    });
+  });
 });

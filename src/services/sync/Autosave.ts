@@ -2,6 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand';
 
 import { hasErrorCode, isRetryableError } from '../api/ApiError';
+import type { DraftStore, StoredDraft } from './DraftStore';
 
 const SAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 5_000;
@@ -11,12 +12,11 @@ export interface VersionedRecord {
   lastSaveId: string | null;
 }
 
-export type AutosaveStatus = 'saved' | 'pending' | 'failed' | 'conflict';
+/** `retrying` follows a retryable error, and `failed` a save that the server refused. */
+export type AutosaveStatus =
+  'saved' | 'pending' | 'retrying' | 'failed' | 'conflict';
 
-export interface AutosaveState<Draft, Saved> {
-  draft: Draft;
-  /** The record that `draft` is based on, or null before its first save. */
-  saved: Saved | null;
+export interface AutosaveState<Draft, Saved> extends StoredDraft<Draft, Saved> {
   status: AutosaveStatus;
   error: unknown;
   /** Counts the times that `draft` was replaced. Uncontrolled inputs use it as their key. */
@@ -24,6 +24,8 @@ export interface AutosaveState<Draft, Saved> {
 }
 
 export interface AutosaveOptions<Draft, Saved> {
+  /** The key under which the unsaved draft is stored as JSON, such as `plan:<id>`. */
+  draftKey: string;
   saved: Saved | null;
   createDraft: (saved: Saved | null) => Draft;
   saveDraft: (
@@ -33,29 +35,44 @@ export interface AutosaveOptions<Draft, Saved> {
   fetchSaved: () => Promise<Saved>;
 }
 
+function getFailureStatus(error: unknown): AutosaveStatus {
+  if (hasErrorCode(error, 'stale_version')) {
+    return 'conflict';
+  }
+  return isRetryableError(error) ? 'retrying' : 'failed';
+}
+
 /** Saves a draft shortly after each edit, one request at a time, without overwriting others. */
 export class Autosave<Draft, Saved extends VersionedRecord> {
   readonly store: StoreApi<AutosaveState<Draft, Saved>>;
-  private readonly sentSaveIds = new Set<string | null>();
   private lastSave: Promise<void> = Promise.resolve();
   private timer?: ReturnType<typeof setTimeout>;
   private isRunning = false;
 
-  constructor(private readonly options: AutosaveOptions<Draft, Saved>) {
+  constructor(
+    private readonly options: AutosaveOptions<Draft, Saved>,
+    private readonly drafts: DraftStore,
+  ) {
     const { saved, createDraft } = options;
     this.store = createStore<AutosaveState<Draft, Saved>>(() => ({
       draft: createDraft(saved),
       saved,
+      saveId: generateUuid(),
       status: 'saved',
       error: null,
       resetCount: 0,
     }));
   }
 
-  /** Enables delayed saves, and returns the function that cancels them. */
+  /** Resumes the stored draft and enables delayed saves. Returns the function that stops them. */
   start(): () => void {
     this.isRunning = true;
+    const unsubscribe = this.store.subscribe((state, previousState) =>
+      this.storeDraft(state, previousState.status),
+    );
+    void this.restoreDraft();
     return () => {
+      unsubscribe();
       this.isRunning = false;
       clearTimeout(this.timer);
     };
@@ -97,7 +114,35 @@ export class Autosave<Draft, Saved extends VersionedRecord> {
     }
   }
 
-  private resetDraft(saved: Saved): void {
+  discardChanges(): void {
+    this.resetDraft(this.store.getState().saved);
+  }
+
+  private storeDraft(
+    { draft, saved, saveId, status }: AutosaveState<Draft, Saved>,
+    previousStatus: AutosaveStatus,
+  ): void {
+    if (status !== 'saved') {
+      this.drafts.writeDraft(this.options.draftKey, { draft, saved, saveId });
+    } else if (previousStatus !== 'saved') {
+      this.drafts.removeDraft(this.options.draftKey);
+    }
+  }
+
+  private async restoreDraft(): Promise<void> {
+    const stored = await this.drafts.readDraft(this.options.draftKey);
+    const { status, resetCount } = this.store.getState();
+    if (stored && status === 'saved') {
+      this.store.setState({
+        ...(stored as StoredDraft<Draft, Saved>),
+        status: 'pending',
+        resetCount: resetCount + 1,
+      });
+      this.scheduleSave(0);
+    }
+  }
+
+  private resetDraft(saved: Saved | null): void {
     this.store.setState(({ resetCount }) => ({
       draft: this.options.createDraft(saved),
       saved,
@@ -121,24 +166,22 @@ export class Autosave<Draft, Saved extends VersionedRecord> {
     try {
       await this.sendDraft();
     } catch (error) {
-      this.store.setState({
-        status: hasErrorCode(error, 'stale_version') ? 'conflict' : 'failed',
-        error,
-      });
-      if (isRetryableError(error)) {
+      const status = getFailureStatus(error);
+      this.store.setState({ status, error });
+      if (status === 'retrying') {
         this.scheduleSave(RETRY_DELAY_MS);
       }
     }
   }
 
   private async sendDraft(): Promise<void> {
-    const { draft, saved: base } = this.store.getState();
-    const stamp = { version: base?.version ?? 0, saveId: generateUuid() };
-    this.sentSaveIds.add(stamp.saveId);
+    const { draft, saved: base, saveId } = this.store.getState();
+    const stamp = { version: base?.version ?? 0, saveId };
     try {
       const saved = await this.options.saveDraft(draft, stamp);
       this.store.setState(state => ({
         saved,
+        saveId: generateUuid(),
         status: state.draft === draft ? 'saved' : 'pending',
         error: null,
       }));
@@ -146,7 +189,7 @@ export class Autosave<Draft, Saved extends VersionedRecord> {
       const latest = hasErrorCode(error, 'stale_version')
         ? await this.options.fetchSaved()
         : null;
-      if (!latest || !this.sentSaveIds.has(latest.lastSaveId)) {
+      if (latest?.lastSaveId !== saveId) {
         throw error;
       }
       // The newer version is this device's own earlier save, whose response was lost.

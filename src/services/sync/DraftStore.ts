@@ -1,0 +1,54 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand';
+
+export interface StoredDraft<Draft = unknown, Saved = unknown> {
+  draft: Draft;
+  /** The record that `draft` is based on, or null before its first save. */
+  saved: Saved | null;
+  /** Sent with every attempt to save `draft`, so that a save whose response was lost is known. */
+  saveId: string;
+}
+
+type DraftsByKey = Partial<Record<string, StoredDraft>>;
+
+/** Keeps the edits that the server has not acknowledged, so that they survive a restart. */
+export class DraftStore {
+  readonly store = createStore<DraftsByKey>(() => ({}));
+  /** Storage operations run in sequence, so that an earlier write cannot finish last. */
+  private lastOperation: Promise<void>;
+
+  constructor(
+    private readonly storage: AsyncStorage,
+    private readonly onError: (error: unknown) => void,
+  ) {
+    this.lastOperation = this.restoreDrafts().catch(onError);
+  }
+
+  async readDraft(key: string): Promise<StoredDraft | undefined> {
+    await this.lastOperation;
+    return this.store.getState()[key];
+  }
+
+  writeDraft(key: string, draft: StoredDraft): void {
+    this.store.setState({ [key]: draft });
+    this.queueOperation(() => this.storage.setItem(key, JSON.stringify(draft)));
+  }
+
+  removeDraft(key: string): void {
+    this.store.setState(({ [key]: _removed, ...others }) => others, true);
+    this.queueOperation(() => this.storage.removeItem(key));
+  }
+
+  private queueOperation(operation: () => Promise<void>): void {
+    this.lastOperation = this.lastOperation.then(operation).catch(this.onError);
+  }
+
+  private async restoreDrafts(): Promise<void> {
+    const stored = await this.storage.getMany(await this.storage.getAllKeys());
+    for (const [key, json] of Object.entries(stored)) {
+      if (json) {
+        this.store.setState({ [key]: JSON.parse(json) as StoredDraft });
+      }
+    }
+  }
+}
