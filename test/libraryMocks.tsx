@@ -33,6 +33,16 @@ jest.mock('react-native-enriched-html', () => {
   };
 });
 
+// Dragging depends on measured layout, so the end-to-end tests cover it.
+jest.mock('react-native-sortables', () => {
+  const { View } = require('react-native');
+  const Grid = ({ data, renderItem }) =>
+    data.map((item, index) => (
+      <View key={item.id}>{renderItem({ item, index })}</View>
+    ));
+  return { __esModule: true, default: { Grid, Handle: View } };
+});
+
 // The preset's mock never calls `onDismiss`, which iOS calls after a modal is hidden.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { Component } = require('react');

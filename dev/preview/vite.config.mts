@@ -9,7 +9,10 @@ const workletsPlugin: Plugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      id: {
+        include: /\.[jt]sx?$/,
+        exclude: /node_modules\/(?!react-native-sortables\/)/,
+      },
       code: /react-native-reanimated|react-native-gesture-handler|worklet/,
     },
     async handler(code, filename) {
@@ -39,7 +42,9 @@ export default defineConfig(({ mode }) => ({
     // Without "jsnext:main", which would load a second copy of moment that has no locales.
     mainFields: ['browser', 'module', 'main'],
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] },
+  },
   build: {
     outDir: '../../.data/preview',
     emptyOutDir: true,

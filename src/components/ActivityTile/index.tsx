@@ -17,7 +17,7 @@ const APPEARANCE_BY_TYPE: Record<
   video: { icon: Play, tone: 'coral' },
   preread: { icon: FileText, tone: 'teal' },
   image: { icon: ImageIcon, tone: 'green' },
-  link: { icon: Link, tone: 'amber' },
+  link: { icon: Link, tone: 'neutral' },
   assessment: { icon: ListChecks, tone: 'indigo' },
 };
 

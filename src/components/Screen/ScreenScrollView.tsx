@@ -1,8 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { sizes, spacing } from '../../theme';
+import { ScrollViewRefContext } from './ScrollViewRefContext';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
 /** Room between the focused field and the keyboard, for the field's error and a footer. */
@@ -16,17 +21,21 @@ export function ScreenScrollView({
   ...props
 }: ScreenScrollViewProps): ReactElement {
   const scrollProps = useScrollProps({ isNarrow, isRefreshable });
+  const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
-    <KeyboardAwareScrollView
-      {...scrollProps}
-      {...props}
-      bottomOffset={KEYBOARD_OFFSET}
-      contentContainerStyle={[
-        scrollProps.contentContainerStyle,
-        styles.content,
-        props.contentContainerStyle,
-      ]}
-    />
+    <ScrollViewRefContext value={scrollViewRef}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        {...scrollProps}
+        {...props}
+        bottomOffset={KEYBOARD_OFFSET}
+        contentContainerStyle={[
+          scrollProps.contentContainerStyle,
+          styles.content,
+          props.contentContainerStyle,
+        ]}
+      />
+    </ScrollViewRefContext>
   );
 }
 

@@ -7,8 +7,8 @@ import { ActivityTile } from '../../components/ActivityTile';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Grid } from '../../components/Grid';
-import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
+import { SortableList } from '../../components/SortableList';
 import { Text } from '../../components/Text';
 import type { ActivityType } from '../../services/api/schema';
 import { spacing } from '../../theme';
@@ -57,16 +57,18 @@ export function ActivitiesPane({
             message={t('planEditor.noActivitiesMessage')}
           />
         ) : (
-          <ListCard>
-            {activities.map(activity => (
+          <SortableList
+            items={activities}
+            onMove={editor.moveActivity}
+            renderRow={(activity, _index, moveActions) => (
               <ActivityRow
-                key={activity.id}
+                moveActions={moveActions}
                 editor={editor}
                 activity={activity}
                 onOpen={() => setOpenActivityId(activity.id)}
               />
-            ))}
-          </ListCard>
+            )}
+          />
         )}
       </Section>
       <Section title={t('planEditor.addActivity')}>

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ActivityTile } from '../../components/ActivityTile';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
@@ -18,12 +18,14 @@ import type { PlanEditorState } from './usePlanEditor';
 interface ActivityRowProps {
   editor: PlanEditorState;
   activity: ActivityDraft;
+  moveActions: MenuAction[];
   onOpen: () => void;
 }
 
 export function ActivityRow({
   editor,
   activity,
+  moveActions,
   onOpen,
 }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function ActivityRow({
       title={title}
       actions={[
         { label: t('common.edit'), icon: Pencil, onPress: onOpen },
+        ...moveActions,
         {
           label: t('common.remove'),
           icon: Trash,

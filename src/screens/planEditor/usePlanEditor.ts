@@ -5,6 +5,7 @@ import {
   useMediaUploads,
 } from '../../hooks/useMediaUploads';
 import type { PlanDetail } from '../../services/api/schema';
+import { moveItem } from '../../utils/moveItem';
 import {
   type ActivityDraft,
   buildPlanContent,
@@ -17,6 +18,7 @@ export interface PlanEditorState
   updateDetails: (changes: Partial<PlanDraft>) => void;
   addActivity: (activity: ActivityDraft) => void;
   updateActivity: (activityId: string, changes: Partial<ActivityDraft>) => void;
+  moveActivity: (fromIndex: number, toIndex: number) => void;
   removeActivity: (activityId: string) => void;
 }
 
@@ -27,6 +29,7 @@ export function usePlanEditor(
 ): PlanEditorState {
   const { mutateAsync: savePlan } = useSavePlan(planId);
   const autosaveResult = useAutosave({
+    draftKey: `plan:${planId}`,
     saved: plan,
     createDraft: createPlanDraft,
     saveDraft: (draft, stamp) =>
@@ -70,6 +73,8 @@ export function usePlanEditor(
       autosave.updateDraft(draft => ({ ...draft, ...changes })),
     addActivity: activity =>
       updateActivities(activities => [...activities, activity]),
+    moveActivity: (fromIndex, toIndex) =>
+      updateActivities(activities => moveItem(activities, fromIndex, toIndex)),
     removeActivity: activityId => {
       mediaUploads.cancelUpload(activityId);
       updateActivities(activities =>

@@ -1,0 +1,9 @@
+export function moveItem<Item>(
+  items: Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const reordered = [...items];
+  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+  return reordered;
+}
