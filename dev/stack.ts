@@ -14,6 +14,7 @@ const LOCAL_SERVER_SETTINGS = {
   MAIL_SERVER: '127.0.0.1',
   MAIL_USE_TLS: 'false',
   MAIL_SENDER: 'Sunslate <sunslate@horizon.example>',
+  ONBOARDING_EMAILS: '*',
   PYTHONPATH: process.cwd(),
   PYTHONUNBUFFERED: '1',
 };

@@ -27,6 +27,7 @@ class Settings(BaseSettings):
     mail_use_tls: bool = True
     mail_username: str | None = None
     mail_password: SecretStr | None = None
+    onboarding_emails: str = ""
     redis_key_prefix: str = "sunslate"
     additional_origins: list[str] = []
     trusted_proxy_count: int = 0

@@ -62,6 +62,7 @@ export function buildSignInResult(
       language: 'en',
     },
     memberships: [membership],
+    canCreateOrganisation: false,
     ...overrides,
   };
 }

@@ -1,10 +1,8 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from sunslate.clock import get_current_time
 from sunslate.orm import Base
 from sunslate.schools.models import Membership
 
@@ -17,6 +15,5 @@ class AccessCode(Base):
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), primary_key=True)
     seed: Mapped[str]
     code_hash: Mapped[str] = mapped_column(unique=True)
-    issued_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     student: Mapped[Membership] = relationship()

@@ -1,7 +1,40 @@
+from enum import StrEnum
+from uuid import UUID
+
 from pydantic import Field
 
-from sunslate.schemas import RequestModel
+from sunslate.auth.models import Language
+from sunslate.schemas import RequestModel, ResponseModel
+from sunslate.schools.schemas import MembershipName
+
+
+class PrintoutScope(StrEnum):
+    CLASS = "class"
+    STUDENT = "student"
 
 
 class AccessCodeCredentials(RequestModel):
     code: str = Field(max_length=60)
+
+
+class PrintoutRequest(RequestModel):
+    """`target_id` is the id of the class or of the student's membership, as `scope` says."""
+
+    scope: PrintoutScope
+    target_id: UUID
+    language: Language = Language.ENGLISH
+
+
+class PrintoutLink(ResponseModel):
+    url: str
+
+
+class AccessCodeDetail(ResponseModel):
+    student: MembershipName
+    school_name: str
+    code: str
+    qr_svg: str
+
+
+class AccessCodeHolderList(ResponseModel):
+    items: list[MembershipName]

@@ -2,11 +2,13 @@
 
 from collections.abc import Sequence
 
+import segno
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sunslate.access_codes.codes import derive_code, hash_code
 from sunslate.access_codes.models import AccessCode
+from sunslate.access_codes.schemas import AccessCodeDetail
 from sunslate.accounts.invitations import revoke_invitations
 from sunslate.accounts.sessions import revoke_sessions
 from sunslate.auth.models import AuthSession
@@ -30,6 +32,25 @@ def issue_access_codes(students: Sequence[Membership]) -> None:
     ]
     statement = insert(AccessCode).on_conflict_do_nothing(index_elements=["membership_id"])
     db.session.execute(statement, rows)
+
+
+def reissue_access_code(access_code: AccessCode) -> None:
+    access_code.seed = generate_token()
+    access_code.code_hash = hash_code(derive_code(access_code.seed))
+    revoke_sessions(AuthSession.membership_id == access_code.membership_id)
+
+
+def reveal_access_code(access_code: AccessCode) -> AccessCodeDetail:
+    code = derive_code(access_code.seed)
+    # The hash changes only after SECRET_KEY has, and the code that is shown must always work.
+    access_code.code_hash = hash_code(code)
+    qr_code = segno.make_qr(f"sunslate://cards/{code}", error="Q")
+    return AccessCodeDetail(
+        student=access_code.student,
+        school_name=access_code.student.require_school().name,
+        code=code,
+        qr_svg=qr_code.svg_inline(omitsize=True, light="#fff", svgclass=None, lineclass=None),
+    )
 
 
 def authenticate_student(code: str) -> Membership:

@@ -3,13 +3,15 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, insert, update
 
 from sunslate.accounts.models import EmailToken, EmailTokenPurpose
-from sunslate.auth.models import Language
+from sunslate.accounts.token_mail import mail_unsent_tokens
+from sunslate.auth.models import Language, User
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
-from sunslate.schools.models import Membership
+from sunslate.schools.models import Membership, MembershipStatus
+from sunslate.transactions import run_after_commit
 
 INVITATION_LIFETIME = timedelta(days=14)
 
@@ -36,6 +38,7 @@ def invite_memberships(
         for membership in memberships
     ]
     db.session.execute(insert(EmailToken), rows)
+    run_after_commit(mail_unsent_tokens.delay)
 
 
 def revoke_invitations(memberships: Sequence[Membership]) -> None:
@@ -45,3 +48,14 @@ def revoke_invitations(memberships: Sequence[Membership]) -> None:
         delete(EmailToken).where(EmailToken.membership_id.in_(membership_ids)),
         execution_options={"synchronize_session": False},
     )
+
+
+def accept_invitations(user: User) -> None:
+    """Give `user`, whose address is verified, every membership that is offered to it."""
+    accepted = db.session.scalars(
+        update(Membership)
+        .where(Membership.is_offered_to(user.email))
+        .values(user_id=user.id, status=MembershipStatus.ACTIVE)
+        .returning(Membership)
+    ).all()
+    revoke_invitations(accepted)

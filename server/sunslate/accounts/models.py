@@ -43,3 +43,14 @@ class EmailToken(Record):
     user: Mapped[User | None] = relationship(
         primaryjoin="foreign(EmailToken.email) == User.email", viewonly=True
     )
+
+    @property
+    def has_account(self) -> bool:
+        return self.user is not None
+
+    @property
+    def school_name(self) -> str | None:
+        """The school of an invitation or, for a group manager's, the group."""
+        if self.membership is None:
+            return None
+        return (self.membership.school or self.membership.organisation).name

@@ -1,19 +1,60 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from sunslate.auth.models import Language
 from sunslate.schemas import Email, RequestModel, ResponseModel
 from sunslate.schools.schemas import OwnMembership
 
+MIN_PASSWORD_LENGTH = 8
 
-class Credentials(RequestModel):
+Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
+Password = Annotated[str, Field(max_length=200)]
+NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
+
+
+class EmailAddress(RequestModel):
     email: Email
-    password: str = Field(max_length=200)
+
+
+class Credentials(EmailAddress):
+    password: Password
+
+
+class EmailTokenRequest(EmailAddress):
+    language: Language = Language.ENGLISH
+
+
+class EmailTokenReference(RequestModel):
+    token: str = Field(max_length=200)
+
+
+class EmailTokenRedemption(EmailTokenReference):
+    """`name` and `language` apply to a new account. An invitation supplies the name itself."""
+
+    password: NewPassword
+    name: Name | None = None
+    language: Language = Language.ENGLISH
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
 
 
 class ProfileUpdate(RequestModel):
-    language: Language
+    name: Name | None = None
+    language: Language | None = None
+
+
+class EmailTokenDetail(ResponseModel):
+    """`membership_id` and `school_name` are set for an invitation."""
+
+    email: str
+    has_account: bool
+    membership_id: UUID | None
+    school_name: str | None
 
 
 class UserProfile(ResponseModel):
@@ -29,6 +70,7 @@ class Account(ResponseModel):
     id: UUID
     user: UserProfile | None
     memberships: list[OwnMembership]
+    can_create_organisation: bool
 
 
 class SignInResult(Account):

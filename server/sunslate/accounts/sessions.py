@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
+from sunslate.accounts.access import can_create_organisation
 from sunslate.accounts.schemas import Account, Credentials, SignInResult
 from sunslate.auth.models import AuthSession, User
 from sunslate.auth.tokens import generate_token, hash_token
@@ -51,8 +52,21 @@ def renew_session(session: AuthSession) -> Account:
     for membership in memberships:
         record_daily_sign_in(membership)
     return Account(
-        id=session.user_id or session.membership_id, user=session.user, memberships=memberships
+        id=session.user_id or session.membership_id,
+        user=session.user,
+        memberships=memberships,
+        can_create_organisation=can_create_organisation(session.user, memberships),
     )
+
+
+def revoke_other_sessions(session: AuthSession) -> None:
+    """Revoke the other sessions of the user, or of the access code, that `session` belongs to."""
+    has_same_principal = (
+        AuthSession.user_id == session.user_id
+        if session.user_id
+        else AuthSession.membership_id == session.membership_id
+    )
+    revoke_sessions(has_same_principal & (AuthSession.id != session.id))
 
 
 def revoke_sessions(condition: ColumnElement[bool]) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunslate.auth.models import User
@@ -95,6 +95,13 @@ class Membership(Record):
     user: Mapped[User | None] = relationship()
     organisation: Mapped[Organisation] = relationship()
     school: Mapped[School | None] = relationship()
+
+    @classmethod
+    def is_offered_to(cls, email: str) -> ColumnElement[bool]:
+        """Match the memberships that the owner of `email` has yet to accept."""
+        return and_(
+            cls.email == email, cls.user_id.is_(None), cls.status != MembershipStatus.REMOVED
+        )
 
     @property
     def schools(self) -> list[School]:

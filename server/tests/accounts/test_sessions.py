@@ -64,7 +64,10 @@ def test_membership_of_another_user_is_refused(teacher, student):
     assert client.get("/plans").json["code"] == "membership_required"
 
 
-def test_profile_update_stores_the_language(teacher_client):
-    teacher_client.patch("/profile", json={"language": "hi"})
+def test_sign_out_on_other_devices_keeps_only_this_session(teacher_client, teacher):
+    other_client = create_client(teacher)
 
-    assert teacher_client.post("/auth/renew").json["user"]["language"] == "hi"
+    teacher_client.post("/auth/sign-out-others")
+
+    assert other_client.get("/plans").status_code == 401
+    assert teacher_client.get("/plans").status_code == 200

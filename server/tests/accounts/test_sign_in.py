@@ -1,12 +1,9 @@
 from sqlalchemy import select
 
 from sunslate.auth.models import AuthSession
+from tests.support.accounts import sign_in
 from tests.support.client import create_client
-from tests.support.factories import PASSWORD, create_user
-
-
-def sign_in(client, email, password=PASSWORD):
-    return client.post("/auth/sign-in", json={"email": email, "password": password})
+from tests.support.factories import create_user
 
 
 def fail_sign_ins(client, email, attempt_count):
