@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
@@ -12,6 +13,7 @@ import { ClassListScreen } from '../screens/classes/ClassListScreen';
 import { StudentHomeScreen } from '../screens/home/StudentHomeScreen';
 import { TeacherHomeScreen } from '../screens/home/TeacherHomeScreen';
 import { PlanListScreen } from '../screens/plans/PlanListScreen';
+import { ReviseScreen } from '../screens/revise/ReviseScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Role } from '../services/api/schema';
 import { TabBar } from './TabBar';
@@ -20,6 +22,7 @@ export type TabParamList = {
   Home: undefined;
   Classes: undefined;
   Plans: undefined;
+  Revise: undefined;
   Settings: undefined;
 };
 
@@ -44,6 +47,8 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
   ],
   student: [
     { name: 'Home', icon: House, component: StudentHomeScreen },
+    { name: 'Classes', icon: UsersRound, component: ClassListScreen },
+    { name: 'Revise', icon: BookOpen, component: ReviseScreen },
     settingsTab,
   ],
   schoolManager: [settingsTab],

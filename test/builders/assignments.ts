@@ -28,6 +28,8 @@ export function buildStudentAssignment(
     schoolClass: buildClass(),
     objectives: '',
     activities: [buildActivity()],
+    isRequired: true,
+    removedActivities: [],
     progress: [],
     ...overrides,
   };

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, select
+from sqlalchemy import ColumnElement, and_, false, func, or_, select
 from sqlalchemy.orm import contains_eager
 
 from sunslate.assignments.models import Assignment
-from sunslate.classes.access import is_class_student
-from sunslate.classes.models import Class
+from sunslate.classes.access import get_class, is_class_student, is_class_teacher
+from sunslate.classes.models import Class, Enrolment
 from sunslate.clock import get_current_date
 from sunslate.errors import NotFoundError
 from sunslate.extensions import db
@@ -27,6 +27,21 @@ def is_assigned_to_student(membership: Membership) -> ColumnElement[bool]:
     )
 
 
+def was_activity_shown(school: School) -> ColumnElement[bool]:
+    """Join an assignment to its published activities, including those removed after it began."""
+    return and_(
+        Activity.plan_id == Assignment.plan_id,
+        Activity.published_at.is_not(None),
+        or_(
+            Activity.removed_at.is_(None),
+            and_(
+                Activity.removed_at >= Assignment.created_at,
+                func.timezone(school.timezone, Activity.removed_at) >= Assignment.start_date,
+            ),
+        ),
+    )
+
+
 def get_assignment(
     membership: Membership, assignment_id: UUID, is_allowed: ColumnElement[bool]
 ) -> Assignment:
@@ -42,6 +57,30 @@ def get_assignment(
 
 def get_student_assignment(membership: Membership, assignment_id: UUID) -> Assignment:
     return get_assignment(membership, assignment_id, is_assigned_to_student(membership))
+
+
+def get_taught_assignment(membership: Membership, assignment_id: UUID) -> Assignment:
+    is_taught = is_class_teacher(membership, Assignment.class_id)
+    return get_assignment(membership, assignment_id, is_taught)
+
+
+def get_attended_class(membership: Membership, class_id: UUID) -> Class:
+    return get_class(membership, class_id, is_class_student(membership, Class.id))
+
+
+def get_enrolled_student(school_class: Class, student_id: UUID) -> Membership:
+    student = db.session.scalar(
+        select(Membership)
+        .join(Enrolment)
+        .where(
+            Membership.id == student_id,
+            Enrolment.class_id == school_class.id,
+            Enrolment.unenrolled_at.is_(None),
+        )
+    )
+    if student is None:
+        raise NotFoundError("Student not found")
+    return student
 
 
 def get_published_activity(assignment: Assignment, activity_id: UUID) -> Activity:

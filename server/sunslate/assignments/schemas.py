@@ -6,7 +6,7 @@ from pydantic import AwareDatetime, Field
 
 from sunslate.classes.schemas import ClassSummary, TimetableSlotDetail
 from sunslate.plans.schemas import MAX_DURATION_SECONDS, ActivityDetail, ActivitySummary
-from sunslate.schemas import Page, RequestModel, ResponseModel
+from sunslate.schemas import Page, PageQuery, RequestModel, ResponseModel, Title
 from sunslate.schools.schemas import MembershipName
 
 Second = Annotated[int, Field(ge=0, le=MAX_DURATION_SECONDS)]
@@ -15,11 +15,18 @@ Deadline = Annotated[
 ]
 
 
-class AssignmentCreation(RequestModel):
+class AssignmentDates(RequestModel):
+    start_date: date = Field(gt=date(2000, 1, 1))
+    due_at: Deadline
+
+
+class AssignmentCreation(AssignmentDates):
     plan_id: UUID
     class_ids: list[UUID] = Field(min_length=1, max_length=50)
-    start_date: date
-    due_at: Deadline
+
+
+class AssignablePlanQuery(PageQuery):
+    search: Title = ""
 
 
 class ProgressReport(RequestModel):
@@ -43,6 +50,17 @@ class AssignmentList(ResponseModel):
     items: list[AssignmentSummary]
 
 
+class AssignablePlan(ResponseModel):
+    id: UUID
+    title: str
+    subject: str
+    grade: str
+
+
+class AssignablePlanPage(Page):
+    items: list[AssignablePlan]
+
+
 class Progress(ResponseModel):
     assignment_id: UUID
     activity_id: UUID
@@ -54,10 +72,26 @@ class Progress(ResponseModel):
 
 
 class StudentAssignment(AssignmentSummary):
+    """`isRequired` is false if the assignment was due before the student's enrolment."""
+
     school_class: ClassSummary
     objectives: str
+    is_required: bool
     activities: list[ActivityDetail]
+    removed_activities: list[ActivityDetail]
     progress: list[Progress]
+
+
+class AssignmentProgress(ResponseModel):
+    """The counts are of the home activities that are required of the student."""
+
+    assignment: AssignmentSummary
+    completed_count: int
+    required_count: int
+
+
+class AssignmentProgressPage(Page):
+    items: list[AssignmentProgress]
 
 
 class DueActivity(ResponseModel):
@@ -79,6 +113,18 @@ class AssignmentCompletion(ResponseModel):
 class StudentCompletion(ResponseModel):
     student: MembershipName
     completion_percent: float | None
+
+
+class StudentProgress(StudentCompletion):
+    """An activity that the student has not opened is absent from `percentByActivity`."""
+
+    percent_by_activity: dict[UUID, int]
+
+
+class AssignmentReport(AssignmentCompletion):
+    school_class: ClassSummary
+    activities: list[ActivitySummary]
+    students: list[StudentProgress]
 
 
 class ClassCompletion(ResponseModel):

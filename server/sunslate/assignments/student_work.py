@@ -1,9 +1,9 @@
 """Assignments as one student sees them."""
 
-from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, defer, joinedload
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import contains_eager, defer, joinedload, selectinload
 
-from sunslate.assignments.access import is_assigned_to_student
+from sunslate.assignments.access import is_assigned_to_student, was_activity_shown
 from sunslate.assignments.completion import (
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
@@ -11,6 +11,8 @@ from sunslate.assignments.completion import (
 )
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.assignments.schemas import (
+    AssignmentProgress,
+    AssignmentProgressPage,
     AssignmentSummary,
     DueActivity,
     DueActivityPage,
@@ -23,18 +25,23 @@ from sunslate.schemas import PageQuery
 from sunslate.schools.models import Membership
 
 
-def list_due_activities(student: Membership, query: PageQuery) -> DueActivityPage:
-    """List the student's incomplete home activities, earliest due date first."""
+def is_required_of_student(student: Membership) -> ColumnElement[bool]:
+    return and_(IS_REQUIRED_OF_ENROLMENT, Enrolment.student_id == student.id)
+
+
+def list_due_activities(
+    student: Membership, query: PageQuery, school_class: Class | None = None
+) -> DueActivityPage:
+    """List the incomplete home activities of `school_class`, or else of every active class."""
     statement = (
         select(Assignment, Activity, ActivityProgress.percent)
         .join(Assignment.school_class)
         .join(Activity, IS_REQUIRED_ACTIVITY)
-        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
+        .join(Enrolment, is_required_of_student(student))
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(
             is_assigned_to_student(student),
-            Enrolment.student_id == student.id,
-            Class.archived_at.is_(None),
+            Class.id == school_class.id if school_class else Class.archived_at.is_(None),
             ActivityProgress.completed_at.is_(None),
         )
         .options(
@@ -57,17 +64,53 @@ def list_due_activities(student: Membership, query: PageQuery) -> DueActivityPag
     return DueActivityPage(items=items, next_offset=next_offset)
 
 
+def list_class_assignments(
+    student: Membership, school_class: Class, query: PageQuery
+) -> AssignmentProgressPage:
+    statement = (
+        select(Assignment, func.count(ActivityProgress.completed_at), func.count(Activity.id))
+        .outerjoin(Enrolment, is_required_of_student(student))
+        .outerjoin(Activity, and_(IS_REQUIRED_ACTIVITY, Enrolment.id.is_not(None)))
+        .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
+        .where(Assignment.class_id == school_class.id, is_assigned_to_student(student))
+        .options(selectinload(Assignment.plan))
+        .group_by(Assignment.id)
+        .order_by(Assignment.start_date.desc(), Assignment.created_at.desc(), Assignment.id)
+    )
+    rows, next_offset = query.split_rows(db.session.execute(query.limit_statement(statement)).all())
+    items = [
+        AssignmentProgress(
+            assignment=assignment, completed_count=completed_count, required_count=required_count
+        )
+        for assignment, completed_count, required_count in rows
+    ]
+    return AssignmentProgressPage(items=items, next_offset=next_offset)
+
+
 def build_student_assignment(student: Membership, assignment: Assignment) -> StudentAssignment:
+    activities = db.session.scalars(
+        select(Activity)
+        .join(Assignment, was_activity_shown(student.require_school()))
+        .where(Assignment.id == assignment.id)
+        .order_by(Activity.order)
+    ).all()
     progress = db.session.scalars(
         select(ActivityProgress).where(
             ActivityProgress.assignment_id == assignment.id,
             ActivityProgress.student_id == student.id,
         )
     ).all()
+    enrolment_id = db.session.scalar(
+        select(Enrolment.id)
+        .join(Assignment, is_required_of_student(student))
+        .where(Assignment.id == assignment.id)
+    )
     return StudentAssignment(
         **dict(AssignmentSummary.model_validate(assignment)),
         school_class=assignment.school_class,
         objectives=assignment.plan.objectives,
-        activities=[activity for activity in assignment.plan.activities if activity.is_published],
+        is_required=enrolment_id is not None,
+        activities=[activity for activity in activities if activity.removed_at is None],
+        removed_activities=[activity for activity in activities if activity.removed_at],
         progress=progress,
     )

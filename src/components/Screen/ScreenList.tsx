@@ -6,12 +6,14 @@ import { spacing, useTheme } from '../../theme';
 import { ListCardCell } from '../ListCard/ListCardCell';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
-interface ScreenListProps<Item> extends ScrollOptions {
+export interface ScreenListProps<Item> extends ScrollOptions {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement;
+  /** Pass false for rows that draw their own cards. */
+  isCard?: boolean;
   /** An infinite query, whose next page is fetched near the end of the list. */
   pagination?: Pick<
     UseInfiniteQueryResult,
@@ -26,6 +28,7 @@ export function ScreenList<Item>({
   renderRow,
   emptyState,
   header,
+  isCard = true,
   pagination,
   ...scrollOptions
 }: ScreenListProps<Item>): ReactElement {
@@ -43,11 +46,15 @@ export function ScreenList<Item>({
       {...scrollProps}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <ListCardCell index={index} rowCount={items.length}>
-          {renderRow(item)}
-        </ListCardCell>
-      )}
+      renderItem={({ item, index }) =>
+        isCard ? (
+          <ListCardCell index={index} rowCount={items.length}>
+            {renderRow(item)}
+          </ListCardCell>
+        ) : (
+          renderRow(item)
+        )
+      }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

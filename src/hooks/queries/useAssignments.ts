@@ -1,28 +1,34 @@
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type {
-  AssignmentCreation,
-  AssignmentList,
+  AssignmentProgress,
+  AssignmentReport,
   DueActivity,
   StudentAssignment,
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
-import { classKeys } from './useClasses';
 
 export const assignmentKeys = {
   all: ['assignments'] as const,
   dueActivities: () => [...assignmentKeys.all, 'dueActivities'] as const,
+  studentDueActivities: (classId: string, studentId: string) =>
+    [...assignmentKeys.dueActivities(), classId, studentId] as const,
   detail: (assignmentId: string) =>
     [...assignmentKeys.all, 'detail', assignmentId] as const,
+  report: (assignmentId: string) =>
+    [...assignmentKeys.all, 'report', assignmentId] as const,
+  byClass: (classId: string) =>
+    [...assignmentKeys.all, 'byClass', classId] as const,
+  byPlan: (planId: string) =>
+    [...assignmentKeys.all, 'byPlan', planId] as const,
+  assignablePlans: (classId: string, search: string) =>
+    [...assignmentKeys.all, 'assignablePlans', classId, search] as const,
 };
 
 export function useDueActivities(): UseInfiniteQueryResult<DueActivity[]> {
@@ -33,6 +39,39 @@ export function useDueActivities(): UseInfiniteQueryResult<DueActivity[]> {
       api.get('/due-activities', { query: { offset: pageParam } }),
     ...offsetPagination,
     select: flattenPages<DueActivity>,
+  });
+}
+
+export function useStudentDueActivities(
+  classId: string,
+  studentId: string,
+): UseInfiniteQueryResult<DueActivity[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: assignmentKeys.studentDueActivities(classId, studentId),
+    queryFn: ({ pageParam }) =>
+      api.get('/classes/{class_id}/students/{student_id}/due-activities', {
+        path: { class_id: classId, student_id: studentId },
+        query: { offset: pageParam },
+      }),
+    ...offsetPagination,
+    select: flattenPages<DueActivity>,
+  });
+}
+
+export function useClassAssignments(
+  classId: string,
+): UseInfiniteQueryResult<AssignmentProgress[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: assignmentKeys.byClass(classId),
+    queryFn: ({ pageParam }) =>
+      api.get('/classes/{class_id}/assignments', {
+        path: { class_id: classId },
+        query: { offset: pageParam },
+      }),
+    ...offsetPagination,
+    select: flattenPages<AssignmentProgress>,
   });
 }
 
@@ -49,16 +88,15 @@ export function useAssignment(
   });
 }
 
-export function useAssignPlan(): UseMutationResult<
-  AssignmentList,
-  Error,
-  AssignmentCreation
-> {
+export function useAssignmentReport(
+  assignmentId: string,
+): UseQueryResult<AssignmentReport> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: body => api.post('/assignments', { body }),
-    onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: classKeys.all }),
+  return useQuery({
+    queryKey: assignmentKeys.report(assignmentId),
+    queryFn: () =>
+      api.get('/assignments/{assignment_id}/report', {
+        path: { assignment_id: assignmentId },
+      }),
   });
 }

@@ -28,6 +28,12 @@ export function useClasses(): UseQueryResult<ClassOverview[]> {
   });
 }
 
+export function useClassOverview(classId: string): ClassOverview | undefined {
+  return useClasses().data?.find(
+    ({ schoolClass }) => schoolClass.id === classId,
+  );
+}
+
 export function useClassCompletion(
   classId: string,
 ): UseQueryResult<ClassCompletion> {

@@ -7,7 +7,9 @@ import media from './media.json';
 import notifications from './notifications.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
+import revise from './revise.json';
 import settings from './settings.json';
+import study from './study.json';
 import viewer from './viewer.json';
 
 export const en = {
@@ -20,6 +22,8 @@ export const en = {
   notifications,
   planEditor,
   plans,
+  revise,
   settings,
+  study,
   viewer,
 };

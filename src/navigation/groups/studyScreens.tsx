@@ -1,12 +1,21 @@
 import { ActivityViewerScreen } from '../../screens/activityViewer/ActivityViewerScreen';
+import { AssignmentScreen } from '../../screens/assignment/AssignmentScreen';
+import { DueActivitiesScreen } from '../../screens/home/DueActivitiesScreen';
+import { StudentClassScreen } from '../../screens/studentClass/StudentClassScreen';
 import { Stack } from './Stack';
 
 export type StudyParamList = {
+  DueActivities: undefined;
+  StudentClass: { classId: string };
+  Assignment: { assignmentId: string };
   ActivityViewer: { assignmentId: string; activityId: string };
 };
 
 export const studyScreens = (
   <Stack.Group>
+    <Stack.Screen name="DueActivities" component={DueActivitiesScreen} />
+    <Stack.Screen name="StudentClass" component={StudentClassScreen} />
+    <Stack.Screen name="Assignment" component={AssignmentScreen} />
     <Stack.Screen name="ActivityViewer" component={ActivityViewerScreen} />
   </Stack.Group>
 );

@@ -21,8 +21,7 @@ function isScrolledToEnd({
 
 export function PrereadContent({
   activity,
-  progress,
-  onProgress,
+  onComplete,
 }: ActivityContentProps): ReactElement {
   return (
     <ScreenScrollView
@@ -30,8 +29,8 @@ export function PrereadContent({
       isRefreshable={false}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
-        if (!progress?.completedAt && isScrolledToEnd(nativeEvent)) {
-          onProgress(100);
+        if (isScrolledToEnd(nativeEvent)) {
+          onComplete?.();
         }
       }}
     >

@@ -1,8 +1,12 @@
 import type { ReportProgress } from '../../hooks/queries/useProgress';
 import type { ActivityDetail, Progress } from '../../services/api/schema';
 
+/** A teacher's preview passes `activity` alone, and so records nothing. */
 export interface ActivityContentProps {
   activity: ActivityDetail;
-  progress: Progress | undefined;
-  onProgress: ReportProgress;
+  assignmentId?: string;
+  progress?: Progress;
+  onProgress?: ReportProgress;
+  /** Completes the activity. It does nothing if the activity is already complete. */
+  onComplete?: () => void;
 }

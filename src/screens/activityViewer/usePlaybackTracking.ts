@@ -20,7 +20,7 @@ interface PlaybackTracking {
 /** Reports playback at an interval, on completion, at the end of the video and on unmount. */
 export function usePlaybackTracking(
   progress: Progress | undefined,
-  reportProgress: ReportProgress,
+  reportProgress: ReportProgress | undefined,
 ): PlaybackTracking {
   const [tracker] = useState(
     () =>
@@ -34,7 +34,7 @@ export function usePlaybackTracking(
   const percent = Math.max(trackedPercent, progress?.percent ?? 0);
 
   const reportPlayback = useThrottledCallback(() => {
-    reportProgress(
+    reportProgress?.(
       Math.max(percent, tracker.calculatePercent(durationSec.current)),
       {
         playedRanges: tracker.listRanges(),

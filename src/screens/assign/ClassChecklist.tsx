@@ -1,24 +1,36 @@
+import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '../../components/Badge';
 import { ClassTile } from '../../components/ClassTile';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { usePlanAssignments } from '../../hooks/queries/useAssigning';
 import { useClasses } from '../../hooks/queries/useClasses';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { ClassOverview } from '../../services/api/schema';
 import type { AssignmentForm } from './assignmentForm';
+
+interface ClassChecklistProps {
+  control: Control<AssignmentForm>;
+  planId: string;
+}
 
 export function ClassChecklist({
   control,
-}: {
-  control: Control<AssignmentForm>;
-}): ReactElement {
+  planId,
+}: ClassChecklistProps): ReactElement {
   const { t } = useTranslation();
+  const dates = useDateFormatter();
   const classesQuery = useClasses();
+  const { data: assignments = [] } = usePlanAssignments(planId);
   const { field, fieldState } = useController({ control, name: 'classIds' });
   const selectedIds = field.value;
 
@@ -27,6 +39,41 @@ export function ClassChecklist({
       selectedIds.includes(classId)
         ? selectedIds.filter(id => id !== classId)
         : [...selectedIds, classId],
+    );
+  }
+
+  function renderRow({
+    schoolClass,
+    studentCount,
+  }: ClassOverview): ReactElement {
+    const assignment = assignments.find(
+      ({ classId }) => classId === schoolClass.id,
+    );
+    const tile = <ClassTile schoolClass={schoolClass} />;
+    const isSelected = selectedIds.includes(schoolClass.id);
+    // A class selected before `assignments` loaded keeps its checkbox, so that it can be cleared.
+    return assignment && !isSelected ? (
+      <ListRow
+        key={schoolClass.id}
+        leading={tile}
+        title={schoolClass.name}
+        subtitle={t('classes.detail.due', {
+          date: dates.formatDate(assignment.dueAt),
+        })}
+        trailing={
+          <Badge tone="green" icon={Check} label={t('assign.assigned')} />
+        }
+      />
+    ) : (
+      <OptionRow
+        key={schoolClass.id}
+        role="checkbox"
+        leading={tile}
+        title={schoolClass.name}
+        subtitle={t('classes.studentCount', { count: studentCount })}
+        isSelected={isSelected}
+        onPress={() => toggleClass(schoolClass.id)}
+      />
     );
   }
 
@@ -42,19 +89,7 @@ export function ClassChecklist({
               message={t('classes.empty.message')}
             />
           ) : (
-            <ListCard>
-              {overviews.map(({ schoolClass, studentCount }) => (
-                <OptionRow
-                  key={schoolClass.id}
-                  role="checkbox"
-                  leading={<ClassTile schoolClass={schoolClass} />}
-                  title={schoolClass.name}
-                  subtitle={t('classes.studentCount', { count: studentCount })}
-                  isSelected={selectedIds.includes(schoolClass.id)}
-                  onPress={() => toggleClass(schoolClass.id)}
-                />
-              ))}
-            </ListCard>
+            <ListCard>{overviews.map(renderRow)}</ListCard>
           )
         }
       </QueryBoundary>

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
+import type { AssignmentDates } from '../../services/api/schema';
+import type { DateFormatter } from '../../utils/DateFormatter';
 import { translateIssue } from '../../utils/validation';
 
-export const assignmentFormSchema = z
+export const datesFormSchema = z
   .object({
-    classIds: z
-      .array(z.string())
-      .min(1, translateIssue('assign.classRequired')),
     startDate: z.iso.date(),
     dueDate: z.iso.date(),
     dueTime: z.iso.time(),
@@ -16,4 +15,16 @@ export const assignmentFormSchema = z
     path: ['dueDate'],
   });
 
+export const assignmentFormSchema = datesFormSchema.safeExtend({
+  classIds: z.array(z.string()).min(1, translateIssue('assign.classRequired')),
+});
+
+export type DatesForm = z.infer<typeof datesFormSchema>;
 export type AssignmentForm = z.infer<typeof assignmentFormSchema>;
+
+export function buildAssignmentDates(
+  { startDate, dueDate, dueTime }: DatesForm,
+  dates: DateFormatter,
+): AssignmentDates {
+  return { startDate, dueAt: dates.buildTimestamp(dueDate, dueTime) };
+}

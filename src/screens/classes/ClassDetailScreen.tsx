@@ -1,21 +1,18 @@
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Panes } from '../../components/Panes';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useClassCompletion } from '../../hooks/queries/useClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
 import { AssignmentsSection } from './AssignmentsSection';
+import { ClassDetailSkeleton } from './ClassDetailSkeleton';
 import { StudentsSection } from './StudentsSection';
 
 export function ClassDetailScreen({
   route,
-  navigation,
 }: MainScreenProps<'ClassDetail'>): ReactElement {
   const { t } = useTranslation();
   const completionQuery = useClassCompletion(route.params.classId);
@@ -31,26 +28,11 @@ export function ClassDetailScreen({
           data.schoolClass.term,
         )
       }
-      mainAction={
-        data && (
-          <Button
-            variant="accent"
-            icon={Send}
-            label={t('classes.detail.assignPlan')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Plans' })}
-          />
-        )
-      }
     >
       <ScreenScrollView>
         <QueryBoundary
           query={completionQuery}
-          skeleton={
-            <Panes
-              start={<ListSkeleton rowCount={3} />}
-              end={<ListSkeleton rowCount={8} />}
-            />
-          }
+          skeleton={<ClassDetailSkeleton />}
         >
           {completion => (
             <Panes

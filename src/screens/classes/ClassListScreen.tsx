@@ -8,6 +8,8 @@ import { Grid } from '../../components/Grid';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useClasses } from '../../hooks/queries/useClasses';
+import { useMembership } from '../../hooks/useSession';
+import type { ClassOverview } from '../../services/api/schema';
 import { ClassCard } from './ClassCard';
 import { ClassGridSkeleton } from './ClassGridSkeleton';
 
@@ -17,6 +19,17 @@ export function ClassListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const classesQuery = useClasses();
+  const isStudent = useMembership().role === 'student';
+
+  function getBadgeLabel({
+    schoolClass,
+    teachers,
+    studentCount,
+  }: ClassOverview): string {
+    return isStudent
+      ? (teachers[0]?.displayName ?? schoolClass.term)
+      : t('classes.studentCount', { count: studentCount });
+  }
 
   return (
     <TabScreen title={t('common.tabs.Classes')}>
@@ -38,13 +51,14 @@ export function ClassListScreen(): ReactElement {
                   <ClassCard
                     key={overview.schoolClass.id}
                     overview={overview}
-                    badgeLabel={t('classes.studentCount', {
-                      count: overview.studentCount,
-                    })}
+                    badgeLabel={getBadgeLabel(overview)}
                     onPress={() =>
-                      navigation.navigate('ClassDetail', {
-                        classId: overview.schoolClass.id,
-                      })
+                      navigation.navigate(
+                        isStudent ? 'StudentClass' : 'ClassDetail',
+                        {
+                          classId: overview.schoolClass.id,
+                        },
+                      )
                     }
                   />
                 ))}

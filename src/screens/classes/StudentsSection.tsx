@@ -1,26 +1,41 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import type { ClassCompletion } from '../../services/api/schema';
+import type {
+  ClassCompletion,
+  MembershipName,
+} from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
+import { formatPercent } from '../../utils/format';
 import { CompletionMeter } from './CompletionMeter';
+import { StudentSheet } from './StudentSheet';
 
 export function StudentsSection({
   completion,
 }: {
-  completion: ClassCompletion;
+  completion: Omit<ClassCompletion, 'assignments'>;
 }): ReactElement {
   const { t } = useTranslation();
   const tone = getSubjectTone(completion.schoolClass.subject);
+  const [selectedStudent, setSelectedStudent] = useState<MembershipName>();
+  const overallBadge = completion.completionPercent !== null && (
+    <Badge
+      tone={tone}
+      label={t('classes.homeworkDone', {
+        percent: formatPercent(completion.completionPercent),
+      })}
+    />
+  );
 
   return (
-    <Section title={t('classes.detail.students')}>
+    <Section title={t('classes.detail.students')} trailing={overallBadge}>
       {completion.students.length === 0 ? (
         <EmptyState
           isCompact
@@ -38,9 +53,17 @@ export function StudentsSection({
               trailing={
                 <CompletionMeter percent={completionPercent} tone={tone} />
               }
+              onPress={() => setSelectedStudent(student)}
             />
           ))}
         </ListCard>
+      )}
+      {selectedStudent && (
+        <StudentSheet
+          schoolClass={completion.schoolClass}
+          student={selectedStudent}
+          onClose={() => setSelectedStudent(undefined)}
+        />
       )}
     </Section>
   );

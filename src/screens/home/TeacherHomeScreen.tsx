@@ -32,8 +32,13 @@ export function TeacherHomeScreen(): ReactElement {
       <ScreenScrollView>
         <Panes
           startFraction={0.6}
-          start={<TodayClassesSection />}
-          end={<RecentPlansSection />}
+          start={
+            <>
+              <TodayClassesSection />
+              <RecentPlansSection />
+            </>
+          }
+          end={null}
         />
       </ScreenScrollView>
     </TabScreen>

@@ -43,3 +43,41 @@ def build_class_list_request(_scenario):
 @define_access("GET /classes/{class_id}/completion", Target.RECORD, CLASS_TEACHER)
 def build_completion_request(scenario):
     return {"path": f"/classes/{scenario.school_class.id}/completion"}
+
+
+@define_access("GET /classes/{class_id}/assignments", Target.RECORD, CLASS_STUDENT)
+def build_class_assignments_request(scenario):
+    assign_new_plan(scenario)
+    return {"path": f"/classes/{scenario.school_class.id}/assignments"}
+
+
+@define_access("GET /classes/{class_id}/assignable-plans", Target.RECORD, CLASS_TEACHER)
+def build_assignable_plans_request(scenario):
+    create_published_plan(scenario.teacher)
+    return {"path": f"/classes/{scenario.school_class.id}/assignable-plans"}
+
+
+@define_access(
+    "GET /classes/{class_id}/students/{student_id}/due-activities", Target.RECORD, CLASS_TEACHER
+)
+def build_student_due_activities_request(scenario):
+    class_path = f"/classes/{scenario.school_class.id}"
+    return {"path": f"{class_path}/students/{scenario.student.id}/due-activities"}
+
+
+@define_access("GET /assignments/{assignment_id}/report", Target.RECORD, CLASS_TEACHER)
+def build_report_request(scenario):
+    return {"path": f"/assignments/{assign_new_plan(scenario).id}/report"}
+
+
+@define_access("PUT /assignments/{assignment_id}/dates", Target.RECORD, CLASS_TEACHER)
+def build_dates_request(scenario):
+    return {
+        "path": f"/assignments/{assign_new_plan(scenario).id}/dates",
+        "json": {"startDate": "2099-03-01", "dueAt": "2099-03-03T18:29:00Z"},
+    }
+
+
+@define_access("GET /plans/{plan_id}/assignments", Target.RECORD, CLASS_TEACHER)
+def build_plan_assignments_request(scenario):
+    return {"path": f"/plans/{assign_new_plan(scenario).plan_id}/assignments"}

@@ -1,0 +1,41 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenScrollView } from '../../components/Screen';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { showErrorToast } from '../../store/toastStore';
+import type { ActivityContentProps } from './types';
+
+export function LinkContent({
+  activity: { linkUrl, title },
+  onComplete,
+}: ActivityContentProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <ScreenScrollView isNarrow isRefreshable={false}>
+      <EmptyState
+        icon={Link}
+        title={linkUrl ? new URL(linkUrl).hostname : title}
+        message={t(isOnline ? 'viewer.linkHint' : 'viewer.linkOffline')}
+      >
+        {linkUrl && (
+          <Button
+            icon={ExternalLink}
+            label={t('viewer.openLink')}
+            isDisabled={!isOnline}
+            onPress={() =>
+              Linking.openURL(linkUrl).then(onComplete, showErrorToast)
+            }
+          />
+        )}
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

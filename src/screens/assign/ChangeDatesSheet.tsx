@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Sheet } from '../../components/Sheet';
+import { useChangeAssignmentDates } from '../../hooks/queries/useAssigning';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { AssignmentSummary } from '../../services/api/schema';
+import { showToast } from '../../store/toastStore';
+import { AssignmentDateFields } from './AssignmentDateFields';
+import { buildAssignmentDates, datesFormSchema } from './assignmentForm';
+
+interface ChangeDatesSheetProps {
+  assignment: AssignmentSummary;
+  onClose: () => void;
+}
+
+/** Mount it to open it, so that each use starts from the saved dates. */
+export function ChangeDatesSheet({
+  assignment,
+  onClose,
+}: ChangeDatesSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const change = useChangeAssignmentDates(assignment.id);
+  const dueAt = dates.parse(assignment.dueAt);
+  const form = useForm({
+    resolver: zodResolver(datesFormSchema),
+    defaultValues: {
+      startDate: assignment.startDate,
+      dueDate: dueAt.format('YYYY-MM-DD'),
+      dueTime: dueAt.format('HH:mm'),
+    },
+  });
+
+  const submitForm = form.handleSubmit(values => {
+    change.mutate(buildAssignmentDates(values, dates), {
+      onSuccess: () => {
+        showToast(t('assign.datesChanged'));
+        onClose();
+      },
+    });
+  });
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('assign.changeDates')}
+      subtitle={assignment.title}
+      footer={
+        <>
+          <ErrorBanner error={change.error} />
+          <Button
+            variant="accent"
+            label={t('common.save')}
+            isBusy={change.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <AssignmentDateFields />
+      </FormProvider>
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import {
+  renderInScrollView,
+  ScreenList,
+  StackScreen,
+} from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Tile } from '../../components/Tile';
+import { useAssignablePlans } from '../../hooks/queries/useAssigning';
+import { useClassOverview } from '../../hooks/queries/useClasses';
+import type { MainScreenProps } from '../../navigation/types';
+import type { AssignablePlan } from '../../services/api/schema';
+import { getSubjectTone } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import { NewPlanButton } from '../plans/NewPlanButton';
+import { AssignPlanSheet } from './AssignPlanSheet';
+
+const SEARCH_DELAY_MS = 300;
+
+export function ChoosePlanScreen({
+  route,
+  navigation,
+}: MainScreenProps<'ChoosePlan'>): ReactElement {
+  const { t } = useTranslation();
+  const { classId } = route.params;
+  const overview = useClassOverview(classId);
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const plansQuery = useAssignablePlans(classId, search);
+  const [selectedPlan, setSelectedPlan] = useState<AssignablePlan>();
+
+  return (
+    <StackScreen
+      title={t('assign.choosePlan')}
+      subtitle={overview?.schoolClass.name}
+      toolbar={
+        <SearchField
+          label={t('assign.searchPlans')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <QueryBoundary query={plansQuery} renderFallback={renderInScrollView}>
+        {plans => (
+          <ScreenList
+            items={plans}
+            pagination={plansQuery}
+            getKey={plan => plan.id}
+            renderRow={plan => (
+              <ListRow
+                leading={
+                  <Tile
+                    icon={NotebookPen}
+                    tone={getSubjectTone(plan.subject)}
+                  />
+                }
+                title={plan.title}
+                subtitle={joinDetails(
+                  plan.subject,
+                  plan.grade && t('common.gradeName', { grade: plan.grade }),
+                )}
+                onPress={() => setSelectedPlan(plan)}
+              />
+            )}
+            emptyState={
+              <EmptyState
+                icon={NotebookPen}
+                title={t(search === '' ? 'assign.noPlans' : 'assign.noMatches')}
+                message={t('assign.noPlansMessage')}
+              >
+                <NewPlanButton variant="primary" />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryBoundary>
+      {selectedPlan && (
+        <AssignPlanSheet
+          plan={selectedPlan}
+          initialClassIds={[classId]}
+          onAssigned={() => navigation.goBack()}
+          onClose={() => setSelectedPlan(undefined)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { Section } from '../../components/Section';
+import type { AssignmentReport } from '../../services/api/schema';
+import { ActivityCompletionRow } from './ActivityCompletionRow';
+
+export function ActivitiesSection({
+  report: { activities, students },
+}: {
+  report: AssignmentReport;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('classes.homework')}>
+      {activities.length === 0 ? (
+        <EmptyState
+          isCompact
+          icon={House}
+          title={t('classes.report.noHomework')}
+          message={t('classes.report.noHomeworkMessage')}
+        />
+      ) : (
+        <ListCard>
+          {activities.map(activity => (
+            <ActivityCompletionRow
+              key={activity.id}
+              activity={activity}
+              students={students}
+            />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

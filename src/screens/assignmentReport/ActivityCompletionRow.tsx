@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityTile } from '../../components/ActivityTile';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type {
+  ActivitySummary,
+  StudentProgress,
+} from '../../services/api/schema';
+import { formatPercent } from '../../utils/format';
+
+interface ActivityCompletionRowProps {
+  activity: ActivitySummary;
+  students: StudentProgress[];
+}
+
+/** Opens the list of the students who have not completed `activity`. */
+export function ActivityCompletionRow({
+  activity,
+  students,
+}: ActivityCompletionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const incomplete = students
+    .map(({ student, percentByActivity }) => ({
+      student,
+      percent: percentByActivity[activity.id] ?? 0,
+    }))
+    .filter(({ percent }) => percent < 100);
+  const incompleteLabel = t('classes.report.incompleteCount', {
+    count: incomplete.length,
+  });
+
+  return (
+    <>
+      <ListRow
+        leading={<ActivityTile type={activity.type} />}
+        title={activity.title}
+        subtitle={t('study.doneCount', {
+          completedCount: students.length - incomplete.length,
+          requiredCount: students.length,
+        })}
+        trailing={
+          incomplete.length > 0 && (
+            <Badge tone="amber" label={incompleteLabel} />
+          )
+        }
+        onPress={incomplete.length > 0 ? sheet.open : undefined}
+      />
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={activity.title}
+        subtitle={incompleteLabel}
+      >
+        <ListCard>
+          {incomplete.map(({ student, percent }) => (
+            <ListRow
+              key={student.id}
+              leading={<Avatar name={student.displayName} />}
+              title={student.displayName}
+              trailing={
+                percent > 0 ? (
+                  <Badge
+                    tone="amber"
+                    label={t('viewer.watched', {
+                      percent: formatPercent(percent),
+                    })}
+                  />
+                ) : (
+                  <Badge label={t('classes.report.notStarted')} />
+                )
+              }
+            />
+          ))}
+        </ListCard>
+      </Sheet>
+    </>
+  );
+}

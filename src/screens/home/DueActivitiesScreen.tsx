@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '../../components/QueryBoundary';
+import {
+  renderInScrollView,
+  ScreenList,
+  StackScreen,
+} from '../../components/Screen';
+import { useDueActivities } from '../../hooks/queries/useAssignments';
+import { CaughtUpState } from './CaughtUpState';
+import { DueActivityRow, getDueActivityKey } from './DueActivityRow';
+
+export function DueActivitiesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dueQuery = useDueActivities();
+
+  return (
+    <StackScreen title={t('home.dueSoon')}>
+      <QueryBoundary query={dueQuery} renderFallback={renderInScrollView}>
+        {dueActivities => (
+          <ScreenList
+            items={dueActivities}
+            pagination={dueQuery}
+            getKey={getDueActivityKey}
+            renderRow={dueActivity => (
+              <DueActivityRow dueActivity={dueActivity} />
+            )}
+            emptyState={<CaughtUpState />}
+          />
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipTabs } from '../../components/ChipTabs';
+import { useReviseClasses } from '../../hooks/queries/useRevise';
+import type { ClassSummary } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+
+const ALL_CLASSES = 'all';
+
+interface ClassFilterProps {
+  classId: string | undefined;
+  onChange: (classId: string | undefined) => void;
+}
+
+/** Returns the subject, or the name and term if another of `classes` has the same subject. */
+function getClassLabel(
+  { id, subject, name, term }: ClassSummary,
+  classes: ClassSummary[],
+): string {
+  return classes.some(other => other.id !== id && other.subject === subject)
+    ? joinDetails(name, term)
+    : subject;
+}
+
+export function ClassFilter({
+  classId,
+  onChange,
+}: ClassFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: classes = [] } = useReviseClasses();
+  return (
+    <ChipTabs
+      options={[
+        { value: ALL_CLASSES, label: t('revise.allClasses') },
+        ...classes.map(schoolClass => ({
+          value: schoolClass.id,
+          label: getClassLabel(schoolClass, classes),
+        })),
+      ]}
+      value={classId ?? ALL_CLASSES}
+      onChange={value => onChange(value === ALL_CLASSES ? undefined : value)}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, TabScreen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useReviseItems } from '../../hooks/queries/useRevise';
+import { ClassFilter } from './ClassFilter';
+import { ReviseFeed } from './ReviseFeed';
+
+const SEARCH_DELAY_MS = 300;
+
+export function ReviseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [classId, setClassId] = useState<string>();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const itemsQuery = useReviseItems({ classId, search });
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    setSearchText('');
+  }
+
+  const emptyState =
+    search === '' ? (
+      <EmptyState
+        icon={BookOpen}
+        title={t('revise.empty')}
+        message={t('revise.emptyMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={t('revise.noMatches')}
+        message={t('revise.noMatchesMessage')}
+      />
+    );
+
+  return (
+    <TabScreen
+      overline={t('revise.overline')}
+      title={t('common.tabs.Revise')}
+      actions={
+        <IconButton
+          icon={Search}
+          label={t('revise.search')}
+          isSelected={isSearchOpen}
+          onPress={toggleSearch}
+        />
+      }
+      toolbar={
+        <>
+          {isSearchOpen && (
+            <SearchField
+              autoFocus
+              label={t('revise.searchLabel')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+          <ClassFilter classId={classId} onChange={setClassId} />
+        </>
+      }
+    >
+      <QueryBoundary query={itemsQuery} renderFallback={renderInScrollView}>
+        {items => (
+          <ReviseFeed
+            items={items}
+            pagination={itemsQuery}
+            emptyState={emptyState}
+          />
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
+}
