@@ -41,7 +41,11 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
   return {
     id: 'plan-1',
     schoolId: 'school-1',
+    schoolName: 'Riverside School',
     ownerId: 'teacher-membership',
+    ownerName: 'Meera Iyer',
+    permission: 'owner',
+    isInLibrary: false,
     title: 'Fractions',
     subject: 'Maths',
     grade: '8',

@@ -297,11 +297,16 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_in_library", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("last_save_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "status = 'draft' OR title <> ''", name=op.f("ck_lesson_plans_published_has_title")
+        ),
+        sa.CheckConstraint(
+            "status = 'published' OR NOT is_in_library",
+            name=op.f("ck_lesson_plans_library_is_published"),
         ),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["memberships.id"], name=op.f("fk_lesson_plans_owner_id")
@@ -554,6 +559,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
     )
     op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
+    op.create_table(
+        "plan_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "permission",
+            sa.Enum("view", "copy", name="sharepermission", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["memberships.id"], name=op.f("fk_plan_shares_from_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"],
+            ["lesson_plans.id"],
+            name=op.f("fk_plan_shares_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["to_id"], ["memberships.id"], name=op.f("fk_plan_shares_to_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_shares")),
+        sa.UniqueConstraint("plan_id", "to_id", name=op.f("uq_plan_shares_plan_id_to_id")),
+    )
+    op.create_index(op.f("ix_plan_shares_to_id"), "plan_shares", ["to_id"], unique=False)
     op.create_table(
         "questions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -915,6 +946,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_questions_image_id"), table_name="questions")
     op.drop_index(op.f("ix_questions_assessment_id"), table_name="questions")
     op.drop_table("questions")
+    op.drop_index(op.f("ix_plan_shares_to_id"), table_name="plan_shares")
+    op.drop_table("plan_shares")
     op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
     op.drop_table("assignments")
     op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")

@@ -2,19 +2,25 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunslate.assessments.models import Assessment
 from sunslate.clock import get_current_time
 from sunslate.media.models import MediaFile
 from sunslate.orm import Record
+from sunslate.schools.models import Membership, School
 
 
 class PlanStatus(StrEnum):
     DRAFT = "draft"
     PUBLISHED = "published"
     ARCHIVED = "archived"
+
+
+class SharePermission(StrEnum):
+    VIEW = "view"
+    COPY = "copy"
 
 
 class ActivityPhase(StrEnum):
@@ -74,10 +80,26 @@ class Activity(Record):
         return self.media.url if self.media else None
 
 
+class PlanShare(Record):
+    """A share with another school has effect only while the organisation has group sharing on."""
+
+    __tablename__ = "plan_shares"
+    __table_args__ = (UniqueConstraint("plan_id", "to_id"),)
+
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("lesson_plans.id", ondelete="CASCADE"))
+    from_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    to_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
+    permission: Mapped[SharePermission]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    recipient: Mapped[Membership] = relationship(foreign_keys=[to_id])
+
+
 class LessonPlan(Record):
     __tablename__ = "lesson_plans"
     __table_args__ = (
         CheckConstraint("status = 'draft' OR title <> ''", name="published_has_title"),
+        CheckConstraint("status = 'published' OR NOT is_in_library", name="library_is_published"),
         Index(None, "owner_id", "updated_at"),
     )
 
@@ -88,10 +110,16 @@ class LessonPlan(Record):
     grade: Mapped[str] = mapped_column(default="")
     objectives: Mapped[str] = mapped_column(default="")
     status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.DRAFT)
+    is_in_library: Mapped[bool] = mapped_column(default=False, server_default=false())
     version: Mapped[int] = mapped_column(default=1)
     last_save_id: Mapped[UUID | None]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    owner: Mapped[Membership] = relationship()
+    school: Mapped[School] = relationship()
+    shares: Mapped[list[PlanShare]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
     all_activities: Mapped[list[Activity]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )
@@ -101,11 +129,3 @@ class LessonPlan(Record):
         """The activities that have not been removed, in order."""
         current = [activity for activity in self.all_activities if activity.removed_at is None]
         return sorted(current, key=lambda activity: activity.order)
-
-    @property
-    def home_activity_count(self) -> int:
-        return sum(activity.phase is ActivityPhase.HOME for activity in self.activities)
-
-    @property
-    def class_activity_count(self) -> int:
-        return sum(activity.phase is ActivityPhase.CLASS for activity in self.activities)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field, HttpUrl, field_validator
@@ -6,7 +7,7 @@ from pydantic import Field, HttpUrl, field_validator
 from sunslate.media.schemas import Media
 from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
 from sunslate.plans.rich_text import RichText
-from sunslate.schemas import Label, Page, RequestModel, ResponseModel, Title
+from sunslate.schemas import Label, Page, PageQuery, RequestModel, ResponseModel, Title
 
 MAX_ACTIVITY_COUNT = 100
 MAX_DURATION_SECONDS = 24 * 60 * 60
@@ -50,6 +51,35 @@ class PlanSave(RequestModel):
 
 class PlanPublication(RequestModel):
     version: int = Field(ge=1)
+    is_in_library: bool = False
+
+
+class PlanLibraryUpdate(RequestModel):
+    is_in_library: bool
+
+
+class PlanDuplication(RequestModel):
+    title: Title
+
+
+class PlanScope(StrEnum):
+    MINE = "mine"
+    SHARED = "shared"
+    LIBRARY = "library"
+    ARCHIVED = "archived"
+
+
+class PlanQuery(PageQuery):
+    scope: PlanScope = PlanScope.MINE
+    search: str = Field(default="", max_length=100)
+
+
+class PlanPermission(StrEnum):
+    """What the reader may do with a plan."""
+
+    OWNER = "owner"
+    COPY = "copy"
+    VIEW = "view"
 
 
 class ActivitySummary(ResponseModel):
@@ -74,11 +104,15 @@ class ActivityDetail(ActivitySummary):
 class PlanSummary(ResponseModel):
     id: UUID
     school_id: UUID
+    school_name: str
     owner_id: UUID
+    owner_name: str
+    permission: PlanPermission
     title: str
     subject: str
     grade: str
     status: PlanStatus
+    is_in_library: bool
     updated_at: datetime
     home_activity_count: int
     class_activity_count: int
@@ -89,6 +123,10 @@ class PlanDetail(PlanSummary):
     last_save_id: UUID | None
     objectives: str
     activities: list[ActivityDetail]
+
+
+class PlanDeletion(ResponseModel):
+    is_archived: bool
 
 
 class PlanPage(Page):

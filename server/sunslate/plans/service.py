@@ -1,35 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import selectinload
 
 from sunslate.classes.labels import get_school_labels, match_label
 from sunslate.clock import get_current_time
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
-from sunslate.plans.access import is_plan_owner, lock_own_plan
+from sunslate.plans.access import lock_own_plan
 from sunslate.plans.activities import replace_activities
 from sunslate.plans.completeness import require_complete_plan
-from sunslate.plans.models import Activity, LessonPlan, PlanStatus
-from sunslate.plans.schemas import PlanPage, PlanPublication, PlanSave
-from sunslate.schemas import PageQuery
+from sunslate.plans.models import LessonPlan, PlanStatus
+from sunslate.plans.schemas import PlanDeletion, PlanPublication, PlanSave
 from sunslate.schools.access import require_role
 from sunslate.schools.models import Membership, Role
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
-
-
-def list_own_plans(owner: Membership, query: PageQuery) -> PlanPage:
-    statement = (
-        select(LessonPlan)
-        .where(is_plan_owner(owner), LessonPlan.status != PlanStatus.ARCHIVED)
-        .options(selectinload(LessonPlan.all_activities).defer(Activity.body))
-        .order_by(LessonPlan.updated_at.desc(), LessonPlan.id)
-    )
-    rows = db.session.scalars(query.limit_statement(statement)).all()
-    plans, next_offset = query.split_rows(rows)
-    return PlanPage(items=plans, next_offset=next_offset)
 
 
 def save_plan(owner: Membership, plan_id: UUID, save: PlanSave) -> LessonPlan:
@@ -72,22 +57,42 @@ def publish_plan(plan: LessonPlan, publication: PlanPublication) -> None:
     require_editable_version(plan, publication.version)
     require_complete_plan(plan, plan.activities)
     plan.status = PlanStatus.PUBLISHED
+    plan.is_in_library = publication.is_in_library
     plan.updated_at = get_current_time()
     for activity in plan.activities:
         activity.published_at = activity.published_at or plan.updated_at
 
 
-def delete_plan(plan: LessonPlan) -> None:
+def set_library_listing(plan: LessonPlan, is_in_library: bool) -> None:
+    if plan.status is not PlanStatus.PUBLISHED:
+        raise ConflictError("plan_not_published", f"Plan {plan.id} has status {plan.status}")
+    plan.is_in_library = is_in_library
+
+
+def delete_plan(plan: LessonPlan) -> PlanDeletion:
     """Delete `plan`, or archive it if a foreign key, such as an assignment's, refers to it."""
     try:
         with db.session.begin_nested():
             db.session.delete(plan)
     except IntegrityError:
         plan.status = PlanStatus.ARCHIVED
+        plan.is_in_library = False
+        return PlanDeletion(is_archived=True)
+    return PlanDeletion(is_archived=False)
+
+
+def restore_plan(plan: LessonPlan) -> None:
+    if plan.status is PlanStatus.ARCHIVED:
+        plan.status = PlanStatus.PUBLISHED
+        plan.updated_at = get_current_time()
+
+
+def require_unarchived_plan(plan: LessonPlan) -> None:
+    if plan.status is PlanStatus.ARCHIVED:
+        raise ConflictError("plan_archived", f"Plan {plan.id} is archived")
 
 
 def require_editable_version(plan: LessonPlan, version: int) -> None:
-    if plan.status is PlanStatus.ARCHIVED:
-        raise ConflictError("plan_archived", f"Plan {plan.id} is archived")
+    require_unarchived_plan(plan)
     if version != plan.version:
         raise ConflictError("stale_version", f"version is {version}; expected {plan.version}")

@@ -1,4 +1,7 @@
-from tests.support.factories import create_assignment, create_published_plan
+from sunslate.plans.models import PlanStatus
+from tests.support.factories import create_assignment, create_plan, create_published_plan
+from tests.support.plan_factories import create_plan_share
+from tests.support.requests import build_plan_save
 
 
 def test_plan_without_assignments_is_deleted(teacher_client, teacher):
@@ -26,3 +29,29 @@ def test_archived_plan_stays_readable_by_students(
     teacher_client.delete(f"/plans/{assignment.plan_id}")
 
     assert len(student_client.get(f"/assignments/{assignment.id}").json["activities"]) == 1
+
+
+def test_shared_plan_without_assignments_is_deleted(teacher_client, plan, colleague):
+    create_plan_share(plan, colleague)
+
+    assert teacher_client.delete(f"/plans/{plan.id}").json == {"isArchived": False}
+
+
+def test_archived_plan_cannot_be_edited(teacher_client, teacher):
+    plan = create_plan(teacher, status=PlanStatus.ARCHIVED)
+
+    response = teacher_client.put(f"/plans/{plan.id}", json=build_plan_save(plan))
+
+    assert response.json["code"] == "plan_archived"
+
+
+def test_restored_plan_is_published(teacher_client, teacher):
+    plan = create_plan(teacher, status=PlanStatus.ARCHIVED)
+
+    assert teacher_client.post(f"/plans/{plan.id}/restore").json["status"] == "published"
+
+
+def test_restoring_does_not_publish_a_draft(teacher_client, teacher):
+    plan = create_plan(teacher)
+
+    assert teacher_client.post(f"/plans/{plan.id}/restore").json["status"] == "draft"

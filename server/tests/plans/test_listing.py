@@ -1,3 +1,6 @@
+import pytest
+
+from sunslate.plans.models import PlanStatus
 from sunslate.schools.models import Role
 from tests.support.client import record_statements
 from tests.support.factories import create_membership, create_plan, create_published_plan
@@ -29,3 +32,26 @@ def test_list_runs_a_fixed_number_of_statements(teacher_client, teacher):
         teacher_client.get("/plans")
 
     assert len(statements) == 4
+
+
+def list_titles(client, **query):
+    return [plan["title"] for plan in client.get("/plans", query_string=query).json["items"]]
+
+
+@pytest.mark.parametrize(("scope", "expected"), [("mine", ["Current"]), ("archived", ["Old"])])
+def test_archived_plans_have_their_own_list(teacher_client, teacher, scope, expected):
+    create_plan(teacher, title="Current")
+    create_plan(teacher, title="Old", status=PlanStatus.ARCHIVED)
+
+    assert list_titles(teacher_client, scope=scope) == expected
+
+
+@pytest.mark.parametrize(
+    ("search", "expected"),
+    [("FRACT", ["Fractions"]), ("9 science", ["Cells"]), ("maths cells", []), ("%", [])],
+)
+def test_search_matches_every_word(teacher_client, teacher, search, expected):
+    create_plan(teacher, title="Fractions", subject="Maths", grade="8")
+    create_plan(teacher, title="Cells", subject="Science", grade="9")
+
+    assert list_titles(teacher_client, search=search) == expected

@@ -1,5 +1,6 @@
+from sunslate.media.models import MediaKind
 from sunslate.plans.models import ActivityType
-from tests.support.factories import create_activity, create_plan
+from tests.support.factories import create_activity, create_media_file, create_plan
 
 
 def publish_plan(client, plan, version=1):
@@ -41,3 +42,10 @@ def test_stale_version_is_not_published(teacher_client, teacher):
     create_activity(plan)
 
     assert publish_plan(teacher_client, plan, version=1).json["code"] == "stale_version"
+
+
+def test_preread_is_complete_with_a_pdf_instead_of_text(teacher_client, teacher):
+    plan = create_plan(teacher)
+    create_activity(plan, body=None, media=create_media_file(teacher, kind=MediaKind.PDF))
+
+    assert publish_plan(teacher_client, plan).status_code == 200

@@ -107,3 +107,13 @@ def test_incomplete_activity_can_be_added_to_a_published_plan(teacher_client, te
     response = save_plan(teacher_client, plan, activities=activities)
 
     assert [activity["isPublished"] for activity in response.json["activities"]] == [True, False]
+
+
+@pytest.mark.parametrize(
+    ("link_url", "expected_status"),
+    [("https://a.example/b", 200), ("javascript:alert(1)", 422), ("file:///notes.pdf", 422)],
+)
+def test_link_must_be_http_or_https(teacher_client, link_url, expected_status):
+    link = build_activity_content(type="link", linkUrl=link_url)
+
+    assert save_plan(teacher_client, activities=[link]).status_code == expected_status

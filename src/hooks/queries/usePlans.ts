@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 
 import type {
+  PlanDeletion,
   PlanDetail,
   PlanSave,
   PlanSummary,
@@ -83,7 +84,11 @@ export function usePublishPlan(): UseMutationResult<
   });
 }
 
-export function useDeletePlan(): UseMutationResult<undefined, Error, string> {
+export function useDeletePlan(): UseMutationResult<
+  PlanDeletion,
+  Error,
+  string
+> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
