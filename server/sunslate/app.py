@@ -12,6 +12,7 @@ from sunslate.http import add_privacy_headers
 from sunslate.jobs import configure_jobs
 from sunslate.logs import configure_logging
 from sunslate.openapi import configure_openapi
+from sunslate.realtime.handlers import attach_socket_events
 from sunslate.transactions import finish_request_transaction
 
 
@@ -31,6 +32,7 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     configure_authentication(app)
     register_error_handlers(app)
     register_features(app)
+    attach_socket_events(app)
     app.after_request(add_privacy_headers)
     app.after_request(finish_request_transaction)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

@@ -1,7 +1,33 @@
-import type { NotificationCreated } from './api/schema';
+import type {
+  DraftBatch,
+  ImageChange,
+  NotificationCreated,
+  PageChange,
+  PollDetail,
+  PresenceCount,
+  SaveNotice,
+  ScrollLock,
+  SessionNotice,
+  StrokeAddition,
+  StrokeRemoval,
+} from './api/schema';
 
 /** The payload of each event that the socket receives. */
 export interface ServerEventPayloads {
   connect: undefined;
   'notification:new': NotificationCreated;
+  'session:status': SessionNotice;
+  'session:reset': SessionNotice;
+  'session:end': SessionNotice;
+  'stroke:draw': DraftBatch;
+  'stroke:add': StrokeAddition;
+  'stroke:remove': StrokeRemoval;
+  'image:change': ImageChange;
+  'page:add': PageChange;
+  'page:change': PageChange;
+  'page:save': SaveNotice;
+  'lock:scroll': ScrollLock;
+  'presence:count': PresenceCount;
+  'poll:change': PollDetail;
+  'poll:results': PollDetail;
 }

@@ -628,6 +628,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_questions_image_id"), "questions", ["image_id"], unique=False)
     op.create_table(
+        "snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("strokes", sa.JSON(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("image_frame", sa.JSON(none_as_null=True), nullable=True),
+        sa.CheckConstraint(
+            "(image_id IS NULL) = (image_frame IS NULL)", name=op.f("ck_snapshots_image_has_frame")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["memberships.id"], name=op.f("fk_snapshots_creator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_files.id"], name=op.f("fk_snapshots_image_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_snapshots")),
+    )
+    op.create_index(op.f("ix_snapshots_image_id"), "snapshots", ["image_id"], unique=False)
+    op.create_table(
         "socket_connections",
         sa.Column("sid", sa.Text(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -654,6 +673,70 @@ def upgrade() -> None:
         "socket_connections",
         ["membership_id"],
         unique=False,
+    )
+    op.create_table(
+        "whiteboard_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("live", "ended", name="whiteboardstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_timed_out", sa.Boolean(), nullable=False),
+        sa.Column("teacher_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("writer_id", sa.Uuid(), nullable=False),
+        sa.Column("saved_sequence", sa.Integer(), nullable=False),
+        sa.Column("current_page", sa.Integer(), nullable=False),
+        sa.Column("is_scroll_locked", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'ended') = (ended_at IS NOT NULL)",
+            name=op.f("ck_whiteboard_sessions_ended_has_end_time"),
+        ),
+        sa.CheckConstraint(
+            "status = 'ended' OR NOT has_timed_out",
+            name=op.f("ck_whiteboard_sessions_only_ended_timed_out"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_whiteboard_sessions_class_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"],
+            ["lesson_plans.id"],
+            name=op.f("fk_whiteboard_sessions_plan_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["memberships.id"], name=op.f("fk_whiteboard_sessions_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_whiteboard_sessions")),
+    )
+    op.create_index(
+        op.f("ix_whiteboard_sessions_class_id_started_at"),
+        "whiteboard_sessions",
+        ["class_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_whiteboard_sessions_plan_id"), "whiteboard_sessions", ["plan_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_whiteboard_sessions_teacher_id"),
+        "whiteboard_sessions",
+        ["teacher_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_whiteboard_sessions_live_class",
+        "whiteboard_sessions",
+        ["class_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'live'"),
     )
     op.create_table(
         "activity_progress",
@@ -757,6 +840,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "polls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "letters", "yesNo", "understanding", name="pollkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["whiteboard_sessions.id"], name=op.f("fk_polls_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
+    )
+    op.create_index(op.f("ix_polls_session_id"), "polls", ["session_id"], unique=False)
+    op.create_index(
+        "uq_polls_open_session",
+        "polls",
+        ["session_id"],
+        unique=True,
+        postgresql_where=sa.text("is_open"),
+    )
+    op.create_table(
         "submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("assessment_id", sa.Uuid(), nullable=False),
@@ -857,6 +969,34 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'inProgress'"),
     )
     op.create_table(
+        "whiteboard_pages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("has_content", sa.Boolean(), nullable=False),
+        sa.Column("saved_to_plan", sa.Boolean(), nullable=False),
+        sa.Column("strokes", sa.JSON(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("image_frame", sa.JSON(none_as_null=True), nullable=True),
+        sa.CheckConstraint(
+            "(image_id IS NULL) = (image_frame IS NULL)",
+            name=op.f("ck_whiteboard_pages_image_has_frame"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_files.id"], name=op.f("fk_whiteboard_pages_image_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["whiteboard_sessions.id"], name=op.f("fk_whiteboard_pages_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_whiteboard_pages")),
+        sa.UniqueConstraint(
+            "session_id", "index", name=op.f("uq_whiteboard_pages_session_id_index")
+        ),
+    )
+    op.create_index(
+        op.f("ix_whiteboard_pages_image_id"), "whiteboard_pages", ["image_id"], unique=False
+    )
+    op.create_table(
         "answers",
         sa.Column("submission_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -880,6 +1020,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("submission_id", "question_id", name=op.f("pk_answers")),
     )
     op.create_index(op.f("ix_answers_question_id"), "answers", ["question_id"], unique=False)
+    op.create_table(
+        "poll_answers",
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("option_index", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "option_index BETWEEN 0 AND 3", name=op.f("ck_poll_answers_option_in_range")
+        ),
+        sa.ForeignKeyConstraint(["poll_id"], ["polls.id"], name=op.f("fk_poll_answers_poll_id")),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_poll_answers_student_id")
+        ),
+        sa.PrimaryKeyConstraint("poll_id", "student_id", name=op.f("pk_poll_answers")),
+    )
     op.create_table(
         "late_answers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -917,8 +1071,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("late_answers")
+    op.drop_table("poll_answers")
     op.drop_index(op.f("ix_answers_question_id"), table_name="answers")
     op.drop_table("answers")
+    op.drop_index(op.f("ix_whiteboard_pages_image_id"), table_name="whiteboard_pages")
+    op.drop_table("whiteboard_pages")
     op.drop_index(
         "uq_submissions_in_progress",
         table_name="submissions",
@@ -934,15 +1091,31 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_submissions_assessment_id"), table_name="submissions")
     op.drop_table("submissions")
+    op.drop_index("uq_polls_open_session", table_name="polls", postgresql_where=sa.text("is_open"))
+    op.drop_index(op.f("ix_polls_session_id"), table_name="polls")
+    op.drop_table("polls")
     op.drop_index(op.f("ix_assessment_windows_assessment_id"), table_name="assessment_windows")
     op.drop_table("assessment_windows")
     op.drop_index(op.f("ix_assessment_overrides_assessment_id"), table_name="assessment_overrides")
     op.drop_table("assessment_overrides")
     op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
     op.drop_table("activity_progress")
+    op.drop_index(
+        "uq_whiteboard_sessions_live_class",
+        table_name="whiteboard_sessions",
+        postgresql_where=sa.text("status = 'live'"),
+    )
+    op.drop_index(op.f("ix_whiteboard_sessions_teacher_id"), table_name="whiteboard_sessions")
+    op.drop_index(op.f("ix_whiteboard_sessions_plan_id"), table_name="whiteboard_sessions")
+    op.drop_index(
+        op.f("ix_whiteboard_sessions_class_id_started_at"), table_name="whiteboard_sessions"
+    )
+    op.drop_table("whiteboard_sessions")
     op.drop_index(op.f("ix_socket_connections_membership_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_snapshots_image_id"), table_name="snapshots")
+    op.drop_table("snapshots")
     op.drop_index(op.f("ix_questions_image_id"), table_name="questions")
     op.drop_index(op.f("ix_questions_assessment_id"), table_name="questions")
     op.drop_table("questions")

@@ -1,8 +1,18 @@
 """Socket.IO: `gunicorn --worker-class gevent sunslate.processes.realtime:app`.
 
+Set `--worker-connections` above the number of devices: gunicorn's default is 1,000.
 Do not pass `--preload`: psycopg blocks the process if it is imported before gevent's patch.
 """
 
-from sunslate.app import create_app
+import gc
 
-app = create_app(async_mode="gevent")
+from sunslate.app import create_app
+from sunslate.realtime.compression import disable_websocket_compression
+
+GC_ALLOCATION_THRESHOLD = 50_000
+
+app = disable_websocket_compression(create_app(async_mode="gevent"))
+
+# A full collection pauses every class, so exclude the imported modules and collect less often.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)

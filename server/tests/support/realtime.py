@@ -50,6 +50,10 @@ class SocketClient(socketio.Client):
         self.on("*", self.record_event)
         self.on("disconnect", lambda reason: self.record_event("disconnect", reason))
 
+    def request(self, event, payload):
+        """Send `event` and return its acknowledgement."""
+        return self.call(event, payload, timeout=EVENT_TIMEOUT_SECONDS)
+
     def record_event(self, event, payload=None):
         self.payloads_by_event.setdefault(event, Queue()).put(payload)
 
@@ -59,6 +63,13 @@ class SocketClient(socketio.Client):
 
 @pytest.fixture(scope="session")
 def realtime_process(app):
+    process = RealtimeProcess()
+    yield process
+    process.close()
+
+
+@pytest.fixture(scope="session")
+def second_realtime_process(app):
     process = RealtimeProcess()
     yield process
     process.close()
