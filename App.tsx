@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { ToastHost } from './src/components/ToastHost';
+import { openDeepLink } from './src/navigation/deepLinks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/context';
 import type { DevicePlatform } from './src/platform/types';
@@ -23,6 +24,7 @@ export function App({ platform }: AppProps): ReactElement {
   const { serverUrl } = platform.config;
 
   useEffect(() => watchConnectivity(serverUrl), [serverUrl]);
+  useEffect(() => platform.links.subscribe(openDeepLink), [platform]);
 
   return (
     <PlatformContext value={platform}>

@@ -13,6 +13,7 @@ export function createFakePlatform() {
       uploadFile: jest.fn(),
       shareDownload: jest.fn().mockResolvedValue({ status: 200, body: '' }),
     },
+    links: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
     crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
     DatePicker: ({ isVisible, onConfirm }) =>
       isVisible && (

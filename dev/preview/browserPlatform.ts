@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '../../src/platform/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileTransfers } from './fileTransfers';
+import { browserLinks } from './links';
 import { browserPickers } from './pickers';
 
 declare const SERVER_URL: string;
@@ -9,6 +10,7 @@ export const browserPlatform: DevicePlatform = {
   config: { serverUrl: SERVER_URL },
   pickers: browserPickers,
   files: browserFileTransfers,
+  links: browserLinks,
   crashReporter: { setUser: () => undefined, reportError: console.error },
   DatePicker: BrowserDatePicker,
   KeepAwake: () => null,

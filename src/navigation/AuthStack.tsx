@@ -1,13 +1,30 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import type { EmailTokenPurpose } from '../hooks/queries/useSignIn';
+import { AccessCodeSignInScreen } from '../screens/auth/AccessCodeSignInScreen';
+import { EmailTokenRequestScreen } from '../screens/auth/EmailTokenRequestScreen';
 import { NoMembershipScreen } from '../screens/auth/NoMembershipScreen';
+import { SignedInLinkScreen } from '../screens/auth/SignedInLinkScreen';
+import { SignedOutLinkScreen } from '../screens/auth/SignedOutLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import type { DeepLink } from './deepLinks';
 
 export type AuthStackParamList = {
   SignIn: undefined;
+  AccessCodeSignIn: undefined;
+  EmailTokenRequest: { purpose: EmailTokenPurpose; email: string };
   NoMembership: undefined;
+  Onboarding: undefined;
+  DeepLink: DeepLink;
 };
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> =
+  NativeStackScreenProps<AuthStackParamList, Name>;
 
 const Stack = createNativeStackNavigator<AuthStackParamList>();
 
@@ -20,9 +37,24 @@ export function AuthStack({
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? (
-        <Stack.Screen name="NoMembership" component={NoMembershipScreen} />
+        <Stack.Group>
+          <Stack.Screen name="NoMembership" component={NoMembershipScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="DeepLink" component={SignedInLinkScreen} />
+        </Stack.Group>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen
+            name="AccessCodeSignIn"
+            component={AccessCodeSignInScreen}
+          />
+          <Stack.Screen
+            name="EmailTokenRequest"
+            component={EmailTokenRequestScreen}
+          />
+          <Stack.Screen name="DeepLink" component={SignedOutLinkScreen} />
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

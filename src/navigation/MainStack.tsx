@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLiveNotifications } from '../hooks/queries/useNotifications';
+import { accountScreens } from './groups/accountScreens';
 import { classScreens } from './groups/classScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { planScreens } from './groups/planScreens';
@@ -13,6 +14,7 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      {accountScreens}
       {classScreens}
       {notificationScreens}
       {planScreens}

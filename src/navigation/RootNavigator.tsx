@@ -1,13 +1,12 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { createQueryClient } from '../services/cache/queryClient';
 import { SessionProvider } from '../services/session/SessionProvider';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { getActiveMembership, useSessionStore } from '../store/sessionStore';
-import { useTheme } from '../theme';
+import { AppNavigationContainer } from './AppNavigationContainer';
 import { AuthStack } from './AuthStack';
 import { MainStack } from './MainStack';
 
@@ -22,28 +21,14 @@ function useAreStoresHydrated(): boolean {
   return areHydrated;
 }
 
-function ThemedNavigationContainer({
-  children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  const { colors, isDark } = useTheme();
-  const theme = {
-    ...DefaultTheme,
-    dark: isDark,
-    colors: { ...DefaultTheme.colors, background: colors.background },
-  };
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
-}
-
 function SignedOutNavigator(): ReactElement {
   const [queryClient] = useState(() => createQueryClient());
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <QueryClientProvider client={queryClient}>
-      <ThemedNavigationContainer>
+      <AppNavigationContainer>
         <AuthStack isSignedIn={false} />
-      </ThemedNavigationContainer>
+      </AppNavigationContainer>
     </QueryClientProvider>
   );
 }
@@ -65,9 +50,9 @@ export function RootNavigator(): ReactElement | null {
       key={`${session.token}:${membership?.id}`}
       session={session}
     >
-      <ThemedNavigationContainer>
+      <AppNavigationContainer>
         {membership ? <MainStack /> : <AuthStack isSignedIn />}
-      </ThemedNavigationContainer>
+      </AppNavigationContainer>
     </SessionProvider>
   );
 }

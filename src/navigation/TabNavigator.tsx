@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import School from 'lucide-react-native/icons/school';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType, ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { StudentHomeScreen } from '../screens/home/StudentHomeScreen';
 import { TeacherHomeScreen } from '../screens/home/TeacherHomeScreen';
 import { PlanListScreen } from '../screens/plans/PlanListScreen';
 import { ReviseScreen } from '../screens/revise/ReviseScreen';
+import { SchoolsScreen } from '../screens/schools/SchoolsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Role } from '../services/api/schema';
 import { TabBar } from './TabBar';
@@ -23,6 +25,8 @@ export type TabParamList = {
   Classes: undefined;
   Plans: undefined;
   Revise: undefined;
+  Roster: undefined;
+  Schools: undefined;
   Settings: undefined;
 };
 
@@ -52,7 +56,10 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     settingsTab,
   ],
   schoolManager: [settingsTab],
-  groupManager: [settingsTab],
+  groupManager: [
+    { name: 'Schools', icon: School, component: SchoolsScreen },
+    settingsTab,
+  ],
   viewer: [settingsTab],
 };
 

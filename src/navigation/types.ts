@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthStackParamList } from './AuthStack';
+import type { AccountParamList } from './groups/accountScreens';
 import type { ClassParamList } from './groups/classScreens';
 import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
@@ -10,7 +11,8 @@ import type { TabParamList } from './TabNavigator';
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & ClassParamList &
+} & AccountParamList &
+  ClassParamList &
   NotificationParamList &
   PlanParamList &
   StudyParamList;

@@ -61,6 +61,11 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
+export interface IncomingLinks {
+  /** Reports the URL that started the app, then each later one. Returns the function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
+}
+
 export interface CrashReporter {
   setUser(user: { id: string; role?: string } | null): void;
   reportError(error: unknown): void;
@@ -71,6 +76,7 @@ export interface DevicePlatform {
   config: { serverUrl: string };
   pickers: Pickers;
   files: FileTransfers;
+  links: IncomingLinks;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   /** Keeps the screen on while it is mounted. */

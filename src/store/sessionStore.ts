@@ -9,6 +9,7 @@ import type {
 } from '../services/api/schema';
 import { deviceStorage } from './deviceStorage';
 import { usePreferencesStore } from './preferencesStore';
+import { dismissToast } from './toastStore';
 
 export interface StoredSession {
   token: string;
@@ -52,6 +53,7 @@ export function getActiveSchool(
 }
 
 export function startSession({ token, ...account }: SignInResult): void {
+  dismissToast();
   useSessionStore.setState({ session: { token, account } });
   if (account.user) {
     usePreferencesStore.setState({ language: account.user.language });
@@ -67,6 +69,24 @@ export function updateSession(
   if (session?.token === token) {
     useSessionStore.setState({ session: { ...session, ...changes } });
   }
+}
+
+/** Ignored unless `account` is still the one that is signed in. */
+export function updateAccount(account: Account): void {
+  const { session } = useSessionStore.getState();
+  if (session?.account.id === account.id) {
+    updateSession(session.token, { account });
+  }
+}
+
+/** `selectedSchoolId` matters to a group manager, whose membership has several schools. */
+export function selectMembership(
+  selectedMembershipId: string,
+  selectedSchoolId?: string,
+): void {
+  useSessionStore.setState(({ session }) => ({
+    session: session && { ...session, selectedMembershipId, selectedSchoolId },
+  }));
 }
 
 export function endSession(token: string): void {

@@ -6,8 +6,9 @@ from pydantic import ValidationError
 from werkzeug.exceptions import TooManyRequests
 
 from sunslate.accounts.email_tokens import get_email_token, redeem_token
+from sunslate.accounts.passwords import MIN_PASSWORD_LENGTH
 from sunslate.accounts.rate_limits import limit_failures_per_token
-from sunslate.accounts.schemas import MIN_PASSWORD_LENGTH, EmailTokenRedemption
+from sunslate.accounts.schemas import EmailTokenRedemption
 from sunslate.auth.access import allow_anonymous
 from sunslate.errors import InvalidInputError, NotFoundError
 from sunslate.pages import render_page, select_language

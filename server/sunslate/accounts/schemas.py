@@ -7,11 +7,8 @@ from sunslate.auth.models import Language
 from sunslate.schemas import Email, RequestModel, ResponseModel
 from sunslate.schools.schemas import OwnMembership
 
-MIN_PASSWORD_LENGTH = 8
-
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
 Password = Annotated[str, Field(max_length=200)]
-NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
 
 
 class EmailAddress(RequestModel):
@@ -33,14 +30,14 @@ class EmailTokenReference(RequestModel):
 class EmailTokenRedemption(EmailTokenReference):
     """`name` and `language` apply to a new account. An invitation supplies the name itself."""
 
-    password: NewPassword
+    password: Password
     name: Name | None = None
     language: Language = Language.ENGLISH
 
 
 class PasswordChange(RequestModel):
     current_password: Password
-    new_password: NewPassword
+    new_password: Password
 
 
 class ProfileUpdate(RequestModel):

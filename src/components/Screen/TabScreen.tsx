@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
-import { useMembership } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
 import { HeaderGradient } from '../HeaderGradient';
 import { Text } from '../Text';
+import { Overline } from './Overline';
 import { ScreenFrame } from './ScreenFrame';
 
 interface TabScreenProps {
@@ -27,16 +27,13 @@ export function TabScreen({
   toolbar,
   children,
 }: TabScreenProps): ReactElement {
-  const { school, organisation } = useMembership();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
 
   const header = (
     <>
       <View style={styles.titles}>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
-          {overline ?? (school ?? organisation).name}
-        </Text>
+        <Overline text={overline} />
         <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>

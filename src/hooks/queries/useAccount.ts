@@ -1,29 +1,17 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { usePlatform } from '../../platform/context';
-import { ApiClient } from '../../services/api/ApiClient';
 import type {
-  Credentials,
+  Account,
   Language,
-  SignInResult,
+  PasswordChange,
+  ProfileUpdate,
+  UserProfile,
 } from '../../services/api/schema';
 import { usePreferencesStore } from '../../store/preferencesStore';
-import { startSession } from '../../store/sessionStore';
+import { selectMembership, updateAccount } from '../../store/sessionStore';
 import { showErrorToast } from '../../store/toastStore';
-import { useSession } from '../useSession';
+import { useApi, useSession } from '../useSession';
 import { useEnqueueRequest } from '../useSyncQueue';
-
-export function useSignIn(): UseMutationResult<
-  SignInResult,
-  Error,
-  Credentials
-> {
-  const platform = usePlatform();
-  return useMutation({
-    mutationFn: body => new ApiClient(platform).post('/auth/sign-in', { body }),
-    onSuccess: startSession,
-  });
-}
 
 /** The change applies at once, also offline. The server needs it for the language of mail. */
 export function useChangeLanguage(): (language: Language) => void {
@@ -39,4 +27,52 @@ export function useChangeLanguage(): (language: Language) => void {
       }).catch(showErrorToast);
     }
   };
+}
+
+export function useUpdateProfile(): UseMutationResult<
+  UserProfile,
+  Error,
+  ProfileUpdate
+> {
+  const { services } = useSession();
+  return useMutation({
+    mutationFn: body => services.api.patch('/profile', { body }),
+    onSuccess: () => services.renewSession(),
+  });
+}
+
+export function useChangePassword(): UseMutationResult<
+  undefined,
+  Error,
+  PasswordChange
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: body => api.put('/profile/password', { body }),
+  });
+}
+
+export function useSignOutOtherDevices(): UseMutationResult<
+  undefined,
+  Error,
+  void
+> {
+  const api = useApi();
+  return useMutation({ mutationFn: () => api.post('/auth/sign-out-others') });
+}
+
+/** Accepts every invitation of the user, and then opens `membershipId` if it is given. */
+export function useAcceptInvitations(
+  membershipId?: string,
+): UseMutationResult<Account, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => api.post('/auth/accept-invitations'),
+    onSuccess: account => {
+      updateAccount(account);
+      if (membershipId) {
+        selectMembership(membershipId);
+      }
+    },
+  });
 }

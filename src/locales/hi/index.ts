@@ -1,3 +1,4 @@
+import accessCodes from './accessCodes.json';
 import assign from './assign.json';
 import auth from './auth.json';
 import classes from './classes.json';
@@ -8,11 +9,13 @@ import notifications from './notifications.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
 import revise from './revise.json';
+import schools from './schools.json';
 import settings from './settings.json';
 import study from './study.json';
 import viewer from './viewer.json';
 
 export const hi = {
+  accessCodes,
   assign,
   auth,
   classes,
@@ -23,6 +26,7 @@ export const hi = {
   planEditor,
   plans,
   revise,
+  schools,
   settings,
   study,
   viewer,

@@ -4,6 +4,7 @@ import Config from 'react-native-config';
 import type { DevicePlatform } from '../types';
 import { createCrashReporter } from './crashReporter';
 import { nativeFileTransfers } from './fileTransfers';
+import { nativeLinks } from './links';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativePickers } from './pickers';
 
@@ -17,6 +18,7 @@ export function createNativePlatform(): DevicePlatform {
     config: { serverUrl: Config.SERVER_URL.replace(/\/$/, '') },
     pickers: nativePickers,
     files: nativeFileTransfers,
+    links: nativeLinks,
     crashReporter: createCrashReporter(Config.SENTRY_DSN),
     DatePicker: NativeDatePicker,
     KeepAwake,

@@ -1,19 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { HeaderGradient } from '../../components/HeaderGradient';
-import { spacing } from '../../theme';
+import { IconButton } from '../../components/IconButton';
+import { sizes, spacing } from '../../theme/metrics';
 
 /** Room between the focused field and the keyboard, for the form's submit button. */
 const KEYBOARD_OFFSET = 140;
 
-export function AuthLayout({
-  children,
-}: {
+interface AuthLayoutProps {
+  hasBackButton?: boolean;
+  /** Shown at the top, after the back button. */
+  header?: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function AuthLayout({
+  hasBackButton = false,
+  header,
+  footer,
+  children,
+}: AuthLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <View style={styles.screen}>
       <HeaderGradient />
@@ -21,9 +36,20 @@ export function AuthLayout({
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={styles.column}
         >
-          {children}
+          <View style={styles.header}>
+            {hasBackButton && (
+              <IconButton
+                icon={ArrowLeft}
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            )}
+            {header}
+          </View>
+          <View style={styles.content}>{children}</View>
+          <View style={styles.footer}>{footer}</View>
         </KeyboardAwareScrollView>
       </SafeAreaView>
     </View>
@@ -32,13 +58,21 @@ export function AuthLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: {
+  column: {
     flexGrow: 1,
-    justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 440,
-    gap: spacing.lg,
-    padding: spacing.xl,
+    maxWidth: 460,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
   },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  footer: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,31 +7,64 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
-import { useSignIn } from '../../hooks/queries/useAccount';
-import { spacing } from '../../theme';
-import { emailSchema, translateIssue } from '../../utils/validation';
+import { TextLink } from '../../components/TextLink';
+import {
+  type EmailTokenPurpose,
+  useSignIn,
+} from '../../hooks/queries/useSignIn';
+import type { AuthScreenProps } from '../../navigation/AuthStack';
+import { spacing } from '../../theme/metrics';
+import {
+  currentPasswordSchema,
+  EMAIL_INPUT_PROPS,
+  PASSWORD_INPUT_PROPS,
+} from '../../utils/accountFields';
+import { emailSchema } from '../../utils/validation';
 import { AuthLayout } from './AuthLayout';
+import { LanguageToggle } from './LanguageToggle';
+import { SubmitButton } from './SubmitButton';
 
 const signInSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1, translateIssue('auth.signIn.passwordRequired')),
+  password: currentPasswordSchema,
 });
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  navigation,
+}: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const submitForm = handleSubmit(credentials => signIn.mutate(credentials));
 
+  function openTokenRequest(purpose: EmailTokenPurpose): void {
+    navigation.navigate('EmailTokenRequest', {
+      purpose,
+      email: getValues('email'),
+    });
+  }
+
+  const footer = (
+    <View style={styles.signUp}>
+      <Text variant="caption" color="secondaryText">
+        {t('auth.signIn.signUpPrompt')}
+      </Text>
+      <TextLink
+        color="text"
+        label={t('auth.signUp.title')}
+        onPress={() => openTokenRequest('signUp')}
+      />
+    </View>
+  );
+
   return (
-    <AuthLayout>
+    <AuthLayout header={<LanguageToggle />} footer={footer}>
       <View style={styles.brand}>
         <Logo size={84} />
         <Text role="heading" variant="title" style={styles.appName}>
@@ -46,12 +78,8 @@ export function SignInScreen(): ReactElement {
         control={control}
         name="email"
         label={t('auth.email')}
-        icon={Mail}
         placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -60,25 +88,42 @@ export function SignInScreen(): ReactElement {
         control={control}
         name="password"
         label={t('auth.password')}
-        icon={Lock}
-        secureTextEntry
+        {...PASSWORD_INPUT_PROPS}
         autoComplete="current-password"
-        autoCapitalize="none"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={signIn.error} onRetry={submitForm} />
-      <Button
-        variant="accent"
+      <View style={styles.forgotPassword}>
+        <TextLink
+          color="text"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() => openTokenRequest('passwordReset')}
+        />
+      </View>
+      <SubmitButton
         label={t('auth.signIn.submit')}
-        isBusy={signIn.isPending}
+        mutation={signIn}
         onPress={submitForm}
+      />
+      <Button
+        variant="secondary"
+        icon={IdCard}
+        label={t('auth.accessCode.title')}
+        onPress={() => navigation.navigate('AccessCodeSignIn')}
       />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.lg },
-  appName: { marginTop: spacing.md },
+  brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  appName: { marginTop: spacing.sm },
+  forgotPassword: { alignItems: 'flex-end' },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components/ListCard';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { useReceivesNotifications } from '../../hooks/useReceivesNotifications';
+import { useMembership } from '../../hooks/useSession';
 import { NotificationTogglesSection } from '../notifications/NotificationTogglesSection';
+import { AccountSection } from './AccountSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileCard } from './ProfileCard';
-import { SignOutRow } from './SignOutRow';
+import { SchoolSection } from './SchoolSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { role } = useMembership();
   const receivesNotifications = useReceivesNotifications();
   return (
     <TabScreen title={t('common.tabs.Settings')}>
       <ScreenScrollView isNarrow isRefreshable={false}>
         <ProfileCard />
+        {role === 'schoolManager' && <SchoolSection />}
         <PreferencesSection />
         {receivesNotifications && <NotificationTogglesSection />}
-        <Section title={t('settings.account')}>
-          <ListCard>
-            <SignOutRow />
-          </ListCard>
-        </Section>
+        <AccountSection />
       </ScreenScrollView>
     </TabScreen>
   );

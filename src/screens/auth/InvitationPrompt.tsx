@@ -1,0 +1,36 @@
+import School from 'lucide-react-native/icons/school';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAcceptInvitations } from '../../hooks/queries/useAccount';
+import { AuthHeading } from './AuthHeading';
+import { SubmitButton } from './SubmitButton';
+
+interface InvitationPromptProps {
+  membershipId: string;
+  schoolName: string | null;
+}
+
+export function InvitationPrompt({
+  membershipId,
+  schoolName,
+}: InvitationPromptProps): ReactElement {
+  const { t } = useTranslation();
+  const acceptance = useAcceptInvitations(membershipId);
+  return (
+    <>
+      <AuthHeading
+        icon={School}
+        title={t('auth.redemption.existingInvitee.title', {
+          school: schoolName,
+        })}
+        message={t('auth.invitationMessage')}
+      />
+      <SubmitButton
+        label={t('auth.redemption.newInvitee.submit')}
+        mutation={acceptance}
+        onPress={acceptance.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useSession } from '../../hooks/useSession';
+import type { DeepLink } from '../../navigation/deepLinks';
+import { AuthLayout } from './AuthLayout';
+import { EmailTokenBoundary } from './EmailTokenBoundary';
+import { InvitationPrompt } from './InvitationPrompt';
+import { SignOutPrompt } from './SignOutPrompt';
+
+interface SignedInLinkScreenProps {
+  route: { params: DeepLink };
+}
+
+/** Opens a mailed link or a scanned card over a session, which ends only if its user agrees. */
+export function SignedInLinkScreen({
+  route,
+}: SignedInLinkScreenProps): ReactElement {
+  const link = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession().account;
+
+  if (link.kind === 'accessCode') {
+    return (
+      <AuthLayout hasBackButton>
+        <SignOutPrompt link={link} message={t('auth.switchUser.accessCode')} />
+      </AuthLayout>
+    );
+  }
+  return (
+    <EmailTokenBoundary
+      token={link.secret}
+      invalidTokenActions={
+        <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+      }
+    >
+      {({ email, membershipId, schoolName }) =>
+        membershipId && email === user?.email ? (
+          <InvitationPrompt
+            membershipId={membershipId}
+            schoolName={schoolName}
+          />
+        ) : (
+          <SignOutPrompt
+            link={link}
+            message={t('auth.switchUser.emailToken', { email })}
+          />
+        )
+      }
+    </EmailTokenBoundary>
+  );
+}

@@ -1,0 +1,56 @@
+import moment from 'moment-timezone';
+import { getTimeZone } from 'react-native-localize';
+
+import { joinDetails } from '../../utils/format';
+
+interface TimeZoneOption {
+  name: string;
+  city: string;
+  region: string;
+  offset: string;
+}
+
+/** A device can report a bare offset, such as GMT+05:30, which is not a zone. */
+export function getDeviceTimeZone(): string {
+  return moment.tz.zone(getTimeZone())?.name ?? 'UTC';
+}
+
+function describeTimeZone(name: string): TimeZoneOption {
+  const parts = name.replace(/_/g, ' ').split('/');
+  return {
+    name,
+    city: parts.at(-1) ?? name,
+    region: parts.slice(0, -1).join(', '),
+    offset: `GMT${moment.tz(name).format('Z')}`,
+  };
+}
+
+export function formatTimeZone(name: string): string {
+  const { city, offset } = describeTimeZone(name);
+  return joinDetails(city, offset);
+}
+
+export function formatCurrentTime(timeZone: string): string {
+  return moment.tz(timeZone).format('HH:mm');
+}
+
+/** Lists `selectedName`, the device's zone, and then every country's zones without their aliases. */
+export function listTimeZones(selectedName: string): TimeZoneOption[] {
+  const countryZones = moment.tz
+    .countries()
+    .flatMap(country => moment.tz.zonesForCountry(country))
+    .sort();
+  return [...new Set([selectedName, getDeviceTimeZone(), ...countryZones])].map(
+    describeTimeZone,
+  );
+}
+
+export function filterTimeZones(
+  options: TimeZoneOption[],
+  searchText: string,
+): TimeZoneOption[] {
+  const term = searchText.trim().toLowerCase();
+  return options.filter(option =>
+    Object.values(option).join(' ').toLowerCase().includes(term),
+  );
+}
