@@ -10,6 +10,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "assessment_rollups",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("result_count", sa.Integer(), nullable=False),
+        sa.Column("result_permille_sum", sa.Integer(), nullable=False),
+        sa.Column("distribution", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "assignment_id", "assessment_id", name=op.f("pk_assessment_rollups")
+        ),
+    )
+    op.create_table(
         "assessments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -31,6 +42,28 @@ def upgrade() -> None:
             "time_limit_min > 0", name=op.f("ck_assessments_time_limit_is_positive")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+    )
+    op.create_table(
+        "assignment_rollups",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("required_count", sa.Integer(), nullable=False),
+        sa.Column("completed_count", sa.Integer(), nullable=False),
+        sa.Column("result_count", sa.Integer(), nullable=False),
+        sa.Column("result_permille_sum", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("assignment_id", name=op.f("pk_assignment_rollups")),
+    )
+    op.create_index(
+        op.f("ix_assignment_rollups_class_id"), "assignment_rollups", ["class_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_assignment_rollups_school_id_start_date"),
+        "assignment_rollups",
+        ["school_id", "start_date"],
+        unique=False,
     )
     op.create_table(
         "organisations",
@@ -58,6 +91,73 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "source_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "assignment",
+                "class",
+                "plan",
+                "school",
+                "usageEvent",
+                name="changescope",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_source_changes")),
+    )
+    op.create_table(
+        "student_rollups",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("required_count", sa.Integer(), nullable=False),
+        sa.Column("completed_count", sa.Integer(), nullable=False),
+        sa.Column("result_count", sa.Integer(), nullable=False),
+        sa.Column("result_permille_sum", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("assignment_id", "student_id", name=op.f("pk_student_rollups")),
+    )
+    op.create_index(
+        op.f("ix_student_rollups_class_id"), "student_rollups", ["class_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_student_rollups_school_id_start_date"),
+        "student_rollups",
+        ["school_id", "start_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_student_rollups_student_id"), "student_rollups", ["student_id"], unique=False
+    )
+    op.create_table(
+        "usage_rollups",
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("plans_created", sa.Integer(), nullable=False),
+        sa.Column("sessions_run", sa.Integer(), nullable=False),
+        sa.Column("assessments_graded", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "teacher_id", "day", "grade", "subject", name=op.f("pk_usage_rollups")
+        ),
+    )
+    op.create_index(
+        op.f("ix_usage_rollups_grade_subject_school_id_day"),
+        "usage_rollups",
+        ["grade", "subject", "school_id", "day"],
+        unique=False,
+        postgresql_include=["teacher_id", "plans_created", "sessions_run", "assessments_graded"],
     )
     op.create_table(
         "users",
@@ -840,6 +940,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "assignment_reminders",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"],
+            ["assignments.id"],
+            name=op.f("fk_assignment_reminders_assignment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assignment_id", name=op.f("pk_assignment_reminders")),
+    )
+    op.create_table(
         "polls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -1094,6 +1206,7 @@ def downgrade() -> None:
     op.drop_index("uq_polls_open_session", table_name="polls", postgresql_where=sa.text("is_open"))
     op.drop_index(op.f("ix_polls_session_id"), table_name="polls")
     op.drop_table("polls")
+    op.drop_table("assignment_reminders")
     op.drop_index(op.f("ix_assessment_windows_assessment_id"), table_name="assessment_windows")
     op.drop_table("assessment_windows")
     op.drop_index(op.f("ix_assessment_overrides_assessment_id"), table_name="assessment_overrides")
@@ -1173,7 +1286,24 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schools_org_id"), table_name="schools")
     op.drop_table("schools")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_usage_rollups_grade_subject_school_id_day"),
+        table_name="usage_rollups",
+        postgresql_include=["teacher_id", "plans_created", "sessions_run", "assessments_graded"],
+    )
+    op.drop_table("usage_rollups")
+    op.drop_index(op.f("ix_student_rollups_student_id"), table_name="student_rollups")
+    op.drop_index(op.f("ix_student_rollups_school_id_start_date"), table_name="student_rollups")
+    op.drop_index(op.f("ix_student_rollups_class_id"), table_name="student_rollups")
+    op.drop_table("student_rollups")
+    op.drop_table("source_changes")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("organisations")
+    op.drop_index(
+        op.f("ix_assignment_rollups_school_id_start_date"), table_name="assignment_rollups"
+    )
+    op.drop_index(op.f("ix_assignment_rollups_class_id"), table_name="assignment_rollups")
+    op.drop_table("assignment_rollups")
     op.drop_table("assessments")
+    op.drop_table("assessment_rollups")

@@ -1,0 +1,145 @@
+"""Student performance across a school or a group of schools."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
+from sqlalchemy.orm import selectinload
+
+from sunslate.analytics.models import AssignmentRollup
+from sunslate.analytics.schemas import (
+    Comparison,
+    ComparisonLevel,
+    ComparisonRow,
+    FilterOptions,
+    PerformanceDashboard,
+    SubjectPerformance,
+)
+from sunslate.analytics.scope import ReportScope
+from sunslate.analytics.summary import build_summary
+from sunslate.analytics.totals import Totals, add_totals, sum_rollups
+from sunslate.assignments.class_reports import count_students
+from sunslate.classes.labels import match_label
+from sunslate.classes.models import Class, Enrolment
+from sunslate.extensions import db
+from sunslate.schools.models import Membership, MembershipStatus, Role, School
+
+
+def list_filter_options(schools: Iterable[School]) -> FilterOptions:
+    rows = db.session.execute(
+        select(Class.grade, Class.subject)
+        .where(Class.school_id.in_([school.id for school in schools]))
+        .distinct()
+    ).all()
+    return FilterOptions(
+        # Shorter values first, so that grade 9 precedes grade 10.
+        grades=sorted(deduplicate_labels(row.grade for row in rows), key=len),
+        subjects=deduplicate_labels(row.subject for row in rows),
+    )
+
+
+def deduplicate_labels(labels: Iterable[str]) -> list[str]:
+    """Return the non-empty `labels`, sorted, with one spelling of those that differ in case."""
+    spellings = sorted(set(labels) - {""})
+    return sorted({match_label(label, spellings) for label in spellings}, key=str.casefold)
+
+
+def build_dashboard(scope: ReportScope) -> PerformanceDashboard:
+    return PerformanceDashboard(
+        summary=build_summary(AssignmentRollup, scope),
+        subjects=list_subjects(scope),
+        comparison=build_comparison(scope),
+    )
+
+
+def list_subjects(scope: ReportScope) -> list[SubjectPerformance]:
+    """List the subjects that have results, highest average first."""
+    by_spelling = sum_rollups(
+        AssignmentRollup,
+        Class.subject,
+        Class.id == AssignmentRollup.class_id,
+        scope.match_rollups(AssignmentRollup),
+    )
+    by_subject: dict[str, Totals] = {}
+    for spelling, totals in sorted(by_spelling.items()):
+        subject = match_label(spelling, by_subject)
+        by_subject[subject] = add_totals([by_subject.get(subject, Totals()), totals])
+    subjects = [
+        SubjectPerformance(subject=subject, performance=totals)
+        for subject, totals in by_subject.items()
+        if totals.result_count
+    ]
+    return sorted(subjects, key=lambda item: -(item.performance.average_percent or 0))
+
+
+def build_comparison(scope: ReportScope) -> Comparison:
+    """Compare the scope's schools or, if it has only one, that school's classes."""
+    student_counts = count_school_students(scope)
+    if scope.is_single_school:
+        level, rows = ComparisonLevel.CLASS, list_class_rows(scope)
+    else:
+        level, rows = ComparisonLevel.SCHOOL, list_school_rows(scope, student_counts)
+    return Comparison(level=level, student_count=sum(student_counts.values()), rows=rows)
+
+
+def count_school_students(scope: ReportScope) -> dict[UUID, int]:
+    """Count each school's roster or, under a class filter, the students of the matching classes."""
+    statement = (
+        select(Membership.school_id, func.count())
+        .where(
+            Membership.school_id.in_(scope.school_ids),
+            Membership.role == Role.STUDENT,
+            Membership.status != MembershipStatus.REMOVED,
+        )
+        .group_by(Membership.school_id)
+    )
+    if scope.class_conditions:
+        class_ids = scope.select_class_ids().where(Class.archived_at.is_(None))
+        student_ids = select(Enrolment.student_id).where(
+            Enrolment.class_id.in_(class_ids), Enrolment.unenrolled_at.is_(None)
+        )
+        statement = statement.where(Membership.id.in_(student_ids))
+    return {school_id: count for school_id, count in db.session.execute(statement) if school_id}
+
+
+def list_school_rows(scope: ReportScope, student_counts: dict[UUID, int]) -> list[ComparisonRow]:
+    totals = sum_rollups(
+        AssignmentRollup, AssignmentRollup.school_id, scope.match_rollups(AssignmentRollup)
+    )
+    return [
+        ComparisonRow(
+            id=school.id,
+            name=school.name,
+            student_count=student_counts.get(school.id, 0),
+            performance=totals.get(school.id, Totals()),
+            school_class=None,
+            teachers=[],
+        )
+        for school in scope.schools
+    ]
+
+
+def list_class_rows(scope: ReportScope) -> list[ComparisonRow]:
+    """List the active classes, and the archived ones that have data in the period."""
+    totals = sum_rollups(
+        AssignmentRollup, AssignmentRollup.class_id, scope.match_rollups(AssignmentRollup)
+    )
+    classes = db.session.scalars(
+        select(Class)
+        .where(Class.id.in_(scope.select_class_ids()))
+        .where(or_(Class.archived_at.is_(None), Class.id.in_(totals)))
+        .options(selectinload(Class.teachers))
+        .order_by(func.length(Class.grade), Class.grade, Class.subject, Class.code)
+    ).all()
+    student_counts = count_students([school_class.id for school_class in classes])
+    return [
+        ComparisonRow(
+            id=school_class.id,
+            name=school_class.name,
+            student_count=student_counts.get(school_class.id, 0),
+            performance=totals.get(school_class.id, Totals()),
+            school_class=school_class,
+            teachers=school_class.teachers,
+        )
+        for school_class in classes
+    ]

@@ -1,0 +1,115 @@
+"""Replaces stale rollups.
+
+A `SourceChange` is deleted in the transaction that recomputes its rollups, so a crash puts it back.
+It is deleted first: the statements that follow then see at least the write that it stands for.
+"""
+
+from collections import defaultdict
+from collections.abc import Set
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, func, insert, or_, select, true, tuple_
+
+from sunslate.analytics import rollup_queries
+from sunslate.analytics.models import (
+    AssessmentRollup,
+    AssignmentRollup,
+    ChangeScope,
+    SourceChange,
+    StudentRollup,
+    UsageRollup,
+)
+from sunslate.analytics.rollup_queries import USAGE_EVENT_DAY, RollupQuery
+from sunslate.assignments.models import Assignment
+from sunslate.extensions import db
+from sunslate.orm import Base
+from sunslate.schools.models import School
+from sunslate.usage.models import UsageEvent
+
+CHANGE_BATCH_SIZE = 2000
+
+# One writer at a time, so that an older calculation cannot overwrite a newer one.
+WRITER_LOCK_KEY = func.hashtext("rollups")
+
+
+def has_source_changes() -> bool:
+    return db.session.scalars(select(exists(SourceChange))).one()
+
+
+def try_acquire_writer_lock() -> bool:
+    return bool(db.session.scalar(select(func.pg_try_advisory_xact_lock(WRITER_LOCK_KEY))))
+
+
+def rebuild_rollups() -> None:
+    """Recompute every rollup. Readers see the previous rows until the transaction commits."""
+    db.session.execute(select(func.pg_advisory_xact_lock(WRITER_LOCK_KEY)))
+    db.session.execute(delete(SourceChange))
+    replace_performance_rollups(None)
+    replace_rows(UsageRollup, true(), rollup_queries.select_usage_rollups(true()))
+
+
+def apply_change_batch() -> None:
+    """Recompute the rollups of the oldest changes. The caller must hold the writer lock."""
+    record_ids = dequeue_changes()
+    if assignment_ids := find_stale_assignment_ids(record_ids):
+        replace_performance_rollups(assignment_ids)
+    if event_ids := record_ids[ChangeScope.USAGE_EVENT]:
+        replace_usage_days(event_ids)
+    if school_ids := record_ids[ChangeScope.SCHOOL]:
+        source = rollup_queries.select_usage_rollups(UsageEvent.school_id.in_(school_ids))
+        replace_rows(UsageRollup, UsageRollup.school_id.in_(school_ids), source)
+
+
+def dequeue_changes() -> dict[ChangeScope, set[UUID]]:
+    oldest_ids = select(SourceChange.id).order_by(SourceChange.id).limit(CHANGE_BATCH_SIZE)
+    changes = db.session.execute(
+        delete(SourceChange)
+        .where(SourceChange.id.in_(oldest_ids))
+        .returning(SourceChange.scope, SourceChange.record_id)
+    )
+    record_ids = defaultdict(set)
+    for scope, record_id in changes:
+        record_ids[scope].add(record_id)
+    return record_ids
+
+
+def find_stale_assignment_ids(record_ids: dict[ChangeScope, set[UUID]]) -> set[UUID]:
+    is_affected = or_(
+        Assignment.class_id.in_(record_ids[ChangeScope.CLASS]),
+        Assignment.plan_id.in_(record_ids[ChangeScope.PLAN]),
+    )
+    affected_ids = db.session.scalars(select(Assignment.id).where(is_affected))
+    return record_ids[ChangeScope.ASSIGNMENT].union(affected_ids)
+
+
+def replace_performance_rollups(assignment_ids: Set[UUID] | None) -> None:
+    """Replace the rollups of `assignment_ids`, or of all assignments if it is None."""
+    is_selected = true() if assignment_ids is None else Assignment.id.in_(assignment_ids)
+    for model, source in (
+        (StudentRollup, rollup_queries.select_student_rollups(is_selected)),
+        (AssignmentRollup, rollup_queries.select_assignment_rollups(is_selected)),
+        (AssessmentRollup, rollup_queries.select_assessment_rollups(is_selected)),
+    ):
+        is_stale = true() if assignment_ids is None else model.assignment_id.in_(assignment_ids)
+        replace_rows(model, is_stale, source)
+
+
+def replace_usage_days(event_ids: Set[UUID]) -> None:
+    """Replace the rollups of each teacher and day that has one of `event_ids`."""
+    event_key = (UsageEvent.membership_id, USAGE_EVENT_DAY)
+    stale_keys = (
+        select(*event_key)
+        .join_from(UsageEvent, School)
+        .where(UsageEvent.id.in_(event_ids))
+        .correlate(None)
+    )
+    replace_rows(
+        UsageRollup,
+        tuple_(UsageRollup.teacher_id, UsageRollup.day).in_(stale_keys),
+        rollup_queries.select_usage_rollups(tuple_(*event_key).in_(stale_keys)),
+    )
+
+
+def replace_rows(model: type[Base], is_stale: ColumnElement[bool], source: RollupQuery) -> None:
+    db.session.execute(delete(model).where(is_stale).execution_options(synchronize_session=False))
+    db.session.execute(insert(model).from_select(source.selected_columns.keys(), source))

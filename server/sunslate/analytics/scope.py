@@ -1,0 +1,60 @@
+"""What a report covers, as SQL conditions. `access.py` creates a scope for a membership."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
+
+from sunslate.analytics.models import PerformanceRollup
+from sunslate.analytics.periods import Period
+from sunslate.classes.models import Class
+from sunslate.clock import get_current_date
+from sunslate.schools.models import School
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    """The assignments that start in `period`, in the classes that match `class_conditions`."""
+
+    schools: Sequence[School]
+    period: Period
+    class_conditions: Sequence[ColumnElement[bool]]
+
+    @property
+    def school_ids(self) -> list[UUID]:
+        return [school.id for school in self.schools]
+
+    @property
+    def is_single_school(self) -> bool:
+        return len(self.schools) == 1
+
+    @property
+    def previous(self) -> "ReportScope":
+        return replace(self, period=self.period.previous)
+
+    def select_class_ids(self) -> Select[UUID]:
+        return (
+            select(Class.id)
+            .where(Class.school_id.in_(self.school_ids), *self.class_conditions)
+            .correlate(None)
+        )
+
+    def match_rollups(self, model: type[PerformanceRollup]) -> ColumnElement[bool]:
+        """Match the scope's rows, except of assignments that have not started in their school."""
+        school_ids_by_end_date = defaultdict(list)
+        for school in self.schools:
+            end_date = min(self.period.end_date, get_current_date(school.timezone))
+            school_ids_by_end_date[end_date].append(school.id)
+        date_conditions = [
+            and_(
+                model.school_id.in_(school_ids),
+                model.start_date.between(self.period.start_date, end_date),
+            )
+            for end_date, school_ids in school_ids_by_end_date.items()
+        ]
+        return and_(
+            or_(false(), *date_conditions),
+            model.class_id.in_(self.select_class_ids()) if self.class_conditions else true(),
+        )

@@ -1,0 +1,89 @@
+"""Each student's figures within a scope, with the reasons for which they are at risk."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, exists, func, select
+
+from sunslate.analytics.models import StudentRollup
+from sunslate.analytics.risk import find_risk_reasons, is_work_due
+from sunslate.analytics.schemas import StudentStanding
+from sunslate.analytics.scope import ReportScope
+from sunslate.analytics.totals import Totals, sum_rollups
+from sunslate.assessments.models import Assessment
+from sunslate.assignments.assessment_models import AssessmentOverride, AssessmentWindow
+from sunslate.assignments.completion import IS_REQUIRED_OF_ENROLMENT
+from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Enrolment
+from sunslate.clock import get_current_time
+from sunslate.extensions import db
+from sunslate.plans.models import Activity
+from sunslate.schools.models import Membership
+from sunslate.submissions.models import Submission
+
+
+def list_standings(scope: ReportScope, students: Sequence[Membership]) -> list[StudentStanding]:
+    student_ids = [student.id for student in students]
+    is_selected = and_(
+        scope.match_rollups(StudentRollup), StudentRollup.student_id.in_(student_ids)
+    )
+    totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected)
+    due_totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected, is_work_due())
+    risk_reasons = find_risk_reasons(is_selected)
+    missed_counts = count_missed_assessments(scope, student_ids)
+    return [
+        StudentStanding(
+            student=student,
+            performance=totals.get(student.id, Totals()),
+            due_completion_percent=due_totals.get(student.id, Totals()).completion_percent,
+            missed_assessment_count=missed_counts.get(student.id, 0),
+            risk_reasons=risk_reasons.get(student.id, []),
+        )
+        for student in students
+    ]
+
+
+def count_missed_assessments(scope: ReportScope, student_ids: Sequence[UUID]) -> dict[UUID, int]:
+    """Count the assessments that have closed for each student without an attempt of theirs."""
+    closes_at = func.greatest(
+        func.coalesce(AssessmentWindow.closes_at, Assessment.closes_at, Assignment.due_at),
+        AssessmentOverride.closes_at,
+    )
+    has_attempt = exists().where(
+        Submission.assignment_id == Assignment.id,
+        Submission.assessment_id == Assessment.id,
+        Submission.student_id == Enrolment.student_id,
+    )
+    rows = db.session.execute(
+        select(Enrolment.student_id, func.count())
+        .select_from(Assignment)
+        .join(Activity, Activity.plan_id == Assignment.plan_id)
+        .join(Activity.assessment)
+        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
+        .outerjoin(
+            AssessmentWindow,
+            and_(
+                AssessmentWindow.assignment_id == Assignment.id,
+                AssessmentWindow.assessment_id == Assessment.id,
+            ),
+        )
+        .outerjoin(
+            AssessmentOverride,
+            and_(
+                AssessmentOverride.assignment_id == Assignment.id,
+                AssessmentOverride.assessment_id == Assessment.id,
+                AssessmentOverride.student_id == Enrolment.student_id,
+            ),
+        )
+        .where(
+            Assignment.class_id.in_(scope.select_class_ids()),
+            Assignment.start_date.between(scope.period.start_date, scope.period.end_date),
+            Enrolment.student_id.in_(student_ids),
+            Activity.published_at.is_not(None),
+            Activity.removed_at.is_(None),
+            closes_at.between(Enrolment.enrolled_at, get_current_time()),
+            ~has_attempt,
+        )
+        .group_by(Enrolment.student_id)
+    )
+    return dict(rows.all())

@@ -1,0 +1,38 @@
+"""The headline figures and the trend that every performance report starts with."""
+
+from sqlalchemy import ColumnElement
+
+from sunslate.analytics.models import PerformanceRollup
+from sunslate.analytics.schemas import PerformancePoint, PerformanceSummary
+from sunslate.analytics.scope import ReportScope
+from sunslate.analytics.totals import add_totals, sum_rollups
+
+
+def build_summary(
+    model: type[PerformanceRollup], scope: ReportScope, *conditions: ColumnElement[bool]
+) -> PerformanceSummary:
+    by_day = sum_rollups(model, model.start_date, scope.match_rollups(model), *conditions)
+    previous_by_day = sum_rollups(
+        model, model.start_date, scope.previous.match_rollups(model), *conditions
+    )
+    current, previous = add_totals(by_day.values()), add_totals(previous_by_day.values())
+    return PerformanceSummary(
+        period=scope.period,
+        performance=current,
+        average_change=calculate_change(current.average_percent, previous.average_percent),
+        completion_change=calculate_change(current.completion_percent, previous.completion_percent),
+        trend=[
+            PerformancePoint(
+                start_date=days[0],
+                end_date=days[-1],
+                performance=add_totals(by_day[day] for day in days if day in by_day),
+            )
+            for days in scope.period.split_days()
+        ],
+    )
+
+
+def calculate_change(current: float | None, previous: float | None) -> float | None:
+    if current is None or previous is None:
+        return None
+    return round(current - previous, 1)
