@@ -9,6 +9,7 @@ export function buildMedia(overrides: Partial<Media> = {}): Media {
     id: 'media-1',
     url: 'https://school.example/media/1.mp4',
     thumbnailUrl: null,
+    durationSec: null,
     kind: 'video',
     fileName: 'lesson.mp4',
     sizeBytes: 1024 * 1024,

@@ -437,7 +437,9 @@ def upgrade() -> None:
         sa.Column("storage_name", sa.Text(), nullable=False),
         sa.Column("thumbnail_name", sa.Text(), nullable=True),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["school_id"], ["schools.id"], name=op.f("fk_media_files_school_id")
         ),

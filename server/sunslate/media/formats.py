@@ -1,9 +1,7 @@
 """The accepted file formats, detected from content and never from the file name."""
 
-from contextlib import suppress
+import re
 from dataclasses import dataclass
-
-import puremagic
 
 from sunslate.errors import InvalidInputError
 from sunslate.media.models import MediaKind
@@ -14,32 +12,35 @@ MAX_BYTES_BY_KIND = {
     MediaKind.PDF: 25 * MEGABYTE,
     MediaKind.IMAGE: 25 * MEGABYTE,
 }
+FILE_HEADER_BYTES = 12
 
 
 @dataclass(frozen=True)
 class MediaFormat:
     kind: MediaKind
     extension: str
+    signature: bytes
 
 
-FORMATS_BY_MIME_TYPE = {
-    "video/mp4": MediaFormat(MediaKind.VIDEO, "mp4"),
-    "video/x-m4v": MediaFormat(MediaKind.VIDEO, "mp4"),
-    "video/3gpp": MediaFormat(MediaKind.VIDEO, "mp4"),
-    "video/quicktime": MediaFormat(MediaKind.VIDEO, "mov"),
-    "application/pdf": MediaFormat(MediaKind.PDF, "pdf"),
-    "image/jpeg": MediaFormat(MediaKind.IMAGE, "jpg"),
-    "image/png": MediaFormat(MediaKind.IMAGE, "png"),
-}
+# The first match wins. Cameras and editors write dozens of MP4 brands after "ftyp", so every brand
+# that is not an image's or an audio file's counts as MP4.
+FORMATS = [
+    MediaFormat(MediaKind.PDF, "pdf", rb"%PDF-"),
+    MediaFormat(MediaKind.IMAGE, "jpg", rb"\xff\xd8\xff"),
+    MediaFormat(MediaKind.IMAGE, "png", rb"\x89PNG"),
+    MediaFormat(MediaKind.IMAGE, "webp", rb"RIFF.{4}WEBP"),
+    MediaFormat(MediaKind.IMAGE, "heic", rb".{4}ftyp(hei[cmsx]|hev[cmsx]|mif1|msf1)"),
+    MediaFormat(MediaKind.IMAGE, "avif", rb".{4}ftypavi[fs]"),
+    MediaFormat(MediaKind.VIDEO, "mov", rb".{4}ftypqt"),
+    MediaFormat(MediaKind.VIDEO, "mp4", rb".{4}ftyp(?!M4[ABP])"),
+]
 
 
 def detect_format(file_header: bytes) -> MediaFormat:
-    # puremagic raises PureError for unknown content and ValueError for empty content.
-    with suppress(puremagic.PureError, ValueError):
-        for match in puremagic.magic_string(file_header):
-            if match.mime_type in FORMATS_BY_MIME_TYPE:
-                return FORMATS_BY_MIME_TYPE[match.mime_type]
+    for media_format in FORMATS:
+        if re.match(media_format.signature, file_header, re.DOTALL):
+            return media_format
+    extensions = ", ".join(media_format.extension for media_format in FORMATS)
     raise InvalidInputError(
-        "unsupported_media_type",
-        f"The content of file is not one of: {', '.join(FORMATS_BY_MIME_TYPE)}",
+        "unsupported_media_type", f"The content of file is not one of: {extensions}"
     )

@@ -26,7 +26,9 @@ class MediaFile(Record):
     storage_name: Mapped[str] = mapped_column(unique=True)
     thumbnail_name: Mapped[str | None] = mapped_column(unique=True)
     size_bytes: Mapped[int]
+    duration_sec: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    unreferenced_since: Mapped[datetime | None]
 
     @property
     def url(self) -> str:

@@ -22,3 +22,4 @@ class Media(ResponseModel):
     kind: MediaKind
     file_name: str
     size_bytes: int
+    duration_sec: int | None

@@ -1,69 +1,63 @@
 import os
+from typing import IO
 from uuid import uuid4
 
-from flask import current_app, request
-from werkzeug import Response
 from werkzeug.datastructures import FileStorage
-from werkzeug.utils import secure_filename, send_from_directory
+from werkzeug.utils import secure_filename
 
-from sunslate.config import get_settings
-from sunslate.errors import TooLargeError, UnavailableError
+from sunslate.errors import TooLargeError
 from sunslate.extensions import db
-from sunslate.media.formats import MAX_BYTES_BY_KIND, detect_format
-from sunslate.media.models import MediaFile
-from sunslate.media.signing import SIGNING_PERIOD_SECONDS
+from sunslate.media.formats import FILE_HEADER_BYTES, MAX_BYTES_BY_KIND, detect_format
+from sunslate.media.images import normalise_image
+from sunslate.media.models import MediaFile, MediaKind
+from sunslate.media.storage import write_files
+from sunslate.media.videos import read_video_duration
 from sunslate.schools.models import Membership
 
-FILE_HEADER_BYTES = 2048
 MAX_FILE_NAME_LENGTH = 200
 
 
 def store_upload(uploader: Membership, upload: FileStorage) -> MediaFile:
     media_format = detect_format(upload.stream.read(FILE_HEADER_BYTES))
     size_bytes = upload.stream.seek(0, os.SEEK_END)
-    max_bytes = MAX_BYTES_BY_KIND[media_format.kind]
-    if size_bytes > max_bytes:
-        raise TooLargeError(
-            "file_too_large",
-            f"file has {size_bytes} bytes; the limit for {media_format.kind} is {max_bytes}",
-        )
-    media_id = uuid4()
+    require_size_within_limit(media_format.kind, size_bytes)
     media_file = MediaFile(
-        id=media_id,
+        id=uuid4(),
         school_id=uploader.school_id,
         uploader_id=uploader.id,
         kind=media_format.kind,
         file_name=(upload.filename or "")[:MAX_FILE_NAME_LENGTH],
-        storage_name=secure_filename(f"{media_id}.{media_format.extension}"),
-        size_bytes=size_bytes,
     )
+    if media_file.kind is MediaKind.IMAGE:
+        store_image(media_file, upload.stream)
+    else:
+        store_original(media_file, upload.stream, media_format.extension)
+    if media_file.kind is MediaKind.VIDEO:
+        media_file.duration_sec = read_video_duration(upload.stream)
     db.session.add(media_file)
     db.session.flush()
-    write_upload(upload, media_file.storage_name)
     return media_file
 
 
-def write_upload(upload: FileStorage, storage_name: str) -> None:
-    path = get_settings().media_directory / storage_name
-    upload.stream.seek(0)
-    try:
-        path.parent.mkdir(parents=True, exist_ok=True)
-        upload.save(path)
-    except OSError as error:
-        path.unlink(missing_ok=True)
-        raise UnavailableError(
-            "storage_unavailable", f"Writing to MEDIA_DIRECTORY failed: {error.strerror}"
-        ) from error
+def require_size_within_limit(kind: MediaKind, size_bytes: int) -> None:
+    max_bytes = MAX_BYTES_BY_KIND[kind]
+    if size_bytes > max_bytes:
+        raise TooLargeError(
+            "file_too_large", f"file has {size_bytes} bytes; the limit for {kind} is {max_bytes}"
+        )
 
 
-def send_media_file(storage_name: str) -> Response:
-    # gunicorn's file wrapper cannot seek, so each range request would read the file from byte 0.
-    environ = {key: value for key, value in request.environ.items() if key != "wsgi.file_wrapper"}
-    response = send_from_directory(
-        get_settings().media_directory,
-        storage_name,
-        environ,
-        response_class=current_app.response_class,
+def store_original(media_file: MediaFile, stream: IO[bytes], extension: str) -> None:
+    media_file.storage_name = secure_filename(f"{media_file.id}.{extension}")
+    media_file.size_bytes = stream.seek(0, os.SEEK_END)
+    write_files({media_file.storage_name: stream})
+
+
+def store_image(media_file: MediaFile, stream: IO[bytes]) -> None:
+    image = normalise_image(stream)
+    media_file.storage_name = secure_filename(f"{media_file.id}.{image.extension}")
+    media_file.thumbnail_name = secure_filename(f"{media_file.id}.thumbnail.{image.extension}")
+    media_file.size_bytes = image.content.seek(0, os.SEEK_END)
+    write_files(
+        {media_file.storage_name: image.content, media_file.thumbnail_name: image.thumbnail}
     )
-    response.headers["Cache-Control"] = f"private, max-age={SIGNING_PERIOD_SECONDS}"
-    return response

@@ -2,7 +2,9 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from sunslate.http import NO_CONTENT
 from sunslate.plans import access, duplication, listing, service
+from sunslate.plans.completeness import require_complete_plan
 from sunslate.plans.schemas import (
     PlanDeletion,
     PlanDetail,
@@ -43,6 +45,15 @@ def save_plan(plan_id: UUID, save: PlanSave) -> PlanDetail:
     """Create the plan or replace its content."""
     owner = get_current_membership()
     return describe_plan(owner, service.save_plan(owner, plan_id, save))
+
+
+@blueprint.post("/plans/<uuid:plan_id>/validate")
+@blueprint.output({}, status_code=204)
+def validate_plan(plan_id: UUID) -> str:
+    """Answer with the error that publishing would give, and change nothing."""
+    plan = access.get_own_plan(get_current_membership(), plan_id)
+    require_complete_plan(plan, plan.activities)
+    return NO_CONTENT
 
 
 @blueprint.post("/plans/<uuid:plan_id>/publish")

@@ -49,3 +49,9 @@ def test_preread_is_complete_with_a_pdf_instead_of_text(teacher_client, teacher)
     create_activity(plan, body=None, media=create_media_file(teacher, kind=MediaKind.PDF))
 
     assert publish_plan(teacher_client, plan).status_code == 200
+
+
+def test_validation_names_what_publishing_would_refuse(teacher_client, teacher):
+    response = teacher_client.post(f"/plans/{create_plan(teacher).id}/validate")
+
+    assert list_error_fields(response) == ["activities"]

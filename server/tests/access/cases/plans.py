@@ -60,3 +60,8 @@ def build_share_update_request(scenario):
 @define_access("GET /colleagues", Target.OWN_DATA, select_actors(Role.TEACHER))
 def build_colleague_list_request(_scenario):
     return {"path": "/colleagues"}
+
+
+@define_access("POST /plans/{plan_id}/validate", Target.RECORD, CLASS_TEACHER)
+def build_validate_request(scenario):
+    return {"path": f"/plans/{create_published_plan(scenario.teacher).id}/validate"}
