@@ -21,6 +21,7 @@ from sunslate.schools.models import Membership
 LESSONS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))["lessons"]
 MEDIA_DIRECTORY = Path(__file__).with_name("media")
 COMPLETION_SHARE_BEFORE_DUE_DATE = 0.75
+DEMO_STUDENT_EMAIL = LOGINS["users"]["student"]["email"]
 
 
 def create_lessons(random: Random, demo_classes: list[DemoClass]) -> None:
@@ -42,6 +43,7 @@ def create_plan(owner: Membership, lesson: dict[str, Any]) -> LessonPlan:
             type=ActivityType(activity.get("type", "preread")),
             title=activity["title"],
             body=activity.get("body"),
+            link_url=activity.get("link_url"),
             media=store_media_file(owner, activity["file"]) if "file" in activity else None,
             duration_sec=activity.get("duration_sec"),
             published_at=None if is_draft else get_current_time(),
@@ -72,6 +74,8 @@ def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan])
     school_class = demo_class.school_class
     timezone = school_class.school.timezone
     start_date = get_current_date(timezone) - timedelta(days=2)
+    # The scheduler announces the demo student's work, which fills their inbox.
+    has_demo_student = any(student.email == DEMO_STUDENT_EMAIL for student in demo_class.students)
     for plan in reversed(plans):
         if plan.grade != school_class.grade or plan.status is PlanStatus.DRAFT:
             continue
@@ -81,6 +85,7 @@ def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan])
             school_class=school_class,
             start_date=start_date,
             due_at=datetime.combine(due_date, time(23, 59), ZoneInfo(timezone)),
+            announced_at=None if has_demo_student else get_current_time(),
         )
         db.session.add(assignment)
         db.session.flush()
@@ -93,8 +98,7 @@ def create_progress(random: Random, demo_class: DemoClass, assignment: Assignmen
     now = get_current_time()
     students, completion_rate = demo_class.students, demo_class.completion_rate
     if assignment.due_at > now:
-        demo_email = LOGINS["users"]["student"]["email"]
-        students = [student for student in students if student.email != demo_email]
+        students = [student for student in students if student.email != DEMO_STUDENT_EMAIL]
         completion_rate *= COMPLETION_SHARE_BEFORE_DUE_DATE
     db.session.add_all(
         ActivityProgress(

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -15,13 +15,21 @@ class Assignment(Record):
     """A plan given to a class. `start_date` is a date of the school's time zone."""
 
     __tablename__ = "assignments"
-    __table_args__ = (UniqueConstraint("plan_id", "class_id"),)
+    __table_args__ = (
+        UniqueConstraint("plan_id", "class_id"),
+        Index(
+            "ix_assignments_unannounced",
+            "start_date",
+            postgresql_where=text("announced_at IS NULL"),
+        ),
+    )
 
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("lesson_plans.id"))
     class_id: Mapped[UUID] = mapped_column(ForeignKey("classes.id"), index=True)
     start_date: Mapped[date]
     due_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    announced_at: Mapped[datetime | None]
 
     plan: Mapped[LessonPlan] = relationship()
     school_class: Mapped[Class] = relationship()

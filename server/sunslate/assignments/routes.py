@@ -17,7 +17,7 @@ from sunslate.assignments.schemas import (
     DueActivityPage,
 )
 from sunslate.classes.access import get_taught_class
-from sunslate.plans.access import get_readable_plan
+from sunslate.plans.access import get_own_plan
 from sunslate.schemas import PageQuery
 from sunslate.schools.access import get_current_membership, require_role
 from sunslate.schools.models import Role
@@ -53,7 +53,7 @@ def read_assignment_report(assignment_id: UUID) -> AssignmentReport:
 def list_plan_assignments(plan_id: UUID) -> AssignmentList:
     """List the plan's assignments to the teacher's own classes."""
     teacher = get_current_membership()
-    plan = get_readable_plan(teacher, plan_id)
+    plan = get_own_plan(teacher, plan_id)
     return AssignmentList(items=service.list_plan_assignments(teacher, plan))
 
 
