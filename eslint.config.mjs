@@ -64,7 +64,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['App.tsx', '{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
+    files: ['App.tsx', '{src,pdf-viewer,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
     ignores: JEST_FILES,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {

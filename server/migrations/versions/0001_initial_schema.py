@@ -653,6 +653,7 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_assignments_class_id")),
         sa.ForeignKeyConstraint(
             ["plan_id"], ["lesson_plans.id"], name=op.f("fk_assignments_plan_id")
@@ -661,6 +662,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
     )
     op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
+    op.create_index(
+        "ix_assignments_unannounced",
+        "assignments",
+        ["start_date"],
+        unique=False,
+        postgresql_where=sa.text("announced_at IS NULL"),
+    )
     op.create_table(
         "plan_shares",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1236,6 +1244,11 @@ def downgrade() -> None:
     op.drop_table("questions")
     op.drop_index(op.f("ix_plan_shares_to_id"), table_name="plan_shares")
     op.drop_table("plan_shares")
+    op.drop_index(
+        "ix_assignments_unannounced",
+        table_name="assignments",
+        postgresql_where=sa.text("announced_at IS NULL"),
+    )
     op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
     op.drop_table("assignments")
     op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
