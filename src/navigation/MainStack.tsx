@@ -5,6 +5,7 @@ import { accountScreens } from './groups/accountScreens';
 import { classScreens } from './groups/classScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { planScreens } from './groups/planScreens';
+import { reportScreens } from './groups/reportScreens';
 import { Stack } from './groups/Stack';
 import { studyScreens } from './groups/studyScreens';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +19,7 @@ export function MainStack(): ReactElement {
       {classScreens}
       {notificationScreens}
       {planScreens}
+      {reportScreens}
       {studyScreens}
     </Stack.Navigator>
   );

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import School from 'lucide-react-native/icons/school';
 import Settings from 'lucide-react-native/icons/settings';
@@ -11,8 +13,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '../hooks/useSession';
 import { ClassListScreen } from '../screens/classes/ClassListScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { StudentHomeScreen } from '../screens/home/StudentHomeScreen';
 import { TeacherHomeScreen } from '../screens/home/TeacherHomeScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { PlanListScreen } from '../screens/plans/PlanListScreen';
 import { ReviseScreen } from '../screens/revise/ReviseScreen';
 import { SchoolsScreen } from '../screens/schools/SchoolsScreen';
@@ -25,6 +29,8 @@ export type TabParamList = {
   Classes: undefined;
   Plans: undefined;
   Revise: undefined;
+  Insights: undefined;
+  Dashboard: undefined;
   Roster: undefined;
   Schools: undefined;
   Settings: undefined;
@@ -35,6 +41,12 @@ interface TabDefinition {
   icon: LucideIcon;
   component: ComponentType;
 }
+
+const dashboardTab: TabDefinition = {
+  name: 'Dashboard',
+  icon: LayoutDashboard,
+  component: DashboardScreen,
+};
 
 const settingsTab: TabDefinition = {
   name: 'Settings',
@@ -47,6 +59,7 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     { name: 'Home', icon: House, component: TeacherHomeScreen },
     { name: 'Classes', icon: UsersRound, component: ClassListScreen },
     { name: 'Plans', icon: NotebookPen, component: PlanListScreen },
+    { name: 'Insights', icon: ChartColumn, component: InsightsScreen },
     settingsTab,
   ],
   student: [
@@ -55,12 +68,13 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     { name: 'Revise', icon: BookOpen, component: ReviseScreen },
     settingsTab,
   ],
-  schoolManager: [settingsTab],
+  schoolManager: [dashboardTab, settingsTab],
   groupManager: [
+    dashboardTab,
     { name: 'Schools', icon: School, component: SchoolsScreen },
     settingsTab,
   ],
-  viewer: [settingsTab],
+  viewer: [dashboardTab, settingsTab],
 };
 
 const Tab = createBottomTabNavigator<TabParamList>();

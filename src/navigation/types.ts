@@ -6,6 +6,7 @@ import type { AccountParamList } from './groups/accountScreens';
 import type { ClassParamList } from './groups/classScreens';
 import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
+import type { ReportParamList } from './groups/reportScreens';
 import type { StudyParamList } from './groups/studyScreens';
 import type { TabParamList } from './TabNavigator';
 
@@ -15,6 +16,7 @@ export type MainStackParamList = {
   ClassParamList &
   NotificationParamList &
   PlanParamList &
+  ReportParamList &
   StudyParamList;
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =

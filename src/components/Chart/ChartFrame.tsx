@@ -2,8 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { radii, spacing, useTheme } from '../../theme';
-import { Text } from '../Text';
+import { useTheme } from '../../theme';
 import { ChartAxes } from './ChartAxes';
 import {
   CHART_HEIGHT,
@@ -16,6 +15,7 @@ import {
   listValues,
   Y_AXIS_WIDTH,
 } from './chartLayout';
+import { ChartPlaceholder } from './ChartPlaceholder';
 import { type ChartReading, ChartTooltip } from './ChartTooltip';
 
 interface ChartFrameProps extends ChartProps {
@@ -45,13 +45,7 @@ export function ChartFrame({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   if (listValues(series).length === 0) {
-    return (
-      <View style={[styles.empty, { backgroundColor: colors.fill }]}>
-        <Text variant="caption" color="secondaryText" align="center">
-          {emptyMessage}
-        </Text>
-      </View>
-    );
+    return <ChartPlaceholder message={emptyMessage} />;
   }
 
   const scales = createScales(width, categories.length, domain);
@@ -123,10 +117,4 @@ const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
   // `locationX` is relative to the touched view, so no child may receive the touch.
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  empty: {
-    minHeight: CHART_HEIGHT,
-    justifyContent: 'center',
-    padding: spacing.xl,
-    borderRadius: radii.control,
-  },
 });

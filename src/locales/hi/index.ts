@@ -3,11 +3,15 @@ import assign from './assign.json';
 import auth from './auth.json';
 import classes from './classes.json';
 import common from './common.json';
+import dashboard from './dashboard.json';
 import home from './home.json';
+import insights from './insights.json';
 import media from './media.json';
 import notifications from './notifications.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
+import readiness from './readiness.json';
+import reports from './reports.json';
 import revise from './revise.json';
 import schools from './schools.json';
 import settings from './settings.json';
@@ -20,11 +24,15 @@ export const hi = {
   auth,
   classes,
   common,
+  dashboard,
   home,
+  insights,
   media,
   notifications,
   planEditor,
   plans,
+  readiness,
+  reports,
   revise,
   schools,
   settings,

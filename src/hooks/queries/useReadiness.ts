@@ -1,0 +1,48 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  AssignmentSummary,
+  ClassReadinessSummary,
+  ReminderReceipt,
+} from '../../services/api/schema';
+import { useApi } from '../useSession';
+import { classKeys } from './useClasses';
+
+const readinessKeys = {
+  detail: (classId: string) =>
+    [...classKeys.all, 'readiness', classId] as const,
+};
+
+export function useClassReadiness(
+  classId: string,
+): UseQueryResult<ClassReadinessSummary> {
+  const api = useApi();
+  return useQuery({
+    queryKey: readinessKeys.detail(classId),
+    queryFn: () =>
+      api.get('/classes/{class_id}/readiness', { path: { class_id: classId } }),
+  });
+}
+
+export function useSendReminder(
+  assignment: AssignmentSummary,
+): UseMutationResult<ReminderReceipt, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.post('/assignments/{assignment_id}/reminders', {
+        path: { assignment_id: assignment.id },
+      }),
+    onSettled: () =>
+      void queryClient.invalidateQueries({
+        queryKey: readinessKeys.detail(assignment.classId),
+      }),
+  });
+}

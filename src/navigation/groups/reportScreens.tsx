@@ -1,0 +1,20 @@
+import type { DashboardFilters } from '../../screens/dashboard/filters';
+import { SchoolReportScreen } from '../../screens/dashboard/SchoolReportScreen';
+import { ClassReportScreen } from '../../screens/insights/ClassReportScreen';
+import { StudentReportScreen } from '../../screens/insights/StudentReportScreen';
+import type { Period } from '../../screens/reports/periods';
+import { Stack } from './Stack';
+
+export type ReportParamList = {
+  SchoolReport: { filters: DashboardFilters };
+  ClassReport: { classId: string; period?: Period };
+  StudentReport: { studentId: string; classId?: string; period?: Period };
+};
+
+export const reportScreens = (
+  <Stack.Group>
+    <Stack.Screen name="SchoolReport" component={SchoolReportScreen} />
+    <Stack.Screen name="ClassReport" component={ClassReportScreen} />
+    <Stack.Screen name="StudentReport" component={StudentReportScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import School from 'lucide-react-native/icons/school';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { ClassTile } from '../../components/ClassTile';
+import { EmptyState } from '../../components/EmptyState';
+import { Tile } from '../../components/Tile';
+import type { Comparison, ComparisonRow } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+import { describeCompletion, formatCount } from '../reports/reportFormats';
+import { ScoreBadge } from '../reports/ScoreBadge';
+import { buildPerformanceColumns } from '../reports/table/performanceColumns';
+import { ReportTable } from '../reports/table/ReportTable';
+import { SORT_BY_NAME, sortRows } from '../reports/table/sorting';
+import type {
+  RowSummary,
+  TableColumn,
+  TableSort,
+} from '../reports/table/types';
+import type { DashboardFilters } from './filters';
+
+/** The share of a row's students at risk above which its count is red. */
+const HIGH_RISK_SHARE = 0.2;
+
+interface ComparisonTableProps {
+  comparison: Comparison;
+  atRiskCounts: Record<string, number> | undefined;
+  filters: DashboardFilters;
+  children: ReactNode;
+}
+
+/** Schools or classes side by side. Each row opens its own report. */
+export function ComparisonTable({
+  comparison,
+  atRiskCounts = {},
+  filters,
+  children,
+}: ComparisonTableProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
+
+  const columns: TableColumn<ComparisonRow>[] = [
+    {
+      key: 'studentCount',
+      label: t('reports.students'),
+      widthWeight: 1.3,
+      getValue: row => row.studentCount,
+      formatValue: formatCount,
+    },
+    ...buildPerformanceColumns(t),
+    {
+      key: 'atRiskCount',
+      label: t('reports.atRisk'),
+      widthWeight: 1.1,
+      getValue: row => atRiskCounts[row.id] ?? null,
+      formatValue: formatCount,
+      renderCell: ({ id, studentCount }) => (
+        <Badge
+          label={formatCount(atRiskCounts[id] ?? null)}
+          tone={
+            (atRiskCounts[id] ?? 0) > studentCount * HIGH_RISK_SHARE
+              ? 'red'
+              : 'neutral'
+          }
+        />
+      ),
+    },
+  ];
+
+  function summariseRow({
+    id,
+    name,
+    schoolClass,
+    teachers,
+    performance,
+  }: ComparisonRow): RowSummary {
+    const atRiskCount = atRiskCounts[id] ?? 0;
+    return {
+      key: id,
+      name,
+      leading: schoolClass ? (
+        <ClassTile schoolClass={schoolClass} />
+      ) : (
+        <Tile icon={School} />
+      ),
+      subtitle: joinDetails(
+        teachers.map(teacher => teacher.displayName).join(', '),
+        schoolClass?.term,
+      ),
+      phoneDetails: joinDetails(
+        describeCompletion(performance),
+        atRiskCount > 0 && t('dashboard.atRiskCount', { count: atRiskCount }),
+      ),
+      phoneBadge: <ScoreBadge percent={performance.averagePercent} />,
+      onPress: () =>
+        schoolClass
+          ? navigation.navigate('ClassReport', {
+              classId: id,
+              period: filters.period,
+            })
+          : navigation.navigate('SchoolReport', {
+              filters: { ...filters, schoolId: id },
+            }),
+    };
+  }
+
+  return (
+    <ReportTable
+      title={t(`dashboard.levels.${comparison.level}`)}
+      rows={sortRows(comparison.rows, columns, sort, row => row.name)}
+      columns={columns}
+      sort={sort}
+      onChangeSort={setSort}
+      summariseRow={summariseRow}
+      emptyState={
+        <EmptyState
+          isCompact
+          icon={School}
+          title={t('dashboard.noClasses')}
+          message={t(
+            filters.grade || filters.subject
+              ? 'dashboard.widenFilters'
+              : 'dashboard.noClassesMessage',
+          )}
+        />
+      }
+    >
+      {children}
+    </ReportTable>
+  );
+}

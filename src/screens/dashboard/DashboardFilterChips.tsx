@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFilterOptions } from '../../hooks/queries/useReports';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import type { SchoolSummary } from '../../services/api/schema';
+import { FilterChip } from '../reports/FilterChip';
+import { PeriodFilter } from '../reports/PeriodFilter';
+import type { DashboardFilters } from './filters';
+
+interface DashboardFilterChipsProps {
+  /** The school filter is shown if there is more than one. */
+  schools?: SchoolSummary[];
+  filters: DashboardFilters;
+  onChange: (filters: DashboardFilters) => void;
+}
+
+/** Keeps an applied filter visible when the selected school has no such grade or subject. */
+function includeSelection(labels: string[] = [], selected?: string): string[] {
+  return selected && !labels.includes(selected)
+    ? [...labels, selected]
+    : labels;
+}
+
+export function DashboardFilterChips({
+  schools = [],
+  filters,
+  onChange,
+}: DashboardFilterChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: options, refetch } = useFilterOptions({
+    schoolId: filters.schoolId,
+  });
+  useRefetchOnReturn(refetch);
+
+  return (
+    <>
+      {schools.length > 1 && (
+        <FilterChip
+          title={t('dashboard.filters.school')}
+          allLabel={t('dashboard.filters.allSchools')}
+          options={schools.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filters.schoolId}
+          onChange={schoolId => onChange({ ...filters, schoolId })}
+        />
+      )}
+      <PeriodFilter
+        period={filters.period}
+        onChange={period => onChange({ ...filters, period })}
+      />
+      <FilterChip
+        title={t('common.grade')}
+        allLabel={t('dashboard.filters.allGrades')}
+        options={includeSelection(options?.grades, filters.grade).map(
+          grade => ({
+            value: grade,
+            label: t('common.gradeName', { grade }),
+          }),
+        )}
+        value={filters.grade}
+        onChange={grade => onChange({ ...filters, grade })}
+      />
+      <FilterChip
+        title={t('common.subject')}
+        allLabel={t('dashboard.filters.allSubjects')}
+        options={includeSelection(options?.subjects, filters.subject).map(
+          subject => ({
+            value: subject,
+            label: subject,
+          }),
+        )}
+        value={filters.subject}
+        onChange={subject => onChange({ ...filters, subject })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '../../components/Screen';
+import { useMembership } from '../../hooks/useSession';
+import { DEFAULT_PERIOD } from '../reports/periods';
+import { SORT_BY_NAME } from '../reports/table/sorting';
+import { DashboardFilterChips } from './DashboardFilterChips';
+import { DashboardToolbar } from './DashboardToolbar';
+import { PerformanceExportButton, UsageExportButton } from './exportButtons';
+import type { DashboardFilters } from './filters';
+import { PerformanceReport } from './PerformanceReport';
+import type { UsageSort } from './usageMetrics';
+import { UsageReport } from './UsageReport';
+
+const TABS = ['performance', 'usage'] as const;
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { school, schools, organisation } = useMembership();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('performance');
+  const [filters, setFilters] = useState<DashboardFilters>({
+    period: DEFAULT_PERIOD,
+  });
+  const [usageSort, setUsageSort] = useState<UsageSort>(SORT_BY_NAME);
+
+  return (
+    <TabScreen
+      overline={(school ?? organisation).name}
+      title={t('common.tabs.Dashboard')}
+      actions={
+        tab === 'performance' ? (
+          <PerformanceExportButton filters={filters} />
+        ) : (
+          <UsageExportButton filters={filters} sort={usageSort} />
+        )
+      }
+      toolbar={
+        <DashboardToolbar
+          tabs={TABS.map(value => ({
+            value,
+            label: t(`dashboard.tabs.${value}`),
+          }))}
+          selectedTab={tab}
+          onSelectTab={setTab}
+        >
+          <DashboardFilterChips
+            schools={schools}
+            filters={filters}
+            onChange={setFilters}
+          />
+        </DashboardToolbar>
+      }
+    >
+      {tab === 'performance' ? (
+        <PerformanceReport filters={filters} />
+      ) : (
+        <UsageReport
+          filters={filters}
+          sort={usageSort}
+          onChangeSort={setUsageSort}
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,120 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { TextLink } from '../../components/TextLink';
+import {
+  useAtRiskCounts,
+  usePerformanceDashboard,
+} from '../../hooks/queries/useReports';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import type {
+  AtRiskCounts,
+  SubjectPerformance,
+} from '../../services/api/schema';
+import { getSubjectTone, sizes, spacing } from '../../theme';
+import { CardPair } from '../reports/CardPair';
+import { ExpandableList } from '../reports/ExpandableList';
+import { LabelledMeter } from '../reports/Meter';
+import { PerformanceStats } from '../reports/PerformanceStats';
+import { ReportBoundary } from '../reports/ReportBoundary';
+import { ReportCard } from '../reports/ReportCard';
+import { formatCount } from '../reports/reportFormats';
+import { StatCard } from '../reports/StatCard';
+import { TrendCard } from '../reports/TrendCard';
+import { ComparisonTable } from './ComparisonTable';
+import { buildDashboardQuery, type DashboardFilters } from './filters';
+
+export function PerformanceReport({
+  filters,
+}: {
+  filters: DashboardFilters;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dashboardQuery = usePerformanceDashboard(buildDashboardQuery(filters));
+  const atRiskQuery = useAtRiskCounts(buildDashboardQuery(filters));
+
+  return (
+    <ReportBoundary query={dashboardQuery}>
+      {({ summary, subjects, comparison }) => (
+        <ComparisonTable
+          comparison={comparison}
+          atRiskCounts={atRiskQuery.data?.countsById}
+          filters={filters}
+        >
+          <PerformanceStats summary={summary}>
+            <AtRiskStat query={atRiskQuery} />
+            <StatCard
+              label={t('reports.students')}
+              value={formatCount(comparison.studentCount)}
+            />
+          </PerformanceStats>
+          <CardPair
+            startFraction={0.625}
+            start={<TrendCard summary={summary} />}
+            end={<SubjectCard subjects={subjects} />}
+          />
+        </ComparisonTable>
+      )}
+    </ReportBoundary>
+  );
+}
+
+/** The count is the slowest figure, so it loads and fails apart from the rest of the screen. */
+function AtRiskStat({
+  query,
+}: {
+  query: UseQueryResult<AtRiskCounts>;
+}): ReactElement {
+  const { t } = useTranslation();
+  useRefetchOnReturn(query.refetch);
+
+  function renderValue(): ReactNode {
+    if (query.data || query.isPaused) {
+      return formatCount(query.data?.count ?? null);
+    }
+    return query.isFetching ? (
+      <Skeleton>
+        <SkeletonBlock width={sizes.field} height={spacing.xl} />
+      </Skeleton>
+    ) : (
+      <TextLink
+        color="text"
+        label={t('dashboard.retryCount')}
+        onPress={query.refetch}
+      />
+    );
+  }
+
+  return (
+    <StatCard
+      isLowerBetter
+      label={t('reports.studentsAtRisk')}
+      value={renderValue()}
+      change={query.data?.change}
+    />
+  );
+}
+
+function SubjectCard({
+  subjects,
+}: {
+  subjects: SubjectPerformance[];
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ReportCard title={t('dashboard.averageBySubject')}>
+      <ExpandableList collapsedCount={5} emptyMessage={t('reports.noResults')}>
+        {subjects.map(({ subject, performance }) => (
+          <LabelledMeter
+            key={subject}
+            label={subject || t('dashboard.noSubject')}
+            percent={performance.averagePercent}
+            tone={getSubjectTone(subject)}
+          />
+        ))}
+      </ExpandableList>
+    </ReportCard>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { ClassReport } from '../../services/api/schema';
+import { getSubjectTone } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import { ExpandableList } from '../reports/ExpandableList';
+import { ExportButton } from '../reports/ExportButton';
+import { LabelledMeter } from '../reports/Meter';
+import type { Period } from '../reports/periods';
+import { ReportCard } from '../reports/ReportCard';
+
+interface AssessmentAveragesCardProps {
+  report: ClassReport;
+  period: Period;
+}
+
+export function AssessmentAveragesCard({
+  report: { schoolClass, assessments, summary },
+  period,
+}: AssessmentAveragesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const title = t('insights.averageByAssessment');
+
+  return (
+    <ReportCard
+      title={title}
+      action={
+        assessments.length > 0 && (
+          <ExportButton
+            isInCard
+            route="/analytics/classes/{class_id}/assessments.csv"
+            options={{ path: { class_id: schoolClass.id }, query: period }}
+            scopeName={schoolClass.name}
+            tableName={title}
+            period={summary.period}
+          />
+        )
+      }
+    >
+      <ExpandableList collapsedCount={4} emptyMessage={t('reports.noResults')}>
+        {assessments.map(assessment => (
+          <LabelledMeter
+            key={assessment.assessmentId}
+            label={assessment.title}
+            percent={assessment.averagePercent}
+            tone={getSubjectTone(schoolClass.subject)}
+            caption={joinDetails(
+              dates.formatDate(assessment.startDate),
+              t('insights.resultCount', { count: assessment.resultCount }),
+            )}
+          />
+        ))}
+      </ExpandableList>
+    </ReportCard>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import type { ClassStudentStanding } from '../../services/api/schema';
+import { ExpandableList } from '../reports/ExpandableList';
+import { ReportCard } from '../reports/ReportCard';
+import { describeRisk } from './riskDescription';
+
+interface AtRiskCardProps {
+  students: ClassStudentStanding[];
+  onOpenStudent: (studentId: string) => void;
+}
+
+/** Puts current students first, then those with both reasons, then the lowest averages. */
+function compareUrgency(
+  first: ClassStudentStanding,
+  second: ClassStudentStanding,
+): number {
+  return (
+    Number(second.isEnrolled) - Number(first.isEnrolled) ||
+    second.riskReasons.length - first.riskReasons.length ||
+    (first.performance.averagePercent ?? 0) -
+      (second.performance.averagePercent ?? 0)
+  );
+}
+
+export function AtRiskCard({
+  students,
+  onOpenStudent,
+}: AtRiskCardProps): ReactElement {
+  const { t } = useTranslation();
+  const atRiskStudents = students
+    .filter(standing => standing.riskReasons.length > 0)
+    .sort(compareUrgency);
+
+  return (
+    <ReportCard title={t('insights.risk.title')}>
+      <ExpandableList
+        collapsedCount={3}
+        gap={0}
+        emptyMessage={t('insights.risk.empty')}
+      >
+        {atRiskStudents.map(standing => (
+          <ListRow
+            key={standing.student.id}
+            leading={<Avatar name={standing.student.displayName} />}
+            title={standing.student.displayName}
+            subtitle={standing.isEnrolled ? undefined : t('insights.leftClass')}
+            onPress={() => onOpenStudent(standing.student.id)}
+          >
+            <Text variant="caption" tone="red">
+              {describeRisk(standing)}
+            </Text>
+          </ListRow>
+        ))}
+      </ExpandableList>
+    </ReportCard>
+  );
+}

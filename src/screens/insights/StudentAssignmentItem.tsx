@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ClassTile } from '../../components/ClassTile';
+import { ListRow } from '../../components/ListRow';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import type { StudentAssignmentRow } from '../../services/api/schema';
+import { radii, spacing, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import {
+  describeCompletion,
+  formatDecimalPercent,
+} from '../reports/reportFormats';
+import { ScoreBadge } from '../reports/ScoreBadge';
+
+/** One assignment of a student, with their results in it. */
+export function StudentAssignmentItem({
+  row,
+}: {
+  row: StudentAssignmentRow;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isTablet } = useLayout();
+  const dates = useDateFormatter();
+  const { assignment, schoolClass, performance, results } = row;
+
+  return (
+    <View style={isTablet && styles.columns}>
+      <View style={isTablet && styles.column}>
+        <ListRow
+          leading={<ClassTile schoolClass={schoolClass} />}
+          title={assignment.title}
+          subtitle={joinDetails(
+            schoolClass.name,
+            dates.formatDate(assignment.startDate),
+            describeCompletion(performance),
+          )}
+        />
+      </View>
+      {results.length > 0 && (
+        <View
+          style={
+            isTablet
+              ? styles.column
+              : [styles.inset, { backgroundColor: colors.background }]
+          }
+        >
+          {results.map(result => (
+            <ListRow
+              key={result.submissionId}
+              title={result.title}
+              subtitle={t('insights.classAverage', {
+                percent: formatDecimalPercent(result.classAveragePercent),
+              })}
+              trailing={<ScoreBadge percent={result.percent} />}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+  inset: {
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,76 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { EmptyState } from '../../components/EmptyState';
+import type { ClassStudentStanding } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+import { describeCompletion, formatCount } from '../reports/reportFormats';
+import { ScoreBadge } from '../reports/ScoreBadge';
+import { buildPerformanceColumns } from '../reports/table/performanceColumns';
+import { ReportTable } from '../reports/table/ReportTable';
+import { SORT_BY_NAME, sortRows } from '../reports/table/sorting';
+import type { TableColumn, TableSort } from '../reports/table/types';
+
+interface StudentTableProps {
+  students: ClassStudentStanding[];
+  onOpenStudent: (studentId: string) => void;
+  children: ReactNode;
+}
+
+export function StudentTable({
+  students,
+  onOpenStudent,
+  children,
+}: StudentTableProps): ReactElement {
+  const { t } = useTranslation();
+  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
+  const columns: TableColumn<ClassStudentStanding>[] = [
+    ...buildPerformanceColumns(t),
+    {
+      key: 'missedAssessmentCount',
+      label: t('insights.missedAssessments'),
+      widthWeight: 1.3,
+      getValue: standing => standing.missedAssessmentCount,
+      formatValue: formatCount,
+    },
+  ];
+
+  return (
+    <ReportTable
+      title={t('reports.students')}
+      rows={sortRows(
+        students,
+        columns,
+        sort,
+        ({ student }) => student.displayName,
+      )}
+      columns={columns}
+      sort={sort}
+      onChangeSort={setSort}
+      summariseRow={({ student, performance, riskReasons, isEnrolled }) => ({
+        key: student.id,
+        name: student.displayName,
+        leading: <Avatar name={student.displayName} />,
+        subtitle: joinDetails(
+          riskReasons.length > 0 && t('reports.atRisk'),
+          !isEnrolled && t('insights.leftClass'),
+        ),
+        phoneDetails: describeCompletion(performance),
+        phoneBadge: <ScoreBadge percent={performance.averagePercent} />,
+        onPress: () => onOpenStudent(student.id),
+      })}
+      emptyState={
+        <EmptyState
+          isCompact
+          icon={UsersRound}
+          title={t('insights.noStudents')}
+          message={t('insights.noStudentsMessage')}
+        />
+      }
+    >
+      {children}
+    </ReportTable>
+  );
+}

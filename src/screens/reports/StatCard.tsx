@@ -1,0 +1,88 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
+import { formatCount } from './reportFormats';
+
+interface StatCardProps {
+  label: string;
+  /** The figure, or what replaces it while it loads. */
+  value: ReactNode;
+  /** The difference from the previous period. */
+  change?: number | null;
+  isLowerBetter?: boolean;
+}
+
+export function StatCard({
+  label,
+  value,
+  change,
+  isLowerBetter = false,
+}: StatCardProps): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <Card style={[styles.card, !isTablet && styles.compactCard]}>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+      <View style={styles.figures}>
+        {typeof value === 'string' ? (
+          <Text variant={isTablet ? 'title' : 'subtitle'}>{value}</Text>
+        ) : (
+          value
+        )}
+        {change ? (
+          <ChangeBadge change={change} isLowerBetter={isLowerBetter} />
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+interface ChangeBadgeProps {
+  change: number;
+  isLowerBetter: boolean;
+}
+
+function ChangeBadge({
+  change,
+  isLowerBetter,
+}: ChangeBadgeProps): ReactElement {
+  const { t } = useTranslation();
+  const isIncrease = change > 0;
+  const amount = formatCount(Math.abs(change));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(isIncrease ? 'reports.increase' : 'reports.decrease', {
+        amount,
+      })}
+    >
+      <Badge
+        icon={isIncrease ? ArrowUp : ArrowDown}
+        label={amount}
+        tone={isIncrease === isLowerBetter ? 'red' : 'green'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.xs },
+  compactCard: { padding: spacing.md },
+  figures: {
+    minHeight: spacing.xxl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+export const NAME_KEY = 'name';
+
+/** A numeric column. Every table also has the name column, whose sort key is `NAME_KEY`. */
+export interface TableColumn<Row, Key extends string = string> {
+  key: Key;
+  label: string;
+  /** Relative to the other columns. */
+  widthWeight: number;
+  getValue: (row: Row) => number | null;
+  formatValue: (value: number | null) => string;
+  /** Replaces the formatted value. */
+  renderCell?: (row: Row) => ReactNode;
+}
+
+export interface TableSort<Key extends string = string> {
+  sortKey: Key | typeof NAME_KEY;
+  isDescending: boolean;
+}
+
+/** A row's name cell, and the line and the badge that replace its columns on a phone. */
+export interface RowSummary {
+  key: string;
+  name: string;
+  leading: ReactNode;
+  subtitle?: string;
+  phoneDetails: string;
+  phoneBadge: ReactNode;
+  onPress?: () => void;
+}
