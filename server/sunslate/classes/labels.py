@@ -10,10 +10,10 @@ from sunslate.classes.schemas import SchoolLabels
 from sunslate.extensions import db
 
 
-def get_school_labels(school_id: UUID) -> SchoolLabels:
+def get_school_labels(school_id: UUID, excluded_class_id: UUID | None = None) -> SchoolLabels:
     rows = db.session.execute(
         select(Class.grade, Class.subject, Class.term)
-        .where(Class.school_id == school_id)
+        .where(Class.school_id == school_id, Class.id != excluded_class_id)
         .distinct()
     ).all()
     return SchoolLabels(
