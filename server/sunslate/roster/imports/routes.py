@@ -1,7 +1,9 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, FileSchema
+from flask import Response
 
+from sunslate.csv_export import build_csv_response
 from sunslate.http import allow_request_size
 from sunslate.roster import access
 from sunslate.roster.imports import service
@@ -12,6 +14,14 @@ from sunslate.schools.access import get_current_membership
 blueprint = APIBlueprint("roster_imports", __name__, url_prefix="/schools/<uuid:school_id>")
 
 MAX_OPTIONS_BYTES = 1024 * 1024
+TEMPLATE_HEADERS = ["name", "email", "role", "classCode", "externalId"]
+
+
+@blueprint.get("/imports/template")
+@blueprint.output(FileSchema(), content_type="text/csv")
+def read_import_template(school_id: UUID) -> Response:
+    access.get_managed_school(get_current_membership(), school_id)
+    return build_csv_response("Roster template.csv", [TEMPLATE_HEADERS])
 
 
 @blueprint.post("/imports/preview")
