@@ -19,7 +19,7 @@ def lock_managed_school(manager: Membership, school_id: UUID) -> School:
     """Return the school with its row locked, so that changes to one roster are serialised."""
     school = get_managed_school(manager, school_id)
     # FOR NO KEY UPDATE does not block the inserts that refer to the school.
-    db.session.refresh(school, with_for_update={"key_share": True})
+    db.session.refresh(school, with_for_update={"key_share": True, "of": School})
     return school
 
 
@@ -57,7 +57,7 @@ def get_member(school: School, membership_id: UUID) -> Membership:
 def lock_editable_member(manager: Membership, school: School, membership_id: UUID) -> Membership:
     """Return the member with its row locked, which a concurrent acceptance also needs."""
     member = get_member(school, membership_id)
-    db.session.refresh(member, with_for_update={"key_share": True})
+    db.session.refresh(member, with_for_update={"key_share": True, "of": Membership})
     require_manageable_role(manager, member.role)
     return member
 

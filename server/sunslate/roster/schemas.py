@@ -15,5 +15,5 @@ IdList = Annotated[list[UUID], Field(max_length=MAX_MEMBER_COUNT)]
 class IdChanges(RequestModel):
     """An edit of a set of ids. Unlike a whole list, it keeps another manager's concurrent edit."""
 
-    added: IdList = []
-    removed: IdList = []
+    added: IdList = Field(default=[])
+    removed: IdList = Field(default=[])

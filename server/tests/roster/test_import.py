@@ -123,7 +123,11 @@ def test_preview_omits_password_columns(roster):
 
 @pytest.mark.parametrize(
     ("data", "expected_encoding"),
-    [(b"name\nZoe", None), ("name\nZoë".encode(), None), ("name\nZoë Lee".encode("cp1252"), "cp1252")],
+    [
+        (b"name\nZoe", None),
+        ("name\nZoë".encode(), None),
+        ("name\nZoë Lee".encode("cp1252"), "cp1252"),
+    ],
 )
 def test_preview_reports_a_code_page_only_if_the_text_depends_on_it(
     roster, data, expected_encoding

@@ -6,7 +6,7 @@ from sunslate.errors import ConflictError
 from sunslate.extensions import db
 from sunslate.roster.access import can_manage_role, is_roster_member
 from sunslate.roster.class_members import CLASS_ROLES
-from sunslate.schools.models import MANAGER_ROLES, Membership, MembershipStatus, Role, School
+from sunslate.schools.models import MANAGER_ROLES, Membership, MembershipStatus, Organisation, Role, School
 
 
 def list_assignable_roles(manager: Membership, member: Membership) -> list[Role]:
@@ -29,7 +29,7 @@ def require_remaining_manager(school: School, member: Membership) -> None:
     if member.role not in MANAGER_ROLES:
         return
     # Two group managers can remove each other from the rosters of different schools.
-    db.session.refresh(school.organisation, with_for_update={"key_share": True})
+    db.session.refresh(school.organisation, with_for_update={"key_share": True, "of": Organisation})
     has_other_manager = exists().where(
         is_roster_member(school),
         Membership.role.in_([member.role, Role.GROUP_MANAGER]),
