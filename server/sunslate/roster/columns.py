@@ -1,6 +1,7 @@
 """Recognises a roster file's columns by their headers."""
 
 import re
+import unicodedata
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
 
@@ -43,7 +44,7 @@ PASSWORD_HEADER = re.compile(r"passw|passcode|passphrase|pwd|^pass$|^pw$|^pin$|à
 
 def normalise_keyword(text: str) -> str:
     """Make `Class code`, `class_code` and `classCode` equal."""
-    return IGNORED_KEYWORD_CHARACTERS.sub("", text).casefold()
+    return IGNORED_KEYWORD_CHARACTERS.sub("", unicodedata.normalize("NFKC", text)).casefold()
 
 
 def is_password_header(header: str) -> bool:

@@ -74,7 +74,8 @@ def extract_rows(table: CsvTable, column_mapping: ColumnMapping) -> list[RosterR
                 email=values.get(RosterField.EMAIL, "").lower(),
                 role=normalise_role(values.get(RosterField.ROLE, "")),
                 class_code=values.get(RosterField.CLASS_CODE, ""),
-                external_id=values.get(RosterField.EXTERNAL_ID, ""),
+                # Some exports write whole numbers as decimals.
+                external_id=values.get(RosterField.EXTERNAL_ID, "").removesuffix(".0"),
                 has_extra_cells=has_extra_cells,
             )
         )

@@ -29,6 +29,12 @@ def test_rows_with_one_address_are_one_student(roster):
     assert import_students(roster, *lines) == [("Ann", ["8A", "8B"])]
 
 
+def test_curly_and_straight_apostrophes_are_one_name(roster):
+    lines = ("Ann O'Neil,ann@x.example,student,8A", "Ann O’Neil,ann@x.example,student,8B")
+
+    assert preview_errors(roster, *lines) == [[], []]
+
+
 def test_one_name_with_two_addresses_is_two_students(roster):
     lines = ("Ann,ann1@x.example,student,8A", "Ann,ann2@x.example,student,8A")
 
@@ -46,7 +52,7 @@ def test_other_name_for_the_address_of_a_member_is_rejected(roster, student):
 
 
 def test_rows_without_an_address_are_matched_by_external_id(roster):
-    lines = ("Ann,,student,8A,1", "Ann,,student,8B,1", "Ann,,student,8A,2")
+    lines = ("Ann,,student,8A,1", "Ann,,student,8B,1.0", "Ann,,student,8A,2")
 
     assert import_students(roster, *lines) == [("Ann", ["8A"]), ("Ann", ["8A", "8B"])]
 

@@ -31,6 +31,7 @@ EQUIVALENT_TEXTS = {
     "repeated header": CLEAN_TEXT + HEADER,
     "padded cells": HEADER + ' "José  Núñez" ,\u00a0jose@school.example\u200b, student ,8A ',
     "letter case": HEADER + "José Núñez,Jose@School.example,Student,8A",
+    "full-width role": CLEAN_TEXT.replace("student", "Ｓｔｕｄｅｎｔ"),
     "decomposed accents": CLEAN_TEXT.replace("é", "e\u0301"),
     "Hindi headers": "नाम,ई-मेल,भूमिका,कक्षा\n" + ROW.replace("student", "विद्यार्थी"),
 }

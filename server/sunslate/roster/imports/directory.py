@@ -14,7 +14,7 @@ from sunslate.schools.models import Membership, Role, School
 
 def build_match_key(text: str) -> str:
     """Return the form in which names and class codes are compared."""
-    return clean_text(text).casefold()
+    return clean_text(text).casefold().replace("\N{RIGHT SINGLE QUOTATION MARK}", "'")
 
 
 @dataclass(eq=False)

@@ -6,7 +6,14 @@ from sunslate.errors import ConflictError
 from sunslate.extensions import db
 from sunslate.roster.access import can_manage_role, is_roster_member
 from sunslate.roster.class_members import CLASS_ROLES
-from sunslate.schools.models import MANAGER_ROLES, Membership, MembershipStatus, Organisation, Role, School
+from sunslate.schools.models import (
+    MANAGER_ROLES,
+    Membership,
+    MembershipStatus,
+    Organisation,
+    Role,
+    School,
+)
 
 
 def list_assignable_roles(manager: Membership, member: Membership) -> list[Role]:
