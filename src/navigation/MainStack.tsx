@@ -8,6 +8,7 @@ import { planScreens } from './groups/planScreens';
 import { reportScreens } from './groups/reportScreens';
 import { Stack } from './groups/Stack';
 import { studyScreens } from './groups/studyScreens';
+import { whiteboardScreens } from './groups/whiteboardScreens';
 import { TabNavigator } from './TabNavigator';
 
 export function MainStack(): ReactElement {
@@ -21,6 +22,7 @@ export function MainStack(): ReactElement {
       {planScreens}
       {reportScreens}
       {studyScreens}
+      {whiteboardScreens}
     </Stack.Navigator>
   );
 }

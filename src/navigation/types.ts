@@ -8,6 +8,7 @@ import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
 import type { ReportParamList } from './groups/reportScreens';
 import type { StudyParamList } from './groups/studyScreens';
+import type { WhiteboardParamList } from './groups/whiteboardScreens';
 import type { TabParamList } from './TabNavigator';
 
 export type MainStackParamList = {
@@ -17,7 +18,8 @@ export type MainStackParamList = {
   NotificationParamList &
   PlanParamList &
   ReportParamList &
-  StudyParamList;
+  StudyParamList &
+  WhiteboardParamList;
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =
   NativeStackScreenProps<MainStackParamList, Name>;

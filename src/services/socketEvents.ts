@@ -15,6 +15,7 @@ import type {
 /** The payload of each event that the socket receives. */
 export interface ServerEventPayloads {
   connect: undefined;
+  disconnect: string;
   'notification:new': NotificationCreated;
   'session:status': SessionNotice;
   'session:reset': SessionNotice;

@@ -17,6 +17,7 @@ import schools from './schools.json';
 import settings from './settings.json';
 import study from './study.json';
 import viewer from './viewer.json';
+import whiteboard from './whiteboard.json';
 
 export const en = {
   accessCodes,
@@ -38,4 +39,5 @@ export const en = {
   settings,
   study,
   viewer,
+  whiteboard,
 };

@@ -17,6 +17,7 @@ import schools from './schools.json';
 import settings from './settings.json';
 import study from './study.json';
 import viewer from './viewer.json';
+import whiteboard from './whiteboard.json';
 
 export const hi = {
   accessCodes,
@@ -38,4 +39,5 @@ export const hi = {
   settings,
   study,
   viewer,
+  whiteboard,
 };

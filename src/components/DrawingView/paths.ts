@@ -1,0 +1,57 @@
+/** SVG paths that are also built on the UI thread. A worklet must be defined before its callers. */
+import type { StrokeStyle } from '../../services/api/schema';
+import type { Point, Sample } from '../../services/whiteboard/geometry';
+import { listShapePoints } from '../../services/whiteboard/shapes';
+
+/** How much pressure changes a pen's width, from 0 to 1. */
+export const PEN_THINNING = 0.6;
+
+function formatPoint(x: number, y: number): string {
+  'worklet';
+  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+function joinPoints(points: Point[]): string {
+  'worklet';
+  return points.map(({ x, y }) => formatPoint(x, y)).join(' ');
+}
+
+/** Returns a curve through the midpoints of the segments between `points`. One point is a dot. */
+export function buildSmoothPath(points: Point[]): string {
+  'worklet';
+  const curves = points.map(({ x, y }, index) => {
+    const next = points[index + 1] ?? { x, y };
+    return `Q${formatPoint(x, y)} ${formatPoint((x + next.x) / 2, (y + next.y) / 2)}`;
+  });
+  return `M${joinPoints(points.slice(0, 1))}${curves.join('')}`;
+}
+
+/** Approximates perfect-freehand's outline, since a worklet cannot call that library. */
+export function buildDraftOutline(samples: Sample[], width: number): string {
+  'worklet';
+  const leftEdge: Point[] = [];
+  const rightEdge: Point[] = [];
+  samples.forEach((sample, index) => {
+    const previous = samples[index - 1] ?? sample;
+    const next = samples[index + 1] ?? sample;
+    const angle = Math.atan2(next.y - previous.y, next.x - previous.x);
+    const radius = width * (0.5 + PEN_THINNING * (sample.pressure / 100 - 0.5));
+    const offsetX = radius * Math.sin(angle);
+    const offsetY = -radius * Math.cos(angle);
+    leftEdge.push({ x: sample.x + offsetX, y: sample.y + offsetY });
+    rightEdge.push({ x: sample.x - offsetX, y: sample.y - offsetY });
+  });
+  rightEdge.reverse();
+  // SVG enlarges an arc's radius to reach its end point, which makes each cap a semicircle.
+  const buildCap = (edge: Point[]): string =>
+    `A.1 .1 0 0 1 ${joinPoints(edge.slice(0, 1))}`;
+  return `M${joinPoints(leftEdge)}${buildCap(rightEdge)}L${joinPoints(rightEdge)}${buildCap(leftEdge)}Z`;
+}
+
+/** Returns the centre line of a highlighter stroke or a shape. */
+export function buildLinePath({ shape }: StrokeStyle, points: Point[]): string {
+  'worklet';
+  return shape
+    ? `M${joinPoints(listShapePoints(shape, points))}`
+    : buildSmoothPath(points);
+}

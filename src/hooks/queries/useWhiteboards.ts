@@ -1,0 +1,194 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from '../../services/api/ApiClient';
+import type {
+  ClassWhiteboard,
+  PresenceList,
+  WhiteboardDetail,
+  WhiteboardPageDetail,
+  WhiteboardSummary,
+} from '../../services/api/schema';
+import { useApi } from '../useSession';
+import { useSocketEvent } from '../useSocketEvent';
+import { flattenPages, offsetPagination } from './pagination';
+
+const LIVE_PREVIEW_INTERVAL_MS = 15_000;
+const PAST_PAGE_SIZE = 5;
+const PRESENCE_INTERVAL_MS = 3_000;
+const ENDED_PAGE_STALE_TIME_MS = 60 * 60_000;
+
+/** A stored answer to "what is live now?" would be wrong more often than right. */
+const uncachedOptions = { persister: undefined, staleTime: 0, gcTime: 0 };
+
+export const whiteboardKeys = {
+  all: ['whiteboards'] as const,
+  preview: (sessionId: string) =>
+    [...whiteboardKeys.all, 'preview', sessionId] as const,
+  live: () => [...whiteboardKeys.all, 'live'] as const,
+  ofClass: (classId: string) =>
+    [...whiteboardKeys.all, 'class', classId] as const,
+  past: (classId: string | undefined) =>
+    [...whiteboardKeys.all, 'past', classId] as const,
+  detail: (sessionId: string) =>
+    [...whiteboardKeys.all, 'detail', sessionId] as const,
+  presence: (sessionId: string) =>
+    [...whiteboardKeys.all, 'presence', sessionId] as const,
+  /** A continued session ends again with other pages, so the key includes the time of its end. */
+  page: ({ id, endedAt }: WhiteboardSummary, pageIndex: number) =>
+    [...whiteboardKeys.all, 'page', id, endedAt, pageIndex] as const,
+};
+
+/** Runs a query again whenever a session starts or ends, or may have while the socket was down. */
+function useStatusQuery<Data>(
+  options: Pick<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<Data> {
+  const queryClient = useQueryClient();
+  const filters = { queryKey: options.queryKey };
+
+  async function refetchStatus(): Promise<void> {
+    // Invalidation alone would reuse a first request that was sent before the event.
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  }
+
+  useSocketEvent('session:status', () => void refetchStatus());
+  useSocketEvent('connect', () => void refetchStatus());
+  return useQuery({ ...options, ...uncachedOptions });
+}
+
+export function useLiveWhiteboards(): UseQueryResult<WhiteboardSummary[]> {
+  const api = useApi();
+  return useStatusQuery({
+    queryKey: whiteboardKeys.live(),
+    queryFn: async () => (await api.get('/live-whiteboard-sessions')).items,
+  });
+}
+
+export function useClassWhiteboard(
+  classId: string,
+): UseQueryResult<ClassWhiteboard> {
+  const api = useApi();
+  return useStatusQuery({
+    queryKey: whiteboardKeys.ofClass(classId),
+    queryFn: () =>
+      api.get('/classes/{class_id}/whiteboard', {
+        path: { class_id: classId },
+      }),
+  });
+}
+
+/** Lists the ended sessions of `classId`, or of all the user's classes. */
+export function usePastWhiteboards(
+  classId?: string,
+): UseInfiniteQueryResult<WhiteboardSummary[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: whiteboardKeys.past(classId),
+    queryFn: ({ pageParam }) =>
+      api.get('/whiteboard-sessions', {
+        query: { classId, offset: pageParam, limit: PAST_PAGE_SIZE },
+      }),
+    ...offsetPagination,
+    select: flattenPages<WhiteboardSummary>,
+  });
+}
+
+export function useWhiteboard(
+  sessionId: string,
+): UseQueryResult<WhiteboardDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: whiteboardKeys.detail(sessionId),
+    queryFn: () =>
+      api.get('/whiteboard-sessions/{session_id}', {
+        path: { session_id: sessionId },
+      }),
+  });
+}
+
+/** Each page is a cache entry of its own, since a whole session can exceed Android's 2 MB. */
+function getPageQueryOptions(
+  api: ApiClient,
+  session: WhiteboardSummary,
+  pageIndex: number,
+): UseQueryOptions<WhiteboardPageDetail> {
+  return {
+    queryKey: whiteboardKeys.page(session, pageIndex),
+    queryFn: () =>
+      api.get('/whiteboard-sessions/{session_id}/pages/{page_index}', {
+        path: { session_id: session.id, page_index: pageIndex },
+      }),
+    staleTime: ENDED_PAGE_STALE_TIME_MS,
+  };
+}
+
+export function useWhiteboardPages(
+  session: WhiteboardSummary,
+  pageIndexes = session.contentPageIndexes,
+): UseQueryResult<WhiteboardPageDetail>[] {
+  const api = useApi();
+  return useQueries({
+    queries: pageIndexes.map(pageIndex =>
+      getPageQueryOptions(api, session, pageIndex),
+    ),
+  });
+}
+
+export function useCoverPage(
+  session: WhiteboardSummary,
+): WhiteboardPageDetail | undefined {
+  const [coverQuery] = useWhiteboardPages(
+    session,
+    session.contentPageIndexes.slice(0, 1),
+  );
+  return coverQuery?.data;
+}
+
+interface LivePreview {
+  session: WhiteboardSummary;
+  page: WhiteboardPageDetail;
+}
+
+/** Follows a live session's current page from outside its room. */
+export function useLivePreview(sessionId: string): UseQueryResult<LivePreview> {
+  const api = useApi();
+  const path = { session_id: sessionId };
+  return useQuery({
+    queryKey: whiteboardKeys.preview(sessionId),
+    queryFn: async () => {
+      const { session } = await api.get('/whiteboard-sessions/{session_id}', {
+        path,
+      });
+      const page = await api.get(
+        '/whiteboard-sessions/{session_id}/pages/{page_index}',
+        { path: { ...path, page_index: session.currentPage } },
+      );
+      return { session, page };
+    },
+    ...uncachedOptions,
+    enabled: useIsFocused(),
+    refetchInterval: LIVE_PREVIEW_INTERVAL_MS,
+  });
+}
+
+export function usePresence(sessionId: string): UseQueryResult<PresenceList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: whiteboardKeys.presence(sessionId),
+    queryFn: () =>
+      api.get('/whiteboard-sessions/{session_id}/presence', {
+        path: { session_id: sessionId },
+      }),
+    ...uncachedOptions,
+    refetchInterval: PRESENCE_INTERVAL_MS,
+  });
+}

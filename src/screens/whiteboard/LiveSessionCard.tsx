@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DrawingPreview } from '../../components/DrawingView/DrawingPreview';
+import { LiveBadge } from '../../components/LiveBadge';
+import { Text } from '../../components/Text';
+import { useLivePreview } from '../../hooks/queries/useWhiteboards';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useMembership } from '../../hooks/useSession';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import type {
+  PresenceCount,
+  WhiteboardSummary,
+} from '../../services/api/schema';
+import { radii, spacing, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/format';
+
+export function LiveSessionCard({
+  session,
+}: {
+  session: WhiteboardSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { isTablet, gutter } = useLayout();
+  const dates = useDateFormatter();
+  const isOwnSession = useMembership().id === session.teacherId;
+  const { data: preview } = useLivePreview(session.id);
+  const { currentPage, pageCount } = preview?.session ?? session;
+  const [presence, setPresence] = useState<PresenceCount>();
+  useSocketEvent(
+    'presence:count',
+    count => count.sessionId === session.id && setPresence(count),
+  );
+
+  const ownDetails = joinDetails(
+    presence && t('whiteboard.presence.connectedCount', { ...presence }),
+    t('whiteboard.pages.position', {
+      number: currentPage + 1,
+      total: pageCount,
+    }),
+  );
+  const returnLabel = t(
+    isTablet ? 'whiteboard.returnToBoard' : 'whiteboard.return',
+  );
+
+  return (
+    <View
+      role="region"
+      aria-label={t('whiteboard.liveNow')}
+      style={[
+        styles.card,
+        { padding: gutter, backgroundColor: colors.inverseSurface },
+      ]}
+    >
+      <View style={styles.details}>
+        <LiveBadge />
+        <View>
+          <Text
+            role="heading"
+            variant={isTablet ? 'subtitle' : 'heading'}
+            color="onInverse"
+            numberOfLines={2}
+          >
+            {session.schoolClass.name}
+          </Text>
+          <Text
+            variant={isTablet ? 'body' : 'caption'}
+            color="secondaryOnInverse"
+          >
+            {isOwnSession
+              ? ownDetails
+              : t('whiteboard.startedAgo', {
+                  timeAgo: dates.formatTimeAgo(session.startedAt),
+                })}
+          </Text>
+        </View>
+        <Button
+          variant="accent"
+          label={isOwnSession ? returnLabel : t('whiteboard.join')}
+          onPress={() =>
+            navigation.navigate('LiveWhiteboard', { classId: session.classId })
+          }
+        />
+      </View>
+      <DrawingPreview drawing={preview?.page} style={styles.preview} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.sheet,
+  },
+  details: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  preview: { width: '46%' },
+});

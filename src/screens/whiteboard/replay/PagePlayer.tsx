@@ -1,0 +1,89 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrawingView } from '../../../components/DrawingView';
+import { ZoomablePage } from '../../../components/ZoomablePage';
+import { useLayout } from '../../../hooks/useLayout';
+import type { Drawing } from '../../../services/api/schema';
+import { EMPTY_PAGE } from '../../../services/whiteboard/board';
+import { spacing } from '../../../theme';
+import { useBoardLayout } from '../useBoardLayout';
+import { ReplayControls } from './ReplayControls';
+import { buildTimeline, getReplayFrame } from './timeline';
+import { usePlayback } from './usePlayback';
+
+const SIDE_PANE_WIDTH = 300;
+
+interface PagePlayerProps {
+  page: Drawing;
+  shouldAutoplay: boolean;
+  /** Content below the controls. */
+  children: ReactNode;
+}
+
+/** Shows a page, and replays it stroke by stroke. */
+export function PagePlayer({
+  page,
+  shouldAutoplay,
+  children,
+}: PagePlayerProps): ReactElement {
+  const { t } = useTranslation();
+  const { gutter } = useLayout();
+  const { isUpright } = useBoardLayout();
+  const insets = useSafeAreaInsets();
+  const timeline = useMemo(() => buildTimeline(page.strokes), [page.strokes]);
+  const playback = usePlayback(timeline, shouldAutoplay);
+  const { finishedCount, partialStroke } = getReplayFrame(
+    timeline,
+    playback.positionMs,
+  );
+  const finishedPart = useMemo(
+    () => ({ ...page, strokes: page.strokes.slice(0, finishedCount) }),
+    [page, finishedCount],
+  );
+
+  return (
+    <View
+      style={[
+        styles.player,
+        !isUpright && styles.horizontal,
+        {
+          paddingHorizontal: gutter,
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+        },
+      ]}
+    >
+      <ZoomablePage label={t('whiteboard.title')}>
+        {width => (
+          <>
+            <DrawingView drawing={finishedPart} width={width} />
+            <DrawingView
+              drawing={{
+                ...EMPTY_PAGE,
+                strokes: partialStroke ? [partialStroke] : [],
+              }}
+              width={width}
+            />
+          </>
+        )}
+      </ZoomablePage>
+      <ScrollView
+        style={isUpright ? styles.paneBelow : styles.paneBeside}
+        contentContainerStyle={styles.paneContent}
+      >
+        {timeline.durationMs > 0 && <ReplayControls playback={playback} />}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1, gap: spacing.lg },
+  horizontal: { flexDirection: 'row' },
+  paneBelow: { flexGrow: 0, maxHeight: '55%' },
+  paneBeside: { flexGrow: 0, width: SIDE_PANE_WIDTH },
+  paneContent: { gap: spacing.md },
+});

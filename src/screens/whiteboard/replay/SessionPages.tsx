@@ -1,0 +1,91 @@
+import Presentation from 'lucide-react-native/icons/presentation';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { Grid } from '../../../components/Grid';
+import { QueryBoundary } from '../../../components/QueryBoundary';
+import { ScreenScrollView } from '../../../components/Screen';
+import { useWhiteboardPages } from '../../../hooks/queries/useWhiteboards';
+import type { WhiteboardDetail } from '../../../services/api/schema';
+import { PageSkeleton } from '../PageSkeleton';
+import { PageThumbnail } from '../PageThumbnail';
+import { PollCard } from '../polls/PollCard';
+import { PagePlayer } from './PagePlayer';
+
+const THUMBNAIL_MIN_WIDTH = 96;
+
+interface SessionPagesProps {
+  whiteboard: WhiteboardDetail;
+  shouldAutoplay: boolean;
+}
+
+/** Loads every page at once, which also stores them for offline use. */
+export function SessionPages({
+  whiteboard: { session, polls },
+  shouldAutoplay,
+}: SessionPagesProps): ReactElement {
+  const { t } = useTranslation();
+  const pageQueries = useWhiteboardPages(session);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const pageQuery = pageQueries[selectedIndex];
+
+  /** A poll that was asked on a page that stayed empty is shown with every page. */
+  function renderPolls(pageIndex?: number): ReactElement[] {
+    return polls
+      .filter(
+        poll =>
+          poll.counts &&
+          (poll.pageIndex === pageIndex ||
+            !session.contentPageIndexes.includes(poll.pageIndex)),
+      )
+      .map(poll => <PollCard key={poll.id} poll={poll} />);
+  }
+
+  if (!pageQuery) {
+    return (
+      <ScreenScrollView isNarrow>
+        {renderPolls()}
+        <EmptyState
+          icon={Presentation}
+          title={t('whiteboard.replay.empty')}
+          message={t('whiteboard.replay.emptyMessage')}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  const thumbnails = pageQueries.length > 1 && (
+    <Grid minColumnWidth={THUMBNAIL_MIN_WIDTH}>
+      {pageQueries.map((query, index) => (
+        <PageThumbnail
+          key={index}
+          page={query.data}
+          index={index}
+          isSelected={query === pageQuery}
+          onPress={() => setSelectedIndex(index)}
+        />
+      ))}
+    </Grid>
+  );
+
+  return (
+    <QueryBoundary
+      query={pageQuery}
+      skeleton={<PageSkeleton />}
+      renderFallback={fallback => (
+        <ScreenScrollView isNarrow>
+          {fallback}
+          {thumbnails}
+        </ScreenScrollView>
+      )}
+    >
+      {page => (
+        <PagePlayer page={page} shouldAutoplay={shouldAutoplay}>
+          {thumbnails}
+          {renderPolls(page.index)}
+        </PagePlayer>
+      )}
+    </QueryBoundary>
+  );
+}

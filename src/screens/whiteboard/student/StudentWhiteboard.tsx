@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryBoundary } from '../../../components/QueryBoundary';
+import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
+import { usePlatform } from '../../../platform/context';
+import { BoardMessage } from '../BoardMessage';
+import { PageSkeleton } from '../PageSkeleton';
+import { ViewerBoard } from './ViewerBoard';
+
+export function StudentWhiteboard({
+  classId,
+}: {
+  classId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { KeepAwake } = usePlatform();
+  const whiteboardQuery = useClassWhiteboard(classId);
+  const liveSession = whiteboardQuery.data?.liveSession;
+  const [watchedSessionId, setWatchedSessionId] = useState<string>();
+
+  if (liveSession) {
+    if (liveSession.id !== watchedSessionId) {
+      setWatchedSessionId(liveSession.id);
+    }
+    return <ViewerBoard key={liveSession.id} session={liveSession} />;
+  }
+
+  const openReplay = (): void =>
+    navigation.dispatch(
+      StackActions.replace('WhiteboardReplay', { sessionId: watchedSessionId }),
+    );
+
+  return (
+    <BoardMessage schoolClass={whiteboardQuery.data?.schoolClass}>
+      <QueryBoundary query={whiteboardQuery} skeleton={<PageSkeleton />}>
+        {() =>
+          watchedSessionId ? (
+            <EmptyState
+              icon={CircleCheck}
+              title={t('whiteboard.ended')}
+              message={t('whiteboard.endedMessage')}
+            >
+              <Button
+                variant="accent"
+                label={t('whiteboard.openPages')}
+                onPress={openReplay}
+              />
+            </EmptyState>
+          ) : (
+            <>
+              <KeepAwake />
+              <EmptyState
+                icon={Hourglass}
+                title={t('whiteboard.waiting')}
+                message={t('whiteboard.waitingMessage')}
+              />
+            </>
+          )
+        }
+      </QueryBoundary>
+    </BoardMessage>
+  );
+}

@@ -1,0 +1,109 @@
+import Presentation from 'lucide-react-native/icons/presentation';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { QueryBoundary } from '../../../components/QueryBoundary';
+import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
+import { useMembership } from '../../../hooks/useSession';
+import type { ClassWhiteboard } from '../../../services/api/schema';
+import { BoardMessage } from '../BoardMessage';
+import { PageSkeleton } from '../PageSkeleton';
+import { ViewerBoard } from '../student/ViewerBoard';
+import { InterruptedState } from './InterruptedState';
+import type { BoardOpener } from './types';
+
+interface SessionLauncherProps {
+  classId: string;
+  opener: BoardOpener;
+}
+
+/** Opens the board at once, unless a colleague is live or the last session was interrupted. */
+export function SessionLauncher({
+  classId,
+  opener,
+}: SessionLauncherProps): ReactElement {
+  const { t } = useTranslation();
+  const teacherId = useMembership().id;
+  const whiteboardQuery = useClassWhiteboard(classId);
+  const { data: whiteboard } = whiteboardQuery;
+  const [isWatching, setIsWatching] = useState(false);
+  const liveSession = whiteboard?.liveSession ?? null;
+  const colleagueSession =
+    liveSession?.teacherId === teacherId ? null : liveSession;
+
+  const isLoaded = whiteboard !== undefined;
+  const openWithoutAsking = useEffectEvent(() => {
+    if (!colleagueSession && !whiteboard?.interruptedSession) {
+      opener.openBoard(liveSession);
+    }
+  });
+  useEffect(() => {
+    if (isLoaded) {
+      openWithoutAsking();
+    }
+  }, [isLoaded]);
+
+  function renderChoice({ interruptedSession }: ClassWhiteboard): ReactElement {
+    if (opener.isOpening) {
+      return <PageSkeleton />;
+    }
+    if (colleagueSession) {
+      return (
+        <EmptyState
+          icon={Users}
+          title={t('whiteboard.colleagueLive', {
+            name: colleagueSession.teacher.displayName,
+          })}
+          message={t('whiteboard.colleagueLiveMessage')}
+        >
+          <Button
+            variant="accent"
+            label={t('whiteboard.watch')}
+            onPress={() => setIsWatching(true)}
+          />
+        </EmptyState>
+      );
+    }
+    if (interruptedSession) {
+      return (
+        <InterruptedState
+          opener={opener}
+          onContinue={() => opener.openBoard(interruptedSession)}
+        />
+      );
+    }
+    return (
+      <>
+        <ErrorBanner error={opener.error} />
+        <EmptyState
+          icon={Presentation}
+          title={t('whiteboard.liveTitle')}
+          message={t('whiteboard.startMessage')}
+        >
+          <Button
+            variant="accent"
+            label={t(
+              liveSession ? 'whiteboard.returnToBoard' : 'whiteboard.start',
+            )}
+            onPress={() => opener.openBoard(liveSession)}
+          />
+        </EmptyState>
+      </>
+    );
+  }
+
+  if (colleagueSession && isWatching) {
+    return <ViewerBoard key={colleagueSession.id} session={colleagueSession} />;
+  }
+  return (
+    <BoardMessage schoolClass={whiteboard?.schoolClass}>
+      <QueryBoundary query={whiteboardQuery} skeleton={<PageSkeleton />}>
+        {renderChoice}
+      </QueryBoundary>
+    </BoardMessage>
+  );
+}

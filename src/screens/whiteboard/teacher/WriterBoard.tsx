@@ -1,0 +1,135 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { MAX_PAGE_COUNT } from '../../../services/whiteboard/board';
+import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { BoardFrame } from '../BoardFrame';
+import { PageNavigator } from '../PageNavigator';
+import { PageStrip } from '../PageStrip';
+import type { PageSelectorProps } from '../PageThumbnail';
+import { TeacherPollCard } from '../polls/TeacherPollCard';
+import { ImageSheet } from './ImageSheet';
+import { SessionActions } from './SessionActions';
+import { Toolbar } from './Toolbar';
+import { ToolOptionsBar } from './ToolOptionsBar';
+import {
+  DEFAULT_TOOL_SETTINGS,
+  type Tool,
+  type ToolSettingsProps,
+} from './toolSettings';
+import { WriterCanvas } from './WriterCanvas';
+
+interface WriterBoardProps {
+  writer: BoardWriter;
+  onEnd: () => void;
+}
+
+export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
+  const { t } = useTranslation();
+  const { pages, currentPage } = useStore(writer.store, state => state.board);
+  const openPoll = useStore(writer.store, state => state.openPoll);
+  const [settings, setSettings] = useState(DEFAULT_TOOL_SETTINGS);
+  const optionsBar = useDisclosure();
+  const imageSheet = useDisclosure();
+
+  const settingsProps: ToolSettingsProps = {
+    settings,
+    onChangeSettings: changes =>
+      setSettings(current => ({ ...current, ...changes })),
+  };
+  const pageSelection: PageSelectorProps = {
+    pages,
+    pageIndex: currentPage,
+    onSelectPage: pageIndex =>
+      writer.submitEdit({ type: 'page:change', pageIndex }),
+  };
+
+  function selectTool(tool: Tool): void {
+    if (
+      tool === 'image' &&
+      (settings.tool === 'image' || !writer.editor.getCurrentPage().imageId)
+    ) {
+      imageSheet.open();
+      return;
+    }
+    settingsProps.onChangeSettings({ tool });
+    const showsOptions =
+      tool === settings.tool ? !optionsBar.isOpen : tool === 'shape';
+    if (showsOptions) {
+      optionsBar.open();
+    } else {
+      optionsBar.close();
+    }
+  }
+
+  function finishImageInsertion(): void {
+    imageSheet.close();
+    settingsProps.onChangeSettings({ tool: 'image' });
+  }
+
+  return (
+    <BoardFrame
+      connection={writer}
+      reconnectingMessage={t('whiteboard.reconnectingWriter')}
+      actions={<SessionActions writer={writer} />}
+      mainAction={
+        <Button
+          variant="destructive"
+          label={t('whiteboard.end.action')}
+          onPress={onEnd}
+        />
+      }
+      tools={
+        <Toolbar
+          {...settingsProps}
+          writer={writer}
+          optionsBar={optionsBar}
+          onSelectTool={selectTool}
+        />
+      }
+      pageControls={
+        <PageNavigator {...pageSelection}>
+          <IconButton
+            variant="plain"
+            icon={FilePlus}
+            label={t('whiteboard.pages.add')}
+            isDisabled={pages.length >= MAX_PAGE_COUNT}
+            onPress={() =>
+              writer.submitEdit({ type: 'page:add', pageIndex: pages.length })
+            }
+          />
+        </PageNavigator>
+      }
+      poll={
+        openPoll && (
+          <TeacherPollCard
+            key={openPoll.id}
+            connection={writer}
+            poll={openPoll}
+          />
+        )
+      }
+      thumbnails={<PageStrip {...pageSelection} />}
+    >
+      <WriterCanvas
+        key={currentPage}
+        {...settingsProps}
+        writer={writer}
+        onPointerDown={optionsBar.close}
+      />
+      {optionsBar.isOpen && <ToolOptionsBar {...settingsProps} />}
+      {imageSheet.isOpen && (
+        <ImageSheet
+          editor={writer.editor}
+          onInserted={finishImageInsertion}
+          onClose={imageSheet.close}
+        />
+      )}
+    </BoardFrame>
+  );
+}

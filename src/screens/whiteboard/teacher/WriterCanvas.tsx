@@ -1,0 +1,115 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
+
+import { Badge } from '../../../components/Badge';
+import { DrawingView } from '../../../components/DrawingView';
+import { DraftLayer } from '../../../components/DrawingView/DraftLayer';
+import { ZoomablePage } from '../../../components/ZoomablePage';
+import type { PagePointer } from '../../../components/ZoomablePage/usePageGestures';
+import { getPage } from '../../../services/whiteboard/board';
+import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import type { Point, Sample } from '../../../services/whiteboard/geometry';
+import { spacing } from '../../../theme';
+import { useEraserInput } from './input/useEraserInput';
+import { useImageInput } from './input/useImageInput';
+import { useStrokeInput } from './input/useStrokeInput';
+import { useTapInput } from './input/useTapInput';
+import { SelectedImage } from './SelectedImage';
+import { TextSheet } from './TextSheet';
+import { getStrokeStyle, type ToolSettingsProps } from './toolSettings';
+
+interface WriterCanvasProps extends ToolSettingsProps {
+  writer: BoardWriter;
+  onPointerDown: () => void;
+}
+
+/** The current page, with the selected tool's input. */
+export function WriterCanvas({
+  writer,
+  settings,
+  onChangeSettings,
+  onPointerDown,
+}: WriterCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const { editor } = writer;
+  const { tool, isPenOnly } = settings;
+  const page = useStore(writer.store, state => getPage(state.board));
+  const style = useMemo(() => getStrokeStyle(settings), [settings]);
+  const draftSamples = useSharedValue<Sample[]>([]);
+  const [textPosition, setTextPosition] = useState<Point>();
+
+  const strokeInput = useStrokeInput(writer, page, style, draftSamples);
+  const imageInput = useImageInput(editor, page.imageFrame);
+  const toolHandlers = {
+    pen: strokeInput,
+    highlighter: strokeInput,
+    shape: strokeInput,
+    eraser: useEraserInput(editor, style.width / 2, draftSamples),
+    text: useTapInput(setTextPosition),
+    image: imageInput.handlers,
+  }[tool];
+
+  function handlePointerDown(isStylus: boolean): void {
+    onPointerDown();
+    if (isStylus && !isPenOnly) {
+      onChangeSettings({ isPenOnly: true });
+    }
+  }
+
+  function takePointer(pointer: PagePointer): boolean {
+    'worklet';
+    scheduleOnRN(handlePointerDown, pointer.isStylus);
+    const isAllowed = pointer.isStylus || !isPenOnly || tool === 'image';
+    return isAllowed && toolHandlers.onDown(pointer);
+  }
+
+  const selectedImageUrl = tool === 'image' ? page.imageUrl : null;
+
+  return (
+    <>
+      <ZoomablePage
+        label={t('whiteboard.title')}
+        pointerHandlers={{ ...toolHandlers, onDown: takePointer }}
+      >
+        {width => (
+          <>
+            {selectedImageUrl !== null && (
+              <SelectedImage url={selectedImageUrl} frame={imageInput.frame} />
+            )}
+            <DrawingView
+              drawing={selectedImageUrl ? { ...page, imageFrame: null } : page}
+              width={width}
+            />
+            <DraftLayer style={style} samples={draftSamples} />
+          </>
+        )}
+      </ZoomablePage>
+      {tool === 'text' && (
+        <View style={styles.hint}>
+          <Badge label={t('whiteboard.text.hint')} />
+        </View>
+      )}
+      {textPosition && (
+        <TextSheet
+          editor={editor}
+          style={style}
+          position={textPosition}
+          onClose={() => setTextPosition(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import {
+  useContinueSession,
+  useEndSession,
+} from '../../../hooks/queries/useBoardWriter';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { showToast } from '../../../store/toastStore';
+import { BoardMessage } from '../BoardMessage';
+import { LeaveDialog } from '../LeaveDialog';
+import { EndSessionSheet } from './EndSessionSheet';
+import { InterruptedState } from './InterruptedState';
+import type { BoardOpener } from './types';
+import { WriterBoard } from './WriterBoard';
+
+interface WriterSessionProps {
+  writer: BoardWriter;
+  opener: BoardOpener;
+  onDiscard: () => void;
+}
+
+/** The board, or the reason why this device can no longer draw on it. */
+export function WriterSession({
+  writer,
+  opener,
+  onDiscard,
+}: WriterSessionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useStore(writer.store, state => state.status);
+  const error = useStore(writer.store, state => state.error);
+  const continuation = useContinueSession(writer);
+  const ending = useEndSession(writer);
+  const endSheet = useDisclosure();
+
+  useEffect(() => {
+    if (ending.isSuccess) {
+      showToast(t('whiteboard.ended'));
+      navigation.goBack();
+    }
+  }, [ending.isSuccess, navigation, t]);
+
+  // The socket reports the teacher's own ending before the request's response arrives.
+  if (status === 'ended' && !ending.isPending && !ending.isSuccess) {
+    return (
+      <BoardMessage schoolClass={writer.session.schoolClass}>
+        <ErrorBanner error={continuation.error} />
+        <InterruptedState
+          opener={opener}
+          isContinuing={continuation.isPending}
+          onContinue={continuation.mutate}
+        />
+      </BoardMessage>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <BoardMessage schoolClass={writer.session.schoolClass}>
+        <EmptyState
+          icon={TabletSmartphone}
+          title={t('whiteboard.stopped')}
+          message={getErrorMessage(error)}
+        >
+          <Button
+            variant="accent"
+            label={t('whiteboard.reopen')}
+            onPress={onDiscard}
+          />
+        </EmptyState>
+      </BoardMessage>
+    );
+  }
+  return (
+    <>
+      <WriterBoard writer={writer} onEnd={endSheet.open} />
+      <EndSessionSheet
+        isOpen={endSheet.isOpen}
+        onClose={endSheet.close}
+        session={writer.session}
+        ending={ending}
+      />
+      {!ending.isSuccess && (
+        <LeaveDialog message={t('whiteboard.leave.writerMessage')} />
+      )}
+    </>
+  );
+}
