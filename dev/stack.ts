@@ -11,6 +11,7 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 const LOCAL_SERVER_SETTINGS = {
   SECRET_KEY: 'development-only-secret-key-0123456789',
   MEDIA_DIRECTORY: `${process.cwd()}/.data/media`,
+  MAILBOX_DIRECTORY: `${process.cwd()}/.data/mail`,
   MAIL_SERVER: '127.0.0.1',
   MAIL_USE_TLS: 'false',
   MAIL_SENDER: 'Sunslate <sunslate@horizon.example>',

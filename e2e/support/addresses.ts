@@ -1,3 +1,5 @@
+export const E2E_MAILBOX_DIRECTORY = '.data/e2e/mail';
+
 interface E2eAddresses {
   serverUrl: string;
   previewUrl: string;

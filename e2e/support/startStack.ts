@@ -7,7 +7,7 @@ import {
   prepareDatabase,
   runCommands,
 } from '../../dev/stack';
-import { getE2eAddresses } from './addresses';
+import { E2E_MAILBOX_DIRECTORY, getE2eAddresses } from './addresses';
 
 loadEnvironment();
 const { serverUrl, previewUrl, mailPort } = getE2eAddresses();
@@ -22,6 +22,7 @@ Object.assign(process.env, {
   PUBLIC_URL: serverUrl,
   PREVIEW_PORT: previewPort,
   MAIL_PORT: mailPort,
+  MAILBOX_DIRECTORY: E2E_MAILBOX_DIRECTORY,
   MEDIA_DIRECTORY: `${dataDirectory}/media`,
   LOG_LEVEL: 'WARNING',
 });

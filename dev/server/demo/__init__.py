@@ -4,6 +4,7 @@ from random import Random
 
 from sqlalchemy import select
 
+from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.lessons import create_lessons
 from dev.server.demo.schools import create_school_group
 from sunslate.auth.models import User
@@ -15,5 +16,6 @@ def load_demo_data_once() -> None:
         return
     random = Random(1)
     demo_classes = create_school_group(random)
+    vary_accounts(demo_classes)
     create_lessons(random, demo_classes)
     db.session.commit()
