@@ -40,6 +40,7 @@ test('a plan with a home video and a class pre-read is listed as published', asy
   await expect(page.getByText('1 at home · 1 in class')).toBeVisible();
 
   await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await sheet.getByRole('button', { name: 'Publish' }).click();
   await expect(page.getByText('Plan published')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 

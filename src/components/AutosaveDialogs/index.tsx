@@ -8,7 +8,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { Autosave, VersionedRecord } from '../../services/sync/Autosave';
+import {
+  type Autosave,
+  isRefusedStatus,
+  type VersionedRecord,
+} from '../../services/sync/Autosave';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { ErrorBanner } from '../ErrorBanner';
@@ -18,17 +22,20 @@ import { Text } from '../Text';
 interface AutosaveDialogsProps<Draft, Saved extends VersionedRecord> {
   autosave: Autosave<Draft, Saved>;
   hasUploads: boolean;
+  /** Postpones the conflict prompt, since iOS cannot show it beside another sheet. */
+  hasOpenSheet?: boolean;
 }
 
 /** Saves before the screen closes, and asks the user before any edit is lost or overwritten. */
 export function AutosaveDialogs<Draft, Saved extends VersionedRecord>({
   autosave,
   hasUploads,
+  hasOpenSheet = false,
 }: AutosaveDialogsProps<Draft, Saved>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, error } = useStore(autosave.store);
-  const isRefused = status === 'failed' || status === 'conflict';
+  const isRefused = isRefusedStatus(status);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [dismissedConflict, setDismissedConflict] = useState<unknown>();
   const resolution = useMutation({
@@ -78,7 +85,9 @@ export function AutosaveDialogs<Draft, Saved extends VersionedRecord>({
   }
   return (
     <Sheet
-      isOpen={status === 'conflict' && error !== dismissedConflict}
+      isOpen={
+        status === 'conflict' && error !== dismissedConflict && !hasOpenSheet
+      }
       onClose={() => setDismissedConflict(error)}
       title={t('common.autosave.conflictTitle')}
       footer={

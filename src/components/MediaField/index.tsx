@@ -1,5 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
@@ -16,6 +15,7 @@ import { Field, type FieldProps } from '../Field';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { Tile } from '../Tile';
+import { AttachedMedia } from './AttachedMedia';
 import { PickFailureBanner } from './PickFailureBanner';
 import { UploadActions, type UploadHandlers } from './UploadActions';
 import { UploadProgress } from './UploadProgress';
@@ -27,7 +27,7 @@ import {
 
 const SOURCE_ICONS = { library: Images, camera: Camera, files: Folder };
 
-interface MediaFieldProps extends FieldProps, UploadHandlers {
+export interface MediaFieldProps extends FieldProps, UploadHandlers {
   kind: MediaKind;
   media: Media | null;
   upload: MediaUpload | undefined;
@@ -78,17 +78,7 @@ export function MediaField({
           </ListRow>
         </ListCard>
       )}
-      {media && !upload && (
-        <ListCard>
-          <ListRow
-            leading={<Tile icon={FileCheck} tone="green" />}
-            title={media.fileName}
-            subtitle={t('media.uploaded', {
-              size: formatFileSize(media.sizeBytes),
-            })}
-          />
-        </ListCard>
-      )}
+      {media && !upload && <AttachedMedia media={media} />}
       {failure && <PickFailureBanner failure={failure} />}
       <View style={styles.sources}>
         {sources.map(source => (
@@ -96,7 +86,9 @@ export function MediaField({
             key={source}
             variant="secondary"
             icon={SOURCE_ICONS[source]}
-            label={t(`media.sources.${source}`)}
+            label={t(
+              kind === 'pdf' ? 'media.choosePdf' : `media.sources.${source}`,
+            )}
             onPress={() => pickAndUpload(source)}
             style={styles.source}
           />

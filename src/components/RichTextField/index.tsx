@@ -1,30 +1,20 @@
-import Bold from 'lucide-react-native/icons/bold';
-import Heading from 'lucide-react-native/icons/heading';
-import Italic from 'lucide-react-native/icons/italic';
-import List from 'lucide-react-native/icons/list';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   EnrichedTextInput,
   type EnrichedTextInputInstance,
   type OnChangeStateEvent,
+  type OnLinkDetected,
 } from 'react-native-enriched-html';
 
 import { spacing, useFontStyle, useTheme } from '../../theme';
 import { Field, type FieldProps } from '../Field';
 import { useControlStyle } from '../Field/useControlStyle';
-import { IconButton } from '../IconButton';
 import { useHtmlStyle, wrapInHtmlElement } from '../RichText/html';
+import { FormatToolbar } from './FormatToolbar';
+import { LinkSheet } from './LinkSheet';
 
-const FORMATS = [
-  { name: 'bold', icon: Bold, command: 'toggleBold' },
-  { name: 'italic', icon: Italic, command: 'toggleItalic' },
-  { name: 'h2', icon: Heading, command: 'toggleH2' },
-  { name: 'unorderedList', icon: List, command: 'toggleUnorderedList' },
-  { name: 'orderedList', icon: ListOrdered, command: 'toggleOrderedList' },
-] as const;
+const MARKUP_PATTERN = /<[^>]*>|&nbsp;/g;
 
 interface RichTextFieldProps extends FieldProps {
   /** The input is uncontrolled. Change the component's `key` to load other content. */
@@ -41,36 +31,46 @@ export function RichTextField({
   minHeight = 120,
   ...fieldProps
 }: RichTextFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const fontStyle = useFontStyle('reading');
   const htmlStyle = useHtmlStyle();
   const input = useRef<EnrichedTextInputInstance>(null);
   const wasFocused = useRef(false);
+  const selection = useRef({ start: 0, end: 0, text: '' });
+  const detectedLink = useRef<OnLinkDetected>(null);
+  const [editedLink, setEditedLink] = useState<OnLinkDetected>();
   const [defaultValue] = useState(() => wrapInHtmlElement(initialHtml));
   const [formatState, setFormatState] = useState<OnChangeStateEvent>();
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle(fieldProps.error, isFocused);
 
+  function reportHtml(html: string): void {
+    // The input also reports its own normalisation of `defaultValue`, which is not an edit.
+    if (wasFocused.current) {
+      onChangeHtml(html.replace(MARKUP_PATTERN, '').trim() === '' ? '' : html);
+    }
+  }
+
+  function openLinkSheet(): void {
+    wasFocused.current = true;
+    const link = detectedLink.current;
+    const { start, end } = selection.current;
+    const isInsideLink = link?.url && link.start <= start && end <= link.end;
+    setEditedLink(isInsideLink ? link : { ...selection.current, url: '' });
+  }
+
   return (
     <Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} style={controlStyle}>
-        <View style={[styles.toolbar, { borderColor: colors.border }]}>
-          {FORMATS.map(({ name, icon, command }) => (
-            <IconButton
-              key={name}
-              variant="plain"
-              icon={icon}
-              label={t(`common.richText.${name}`)}
-              isSelected={isFocused && Boolean(formatState?.[name].isActive)}
-              onPress={() => {
-                wasFocused.current = true;
-                input.current?.focus();
-                input.current?.[command]();
-              }}
-            />
-          ))}
-        </View>
+        <FormatToolbar
+          formatState={isFocused ? formatState : undefined}
+          onCommand={command => {
+            wasFocused.current = true;
+            input.current?.focus();
+            input.current?.[command]();
+          }}
+          onEditLink={openLinkSheet}
+        />
         <EnrichedTextInput
           ref={input}
           aria-label={fieldProps.label}
@@ -86,10 +86,13 @@ export function RichTextField({
             color: colors.text,
           }}
           onChangeState={event => setFormatState(event.nativeEvent)}
-          // The input also reports its own normalisation of `defaultValue`, which is not an edit.
-          onChangeHtml={event =>
-            wasFocused.current && onChangeHtml(event.nativeEvent.value)
-          }
+          onChangeHtml={event => reportHtml(event.nativeEvent.value)}
+          onChangeSelection={({ nativeEvent: { start, end, text } }) => {
+            selection.current = { start, end, text };
+          }}
+          onLinkDetected={link => {
+            detectedLink.current = link;
+          }}
           onFocus={() => {
             wasFocused.current = true;
             setIsFocused(true);
@@ -97,16 +100,22 @@ export function RichTextField({
           onBlur={() => setIsFocused(false)}
         />
       </View>
+      {editedLink && (
+        <LinkSheet
+          link={editedLink}
+          onSave={({ text, url }) =>
+            input.current?.setLink(editedLink.start, editedLink.end, text, url)
+          }
+          onRemove={() =>
+            input.current?.removeLink(editedLink.start, editedLink.end)
+          }
+          onClose={() => setEditedLink(undefined)}
+        />
+      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: spacing.xs,
-    borderBottomWidth: 1,
-  },
   input: { padding: spacing.md },
 });

@@ -12,7 +12,10 @@ import {
 import type {
   PlanDeletion,
   PlanDetail,
+  PlanDuplication,
+  PlanPublication,
   PlanSave,
+  PlanScope,
   PlanSummary,
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
@@ -20,24 +23,33 @@ import { flattenPages, offsetPagination } from './pagination';
 
 export const planKeys = {
   all: ['plans'] as const,
-  list: () => [...planKeys.all, 'list'] as const,
+  lists: () => [...planKeys.all, 'list'] as const,
+  list: (scope: PlanScope, search: string) =>
+    [...planKeys.lists(), scope, search] as const,
   detail: (planId: string) => [...planKeys.all, 'detail', planId] as const,
 };
 
-function cachePlan(queryClient: QueryClient, plan: PlanDetail): void {
+export function cachePlan(
+  queryClient: QueryClient,
+  plan: PlanDetail,
+  refetchType: 'active' | 'none' = 'active',
+): void {
   queryClient.setQueryData(planKeys.detail(plan.id), plan);
   void queryClient.invalidateQueries({
-    queryKey: planKeys.list(),
-    refetchType: 'none',
+    queryKey: planKeys.lists(),
+    refetchType,
   });
 }
 
-export function usePlans(): UseInfiniteQueryResult<PlanSummary[]> {
+export function usePlans(
+  scope: PlanScope = 'mine',
+  search = '',
+): UseInfiniteQueryResult<PlanSummary[]> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: planKeys.list(),
+    queryKey: planKeys.list(scope, search),
     queryFn: ({ pageParam }) =>
-      api.get('/plans', { query: { offset: pageParam } }),
+      api.get('/plans', { query: { scope, search, offset: pageParam } }),
     ...offsetPagination,
     select: flattenPages<PlanSummary>,
   });
@@ -48,10 +60,15 @@ export function useFetchPlan(planId: string): () => Promise<PlanDetail> {
   return () => api.get('/plans/{plan_id}', { path: { plan_id: planId } });
 }
 
-export function usePlan(planId: string): UseQueryResult<PlanDetail> {
+/** A plan that `isNew` is fetched only after its first save. */
+export function usePlan(
+  planId: string,
+  { isNew = false } = {},
+): UseQueryResult<PlanDetail> {
   return useQuery({
     queryKey: planKeys.detail(planId),
     queryFn: useFetchPlan(planId),
+    enabled: query => !isNew || query.state.data !== undefined,
   });
 }
 
@@ -63,24 +80,52 @@ export function useSavePlan(
   return useMutation({
     mutationFn: body =>
       api.put('/plans/{plan_id}', { path: { plan_id: planId }, body }),
-    onSuccess: plan => cachePlan(queryClient, plan),
+    // The lists are behind the editor, and refetch when the user returns to them.
+    onSuccess: plan => cachePlan(queryClient, plan, 'none'),
   });
 }
 
-export function usePublishPlan(): UseMutationResult<
-  PlanDetail,
-  Error,
-  PlanDetail
-> {
+/** Returns a function that rejects with `plan_incomplete` if publishing would. */
+export function useValidatePlan(): (planId: string) => Promise<undefined> {
   const api = useApi();
+  return planId =>
+    api.post('/plans/{plan_id}/validate', { path: { plan_id: planId } });
+}
+
+export function usePublishPlan(
+  planId: string,
+): UseMutationResult<PlanDetail, Error, PlanPublication> {
+  const api = useApi();
+  return usePlanMutation(body =>
+    api.post('/plans/{plan_id}/publish', { path: { plan_id: planId }, body }),
+  );
+}
+
+export function useDuplicatePlan(
+  planId: string,
+): UseMutationResult<PlanDetail, Error, PlanDuplication> {
+  const api = useApi();
+  return usePlanMutation(body =>
+    api.post('/plans/{plan_id}/duplicate', { path: { plan_id: planId }, body }),
+  );
+}
+
+export function useRestorePlan(
+  planId: string,
+): UseMutationResult<PlanDetail, Error, void> {
+  const api = useApi();
+  return usePlanMutation(() =>
+    api.post('/plans/{plan_id}/restore', { path: { plan_id: planId } }),
+  );
+}
+
+function usePlanMutation<Body>(
+  mutationFn: (body: Body) => Promise<PlanDetail>,
+): UseMutationResult<PlanDetail, Error, Body> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ id, version }) =>
-      api.post('/plans/{plan_id}/publish', {
-        path: { plan_id: id },
-        body: { version },
-      }),
-    onSuccess: plan => cachePlan(queryClient, plan),
+    mutationFn,
+    onSuccess: result => cachePlan(queryClient, result),
   });
 }
 
@@ -95,6 +140,6 @@ export function useDeletePlan(): UseMutationResult<
     mutationFn: planId =>
       api.delete('/plans/{plan_id}', { path: { plan_id: planId } }),
     onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: planKeys.list() }),
+      void queryClient.invalidateQueries({ queryKey: planKeys.lists() }),
   });
 }

@@ -1,40 +1,33 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ActivityTile } from '../../components/ActivityTile';
-import { Card } from '../../components/Card';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Section';
 import { SortableList } from '../../components/SortableList';
 import { Text } from '../../components/Text';
-import type { ActivityType } from '../../services/api/schema';
-import { spacing } from '../../theme';
 import { ActivityRow } from './ActivityRow';
-import { ActivitySheet } from './ActivitySheet';
-import { createActivityDraft } from './planDraft';
+import { ActivityTypeGrid } from './ActivityTypeGrid';
+import {
+  type ActivityDraft,
+  createActivityDraft,
+  MAX_ACTIVITY_COUNT,
+} from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
 
-const ACTIVITY_TYPES: ActivityType[] = ['video', 'preread'];
+interface ActivitiesPaneProps {
+  editor: PlanEditorState;
+  onOpenActivity: (activity: ActivityDraft) => void;
+}
 
 export function ActivitiesPane({
   editor,
-}: {
-  editor: PlanEditorState;
-}): ReactElement {
+  onOpenActivity,
+}: ActivitiesPaneProps): ReactElement {
   const { t } = useTranslation();
-  const [openActivityId, setOpenActivityId] = useState<string>();
   const { activities } = editor.draft;
-  const openActivity = activities.find(({ id }) => id === openActivityId);
   const homeCount = activities.filter(({ phase }) => phase === 'home').length;
-
-  function addActivity(type: ActivityType): void {
-    const activity = createActivityDraft(type);
-    editor.addActivity(activity);
-    setOpenActivityId(activity.id);
-  }
 
   return (
     <>
@@ -62,43 +55,29 @@ export function ActivitiesPane({
             onMove={editor.moveActivity}
             renderRow={(activity, _index, moveActions) => (
               <ActivityRow
-                moveActions={moveActions}
                 editor={editor}
                 activity={activity}
-                onOpen={() => setOpenActivityId(activity.id)}
+                moveActions={moveActions}
+                onOpen={() => onOpenActivity(activity)}
               />
             )}
           />
         )}
       </Section>
       <Section title={t('planEditor.addActivity')}>
-        <Grid minColumnWidth={150}>
-          {ACTIVITY_TYPES.map(type => (
-            <Card
-              key={type}
-              onPress={() => addActivity(type)}
-              style={styles.typeCard}
-            >
-              <ActivityTile type={type} />
-              <Text variant="label" style={styles.typeName}>
-                {t(`common.activityTypes.${type}`)}
-              </Text>
-            </Card>
-          ))}
-        </Grid>
+        {activities.length < MAX_ACTIVITY_COUNT ? (
+          <ActivityTypeGrid
+            onSelect={type => onOpenActivity(createActivityDraft(type))}
+          />
+        ) : (
+          <Banner
+            tone="amber"
+            message={t('planEditor.activityLimit', {
+              limit: MAX_ACTIVITY_COUNT,
+            })}
+          />
+        )}
       </Section>
-      {openActivity && (
-        <ActivitySheet
-          editor={editor}
-          activity={openActivity}
-          onClose={() => setOpenActivityId(undefined)}
-        />
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  typeCard: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  typeName: { flex: 1 },
-});

@@ -10,9 +10,14 @@ import { ListRow } from '../../components/ListRow';
 import { UploadActions } from '../../components/MediaField/UploadActions';
 import { UploadProgress } from '../../components/MediaField/UploadProgress';
 import { PhaseBadge } from '../../components/PhaseBadge';
+import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatDuration, joinDetails } from '../../utils/format';
-import type { ActivityDraft } from './planDraft';
+import {
+  type ActivityDraft,
+  hasActivityContent,
+  isActivityBlank,
+} from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
 
 interface ActivityRowProps {
@@ -35,14 +40,30 @@ export function ActivityRow({
   const upload = editor.uploads[id];
   const details = joinDetails(
     t(`common.activityTypes.${type}`),
+    activity.media?.kind === 'pdf' && t('planEditor.pdf'),
     durationSec !== null && formatDuration(durationSec),
   );
+  const isUnpublished = editor.unpublishedActivities.includes(activity);
+  const isComplete =
+    activity.title.trim() !== '' && hasActivityContent(activity);
+  const warning = joinDetails(
+    !upload && !isComplete && t('planEditor.incomplete'),
+    isUnpublished && t('planEditor.unpublished'),
+  );
+
+  function cancelUpload(): void {
+    if (isActivityBlank(activity)) {
+      editor.removeActivity(id);
+    } else {
+      editor.cancelUpload(id);
+    }
+  }
 
   const action = upload ? (
     <UploadActions
       upload={upload}
       onUpload={file => editor.startUpload(id, file)}
-      onCancelUpload={() => editor.cancelUpload(id)}
+      onCancelUpload={cancelUpload}
     />
   ) : (
     <ActionMenu
@@ -71,6 +92,11 @@ export function ActivityRow({
         onPress={onOpen}
       >
         {upload && <UploadProgress upload={upload} />}
+        {warning !== '' && (
+          <Text variant="smallLabel" tone="amber">
+            {warning}
+          </Text>
+        )}
       </ListRow>
       <ConfirmDialog
         isOpen={removeDialog.isOpen}

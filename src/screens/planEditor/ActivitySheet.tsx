@@ -3,65 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/ChoiceField';
-import { MediaField } from '../../components/MediaField';
 import { PHASE_ICONS } from '../../components/PhaseBadge';
-import { RichTextField } from '../../components/RichTextField';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import type { LocalFile } from '../../platform/types';
 import type { ActivityPhase } from '../../services/api/schema';
-import { type ActivityDraft, MAX_TITLE_LENGTH } from './planDraft';
+import { ActivityContentField } from './ActivityContentField';
+import {
+  type ActivityDraft,
+  isActivityBlank,
+  MAX_TITLE_LENGTH,
+} from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
 
 const PHASES: ActivityPhase[] = ['home', 'class'];
 
-interface ActivityContentFieldProps {
+interface ActivitySheetProps {
   editor: PlanEditorState;
+  /** A new activity joins the draft with its first change. */
   activity: ActivityDraft;
-}
-
-function ActivityContentField({
-  editor,
-  activity,
-}: ActivityContentFieldProps): ReactElement {
-  const { t } = useTranslation();
-  switch (activity.type) {
-    case 'video':
-    case 'image':
-      return (
-        <MediaField
-          kind={activity.type}
-          label={t(`common.activityTypes.${activity.type}`)}
-          media={activity.media}
-          upload={editor.uploads[activity.id]}
-          onUpload={file => editor.startUpload(activity.id, file)}
-          onCancelUpload={() => editor.cancelUpload(activity.id)}
-        />
-      );
-    case 'link':
-      return (
-        <TextField
-          label={t('planEditor.linkUrl')}
-          value={activity.linkUrl ?? ''}
-          onChangeText={linkUrl =>
-            editor.updateActivity(activity.id, { linkUrl })
-          }
-        />
-      );
-    case 'assessment':
-    case 'preread':
-      return (
-        <RichTextField
-          label={t('planEditor.body')}
-          placeholder={t('planEditor.bodyPlaceholder')}
-          minHeight={180}
-          initialHtml={activity.body ?? ''}
-          onChangeHtml={body => editor.updateActivity(activity.id, { body })}
-        />
-      );
-  }
-}
-
-interface ActivitySheetProps extends ActivityContentFieldProps {
   onClose: () => void;
 }
 
@@ -72,18 +32,38 @@ export function ActivitySheet({
   onClose,
 }: ActivitySheetProps): ReactElement {
   const { t } = useTranslation();
+  const upload = editor.uploads[activity.id];
+
+  function changeActivity(changes: Partial<ActivityDraft>): void {
+    editor.addActivity(activity);
+    editor.updateActivity(activity.id, changes);
+  }
+
+  function startUpload(file: LocalFile): void {
+    editor.addActivity(activity);
+    void editor.startUpload(activity.id, file);
+  }
+
+  function closeSheet(): void {
+    const isInDraft = editor.draft.activities.includes(activity);
+    if (isInDraft && !upload && isActivityBlank(activity)) {
+      editor.removeActivity(activity.id);
+    }
+    onClose();
+  }
+
   return (
     <Sheet
       isOpen
-      onClose={onClose}
+      onClose={closeSheet}
       title={t(`common.activityTypes.${activity.type}`)}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={<Button label={t('common.done')} onPress={closeSheet} />}
     >
       <TextField
         label={t('planEditor.activityTitle')}
         maxLength={MAX_TITLE_LENGTH}
         value={activity.title}
-        onChangeText={title => editor.updateActivity(activity.id, { title })}
+        onChangeText={title => changeActivity({ title })}
       />
       <ChoiceField
         label={t('planEditor.phase')}
@@ -94,9 +74,18 @@ export function ActivitySheet({
           label: t(`common.phases.${value}`),
         }))}
         value={activity.phase}
-        onChange={phase => editor.updateActivity(activity.id, { phase })}
+        onChange={phase => changeActivity({ phase })}
       />
-      <ActivityContentField editor={editor} activity={activity} />
+      <ActivityContentField
+        activity={activity}
+        onChange={changeActivity}
+        mediaProps={{
+          media: activity.media,
+          upload,
+          onUpload: startUpload,
+          onCancelUpload: () => editor.cancelUpload(activity.id),
+        }}
+      />
     </Sheet>
   );
 }

@@ -1,24 +1,29 @@
 import Eye from 'lucide-react-native/icons/eye';
-import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AutosaveDialogs } from '../../components/AutosaveDialogs';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Panes } from '../../components/Panes';
 import { SaveStatus } from '../../components/SaveStatus';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { isRetryableError } from '../../services/api/ApiError';
 import type { PlanDetail } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
 import { AssignPlanSheet } from '../assign/AssignPlanSheet';
+import { SharePlanSheet } from '../planSharing/SharePlanSheet';
 import { ActivitiesPane } from './ActivitiesPane';
+import { ActivitySheet } from './ActivitySheet';
 import { PlanDetailsCard } from './PlanDetailsCard';
+import type { ActivityDraft } from './planDraft';
+import { PlanEditorActions } from './PlanEditorActions';
 import { PlanErrorBanner } from './PlanErrorBanner';
+import { PublishSheet } from './PublishSheet';
 import { usePlanEditor } from './usePlanEditor';
-import { usePublishing } from './usePublishing';
+import { usePublishStep } from './usePublishStep';
 
-export const DETAILS_PANE_FRACTION = 0.42;
+export const DETAILS_PANE_FRACTION = 0.38;
 
 interface PlanEditorProps {
   planId: string;
@@ -28,52 +33,40 @@ interface PlanEditorProps {
 export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
   const { t } = useTranslation();
   const editor = usePlanEditor(planId, plan);
-  const { publishPlan, isPublishing, publishError } = usePublishing(editor);
+  const publishStep = usePublishStep(editor);
+  const shareSheet = useDisclosure();
   const assignSheet = useDisclosure();
-  const { draft, saved } = editor;
-  const isPublished = saved?.status === 'published';
-  const publishedIds = new Set(
-    saved?.activities
-      .filter(activity => activity.isPublished)
-      .map(({ id }) => id),
-  );
-  const isFullyPublished =
-    isPublished && draft.activities.every(({ id }) => publishedIds.has(id));
+  const [selectedActivity, setSelectedActivity] = useState<ActivityDraft>();
+  const { draft, saved, status } = editor;
+  const openActivity =
+    draft.activities.find(({ id }) => id === selectedActivity?.id) ??
+    selectedActivity;
+  const saveError = isRetryableError(editor.error) ? null : editor.error;
 
   return (
     <StackScreen
       title={draft.title.trim() || t('plans.untitled')}
-      subtitle={t(`plans.statuses.${saved?.status ?? 'draft'}`)}
+      subtitle={joinDetails(
+        t(`plans.statuses.${saved?.status ?? 'draft'}`),
+        saved?.isInLibrary && t('plans.inLibrary'),
+      )}
       actions={
-        (saved !== null || editor.status !== 'saved') && (
-          <SaveStatus status={editor.status} />
-        )
+        (saved !== null || status !== 'saved') && <SaveStatus status={status} />
       }
       toolbar={
-        <PlanErrorBanner error={publishError ?? editor.error} draft={draft} />
+        <PlanErrorBanner error={publishStep.error ?? saveError} draft={draft} />
       }
       mainAction={
-        isFullyPublished ? (
-          <Button
-            variant="accent"
-            icon={Send}
-            label={t('assign.open')}
-            onPress={assignSheet.open}
-          />
-        ) : (
-          <Button
-            variant="accent"
-            label={t(
-              isPublished ? 'planEditor.publishChanges' : 'planEditor.publish',
-            )}
-            isBusy={isPublishing}
-            onPress={publishPlan}
-          />
-        )
+        <PlanEditorActions
+          editor={editor}
+          publishStep={publishStep}
+          onShare={shareSheet.open}
+          onAssign={assignSheet.open}
+        />
       }
     >
       <ScreenScrollView key={editor.resetCount} isRefreshable={false}>
-        {isPublished && (
+        {saved?.status === 'published' && (
           <Banner
             tone="indigo"
             icon={Eye}
@@ -83,13 +76,33 @@ export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
         <Panes
           startFraction={DETAILS_PANE_FRACTION}
           start={<PlanDetailsCard editor={editor} />}
-          end={<ActivitiesPane editor={editor} />}
+          end={
+            <ActivitiesPane
+              editor={editor}
+              onOpenActivity={setSelectedActivity}
+            />
+          }
         />
       </ScreenScrollView>
       <AutosaveDialogs
         autosave={editor.autosave}
-        hasUploads={Object.keys(editor.uploads).length > 0}
+        hasUploads={editor.hasUploads}
+        hasOpenSheet={openActivity !== undefined}
       />
+      {openActivity && (
+        <ActivitySheet
+          key={`sheet-${editor.resetCount}`}
+          editor={editor}
+          activity={openActivity}
+          onClose={() => setSelectedActivity(undefined)}
+        />
+      )}
+      {saved && publishStep.isOpen && (
+        <PublishSheet plan={saved} onClose={publishStep.close} />
+      )}
+      {saved && shareSheet.isOpen && (
+        <SharePlanSheet plan={saved} onClose={shareSheet.close} />
+      )}
       {saved && assignSheet.isOpen && (
         <AssignPlanSheet plan={saved} onClose={assignSheet.close} />
       )}

@@ -52,7 +52,7 @@ it("loads the other device's version from the conflict prompt", async () => {
 });
 
 it('names the activity that blocks publishing', async () => {
-  server.setError('post', '/plans/{plan_id}/publish', 422, 'plan_incomplete', [
+  server.setError('post', '/plans/{plan_id}/validate', 422, 'plan_incomplete', [
     { field: 'activities.activity-1.content', message: 'Required' },
   ]);
 

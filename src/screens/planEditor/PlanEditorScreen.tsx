@@ -14,7 +14,10 @@ import {
 import { usePlan } from '../../hooks/queries/usePlans';
 import type { MainScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
+import { PlanPreview } from '../planPreview/PlanPreview';
+import { isPlanEditable } from '../plans/isPlanEditable';
 import { DETAILS_PANE_FRACTION, PlanEditor } from './PlanEditor';
+import { useStoredPlanDrafts } from './usePlanAutosave';
 
 function PlanEditorSkeleton(): ReactElement {
   const details = (
@@ -35,12 +38,21 @@ function PlanEditorSkeleton(): ReactElement {
   );
 }
 
-function ExistingPlanEditor({ planId }: { planId: string }): ReactElement {
+export function PlanEditorScreen({
+  route,
+}: MainScreenProps<'PlanEditor'>): ReactElement {
   const { t } = useTranslation();
-  const planQuery = usePlan(planId);
+  const [planId] = useState(() => route.params?.planId ?? generateUuid());
+  const storedDraft = useStoredPlanDrafts().find(
+    stored => stored.planId === planId,
+  );
+  // Null for a plan that the server does not have yet, and undefined if only the server has it.
+  const [localPlan] = useState(route.params ? storedDraft?.saved : null);
+  const planQuery = usePlan(planId, { isNew: localPlan === null });
+
   return (
     <QueryBoundary
-      query={planQuery}
+      query={{ ...planQuery, data: planQuery.data ?? localPlan }}
       skeleton={<PlanEditorSkeleton />}
       renderFallback={fallback => (
         <StackScreen title={t('planEditor.screenTitle')}>
@@ -48,18 +60,13 @@ function ExistingPlanEditor({ planId }: { planId: string }): ReactElement {
         </StackScreen>
       )}
     >
-      {plan => <PlanEditor key={planId} planId={planId} plan={plan} />}
+      {plan =>
+        plan && !isPlanEditable(plan) ? (
+          <PlanPreview plan={plan} />
+        ) : (
+          <PlanEditor planId={planId} plan={plan} />
+        )
+      }
     </QueryBoundary>
-  );
-}
-
-export function PlanEditorScreen({
-  route,
-}: MainScreenProps<'PlanEditor'>): ReactElement {
-  const [newPlanId] = useState(() => generateUuid());
-  return route.params ? (
-    <ExistingPlanEditor planId={route.params.planId} />
-  ) : (
-    <PlanEditor planId={newPlanId} plan={null} />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -17,6 +18,7 @@ export function PlanErrorBanner({
   draft,
 }: PlanErrorBannerProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   if (!hasErrorCode(error, 'plan_incomplete')) {
     return <ErrorBanner error={error} />;
   }
@@ -36,5 +38,9 @@ export function PlanErrorBanner({
       ];
     }),
   ];
-  return <Banner message={problems.filter(Boolean).join('\n')} />;
+  return (
+    <ScrollView style={{ maxHeight: height / 4 }}>
+      <Banner message={problems.filter(Boolean).join('\n')} />
+    </ScrollView>
+  );
 }

@@ -6,6 +6,7 @@ import type {
   PlanDetail,
   PlanSave,
 } from '../../services/api/schema';
+import { webUrlSchema } from '../../utils/webUrl';
 
 export type ActivityDraft = Pick<
   ActivityDetail,
@@ -27,6 +28,7 @@ export interface PlanDraft extends Pick<
 }
 
 export const MAX_TITLE_LENGTH = 200;
+export const MAX_ACTIVITY_COUNT = 100;
 
 export function createPlanDraft(plan: PlanDetail | null): PlanDraft {
   return (
@@ -53,6 +55,28 @@ export function createActivityDraft(type: ActivityType): ActivityDraft {
   };
 }
 
+export function hasActivityContent(activity: ActivityDraft): boolean {
+  switch (activity.type) {
+    case 'video':
+    case 'image':
+      return activity.media !== null;
+    case 'preread':
+      return Boolean(activity.media ?? activity.body);
+    case 'link':
+      return webUrlSchema.safeParse(activity.linkUrl).success;
+    // Its questions are not part of the draft.
+    case 'assessment':
+      return true;
+  }
+}
+
+/** Whether removing `activity` loses nothing that the teacher entered. */
+export function isActivityBlank(activity: ActivityDraft): boolean {
+  return (
+    !activity.title.trim() && !activity.linkUrl && !hasActivityContent(activity)
+  );
+}
+
 export function buildPlanContent({
   title,
   subject,
@@ -71,7 +95,7 @@ export function buildPlanContent({
       phase: activity.phase,
       title: activity.title,
       body: activity.body,
-      linkUrl: activity.linkUrl,
+      linkUrl: webUrlSchema.safeParse(activity.linkUrl).data,
       mediaId: activity.media?.id,
       durationSec: activity.durationSec,
     })),

@@ -1,42 +1,50 @@
-import { useFetchPlan, useSavePlan } from '../../hooks/queries/usePlans';
-import { type AutosaveResult, useAutosave } from '../../hooks/useAutosave';
+import type { AutosaveResult } from '../../hooks/useAutosave';
 import {
   type MediaUploads,
   useMediaUploads,
 } from '../../hooks/useMediaUploads';
 import type { PlanDetail } from '../../services/api/schema';
 import { moveItem } from '../../utils/moveItem';
-import {
-  type ActivityDraft,
-  buildPlanContent,
-  createPlanDraft,
-  type PlanDraft,
-} from './planDraft';
+import type { ActivityDraft, PlanDraft } from './planDraft';
+import { usePlanAutosave } from './usePlanAutosave';
 
 export interface PlanEditorState
   extends AutosaveResult<PlanDraft, PlanDetail>, MediaUploads {
+  hasUploads: boolean;
+  /** The activities of a published plan that students cannot see yet. */
+  unpublishedActivities: ActivityDraft[];
   updateDetails: (changes: Partial<PlanDraft>) => void;
+  /** Does nothing if the draft already has an activity with this id. */
   addActivity: (activity: ActivityDraft) => void;
   updateActivity: (activityId: string, changes: Partial<ActivityDraft>) => void;
   moveActivity: (fromIndex: number, toIndex: number) => void;
   removeActivity: (activityId: string) => void;
+  /** Resolves to the plan with every edit saved, or rejects with the save's error. */
+  savePlan: () => Promise<PlanDetail>;
 }
 
-/** `plan` is null for a new plan, which its first edit creates on the server. */
+function listUnpublishedActivities(
+  draft: PlanDraft,
+  saved: PlanDetail | null,
+): ActivityDraft[] {
+  if (saved?.status !== 'published') {
+    return [];
+  }
+  const published = saved.activities.filter(({ isPublished }) => isPublished);
+  const publishedIds = new Set(published.map(({ id }) => id));
+  return draft.activities.filter(({ id }) => !publishedIds.has(id));
+}
+
 export function usePlanEditor(
   planId: string,
   plan: PlanDetail | null,
 ): PlanEditorState {
-  const { mutateAsync: savePlan } = useSavePlan(planId);
-  const autosaveResult = useAutosave({
-    draftKey: `plan:${planId}`,
-    saved: plan,
-    createDraft: createPlanDraft,
-    saveDraft: (draft, stamp) =>
-      savePlan({ ...buildPlanContent(draft), ...stamp }),
-    fetchSaved: useFetchPlan(planId),
-  });
+  const autosaveResult = usePlanAutosave(planId, plan);
   const { autosave } = autosaveResult;
+
+  function updateDetails(changes: Partial<PlanDraft>): void {
+    autosave.updateDraft(draft => ({ ...draft, ...changes }));
+  }
 
   function updateActivities(
     update: (activities: ActivityDraft[]) => ActivityDraft[],
@@ -45,6 +53,14 @@ export function usePlanEditor(
       ...draft,
       activities: update(draft.activities),
     }));
+  }
+
+  function addActivity(activity: ActivityDraft): void {
+    updateActivities(activities =>
+      activities.some(({ id }) => id === activity.id)
+        ? activities
+        : [...activities, activity],
+    );
   }
 
   function updateActivity(
@@ -58,7 +74,27 @@ export function usePlanEditor(
     );
   }
 
-  const mediaUploads = useMediaUploads((activityId, media, { durationSec }) => {
+  function removeActivity(activityId: string): void {
+    mediaUploads.cancelUpload(activityId);
+    updateActivities(activities =>
+      activities.filter(({ id }) => id !== activityId),
+    );
+  }
+
+  async function savePlan(): Promise<PlanDetail> {
+    if (!autosaveResult.saved) {
+      // Marks an untouched new plan as edited, so that the flush creates it.
+      autosave.updateDraft(draft => draft);
+    }
+    const { saved, error } = await autosave.flush();
+    if (error || !saved) {
+      throw error;
+    }
+    return saved;
+  }
+
+  const mediaUploads = useMediaUploads((activityId, media, file) => {
+    const durationSec = media.durationSec ?? file.durationSec;
     updateActivity(activityId, {
       media,
       durationSec: durationSec ? Math.ceil(durationSec) : null,
@@ -68,18 +104,17 @@ export function usePlanEditor(
   return {
     ...autosaveResult,
     ...mediaUploads,
+    hasUploads: Object.keys(mediaUploads.uploads).length > 0,
+    unpublishedActivities: listUnpublishedActivities(
+      autosaveResult.draft,
+      autosaveResult.saved,
+    ),
+    updateDetails,
+    addActivity,
     updateActivity,
-    updateDetails: changes =>
-      autosave.updateDraft(draft => ({ ...draft, ...changes })),
-    addActivity: activity =>
-      updateActivities(activities => [...activities, activity]),
     moveActivity: (fromIndex, toIndex) =>
       updateActivities(activities => moveItem(activities, fromIndex, toIndex)),
-    removeActivity: activityId => {
-      mediaUploads.cancelUpload(activityId);
-      updateActivities(activities =>
-        activities.filter(({ id }) => id !== activityId),
-      );
-    },
+    removeActivity,
+    savePlan,
   };
 }

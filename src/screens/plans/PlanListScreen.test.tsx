@@ -22,7 +22,7 @@ it('does not offer to assign a draft', () => {
 });
 
 it('shows guidance after the last plan is deleted', async () => {
-  server.setResponse('delete', '/plans/{plan_id}', undefined);
+  server.setResponse('delete', '/plans/{plan_id}', { isArchived: false });
   server.setResponse('get', '/plans', buildPage([]));
 
   await pressButton('Delete');

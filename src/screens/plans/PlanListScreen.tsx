@@ -1,40 +1,66 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { QueryBoundary } from '../../components/QueryBoundary';
-import {
-  renderInScrollView,
-  ScreenList,
-  TabScreen,
-} from '../../components/Screen';
-import { usePlans } from '../../hooks/queries/usePlans';
+import { ChipTabs } from '../../components/ChipTabs';
+import { IconButton } from '../../components/IconButton';
+import { TabScreen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useSearchText } from '../../hooks/useSearchText';
+import type { PlanScope } from '../../services/api/schema';
+import { spacing } from '../../theme';
 import { NewPlanButton } from './NewPlanButton';
-import { NoPlansState } from './NoPlansState';
-import { PlanMenu } from './PlanMenu';
-import { PlanRow } from './PlanRow';
+import { PlanList } from './PlanList';
+import { UnsavedPlans } from './UnsavedPlans';
+
+const TAB_SCOPES: PlanScope[] = ['mine', 'shared', 'library'];
 
 export function PlanListScreen(): ReactElement {
   const { t } = useTranslation();
-  const plansQuery = usePlans();
+  const navigation = useNavigation();
+  const [scope, setScope] = useState<PlanScope>('mine');
+  const { search, fieldProps } = useSearchText();
+
+  const toolbar = (
+    <>
+      <ChipTabs
+        options={TAB_SCOPES.map(value => ({
+          value,
+          label: t(`plans.scopes.${value}`),
+        }))}
+        value={scope}
+        onChange={setScope}
+      />
+      <View style={styles.searchRow}>
+        <View style={styles.searchField}>
+          <SearchField label={t('plans.search')} {...fieldProps} />
+        </View>
+        {scope === 'mine' && (
+          <IconButton
+            icon={Archive}
+            label={t('plans.scopes.archived')}
+            onPress={() => navigation.navigate('ArchivedPlans')}
+          />
+        )}
+      </View>
+      <UnsavedPlans />
+    </>
+  );
 
   return (
     <TabScreen
-      title={t('plans.mine')}
+      title={t('common.tabs.Plans')}
       actions={<NewPlanButton variant="primary" />}
+      toolbar={toolbar}
     >
-      <QueryBoundary query={plansQuery} renderFallback={renderInScrollView}>
-        {plans => (
-          <ScreenList
-            items={plans}
-            pagination={plansQuery}
-            getKey={plan => plan.id}
-            renderRow={plan => (
-              <PlanRow plan={plan} action={<PlanMenu plan={plan} />} />
-            )}
-            emptyState={<NoPlansState />}
-          />
-        )}
-      </QueryBoundary>
+      <PlanList key={scope} scope={scope} search={search} />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  searchField: { flex: 1 },
+});

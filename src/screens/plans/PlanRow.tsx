@@ -1,42 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Tile } from '../../components/Tile';
+import { useLayout } from '../../hooks/useLayout';
 import type { PlanSummary } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
+import { isPlanEditable } from './isPlanEditable';
+import { PlanBadge } from './PlanBadge';
 
-interface PlanRowProps {
+interface PlanRowProps extends Pick<ListRowProps, 'action' | 'children'> {
   plan: PlanSummary;
-  action?: ReactNode;
 }
 
-export function PlanRow({ plan, action }: PlanRowProps): ReactElement {
+export function PlanRow({ plan, ...rowProps }: PlanRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   return (
     <ListRow
+      {...rowProps}
       leading={<Tile icon={NotebookPen} tone={getSubjectTone(plan.subject)} />}
       title={plan.title || t('plans.untitled')}
       subtitle={joinDetails(
+        isTablet && plan.subject,
         plan.grade && t('common.gradeName', { grade: plan.grade }),
         t('plans.activityCount', {
           count: plan.homeActivityCount + plan.classActivityCount,
         }),
       )}
-      trailing={
-        <Badge
-          tone={plan.status === 'published' ? 'green' : 'neutral'}
-          label={t(`plans.statuses.${plan.status}`)}
-        />
-      }
-      action={action}
+      trailing={<PlanBadge plan={plan} />}
       hasChevron={false}
-      onPress={() => navigation.navigate('PlanEditor', { planId: plan.id })}
+      onPress={() =>
+        navigation.navigate(
+          isPlanEditable(plan) ? 'PlanEditor' : 'PlanPreview',
+          { planId: plan.id },
+        )
+      }
     />
   );
 }

@@ -9,6 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import { usePlans } from '../../hooks/queries/usePlans';
 import { NoPlansState } from './NoPlansState';
 import { PlanRow } from './PlanRow';
+import { UnsavedPlans } from './UnsavedPlans';
 
 const RECENT_PLAN_COUNT = 4;
 
@@ -27,6 +28,7 @@ export function RecentPlansSection(): ReactElement {
         />
       }
     >
+      <UnsavedPlans />
       <QueryBoundary isCompact query={plansQuery}>
         {plans =>
           plans.length === 0 ? (

@@ -35,6 +35,11 @@ export interface AutosaveOptions<Draft, Saved> {
   fetchSaved: () => Promise<Saved>;
 }
 
+/** Whether saving cannot succeed until the user acts. */
+export function isRefusedStatus(status: AutosaveStatus): boolean {
+  return status === 'failed' || status === 'conflict';
+}
+
 function getFailureStatus(error: unknown): AutosaveStatus {
   if (hasErrorCode(error, 'stale_version')) {
     return 'conflict';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MediaField } from '../../components/MediaField';
+import { LinkField } from './LinkField';
+import { PrereadField } from './PrereadField';
+import type { ActivityFieldProps } from './types';
+
+export function ActivityContentField(props: ActivityFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { type } = props.activity;
+  switch (type) {
+    case 'video':
+    case 'image':
+      return (
+        <MediaField
+          kind={type}
+          label={t(`common.activityTypes.${type}`)}
+          {...props.mediaProps}
+        />
+      );
+    case 'link':
+      return <LinkField {...props} />;
+    case 'assessment':
+    case 'preread':
+      return <PrereadField {...props} />;
+  }
+}
