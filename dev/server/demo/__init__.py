@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.lessons import create_lessons
 from dev.server.demo.schools import create_school_group
+from dev.server.demo.sharing import share_plans
 from sunslate.auth.models import User
 from sunslate.extensions import db
 
@@ -18,4 +19,5 @@ def load_demo_data_once() -> None:
     demo_classes = create_school_group(random)
     vary_accounts(demo_classes)
     create_lessons(random, demo_classes)
+    share_plans(demo_classes)
     db.session.commit()
