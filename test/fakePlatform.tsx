@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import type { DevicePlatform } from '../src/platform/types';
+import { createFakeFileStorage } from './fakeFileStorage';
 
 export function createFakePlatform() {
   return {
@@ -14,11 +15,13 @@ export function createFakePlatform() {
       shareDownload: jest.fn().mockResolvedValue({ status: 200, body: '' }),
     },
     links: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
+    storage: createFakeFileStorage(),
     crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
     DatePicker: ({ isVisible, onConfirm }) =>
       isVisible && (
         <TextInput aria-label="Date picker" onChangeText={onConfirm} />
       ),
+    PdfFrame: ({ title }) => <View aria-label={title} />,
     KeepAwake: () => <View testID="keep-awake" />,
   } satisfies DevicePlatform;
 }

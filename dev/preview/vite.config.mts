@@ -1,3 +1,5 @@
+import { execSync } from 'node:child_process';
+
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
@@ -11,7 +13,7 @@ const workletsPlugin: Plugin = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        exclude: /node_modules\/(?!react-native-sortables\/)/,
+        exclude: /node_modules\/(?!react-native-(sortables|zoom-toolkit)\/)/,
       },
       code: /react-native-reanimated|react-native-gesture-handler|worklet/,
     },
@@ -27,8 +29,18 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Serves the PDF viewer page as Gradle and Xcode build it. */
+const pdfViewerPlugin: Plugin = {
+  name: 'pdf-viewer',
+  apply: (_config, { isPreview }) => !isPreview,
+  config() {
+    execSync('npx vite build pdf-viewer', { stdio: 'inherit' });
+    return { publicDir: '../../.data/assets' };
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, pdfViewerPlugin],
   cacheDir: '../../.data/vite',
   clearScreen: false,
   define: {

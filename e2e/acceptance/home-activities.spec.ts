@@ -2,23 +2,21 @@ import type { Page } from '@playwright/test';
 
 import { publishPlan, uploadMedia, VIDEO_PATH } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { playVideo } from '../support/viewers';
 
-/** Plays the video at double speed, and pauses it once `fraction` of it has been played. */
-async function playVideo(page: Page, fraction: number) {
-  await page
-    .locator('video')
-    .evaluate(async (video: HTMLVideoElement, endFraction) => {
-      video.muted = true;
-      await video.play();
-      video.playbackRate = 2;
-      await new Promise(resolve => {
+/** Pauses the playing video once `fraction` of it has been played. */
+async function pauseVideoAt(page: Page, fraction: number) {
+  await page.locator('video').evaluate(
+    (video: HTMLVideoElement, endFraction) =>
+      new Promise(resolve => {
         video.addEventListener('timeupdate', () => {
           if (video.currentTime >= video.duration * endFraction) {
             resolve(video.pause());
           }
         });
-      });
-    }, fraction);
+      }),
+    fraction,
+  );
 }
 
 test("watching 90% of a video completes it and updates the teacher's class", async ({
@@ -40,7 +38,8 @@ test("watching 90% of a video completes it and updates the teacher's class", asy
 
   const studentPage = await openDevice(school.student);
   await studentPage.getByRole('button', { name: 'Why it works' }).click();
-  await playVideo(studentPage, 0.9);
+  await playVideo(studentPage);
+  await pauseVideoAt(studentPage, 0.9);
 
   await expect(studentPage.getByText('100%')).toBeVisible();
   await teacherPage.getByRole('button', { name: 'Back' }).click();

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 export interface LocalFile {
   uri: string;
@@ -51,6 +51,49 @@ export interface FileTransfers {
   shareDownload(request: ShareRequest): Promise<TransferResponse>;
 }
 
+export interface DownloadRequest {
+  url: string;
+  path: string;
+  signal: AbortSignal;
+  onProgress: (receivedBytes: number) => void;
+}
+
+export interface StoredFile {
+  name: string;
+  /** Valid until the app restarts: iOS moves the app's directory on an update. */
+  uri: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+}
+
+/** The app's private files, which are not backed up. A write creates the directories of its path. */
+export interface FileStorage {
+  /** Streams the response's body to `path`, whatever its status. */
+  downloadFile(request: DownloadRequest): Promise<void>;
+  /** A missing directory has no files. */
+  listFiles(directory: string): Promise<StoredFile[]>;
+  readBase64Chunks(
+    uri: string,
+    onChunk: (base64: string) => void,
+  ): Promise<void>;
+  readText(path: string): Promise<string>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Deletes a file or a whole directory, if it exists. */
+  deletePath(path: string): Promise<void>;
+}
+
+export interface PdfFrameHandle {
+  postMessage(message: string): void;
+}
+
+export interface PdfFrameProps {
+  ref: Ref<PdfFrameHandle>;
+  title: string;
+  onMessage: (message: string) => void;
+  /** The page failed to load, or the system ended its process. */
+  onError: () => void;
+}
+
 /** Values have no time zone: a date is `YYYY-MM-DD` and a time is `HH:mm`. */
 export interface DatePickerProps {
   isVisible: boolean;
@@ -76,9 +119,12 @@ export interface DevicePlatform {
   config: { serverUrl: string };
   pickers: Pickers;
   files: FileTransfers;
+  storage: FileStorage;
   links: IncomingLinks;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Shows the page in pdf-viewer/ and carries the messages of pdfViewerMessages.ts. */
+  PdfFrame: ComponentType<PdfFrameProps>;
   /** Keeps the screen on while it is mounted. */
   KeepAwake: ComponentType;
 }

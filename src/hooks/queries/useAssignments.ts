@@ -4,14 +4,17 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { isRetryableError } from '../../services/api/ApiError';
 import type {
   AssignmentProgress,
   AssignmentReport,
   DueActivity,
   StudentAssignment,
 } from '../../services/api/schema';
-import { useApi } from '../useSession';
+import { showErrorToast } from '../../store/toastStore';
+import { useApi, useSession } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
 
 export const assignmentKeys = {
@@ -75,17 +78,38 @@ export function useClassAssignments(
   });
 }
 
+/** A downloaded assignment opens offline even after the query cache has evicted it. */
 export function useAssignment(
   assignmentId: string,
 ): UseQueryResult<StudentAssignment> {
-  const api = useApi();
-  return useQuery({
+  const { api, downloads } = useSession().services;
+  const query = useQuery({
     queryKey: assignmentKeys.detail(assignmentId),
-    queryFn: () =>
-      api.get('/assignments/{assignment_id}', {
-        path: { assignment_id: assignmentId },
-      }),
+    queryFn: async ({ client, queryKey }) => {
+      try {
+        return await api.get('/assignments/{assignment_id}', {
+          path: { assignment_id: assignmentId },
+        });
+      } catch (error) {
+        const needsDownloadedCopy =
+          isRetryableError(error) && !client.getQueryData(queryKey);
+        const assignment =
+          needsDownloadedCopy && (await downloads.readAssignment(assignmentId));
+        if (!assignment) {
+          throw error;
+        }
+        return assignment;
+      }
+    },
   });
+
+  useEffect(() => {
+    if (query.data) {
+      downloads.refreshAssignment(query.data).catch(showErrorToast);
+    }
+  }, [downloads, query.data]);
+
+  return query;
 }
 
 export function useAssignmentReport(

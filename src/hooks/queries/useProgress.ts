@@ -18,8 +18,13 @@ import { useEnqueueRequest } from '../useSyncQueue';
 import { assignmentKeys } from './useAssignments';
 import { classKeys } from './useClasses';
 
+interface PlaybackReport extends ProgressReport {
+  /** Playback continues and a later report follows, so this one refetches nothing. */
+  isInterim?: boolean;
+}
+
 /** `percent` is this device's estimate, shown until the server has calculated its own. */
-export type ReportProgress = (percent: number, report?: ProgressReport) => void;
+export type ReportProgress = (percent: number, report?: PlaybackReport) => void;
 
 function cacheProgress(queryClient: QueryClient, progress: Progress): void {
   const { assignmentId, activityId, percent } = progress;
@@ -63,14 +68,13 @@ export function useReportProgress(
   const [key] = useState(() => `progress:${generateUuid()}`);
 
   return useCallback(
-    (percent, report = {}) => {
-      const isComplete = percent === 100;
+    (percent, { isInterim, ...report } = {}) => {
       cacheProgress(queryClient, {
         assignmentId,
         activityId,
         studentId,
         percent,
-        completedAt: isComplete ? new Date().toISOString() : null,
+        completedAt: percent === 100 ? new Date().toISOString() : null,
         playedRanges: report.playedRanges ?? [],
         positionSec: report.positionSec ?? 0,
       });
@@ -81,7 +85,7 @@ export function useReportProgress(
           path: { assignment_id: assignmentId, activity_id: activityId },
           body: report,
           key,
-          staleQueryKeys: isComplete ? [assignmentKeys.all, classKeys.all] : [],
+          staleQueryKeys: isInterim ? [] : [assignmentKeys.all, classKeys.all],
         },
       ).catch(showErrorToast);
     },

@@ -2,16 +2,9 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import type { FileTransfers } from '../types';
+import { convertPathToUri, convertUriToPath } from './fileUris';
 
-const PROGRESS_INTERVAL_MS = 200;
-const FILE_SCHEME = 'file://';
-
-/** blob-util takes a file path or a content URI, but not a file URI. */
-function convertUriToPath(uri: string): string {
-  return uri.startsWith(FILE_SCHEME)
-    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
-    : uri;
-}
+export const PROGRESS_INTERVAL_MS = 200;
 
 /** Replaces the characters that would end a multipart header or a path segment. */
 function sanitiseFileName(fileName: string): string {
@@ -56,7 +49,7 @@ export const nativeFileTransfers: FileTransfers = {
       return { status, body: String(await response.text()) };
     }
     await Share.open({
-      url: FILE_SCHEME + encodeURI(path),
+      url: convertPathToUri(path),
       failOnCancel: false,
     });
     return { status, body: '' };

@@ -3,9 +3,11 @@ import Config from 'react-native-config';
 
 import type { DevicePlatform } from '../types';
 import { createCrashReporter } from './crashReporter';
+import { nativeFileStorage } from './fileStorage';
 import { nativeFileTransfers } from './fileTransfers';
 import { nativeLinks } from './links';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativePdfFrame } from './NativePdfFrame';
 import { nativePickers } from './pickers';
 
 export function createNativePlatform(): DevicePlatform {
@@ -18,9 +20,11 @@ export function createNativePlatform(): DevicePlatform {
     config: { serverUrl: Config.SERVER_URL.replace(/\/$/, '') },
     pickers: nativePickers,
     files: nativeFileTransfers,
+    storage: nativeFileStorage,
     links: nativeLinks,
     crashReporter: createCrashReporter(Config.SENTRY_DSN),
     DatePicker: NativeDatePicker,
+    PdfFrame: NativePdfFrame,
     KeepAwake,
   };
 }

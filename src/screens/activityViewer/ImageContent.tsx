@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
 
+import { ZoomableImage } from '../../components/ZoomableImage';
+import { MissingMedia } from './MediaFailure';
+import { StoredMediaBoundary } from './StoredMediaBoundary';
 import type { ActivityContentProps } from './types';
 
 export function ImageContent({
-  activity,
+  activity: { media, title },
   onComplete,
 }: ActivityContentProps): ReactElement {
-  return (
-    <Image
-      alt={activity.title}
-      source={{ uri: activity.media?.url }}
-      resizeMode="contain"
-      style={styles.image}
-      onLoad={onComplete}
-    />
+  return media ? (
+    <StoredMediaBoundary media={media}>
+      {props => <ZoomableImage {...props} title={title} onLoad={onComplete} />}
+    </StoredMediaBoundary>
+  ) : (
+    <MissingMedia />
   );
 }
-
-const styles = StyleSheet.create({ image: { flex: 1 } });

@@ -11,10 +11,9 @@ const MAX_PLAYBACK_STEP_SEC = 2;
 export class PlaybackTracker {
   private readonly playedSeconds = new Set<number>();
 
-  constructor(
-    playedRanges: PlayedRanges,
-    public positionSec: number,
-  ) {
+  constructor(public positionSec: number) {}
+
+  addRanges(playedRanges: PlayedRanges): void {
     for (const [start, end] of playedRanges) {
       this.addSeconds(start, end);
     }
@@ -32,7 +31,10 @@ export class PlaybackTracker {
   }
 
   calculatePercent(durationSec: number): number {
-    const percent = Math.floor((100 * this.playedSeconds.size) / durationSec);
+    const playedCount = [...this.playedSeconds].filter(
+      second => second < durationSec,
+    ).length;
+    const percent = Math.floor((100 * playedCount) / durationSec);
     return percent >= COMPLETION_THRESHOLD_PERCENT ? 100 : percent;
   }
 

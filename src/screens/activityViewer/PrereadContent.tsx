@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { PdfViewer } from '../../components/PdfViewer';
 import { RichText } from '../../components/RichText';
 import { ScreenScrollView } from '../../components/Screen';
 import { spacing } from '../../theme';
+import { StoredMediaBoundary } from './StoredMediaBoundary';
 import type { ActivityContentProps } from './types';
 
 function isScrolledToEnd({
@@ -20,9 +22,18 @@ function isScrolledToEnd({
 }
 
 export function PrereadContent({
-  activity,
+  activity: { media, title, body },
   onComplete,
 }: ActivityContentProps): ReactElement {
+  if (media) {
+    return (
+      <StoredMediaBoundary media={media}>
+        {props => (
+          <PdfViewer {...props} title={title} onEndReached={onComplete} />
+        )}
+      </StoredMediaBoundary>
+    );
+  }
   return (
     <ScreenScrollView
       isNarrow
@@ -35,7 +46,7 @@ export function PrereadContent({
       }}
     >
       <Card>
-        <RichText html={activity.body ?? ''} />
+        <RichText html={body ?? ''} />
       </Card>
     </ScreenScrollView>
   );

@@ -1,96 +1,59 @@
-import VideoOff from 'lucide-react-native/icons/video-off';
-import { type ReactElement, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Video, { type VideoRef } from 'react-native-video';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressCard } from '../../components/ProgressCard';
 import { ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { brandColors, radii } from '../../theme';
+import { VideoPlayer } from '../../components/VideoPlayer';
+import type { Media } from '../../services/api/schema';
 import { formatPercent } from '../../utils/format';
+import { MediaFailure, MissingMedia } from './MediaFailure';
 import type { ActivityContentProps } from './types';
 import { usePlaybackTracking } from './usePlaybackTracking';
+import { useVideoSource } from './useVideoSource';
 
-export function VideoContent({
+function TrackedVideo({
   activity,
+  media,
   progress,
   onProgress,
-}: ActivityContentProps): ReactElement {
+}: ActivityContentProps & { media: Media }): ReactElement {
   const { t } = useTranslation();
-  const player = useRef<VideoRef>(null);
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const { percent, getResumePosition, videoEvents } = usePlaybackTracking(
+  const source = useVideoSource(media);
+  const { percent, ...trackingProps } = usePlaybackTracking(
     progress,
     onProgress,
   );
-  const url = activity.mediaUrl;
   const isComplete = percent === 100;
 
   return (
-    <ScreenScrollView isNarrow isRefreshable={false}>
-      {url === null || url === failedUrl ? (
-        <EmptyState
-          isCompact
-          icon={VideoOff}
-          title={t('viewer.videoFailed')}
-          message={t('viewer.videoFailedMessage')}
-        >
-          <Button
-            label={t('common.retry')}
-            onPress={() => setFailedUrl(null)}
-          />
-        </EmptyState>
+    <ScreenScrollView isRefreshable={false}>
+      {source.hasFailed ? (
+        <MediaFailure kind="video" onRetry={source.retryLoading} />
       ) : (
-        <View style={styles.frame}>
-          <Video
-            {...videoEvents}
-            ref={player}
-            controls
-            source={{ uri: url }}
-            aria-label={activity.title}
-            resizeMode="contain"
-            ignoreSilentSwitch="ignore"
-            style={StyleSheet.absoluteFill}
-            onLoad={event => {
-              videoEvents.onLoad(event);
-              player.current?.seek(getResumePosition());
-            }}
-            onError={() => setFailedUrl(url)}
-          />
-        </View>
-      )}
-      <Card>
-        <View style={styles.progressHeader}>
-          <Text variant="label">{t('viewer.progress')}</Text>
-          <Text variant="heading">{formatPercent(percent)}</Text>
-        </View>
-        <ProgressBar
-          label={t('viewer.progress')}
-          percent={percent}
-          tone={isComplete ? 'green' : 'indigo'}
+        <VideoPlayer
+          {...trackingProps}
+          uri={source.uri}
+          title={activity.title}
+          onError={source.reportFailure}
         />
-        <Text variant="caption" color="secondaryText">
-          {t(isComplete ? 'viewer.videoComplete' : 'viewer.videoHint')}
-        </Text>
-      </Card>
+      )}
+      <ProgressCard
+        title={t('viewer.progress')}
+        trailing={<Text variant="heading">{formatPercent(percent)}</Text>}
+        percent={percent}
+        tone={isComplete ? 'green' : 'indigo'}
+        caption={t(isComplete ? 'viewer.videoComplete' : 'viewer.videoHint')}
+      />
     </ScreenScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    aspectRatio: 16 / 9,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-    backgroundColor: brandColors.ink,
-  },
-  progressHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});
+export function VideoContent(props: ActivityContentProps): ReactElement {
+  const { media } = props.activity;
+  return media ? (
+    <TrackedVideo key={media.id} {...props} media={media} />
+  ) : (
+    <MissingMedia />
+  );
+}

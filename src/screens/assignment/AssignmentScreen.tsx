@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useAssignment } from '../../hooks/queries/useAssignments';
 import type { MainScreenProps } from '../../navigation/types';
+import { AssignmentDownloadCard } from '../downloads/AssignmentDownloadCard';
 import { findIncompleteActivity } from './activityProgress';
 import { AssignmentProgressCard } from './AssignmentProgressCard';
 import { PlanOutline } from './PlanOutline';
@@ -63,6 +64,7 @@ export function AssignmentScreen({
               summary={
                 <Section title={t('classes.homework')}>
                   <AssignmentProgressCard assignment={assignment} />
+                  <AssignmentDownloadCard assignment={assignment} />
                 </Section>
               }
               onOpenActivity={openActivity}

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
@@ -18,6 +20,7 @@ const SEARCH_DELAY_MS = 300;
 
 export function ReviseScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [classId, setClassId] = useState<string>();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
@@ -49,12 +52,19 @@ export function ReviseScreen(): ReactElement {
       overline={t('revise.overline')}
       title={t('common.tabs.Revise')}
       actions={
-        <IconButton
-          icon={Search}
-          label={t('revise.search')}
-          isSelected={isSearchOpen}
-          onPress={toggleSearch}
-        />
+        <>
+          <IconButton
+            icon={Search}
+            label={t('revise.search')}
+            isSelected={isSearchOpen}
+            onPress={toggleSearch}
+          />
+          <IconButton
+            icon={Download}
+            label={t('study.downloads.title')}
+            onPress={() => navigation.navigate('Downloads')}
+          />
+        </>
       }
       toolbar={
         <>

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { TimetableSlotDetail } from '../../services/api/schema';
 import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
 
 export function TimetableBadges({
   timetable,
@@ -16,9 +17,15 @@ export function TimetableBadges({
   if (timetable.length === 0) {
     return null;
   }
-  const labels = timetable.map(({ weekday, startTime }) => {
-    const weekdayName = dates.parse().isoWeekday(weekday).format('ddd');
-    return `${weekdayName} ${startTime.slice(0, 'HH:mm'.length)}`;
+  const startTimes = new Set(timetable.map(slot => slot.startTime));
+  const labels = [...startTimes].map(startTime => {
+    const weekdayNames = timetable
+      .filter(slot => slot.startTime === startTime)
+      .map(slot => dates.parse().isoWeekday(slot.weekday).format('ddd'));
+    return joinDetails(
+      weekdayNames.join(' '),
+      startTime.slice(0, 'HH:mm'.length),
+    );
   });
   return (
     <View style={styles.badges}>

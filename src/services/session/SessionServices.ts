@@ -14,6 +14,9 @@ import type { ApiError } from '../api/ApiError';
 import { CappedStorage } from '../cache/CappedStorage';
 import { createPersistedQueryClient } from '../cache/queryClient';
 import { recheckConnectivity } from '../connectivity';
+import { AccountFiles } from '../downloads/AccountFiles';
+import { DownloadManager } from '../downloads/DownloadManager';
+import { MediaCache } from '../downloads/MediaCache';
 import { createSocket, openSocket } from '../socket';
 import { DraftStore } from '../sync/DraftStore';
 import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
@@ -34,7 +37,10 @@ export class SessionServices {
   readonly syncQueue: SyncQueue;
   readonly drafts: DraftStore;
   readonly socket: Socket;
+  readonly downloads: DownloadManager;
+  readonly mediaCache: MediaCache;
   private readonly cacheStorage: CappedStorage;
+  private readonly files: AccountFiles;
   private isSignedOut = false;
 
   constructor(
@@ -58,6 +64,12 @@ export class SessionServices {
       createAsyncStorage(`drafts-${membershipId}`),
       showErrorToast,
     );
+    this.files = new AccountFiles(platform.storage, accountId);
+    this.downloads = new DownloadManager(
+      this.files,
+      createAsyncStorage(`downloads-${accountId}`),
+    );
+    this.mediaCache = new MediaCache(this.files);
     this.socket = createSocket(platform.config.serverUrl, {
       token,
       membershipId,
@@ -74,6 +86,7 @@ export class SessionServices {
       ),
       onlineManager.subscribe(isOnline => isOnline && void this.renewSession()),
       () => this.queryClient.clear(),
+      () => this.downloads.cancelAllDownloads(),
     ];
     if (this.identity.membershipId) {
       stopFunctions.push(
@@ -95,7 +108,11 @@ export class SessionServices {
   async signOut(): Promise<void> {
     this.isSignedOut = true;
     try {
-      await this.cacheStorage.destroy();
+      await Promise.all([
+        this.cacheStorage.destroy(),
+        this.downloads.destroy(),
+        this.files.destroy(),
+      ]);
     } finally {
       endSession(this.identity.token);
     }

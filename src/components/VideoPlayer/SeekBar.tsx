@@ -1,0 +1,69 @@
+import Slider from '@react-native-community/slider';
+import moment from 'moment';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, useTheme } from '../../theme';
+import { Text } from '../Text';
+import type { Playback } from './usePlayback';
+
+const HOUR_SEC = 3600;
+
+function formatPosition(positionSec: number): string {
+  return moment
+    .utc(positionSec * 1000)
+    .format(positionSec < HOUR_SEC ? 'm:ss' : 'H:mm:ss');
+}
+
+export function SeekBar({
+  playback: { positionSec, durationSec, seekTo },
+}: {
+  playback: Playback;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [draggedSec, setDraggedSec] = useState<number>();
+  const shownSec = draggedSec ?? positionSec;
+  const timeText = `${formatPosition(shownSec)} / ${formatPosition(durationSec)}`;
+
+  return (
+    <View style={styles.bar}>
+      <Text variant="badge" color="onInverse" style={styles.time}>
+        {timeText}
+      </Text>
+      <Slider
+        aria-label={t('viewer.player.position')}
+        aria-valuetext={timeText}
+        value={shownSec}
+        maximumValue={Math.max(durationSec, 1)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.secondaryOnInverse}
+        thumbTintColor={colors.accent}
+        tapToSeek
+        style={styles.slider}
+        onSlidingStart={setDraggedSec}
+        onValueChange={value =>
+          draggedSec !== undefined && setDraggedSec(value)
+        }
+        onSlidingComplete={value => {
+          setDraggedSec(undefined);
+          seekTo(value);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  time: { minWidth: 2 * spacing.xxl + spacing.sm },
+  slider: { flex: 1, height: sizes.touchTarget },
+});
