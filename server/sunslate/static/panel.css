@@ -1,27 +1,86 @@
-body { display: grid; min-height: 100vh; padding: 24px; background: linear-gradient(#fff176, #fff9c4 110px, var(--background) 300px); }
-
-@media (prefers-color-scheme: dark) {
-  :root { color-scheme: dark; --background: #121217; --surface: #1e1e26; --border: #464655; --text: #f5f5f7; --secondary-text: #a9aab8; --error: #ff9a9e; }
-
-  body { background: var(--background); }
+body {
+  display: grid;
+  min-height: 100vh;
+  padding: 24px;
+  background: linear-gradient(#fff176, #fff9c4 110px, var(--background) 300px);
 }
 
-main, form { display: flex; flex-direction: column; gap: 16px; }
+@media (prefers-color-scheme: dark) {
+  :root {
+    color-scheme: dark;
+    --background: #121217;
+    --surface: #1e1e26;
+    --border: #464655;
+    --text: #f5f5f7;
+    --secondary-text: #a9aab8;
+    --error: #ff9a9e;
+  }
 
-main { width: 100%; max-width: 400px; margin: auto; text-align: center; }
+  body {
+    background: var(--background);
+  }
+}
 
-img { align-self: center; }
+main,
+form {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
 
-form { margin-top: 8px; padding: 20px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); text-align: start; }
+main {
+  width: 100%;
+  max-width: 400px;
+  margin: auto;
+  text-align: center;
+}
 
-h2 { font-size: 16px; }
+img {
+  align-self: center;
+}
 
-label { display: flex; flex-direction: column; gap: 6px; font-size: 14px; }
+form {
+  margin-top: 8px;
+  padding: 20px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--surface);
+  text-align: start;
+}
 
-small { font-size: 13px; }
+h2 {
+  font-size: 16px;
+  text-wrap: balance;
+}
 
-input { height: 52px; padding: 0 12px; border: 1px solid var(--border); border-radius: 12px; background: none; color: inherit; font: inherit; font-size: 16px; }
+label {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+  font-size: 14px;
+}
 
-[role='alert'] { color: var(--error); }
+small {
+  font-size: 13px;
+}
 
-nav a { display: inline-block; padding: 12px; color: var(--secondary-text); }
+input {
+  height: 52px;
+  padding: 0 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-size: 16px;
+}
+
+[role='alert'] {
+  color: var(--error);
+}
+
+nav a {
+  display: inline-block;
+  padding: 12px;
+  color: var(--secondary-text);
+}

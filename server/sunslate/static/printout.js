@@ -1,1 +1,3 @@
-document.getElementById('print').addEventListener('click', () => window.print());
+document
+  .getElementById('print')
+  .addEventListener('click', () => window.print());

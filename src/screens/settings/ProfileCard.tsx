@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { TitleBlock } from '../../components/TitleBlock';
+import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/useSession';
-import { sizes } from '../../theme';
-import { joinDetails } from '../../utils/format';
+import { sizes } from '../../theme/metrics';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
@@ -15,14 +14,22 @@ export function ProfileCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <Avatar name={displayName} size={sizes.field} />
-      <TitleBlock
-        title={displayName}
-        subtitle={joinDetails(t(`common.roles.${role}`), email)}
-      />
+      <View style={styles.details}>
+        <Text role="heading" variant="heading">
+          {displayName}
+        </Text>
+        <Text variant="smallLabel">{t(`common.roles.${role}`)}</Text>
+        {email !== null && (
+          <Text variant="caption" color="secondaryText">
+            {email}
+          </Text>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
 });

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSignInResult } from '../../../test/builders/accounts';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import { startSession } from '../../store/sessionStore';
+
+async function renderWithoutMembership(canCreateOrganisation = true) {
+  startSession(
+    buildSignInResult('teacher', { memberships: [], canCreateOrganisation }),
+  );
+  await renderApp();
+}
+
+async function openGroupStep() {
+  await renderWithoutMembership();
+  await pressButton('Set up a school');
+  await fillField('School name', 'Maple School');
+  await pressButton('Continue');
+  await pressControl('radio', /Part of a group/);
+}
+
+it('offers no onboarding to an address that may not create a school', async () => {
+  await renderWithoutMembership(false);
+  await screen.findByText('Your account is not linked to a school yet.');
+
+  expect(screen.queryByRole('button', { name: 'Set up a school' })).toBeNull();
+});
+
+it('requires the name of a group', async () => {
+  await openGroupStep();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
+});
+
+it('goes back to the previous step with its text', async () => {
+  await openGroupStep();
+
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('Maple School')).toBeOnTheScreen();
+});
+
+it('sends the answers of all three steps', async () => {
+  await openGroupStep();
+  await fillField('Group name', 'Maple Trust');
+  await pressButton('Continue');
+  await pressButton(/^Time zone/);
+  await fillField('Search by city', 'new york');
+  await pressControl('radio', /New York/);
+
+  await pressButton('Create school');
+
+  expect(server.listRequests('post', '/organisation')[0].body).toEqual({
+    school: { name: 'Maple School', timezone: 'America/New_York' },
+    groupName: 'Maple Trust',
+  });
+});
