@@ -14,6 +14,7 @@ import type {
 } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { formatPercent } from '../../utils/format';
+import { ClassAccessCodesLink } from '../accessCodes/ClassAccessCodesLink';
 import { CompletionMeter } from './CompletionMeter';
 import { StudentSheet } from './StudentSheet';
 
@@ -36,6 +37,10 @@ export function StudentsSection({
 
   return (
     <Section title={t('classes.detail.students')} trailing={overallBadge}>
+      <ClassAccessCodesLink
+        classId={completion.schoolClass.id}
+        className={completion.schoolClass.name}
+      />
       {completion.students.length === 0 ? (
         <EmptyState
           isCompact
