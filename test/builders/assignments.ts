@@ -42,6 +42,7 @@ export function buildDueActivity(
     assignment: buildAssignment(),
     schoolClass: buildClass(),
     activity: buildActivity(),
+    dueAt: buildAssignment().dueAt,
     percent: 0,
     ...overrides,
   };

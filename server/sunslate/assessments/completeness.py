@@ -5,8 +5,19 @@ from collections.abc import Iterator
 from sunslate.assessments.grading import normalise_text
 from sunslate.assessments.models import CHOICE_TYPES, Assessment, Question, QuestionType
 from sunslate.assessments.numbers import parse_number
+from sunslate.errors import FieldError, InvalidInputError
 
 MIN_OPTION_COUNT = 2
+
+
+def require_complete_assessment(assessment: Assessment) -> None:
+    fields = list_incomplete_fields(assessment) if assessment.max_score > 0 else ["questions"]
+    if fields:
+        raise InvalidInputError(
+            "assessment_incomplete",
+            "A published assessment requires points and questions, each complete",
+            [FieldError(field=field, message="Required") for field in fields],
+        )
 
 
 def list_incomplete_fields(assessment: Assessment) -> list[str]:

@@ -11,6 +11,8 @@ STRAIGHT_QUOTES = str.maketrans(
     "\u2018\u2019\u201a\u201b\u201c\u201d\u201e\u201f", "'" * 4 + '"' * 4
 )
 INVISIBLE_CATEGORY = "Cf"
+# Normalising a run of combining marks takes quadratic time, so longer text skips it.
+MAX_SHORT_ANSWER_LENGTH = 2000
 
 
 def grade_answer(question: Question, value: Sequence[str]) -> Decimal | None:
@@ -54,6 +56,9 @@ def is_short_answer_correct(answer: str, accepted_answers: Sequence[str]) -> boo
 
 def normalise_text(text: str) -> str:
     """Remove differences of Unicode form, case, whitespace, quote style and invisible marks."""
+    text = " ".join(text.split())
+    if len(text) > MAX_SHORT_ANSWER_LENGTH:
+        return text.casefold()
     visible_text = "".join(
         character for character in text if unicodedata.category(character) != INVISIBLE_CATEGORY
     )

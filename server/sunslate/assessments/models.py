@@ -51,6 +51,11 @@ class Question(Record):
 
     image: Mapped[MediaFile | None] = relationship(lazy="joined")
 
+    @property
+    def correct(self) -> list[str]:
+        """The API's name for `answer_key`."""
+        return self.answer_key
+
 
 class Assessment(Record):
     """The content of one assessment activity, owned by the owner of that activity's plan.
@@ -79,6 +84,10 @@ class Assessment(Record):
     questions: Mapped[list[Question]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=Question.order
     )
+
+    @property
+    def time_limit_sec(self) -> int | None:
+        return None if self.time_limit_min is None else self.time_limit_min * 60
 
     @property
     def question_count(self) -> int:

@@ -17,6 +17,8 @@ from sunslate.usage.service import record_usage_event
 def record_progress(
     student: Membership, assignment: Assignment, activity: Activity, report: ProgressReport
 ) -> ActivityProgress:
+    if activity.type is ActivityType.ASSESSMENT:
+        raise InvalidInputError("invalid_input", "Only a submission completes an assessment")
     progress = lock_progress(student, assignment, activity)
     if activity.type is ActivityType.VIDEO:
         apply_playback(progress, report)

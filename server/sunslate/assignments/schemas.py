@@ -5,7 +5,12 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from sunslate.classes.schemas import ClassSummary, TimetableSlotDetail
-from sunslate.plans.schemas import MAX_DURATION_SECONDS, ActivityDetail, ActivitySummary
+from sunslate.plans.schemas import (
+    MAX_ACTIVITY_COUNT,
+    MAX_DURATION_SECONDS,
+    ActivityDetail,
+    ActivitySummary,
+)
 from sunslate.schemas import Page, PageQuery, RequestModel, ResponseModel, Title
 from sunslate.schools.schemas import MembershipName
 
@@ -20,9 +25,17 @@ class AssignmentDates(RequestModel):
     due_at: Deadline
 
 
+class TimeWindow(RequestModel):
+    opens_at: Deadline
+    closes_at: Deadline
+
+
 class AssignmentCreation(AssignmentDates):
+    """`assessmentWindows` replaces, for these classes, the default window of each assessment id."""
+
     plan_id: UUID
     class_ids: list[UUID] = Field(min_length=1, max_length=50)
+    assessment_windows: dict[UUID, TimeWindow] = Field(default={}, max_length=MAX_ACTIVITY_COUNT)
 
 
 class AssignablePlanQuery(PageQuery):
@@ -95,6 +108,9 @@ class AssignmentProgressPage(Page):
 
 
 class DueActivity(ResponseModel):
+    """`dueAt` is an assessment's closing time for the student, or else the assignment's."""
+
+    due_at: datetime
     assignment: AssignmentSummary
     school_class: ClassSummary
     activity: ActivitySummary

@@ -1,8 +1,10 @@
 from collections.abc import Sequence
 
+from blinker import Signal
 from sqlalchemy import select
 from sqlalchemy.orm import defer
 
+from sunslate.assignments.assessment_windows import apply_class_windows
 from sunslate.assignments.models import Assignment
 from sunslate.assignments.schemas import (
     AssignablePlanPage,
@@ -18,6 +20,8 @@ from sunslate.extensions import db
 from sunslate.plans.access import is_plan_owner, lock_own_plan
 from sunslate.plans.models import LessonPlan, PlanStatus
 from sunslate.schools.models import Membership
+
+assignment_dates_changed = Signal("Sent with the assignment, inside its transaction.")
 
 
 def assign_plan(teacher: Membership, creation: AssignmentCreation) -> list[Assignment]:
@@ -38,6 +42,8 @@ def assign_plan(teacher: Membership, creation: AssignmentCreation) -> list[Assig
     ]
     db.session.add_all(assignments)
     db.session.flush()
+    for assignment in assignments:
+        apply_class_windows(assignment, creation.assessment_windows)
     return assignments
 
 
@@ -46,6 +52,7 @@ def change_dates(assignment: Assignment, dates: AssignmentDates) -> None:
     require_ordered_dates(dates, assignment.school_class.school.timezone)
     assignment.start_date = dates.start_date
     assignment.due_at = dates.due_at
+    assignment_dates_changed.send(assignment)
 
 
 def list_plan_assignments(teacher: Membership, plan: LessonPlan) -> Sequence[Assignment]:

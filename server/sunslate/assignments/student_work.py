@@ -1,9 +1,16 @@
 """Assignments as one student sees them."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import contains_eager, defer, joinedload, selectinload
 
+from sunslate.assessments.models import Assessment
 from sunslate.assignments.access import is_assigned_to_student, was_activity_shown
+from sunslate.assignments.assessment_models import AssessmentOverride, AssessmentWindow
+from sunslate.assignments.assessment_windows import (
+    IS_CLASS_WINDOW,
+    STUDENT_CLOSES_AT,
+    is_override_of,
+)
 from sunslate.assignments.completion import (
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
@@ -19,6 +26,7 @@ from sunslate.assignments.schemas import (
     StudentAssignment,
 )
 from sunslate.classes.models import Class, Enrolment
+from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.plans.models import Activity
 from sunslate.schemas import PageQuery
@@ -32,16 +40,28 @@ def is_required_of_student(student: Membership) -> ColumnElement[bool]:
 def list_due_activities(
     student: Membership, query: PageQuery, school_class: Class | None = None
 ) -> DueActivityPage:
-    """List the incomplete home activities of `school_class`, or else of every active class."""
+    """List the incomplete home activities of `school_class`, or else of every active class.
+
+    Assessments of either phase are listed until they close.
+    """
+    is_open_assessment = and_(
+        Activity.published_at.is_not(None),
+        Activity.removed_at.is_(None),
+        get_current_time() < STUDENT_CLOSES_AT,
+    )
     statement = (
-        select(Assignment, Activity, ActivityProgress.percent)
+        select(Assignment, Activity, ActivityProgress.percent, STUDENT_CLOSES_AT)
         .join(Assignment.school_class)
-        .join(Activity, IS_REQUIRED_ACTIVITY)
+        .join(Activity, Activity.plan_id == Assignment.plan_id)
+        .outerjoin(Activity.assessment)
+        .outerjoin(AssessmentWindow, IS_CLASS_WINDOW)
+        .outerjoin(AssessmentOverride, is_override_of(student.id))
         .join(Enrolment, is_required_of_student(student))
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(
             is_assigned_to_student(student),
             Class.id == school_class.id if school_class else Class.archived_at.is_(None),
+            case((Assessment.id.is_(None), IS_REQUIRED_ACTIVITY), else_=is_open_assessment),
             ActivityProgress.completed_at.is_(None),
         )
         .options(
@@ -49,7 +69,7 @@ def list_due_activities(
             joinedload(Assignment.plan),
             defer(Activity.body),
         )
-        .order_by(Assignment.due_at, Assignment.id, Activity.order)
+        .order_by(STUDENT_CLOSES_AT, Assignment.id, Activity.order)
     )
     rows, next_offset = query.split_rows(db.session.execute(query.limit_statement(statement)).all())
     items = [
@@ -58,8 +78,9 @@ def list_due_activities(
             school_class=assignment.school_class,
             activity=activity,
             percent=percent or 0,
+            due_at=due_at,
         )
-        for assignment, activity, percent in rows
+        for assignment, activity, percent, due_at in rows
     ]
     return DueActivityPage(items=items, next_offset=next_offset)
 

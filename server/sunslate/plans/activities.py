@@ -54,6 +54,7 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
     if activity.type is ActivityType.ASSESSMENT:
         activity.assessment = activity.assessment or Assessment(id=activity.id)
         activity.assessment.title = content.title
+        activity.duration_sec = activity.assessment.time_limit_sec
 
 
 def get_activity_media(owner: Membership, content: ActivityContent) -> MediaFile | None:

@@ -6,6 +6,7 @@ from sunslate.assignments.schemas import AssignmentSummary
 from sunslate.classes.schemas import ClassSummary
 from sunslate.plans.schemas import ActivitySummary
 from sunslate.schemas import Page, PageQuery, ResponseModel, Title
+from sunslate.submissions.schemas import ResultSummary
 
 
 class ReviseQuery(PageQuery):
@@ -19,7 +20,12 @@ class ReviseAssignment(ResponseModel):
     activities: list[ActivitySummary]
 
 
-ReviseContent = ReviseAssignment
+class ReviseResult(ResponseModel):
+    kind: Literal["result"] = "result"
+    result: ResultSummary
+
+
+ReviseContent = ReviseAssignment | ReviseResult
 
 
 class ReviseItem(ResponseModel):

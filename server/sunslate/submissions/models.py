@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -17,12 +17,15 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from sunslate.assessments.models import Assessment
+from sunslate.assessments.models import Assessment, Question
 from sunslate.assignments.models import Assignment
-from sunslate.clock import get_current_time
+from sunslate.classes.models import Class
 from sunslate.orm import Base, Record
 from sunslate.percentages import calculate_percentage
 from sunslate.schools.models import Membership
+
+# An answer that arrives this long after the deadline is still on time.
+GRACE_PERIOD = timedelta(seconds=30)
 
 
 class SubmissionStatus(StrEnum):
@@ -81,7 +84,7 @@ class Answer(Base):
     comment: Mapped[str] = mapped_column(server_default="")
 
     late_answers: Mapped[list[LateAnswer]] = relationship(
-        cascade="all, delete-orphan", order_by=LateAnswer.revision
+        cascade="all, delete-orphan", lazy="joined", order_by=LateAnswer.revision
     )
 
     @property
@@ -142,9 +145,6 @@ class Submission(Record):
     graded_at: Mapped[datetime | None]
     released_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(server_default="1")
-    updated_at: Mapped[datetime] = mapped_column(
-        default=get_current_time, onupdate=get_current_time, index=True
-    )
 
     assessment: Mapped[Assessment] = relationship()
     assignment: Mapped[Assignment] = relationship()
@@ -154,3 +154,26 @@ class Submission(Record):
     @property
     def percent(self) -> float | None:
         return calculate_percentage(self.total_score, self.max_score)
+
+    @property
+    def title(self) -> str:
+        return self.assessment.title
+
+    @property
+    def school_class(self) -> Class:
+        return self.assignment.school_class
+
+    @property
+    def is_in_progress(self) -> bool:
+        return self.status is SubmissionStatus.IN_PROGRESS
+
+    @property
+    def counted_values(self) -> dict[UUID, list[str]]:
+        return {answer.question_id: answer.counted_value for answer in self.answers}
+
+    def list_question_answers(self) -> list[tuple[Question, Answer]]:
+        answers_by_question_id = {answer.question_id: answer for answer in self.answers}
+        return [
+            (question, answers_by_question_id[question.id])
+            for question in self.assessment.questions
+        ]

@@ -1,0 +1,118 @@
+"""A class's students against its assessments, from a fixed number of queries."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import DateTime, ScalarSelect, SQLColumnExpression, cast, func, or_, select
+
+from sunslate.assessments.models import Assessment
+from sunslate.assignments.assessment_models import AssessmentOverride
+from sunslate.assignments.assessment_windows import (
+    CLASS_CLOSES_AT,
+    CLASS_OPENS_AT,
+    join_assigned_assessments,
+)
+from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Class, Enrolment
+from sunslate.extensions import db
+from sunslate.gradebook.cells import build_cell, calculate_average, find_result
+from sunslate.gradebook.schemas import Gradebook, GradebookColumn, GradebookRow
+from sunslate.plans.models import Activity
+from sunslate.schools.models import Membership
+from sunslate.submissions.models import Submission, SubmissionStatus
+
+# A student id and an assessment id. A class has at most one assignment of an assessment.
+CellKey = tuple[UUID, UUID]
+
+
+def build_gradebook(school_class: Class) -> Gradebook:
+    columns = list_columns(school_class)
+    attempts = group_attempts(school_class)
+    overrides = find_overrides(school_class)
+    rows = []
+    for student, enrolled_at in list_students(school_class):
+        is_enrolled = enrolled_at is not None
+        keys = [(student.id, column.assessment_id) for column in columns]
+        if not is_enrolled and not any(attempts[key] for key in keys):
+            continue
+        cells = [
+            build_cell(column, attempts[key], overrides.get(key), enrolled_at)
+            for column, key in zip(columns, keys, strict=True)
+        ]
+        results = [result for key in keys if (result := find_result(attempts[key]))]
+        rows.append(
+            GradebookRow(
+                student=student,
+                is_enrolled=is_enrolled,
+                average_percent=calculate_average(results),
+                cells=cells,
+            )
+        )
+    return Gradebook(school_class=school_class, columns=columns, rows=rows)
+
+
+def list_columns(school_class: Class) -> list[GradebookColumn]:
+    """List the class's assessments, newest first. A removed one stays if it has attempts."""
+    starts_at = func.timezone(school_class.school.timezone, cast(Assignment.start_date, DateTime))
+    is_graded = Submission.status == SubmissionStatus.GRADED
+    statement = select(
+        Assignment.id.label("assignment_id"),
+        Assessment.id.label("assessment_id"),
+        Assessment.title,
+        Assessment.time_limit_min,
+        Assessment.attempts_allowed,
+        func.coalesce(CLASS_OPENS_AT, starts_at).label("opens_at"),
+        CLASS_CLOSES_AT.label("closes_at"),
+        Activity.removed_at.is_not(None).label("is_removed"),
+        count_submissions(is_graded, ~Submission.has_unseen_answers).label("releasable_count"),
+        count_submissions(is_graded, Submission.has_unseen_answers).label("held_count"),
+    )
+    rows = db.session.execute(
+        join_assigned_assessments(statement)
+        .where(Assignment.class_id == school_class.id)
+        .where(or_(Activity.removed_at.is_(None), count_submissions() > 0))
+        .order_by(Assignment.start_date.desc(), Assignment.created_at.desc(), Activity.order)
+    )
+    return [GradebookColumn.model_validate(row) for row in rows]
+
+
+def count_submissions(*conditions: SQLColumnExpression[bool]) -> ScalarSelect[int]:
+    return (
+        select(func.count())
+        .where(Submission.assignment_id == Assignment.id, Submission.assessment_id == Assessment.id)
+        .where(*conditions)
+        .scalar_subquery()
+    )
+
+
+def list_students(school_class: Class) -> Sequence[tuple[Membership, datetime | None]]:
+    """List present and former students, with the start of their current enrolment if any."""
+    enrolled_at = func.max(Enrolment.enrolled_at).filter(Enrolment.unenrolled_at.is_(None))
+    return db.session.execute(
+        select(Membership, enrolled_at)
+        .join(Enrolment)
+        .where(Enrolment.class_id == school_class.id)
+        .group_by(Membership.id)
+        .order_by(enrolled_at.is_(None), Membership.display_name, Membership.id)
+    ).all()
+
+
+def group_attempts(school_class: Class) -> defaultdict[CellKey, list[Submission]]:
+    attempts = defaultdict(list)
+    for submission in db.session.scalars(
+        select(Submission)
+        .join(Submission.assignment)
+        .where(Assignment.class_id == school_class.id)
+        .order_by(Submission.attempt)
+    ):
+        attempts[submission.student_id, submission.assessment_id].append(submission)
+    return attempts
+
+
+def find_overrides(school_class: Class) -> dict[CellKey, AssessmentOverride]:
+    overrides = db.session.scalars(
+        select(AssessmentOverride).join(Assignment).where(Assignment.class_id == school_class.id)
+    )
+    return {(override.student_id, override.assessment_id): override for override in overrides}

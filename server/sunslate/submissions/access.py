@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, select
+
+from sunslate.assessments.models import Assessment
+from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Class
+from sunslate.errors import NotFoundError
+from sunslate.extensions import db
+from sunslate.plans.models import Activity
+from sunslate.schools.access import is_school_in_scope, load_authorised_record
+from sunslate.schools.models import Membership
+from sunslate.submissions.models import Submission, SubmissionStatus
+
+
+def is_result_of(student: Membership) -> ColumnElement[bool]:
+    return and_(Submission.student_id == student.id, Submission.status == SubmissionStatus.RELEASED)
+
+
+def get_assigned_assessment(assignment: Assignment, assessment_id: UUID) -> Assessment:
+    """Return the assessment under a shared lock, which keeps the builder from changing it."""
+    assessment = db.session.scalar(
+        select(Assessment)
+        .join(Activity)
+        .where(
+            Assessment.id == assessment_id,
+            Activity.plan_id == assignment.plan_id,
+            Activity.published_at.is_not(None),
+        )
+        .with_for_update(of=Assessment, read=True, key_share=True)
+    )
+    if assessment is None:
+        raise NotFoundError("Assessment not found")
+    return assessment
+
+
+def select_submission(submission_id: UUID) -> Select[Submission]:
+    return (
+        select(Submission)
+        .join(Submission.assignment)
+        .join(Assignment.school_class)
+        .where(Submission.id == submission_id)
+    )
+
+
+def get_own_submission(membership: Membership, submission_id: UUID) -> Submission:
+    return load_authorised_record(
+        select_submission(submission_id),
+        is_in_scope=is_school_in_scope(membership, Class.school_id),
+        is_allowed=Submission.student_id == membership.id,
+    )
+
+
+def lock_submission(
+    membership: Membership, submission_id: UUID, is_allowed: ColumnElement[bool]
+) -> Submission:
+    """Return the submission with its row locked. That lock guards its answers too."""
+    return load_authorised_record(
+        select_submission(submission_id).with_for_update(of=Submission),
+        is_in_scope=is_school_in_scope(membership, Class.school_id),
+        is_allowed=is_allowed,
+    )
+
+
+def lock_own_submission(membership: Membership, submission_id: UUID) -> Submission:
+    """Ignores enrolment, so that the queued answers of a student who left the class arrive."""
+    return lock_submission(membership, submission_id, Submission.student_id == membership.id)

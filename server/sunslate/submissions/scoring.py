@@ -1,0 +1,46 @@
+from collections.abc import Iterable
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import selectinload
+
+from sunslate.assessments.grading import grade_answer
+from sunslate.assessments.models import Assessment
+from sunslate.submissions.models import Answer, Submission, SubmissionStatus
+
+
+def select_for_scoring(*conditions: ColumnElement[bool]) -> Select[Submission]:
+    """Lock the matching submissions, in id order against deadlocks, and load what scoring reads."""
+    return (
+        select(Submission)
+        .where(*conditions)
+        .options(
+            selectinload(Submission.answers),
+            selectinload(Submission.assessment).selectinload(Assessment.questions),
+        )
+        .order_by(Submission.id)
+        .with_for_update(of=Submission)
+    )
+
+
+def score_submission(submission: Submission) -> None:
+    """Grade an ended attempt by the current answer key, keeping the points that a teacher set."""
+    for question, answer in submission.list_question_answers():
+        if answer.is_manually_graded and answer.points is not None:
+            answer.points = min(answer.points, question.points)
+        else:
+            answer.points = grade_answer(question, answer.counted_value)
+
+    manual_answers = [answer for answer in submission.answers if answer.is_manually_graded]
+    submission.total_score = sum_points(submission.answers)
+    submission.auto_score = submission.total_score - sum_points(manual_answers)
+    submission.manual_score = sum_points(manual_answers) if manual_answers else None
+    submission.max_score = submission.assessment.max_score
+    submission.version += 1
+    if submission.status is not SubmissionStatus.RELEASED:
+        is_graded = all(answer.points is not None for answer in submission.answers)
+        submission.status = SubmissionStatus.GRADED if is_graded else SubmissionStatus.SUBMITTED
+
+
+def sum_points(answers: Iterable[Answer]) -> Decimal:
+    return sum((answer.points for answer in answers if answer.points is not None), Decimal(0))
