@@ -13,7 +13,8 @@ import { useMembership, useSession } from './useSession';
 type EnqueueRequest = <M extends Method, R extends Route<M>>(
   method: M,
   route: R,
-  options: RequestOptions<M, R> & Pick<SyncEntry, 'key' | 'staleQueryKeys'>,
+  options: RequestOptions<M, R> &
+    Pick<SyncEntry, 'key' | 'staleQueryKeys'> & { sendDelayMs?: number },
 ) => Promise<void>;
 
 /** Returns a function that stores a request and sends it when possible. It must be idempotent. */
@@ -22,12 +23,15 @@ export function useEnqueueRequest(): EnqueueRequest {
   const membershipId = useMembership().id;
   return useCallback<EnqueueRequest>(
     (method, route, options) =>
-      syncQueue.enqueue({
-        key: options.key,
-        staleQueryKeys: options.staleQueryKeys,
-        membershipId,
-        request: buildRequest(method, route, options),
-      }),
+      syncQueue.enqueue(
+        {
+          key: options.key,
+          staleQueryKeys: options.staleQueryKeys,
+          membershipId,
+          request: buildRequest(method, route, options),
+        },
+        options.sendDelayMs,
+      ),
     [syncQueue, membershipId],
   );
 }

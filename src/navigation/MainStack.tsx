@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLiveNotifications } from '../hooks/queries/useNotifications';
 import { accountScreens } from './groups/accountScreens';
+import { assessmentScreens } from './groups/assessmentScreens';
 import { classScreens } from './groups/classScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { planScreens } from './groups/planScreens';
@@ -17,6 +18,7 @@ export function MainStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountScreens}
+      {assessmentScreens}
       {classScreens}
       {notificationScreens}
       {planScreens}

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthStackParamList } from './AuthStack';
 import type { AccountParamList } from './groups/accountScreens';
+import type { AssessmentParamList } from './groups/assessmentScreens';
 import type { ClassParamList } from './groups/classScreens';
 import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
@@ -14,6 +15,7 @@ import type { TabParamList } from './TabNavigator';
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
+  AssessmentParamList &
   ClassParamList &
   NotificationParamList &
   PlanParamList &

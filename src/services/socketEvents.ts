@@ -1,4 +1,5 @@
 import type {
+  AttemptChange,
   DraftBatch,
   ImageChange,
   NotificationCreated,
@@ -15,6 +16,7 @@ import type {
 /** The payload of each event that the socket receives. */
 export interface ServerEventPayloads {
   connect: undefined;
+  'attempt:change': AttemptChange;
   disconnect: string;
   'notification:new': NotificationCreated;
   'session:status': SessionNotice;

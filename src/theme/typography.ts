@@ -3,6 +3,7 @@ import type { Language } from '../services/api/schema';
 const TYPE_SCALE = {
   title: { fontSize: 28, lineHeight: 34, weight: 'Bold' },
   subtitle: { fontSize: 22, lineHeight: 28, weight: 'Bold' },
+  prompt: { fontSize: 20, lineHeight: 28, weight: 'SemiBold' },
   heading: { fontSize: 18, lineHeight: 24, weight: 'Bold' },
   reading: { fontSize: 16, lineHeight: 26, weight: 'Regular' },
   input: { fontSize: 16, lineHeight: 22, weight: 'Medium' },

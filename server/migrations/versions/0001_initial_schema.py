@@ -1028,7 +1028,6 @@ def upgrade() -> None:
         sa.Column("graded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'inProgress') = (submitted_at IS NULL)",
             name=op.f("ck_submissions_ended_has_time"),
@@ -1082,7 +1081,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
-    op.create_index(op.f("ix_submissions_updated_at"), "submissions", ["updated_at"], unique=False)
     op.create_index(
         "uq_submissions_in_progress",
         "submissions",
@@ -1203,7 +1201,6 @@ def downgrade() -> None:
         table_name="submissions",
         postgresql_where=sa.text("status = 'inProgress'"),
     )
-    op.drop_index(op.f("ix_submissions_updated_at"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_student_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_grader_id_graded_at"), table_name="submissions")
     op.drop_index(

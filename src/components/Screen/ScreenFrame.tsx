@@ -10,6 +10,7 @@ import { BottomInsetContext } from './BottomInsetContext';
 interface ScreenFrameProps {
   header: ReactNode;
   toolbar: ReactNode;
+  offlineMessage?: string;
   bottomInset: number;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ interface ScreenFrameProps {
 export function ScreenFrame({
   header,
   toolbar,
+  offlineMessage,
   bottomInset,
   children,
 }: ScreenFrameProps): ReactElement {
@@ -32,7 +34,7 @@ export function ScreenFrame({
     >
       <View style={[styles.top, { padding: gutter }]}>
         <View style={styles.header}>{header}</View>
-        <SyncBanner />
+        <SyncBanner offlineMessage={offlineMessage} />
         {toolbar}
       </View>
       <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>

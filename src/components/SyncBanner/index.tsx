@@ -15,7 +15,11 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
 /** Says that the device is offline, or that the server refused queued work. */
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner({
+  offlineMessage,
+}: {
+  offlineMessage?: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { syncQueue } = useSession().services;
   const isOnline = useIsOnline();
@@ -30,7 +34,11 @@ export function SyncBanner(): ReactElement | null {
 
   if (!isOnline) {
     return (
-      <Banner tone="amber" icon={WifiOff} message={t('common.sync.offline')} />
+      <Banner
+        tone="amber"
+        icon={WifiOff}
+        message={offlineMessage ?? t('common.sync.offline')}
+      />
     );
   }
   if (!errorCode) {

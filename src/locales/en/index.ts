@@ -1,9 +1,12 @@
 import accessCodes from './accessCodes.json';
+import assessmentBuilder from './assessmentBuilder.json';
+import assessments from './assessments.json';
 import assign from './assign.json';
 import auth from './auth.json';
 import classes from './classes.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import gradebook from './gradebook.json';
 import home from './home.json';
 import insights from './insights.json';
 import media from './media.json';
@@ -21,11 +24,14 @@ import whiteboard from './whiteboard.json';
 
 export const en = {
   accessCodes,
+  assessmentBuilder,
+  assessments,
   assign,
   auth,
   classes,
   common,
   dashboard,
+  gradebook,
   home,
   insights,
   media,

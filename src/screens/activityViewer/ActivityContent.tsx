@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { ActivityType } from '../../services/api/schema';
+import { AssessmentPreview } from '../assessmentBuilder/AssessmentPreview';
 import { ImageContent } from './ImageContent';
 import { LinkContent } from './LinkContent';
 import { PrereadContent } from './PrereadContent';
@@ -15,7 +16,7 @@ const CONTENT_BY_TYPE: Record<
   preread: PrereadContent,
   image: ImageContent,
   link: LinkContent,
-  assessment: PrereadContent,
+  assessment: AssessmentPreview,
 };
 
 /** Fills the body of a screen with `activity`, and scrolls by itself. */

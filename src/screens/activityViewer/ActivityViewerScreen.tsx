@@ -8,6 +8,7 @@ import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useAssignment } from '../../hooks/queries/useAssignments';
 import type { MainScreenProps } from '../../navigation/types';
+import { AssessmentActivity } from '../attempt/AssessmentActivity';
 import { ActivityViewer } from './ActivityViewer';
 
 const skeleton = (
@@ -45,6 +46,14 @@ export function ActivityViewerScreen({
           ...assignment.activities,
           ...assignment.removedActivities,
         ].find(({ id }) => id === activityId);
+        if (activity?.type === 'assessment') {
+          return (
+            <AssessmentActivity
+              assignmentId={assignmentId}
+              assessmentId={activity.id}
+            />
+          );
+        }
         return activity ? (
           <ActivityViewer
             key={activityId}

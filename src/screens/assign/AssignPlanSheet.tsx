@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +8,9 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { useAssignPlan } from '../../hooks/queries/useAssigning';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { PlanSummary } from '../../services/api/schema';
+import type { PlanSummary, TimeWindow } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
+import { AssessmentWindows } from './AssessmentWindows';
 import { AssignmentDateFields } from './AssignmentDateFields';
 import { assignmentFormSchema, buildAssignmentDates } from './assignmentForm';
 import { ClassChecklist } from './ClassChecklist';
@@ -33,6 +34,9 @@ export function AssignPlanSheet({
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const assignment = useAssignPlan();
+  const [assessmentWindows, setAssessmentWindows] = useState<
+    Record<string, TimeWindow>
+  >({});
   const form = useForm({
     resolver: zodResolver(assignmentFormSchema),
     defaultValues: {
@@ -45,7 +49,12 @@ export function AssignPlanSheet({
 
   const submitForm = form.handleSubmit(({ classIds, ...values }) => {
     assignment.mutate(
-      { planId: plan.id, classIds, ...buildAssignmentDates(values, dates) },
+      {
+        planId: plan.id,
+        classIds,
+        assessmentWindows,
+        ...buildAssignmentDates(values, dates),
+      },
       {
         onSuccess: () => {
           showToast(t('assign.done', { count: classIds.length }));
@@ -78,6 +87,11 @@ export function AssignPlanSheet({
       <FormProvider {...form}>
         <AssignmentDateFields />
       </FormProvider>
+      <AssessmentWindows
+        planId={plan.id}
+        windows={assessmentWindows}
+        onChange={setAssessmentWindows}
+      />
     </Sheet>
   );
 }

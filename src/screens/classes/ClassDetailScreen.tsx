@@ -7,6 +7,7 @@ import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useClassCompletion } from '../../hooks/queries/useClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
+import { GradebookButton } from '../gradebook/GradebookButton';
 import { AssignmentsSection } from './AssignmentsSection';
 import { ClassDetailSkeleton } from './ClassDetailSkeleton';
 import { StudentsSection } from './StudentsSection';
@@ -28,6 +29,7 @@ export function ClassDetailScreen({
           data.schoolClass.term,
         )
       }
+      actions={data && <GradebookButton classId={data.schoolClass.id} />}
     >
       <ScreenScrollView>
         <QueryBoundary

@@ -58,7 +58,7 @@ export function StudentSheet({
                   leading={<ActivityTile type={dueActivity.activity.type} />}
                   title={dueActivity.activity.title}
                   subtitle={dueActivity.assignment.title}
-                  trailing={<DueBadge dueAt={dueActivity.assignment.dueAt} />}
+                  trailing={<DueBadge dueAt={dueActivity.dueAt} />}
                 />
               ))}
             </ListCard>

@@ -22,7 +22,7 @@ export function DueActivityRow({
   dueActivity: DueActivity;
 }): ReactElement {
   const navigation = useNavigation();
-  const { assignment, schoolClass, activity, percent } = dueActivity;
+  const { assignment, schoolClass, activity, percent, dueAt } = dueActivity;
 
   return (
     <ListRow
@@ -37,7 +37,7 @@ export function DueActivityRow({
         schoolClass.subject,
         describeActivity(activity, percent),
       )}
-      trailing={<DueBadge dueAt={assignment.dueAt} />}
+      trailing={<DueBadge dueAt={dueAt} />}
       hasChevron={false}
       onPress={() =>
         navigation.navigate('ActivityViewer', {

@@ -7,6 +7,7 @@ import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/format';
+import { RecentResultsSection } from '../results/RecentResultsSection';
 import { CurrentAssignmentsSection } from './CurrentAssignmentsSection';
 import { DueSoonSection } from './DueSoonSection';
 
@@ -25,7 +26,12 @@ export function StudentHomeScreen(): ReactElement {
         <Panes
           startFraction={0.6}
           start={<DueSoonSection />}
-          end={<CurrentAssignmentsSection />}
+          end={
+            <>
+              <RecentResultsSection />
+              <CurrentAssignmentsSection />
+            </>
+          }
         />
       </ScreenScrollView>
     </TabScreen>

@@ -8,6 +8,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName, joinDetails } from '../../utils/format';
+import { GradingQueueSection } from '../gradebook/GradingQueueSection';
 import { NewPlanButton } from '../plans/NewPlanButton';
 import { RecentPlansSection } from '../plans/RecentPlansSection';
 import { TodayClassesSection } from './TodayClassesSection';
@@ -35,10 +36,11 @@ export function TeacherHomeScreen(): ReactElement {
           start={
             <>
               <TodayClassesSection />
+              {!isTablet && <GradingQueueSection />}
               <RecentPlansSection />
             </>
           }
-          end={null}
+          end={isTablet && <GradingQueueSection />}
         />
       </ScreenScrollView>
     </TabScreen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ReviseItem } from '../../services/api/schema';
+import { ResultCard } from '../results/ResultCard';
 import { AssignmentCard } from './AssignmentCard';
 
 export function ReviseCard({
@@ -9,6 +10,8 @@ export function ReviseCard({
   item: ReviseItem;
 }): ReactElement {
   switch (content.kind) {
+    case 'result':
+      return <ResultCard result={content.result} />;
     case 'assignment':
       return <AssignmentCard schoolClass={schoolClass} content={content} />;
   }

@@ -1,5 +1,9 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import { onlineManager, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { ApiError, isRetryableError } from '../api/ApiError';
@@ -32,6 +36,7 @@ export class SyncQueue {
   private isRunning = false;
   private isSending = false;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private delayTimer?: ReturnType<typeof setTimeout>;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -44,14 +49,16 @@ export class SyncQueue {
   /** Starts sending, and returns the function that stops it. */
   start(): () => void {
     this.isRunning = true;
-    const unsubscribe = onlineManager.subscribe(
-      () => void this.sendPendingEntries(),
+    // Timers are suspended in the background, so a delayed entry is sent when focus is lost.
+    const unsubscribeFunctions = [onlineManager, focusManager].map(manager =>
+      manager.subscribe(() => this.sendWithoutDelay()),
     );
     void this.sendPendingEntries();
     return () => {
       this.isRunning = false;
       clearTimeout(this.retryTimer);
-      unsubscribe();
+      this.cancelDelay();
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     };
   }
 
@@ -59,9 +66,16 @@ export class SyncQueue {
     return this.entries.find(entry => entry.key === key);
   }
 
-  /** Resolves when the entry is stored on the device. */
-  async enqueue(entry: Omit<SyncEntry, 'order'>): Promise<void> {
+  /**
+   * Resolves when the entry is stored on the device. `sendDelayMs` pauses sending, so that a burst
+   * of entries with one key, such as keystrokes, becomes one request.
+   */
+  async enqueue(
+    entry: Omit<SyncEntry, 'order'>,
+    sendDelayMs = 0,
+  ): Promise<void> {
     await this.restored;
+    this.delaySending(sendDelayMs);
     const order =
       this.findEntry(entry.key)?.order ?? (this.entries.at(-1)?.order ?? 0) + 1;
     try {
@@ -108,6 +122,7 @@ export class SyncQueue {
     if (
       !entry ||
       this.isSending ||
+      this.delayTimer !== undefined ||
       !this.isRunning ||
       !onlineManager.isOnline()
     ) {
@@ -149,6 +164,25 @@ export class SyncQueue {
         ? this.writeEntry({ ...entry, errorCode })
         : this.removeEntry(entry));
     }
+  }
+
+  /** A running delay is not extended, so continuous typing is still sent regularly. */
+  private delaySending(delayMs: number): void {
+    if (delayMs === 0) {
+      this.cancelDelay();
+      return;
+    }
+    this.delayTimer ??= setTimeout(() => this.sendWithoutDelay(), delayMs);
+  }
+
+  private cancelDelay(): void {
+    clearTimeout(this.delayTimer);
+    this.delayTimer = undefined;
+  }
+
+  private sendWithoutDelay(): void {
+    this.cancelDelay();
+    void this.sendPendingEntries();
   }
 
   private scheduleRetry(): void {

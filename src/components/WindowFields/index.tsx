@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TimeWindow } from '../../services/api/schema';
+import { DateFormatter } from '../../utils/DateFormatter';
+import { Text } from '../Text';
+import { TimestampField } from '../TimestampField';
+
+const INITIAL_WINDOW_DAYS = 2;
+
+export function createInitialWindow(dates: DateFormatter): TimeWindow {
+  return {
+    opensAt: dates.buildTimestamp(dates.getDate(), '00:00'),
+    closesAt: dates.buildTimestamp(dates.getDate(INITIAL_WINDOW_DAYS), '23:59'),
+  };
+}
+
+interface WindowFieldsProps {
+  value: TimeWindow;
+  onChange: (value: TimeWindow) => void;
+}
+
+/** The times at which an assessment opens and closes. */
+export function WindowFields({
+  value: { opensAt, closesAt },
+  onChange,
+}: WindowFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TimestampField
+        dateLabel={t('assessments.window.opensOn')}
+        timeLabel={t('assessments.window.opensAt')}
+        value={opensAt}
+        onChange={timestamp => onChange({ opensAt: timestamp, closesAt })}
+      />
+      <TimestampField
+        dateLabel={t('assessments.window.closesOn')}
+        timeLabel={t('assessments.window.closesAt')}
+        value={closesAt}
+        onChange={timestamp => onChange({ opensAt, closesAt: timestamp })}
+      />
+      {Date.parse(closesAt) <= Date.parse(opensAt) && (
+        <Text role="alert" variant="caption" tone="red">
+          {t('assessments.errors.closes_before_opening')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Result, ResultSummary } from '../../services/api/schema';
+import { useApi } from '../useSession';
+import { useSocketEvent } from '../useSocketEvent';
+import { flattenPages, offsetPagination } from './pagination';
+
+const resultKeys = {
+  list: () => ['results', 'list'] as const,
+  detail: (submissionId: string) =>
+    ['results', 'detail', submissionId] as const,
+};
+
+export function useResults(): UseInfiniteQueryResult<ResultSummary[]> {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: resultKeys.list(),
+    queryFn: ({ pageParam }) =>
+      api.get('/results', { query: { offset: pageParam } }),
+    ...offsetPagination,
+    select: flattenPages<ResultSummary>,
+  });
+  useSocketEvent('notification:new', ({ kind }) => {
+    if (kind === 'resultReleased' || kind === 'resultChanged') {
+      void query.refetch();
+    }
+  });
+  return query;
+}
+
+export function useResult(submissionId: string): UseQueryResult<Result> {
+  const api = useApi();
+  return useQuery({
+    queryKey: resultKeys.detail(submissionId),
+    queryFn: () =>
+      api.get('/submissions/{submission_id}/result', {
+        path: { submission_id: submissionId },
+      }),
+  });
+}

@@ -1,0 +1,99 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type {
+  GradeSave,
+  LateAnswerDecision,
+  SubmissionReview,
+} from '../../services/api/schema';
+import { useApi } from '../useSession';
+import { gradebookKeys, useInvalidateGradebook } from './useGradebook';
+
+/** Also tells the server once the submission's late answers are on screen. */
+export function useReview(
+  submissionId: string,
+): UseQueryResult<SubmissionReview> {
+  const api = useApi();
+  const path = { submission_id: submissionId };
+  const query = useQuery({
+    queryKey: gradebookKeys.review(submissionId),
+    queryFn: () => api.get('/submissions/{submission_id}/review', { path }),
+  });
+  const { mutate: markSeen } = useMutation({
+    mutationFn: (version: number) =>
+      api.post('/submissions/{submission_id}/seen', {
+        path,
+        body: { version },
+      }),
+    onSuccess: useInvalidateGradebook(),
+  });
+
+  const unseenVersion = query.data?.hasUnseenAnswers
+    ? query.data.version
+    : null;
+  useEffect(() => {
+    if (unseenVersion !== null) {
+      markSeen(unseenVersion);
+    }
+  }, [markSeen, submissionId, unseenVersion]);
+
+  return query;
+}
+
+function useReviewMutation<Variables>(
+  submissionId: string,
+  mutationFn: (variables: Variables) => Promise<SubmissionReview>,
+): UseMutationResult<SubmissionReview, Error, Variables> {
+  const queryClient = useQueryClient();
+  const invalidateGradebook = useInvalidateGradebook();
+  const queryKey = gradebookKeys.review(submissionId);
+  return useMutation({
+    mutationFn,
+    onSuccess: review => void queryClient.setQueryData(queryKey, review),
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    onSettled: () => void invalidateGradebook(),
+  });
+}
+
+interface GradeSubmission {
+  save: GradeSave;
+  shouldRelease: boolean;
+}
+
+export function useSaveGrades(
+  submissionId: string,
+): UseMutationResult<SubmissionReview, Error, GradeSubmission> {
+  const api = useApi();
+  const path = { submission_id: submissionId };
+  return useReviewMutation(submissionId, async ({ save, shouldRelease }) => {
+    const review = await api.put('/submissions/{submission_id}/review', {
+      path,
+      body: save,
+    });
+    return shouldRelease
+      ? api.post('/submissions/{submission_id}/release', {
+          path,
+          body: { version: review.version },
+        })
+      : review;
+  });
+}
+
+export function useDecideLateAnswer(
+  submissionId: string,
+  lateAnswerId: string,
+): UseMutationResult<SubmissionReview, Error, LateAnswerDecision> {
+  const api = useApi();
+  return useReviewMutation(submissionId, body =>
+    api.put('/submissions/{submission_id}/late-answers/{late_answer_id}', {
+      path: { submission_id: submissionId, late_answer_id: lateAnswerId },
+      body,
+    }),
+  );
+}

@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { attemptKeys, useAttempt } from '../../hooks/queries/useAttempts';
+import type { MainScreenProps } from '../../navigation/types';
+import type { LocalAttempt } from '../../services/sync/attempts';
+import { sizes } from '../../theme';
+import { EndedAttempt } from './EndedAttempt';
+import { RunningAttempt } from './RunningAttempt';
+import { useRemainingSeconds } from './useRemainingSeconds';
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock width="40%" />
+    <SkeletonBlock height={sizes.field} />
+    <SkeletonBlock height={sizes.field} />
+    <SkeletonBlock height={sizes.field} />
+    <SkeletonBlock height={sizes.field} />
+  </Skeleton>
+);
+
+function LoadedAttempt({ attempt }: { attempt: LocalAttempt }): ReactElement {
+  const queryClient = useQueryClient();
+  const remainingSeconds = useRemainingSeconds(attempt);
+  const isSubmitted = attempt.isConfirmed || attempt.status !== 'inProgress';
+  const isTimeUp = !isSubmitted && remainingSeconds === 0;
+
+  // The server submits the attempt, or else answers with extra time that this device has missed.
+  useEffect(() => {
+    if (isTimeUp) {
+      void queryClient.invalidateQueries({
+        queryKey: attemptKeys.detail(attempt.id),
+      });
+    }
+  }, [isTimeUp, queryClient, attempt.id]);
+
+  return isSubmitted || isTimeUp ? (
+    <EndedAttempt attempt={attempt} />
+  ) : (
+    <RunningAttempt attempt={attempt} remainingSeconds={remainingSeconds} />
+  );
+}
+
+export function AttemptScreen({
+  route,
+}: MainScreenProps<'Attempt'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryBoundary
+      query={useAttempt(route.params.submissionId)}
+      skeleton={skeleton}
+      renderFallback={fallback => (
+        <StackScreen title={t('common.activityTypes.assessment')}>
+          {renderInScrollView(fallback)}
+        </StackScreen>
+      )}
+    >
+      {attempt => <LoadedAttempt key={attempt.id} attempt={attempt} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useHasPendingAnswers } from '../../hooks/queries/useAttempts';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type {
+  AssessmentOverview,
+  ResultSummary,
+  SubmissionSummary,
+} from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+import { ScoreBadge } from '../results/ScoreBadge';
+
+interface AttemptRowProps {
+  attempt: SubmissionSummary;
+  result: ResultSummary | undefined;
+}
+
+function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isPending = useHasPendingAnswers(attempt.id);
+  if (result) {
+    return <ScoreBadge percent={result.percent} />;
+  }
+  if (isPending) {
+    return <Badge tone="amber" label={t('assessments.attempts.pending')} />;
+  }
+  return attempt.status === 'inProgress' ? (
+    <Badge tone="teal" label={t('assessments.attempts.inProgress')} />
+  ) : (
+    <Badge tone="indigo" label={t('assessments.attempts.submitted')} />
+  );
+}
+
+function AttemptRow({ attempt, result }: AttemptRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateFormatter();
+  return (
+    <ListRow
+      title={t('assessments.attemptNumber', { number: attempt.attempt })}
+      subtitle={joinDetails(
+        dates.formatDateTime(attempt.submittedAt ?? attempt.startedAt),
+        attempt.isLate && t('assessments.late'),
+      )}
+      trailing={<AttemptBadge attempt={attempt} result={result} />}
+      onPress={
+        result &&
+        (() => navigation.navigate('Result', { submissionId: result.id }))
+      }
+    />
+  );
+}
+
+export function AttemptsSection({
+  overview,
+}: {
+  overview: AssessmentOverview;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('assessments.attempts.title')}>
+      <ListCard>
+        {overview.attempts.map(attempt => (
+          <AttemptRow
+            key={attempt.id}
+            attempt={attempt}
+            result={overview.results.find(({ id }) => id === attempt.id)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { brandColors, radii, sizes, spacing, useTheme } from '../../theme';
+
+const WARNING_SECONDS = 60;
+
+/** "07:42", or "1:07:42" from an hour up. */
+function formatCountdown(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const parts = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60].map(
+    part => String(part).padStart(2, '0'),
+  );
+  return (hours > 0 ? [hours, ...parts] : parts).join(':');
+}
+
+export function Countdown({
+  remainingSeconds,
+}: {
+  remainingSeconds: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const time = formatCountdown(remainingSeconds);
+  const isEnding = remainingSeconds <= WARNING_SECONDS;
+
+  useEffect(() => {
+    if (isEnding) {
+      AccessibilityInfo.announceForAccessibility(
+        t('assessments.taking.lastMinute'),
+      );
+    }
+  }, [isEnding, t]);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t('assessments.taking.timeLeft', { time })}
+      style={[
+        styles.pill,
+        {
+          backgroundColor: isEnding ? brandColors.live : colors.inverseSurface,
+        },
+      ]}
+    >
+      <Timer size={spacing.lg} color={colors.onInverse} />
+      <Text variant="label" color="onInverse" style={styles.time}>
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    minHeight: sizes.touchTarget - spacing.xs,
+    borderRadius: radii.pill,
+  },
+  // The font's digits differ in width, which would resize the pill every second.
+  time: { minWidth: sizes.button, textAlign: 'center' },
+});

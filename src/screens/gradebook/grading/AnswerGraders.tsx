@@ -1,0 +1,95 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type {
+  ReviewedAnswer,
+  SubmissionReview,
+} from '../../../services/api/schema';
+import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { formatScore, sumPoints } from '../../../utils/scores';
+import { AnswerGrader } from './AnswerGrader';
+import { getGrade, getPoints, type GradeDraft } from './gradeDraft';
+
+interface AnswerGradersProps {
+  review: SubmissionReview;
+  draft: GradeDraft;
+  onChange: (draft: GradeDraft) => void;
+}
+
+function needsTeacher({ question, lateAnswers }: ReviewedAnswer): boolean {
+  return question.type === 'long' || lateAnswers.length > 0;
+}
+
+/** Shows the answers that need the teacher, and folds the automatically graded ones into a summary. */
+export function AnswerGraders({
+  review,
+  draft,
+  onChange,
+}: AnswerGradersProps): ReactElement {
+  const { t } = useTranslation();
+  const { foreground, background } = useTheme().tones.green;
+  const [isExpanded, setIsExpanded] = useState(
+    !review.items.some(needsTeacher),
+  );
+  const autoGraded = review.items.filter(
+    ({ question }) => question.type !== 'long',
+  );
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  return (
+    <>
+      {autoGraded.length > 0 && (
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={[styles.summary, { backgroundColor: background }]}
+        >
+          <CircleCheck size={sizes.icon} color={foreground} />
+          <Text variant="label" tone="green" style={styles.summaryText}>
+            {t('gradebook.autoGraded', { count: autoGraded.length })}
+          </Text>
+          <Text variant="label" tone="green">
+            {formatScore(
+              sumPoints(autoGraded.map(item => getPoints(item, draft) ?? 0)),
+              sumPoints(autoGraded.map(item => item.question.points)),
+            )}
+          </Text>
+          <Chevron size={sizes.icon} color={foreground} />
+        </Touchable>
+      )}
+      {review.items
+        .filter(item => isExpanded || needsTeacher(item))
+        .map(item => (
+          <AnswerGrader
+            key={item.question.id}
+            submissionId={review.id}
+            item={item}
+            grade={getGrade(item, draft)}
+            points={getPoints(item, draft)}
+            onChange={grade =>
+              onChange({
+                ...draft,
+                grades: { ...draft.grades, [grade.questionId]: grade },
+              })
+            }
+          />
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  summaryText: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { NumberField } from '../../../components/NumberField';
+import { Sheet } from '../../../components/Sheet';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { TimestampField } from '../../../components/TimestampField';
+import { useSaveOverride } from '../../../hooks/queries/useGradebook';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import type { OverrideSave } from '../../../services/api/schema';
+import { showToast } from '../../../store/toastStore';
+import { joinDetails } from '../../../utils/format';
+import { describeRules } from '../describeRules';
+import type { LocatedCell } from '../selection';
+
+const MAX_EXTRA_TIME_MIN = 600;
+const MAX_EXTRA_ATTEMPTS = 10;
+
+interface OverrideSheetProps {
+  located: LocatedCell;
+  onClose: () => void;
+}
+
+export function OverrideSheet({
+  located: { row, column, cell },
+  onClose,
+}: OverrideSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const save = useSaveOverride(column, row.student.id);
+  const [override, setOverride] = useState(
+    cell.override ?? { extraTimeMin: 0, extraAttempts: 0, closesAt: null },
+  );
+  const daysUntilClosing = Math.max(0, dates.countDaysUntil(column.closesAt));
+  const defaultClosesAt = dates.buildTimestamp(
+    dates.getDate(daysUntilClosing + 1),
+    '23:59',
+  );
+  const isClosed = [column.closesAt, override.closesAt].every(
+    time => !time || dates.parse().isAfter(time),
+  );
+
+  function updateOverride(changes: OverrideSave): void {
+    setOverride({ ...override, ...changes });
+  }
+
+  function confirmSave(): void {
+    showToast(t('gradebook.override.done', { name: row.student.displayName }));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('gradebook.override.title')}
+      subtitle={joinDetails(row.student.displayName, column.title)}
+      footer={
+        <>
+          <ErrorBanner error={save.error} />
+          <Button
+            label={t('common.save')}
+            isBusy={save.isPending}
+            onPress={() => save.mutate(override, { onSuccess: confirmSave })}
+          />
+        </>
+      }
+    >
+      <Text color="secondaryText">
+        {t('gradebook.override.message', { rules: describeRules(column) })}
+      </Text>
+      <Columns>
+        {column.timeLimitMin !== null && (
+          <NumberField
+            label={t('gradebook.override.extraTime')}
+            max={MAX_EXTRA_TIME_MIN}
+            initialValue={override.extraTimeMin}
+            onChange={minutes => updateOverride({ extraTimeMin: minutes ?? 0 })}
+          />
+        )}
+        <NumberField
+          label={t('gradebook.override.extraAttempts')}
+          max={MAX_EXTRA_ATTEMPTS}
+          initialValue={override.extraAttempts}
+          onChange={count => updateOverride({ extraAttempts: count ?? 0 })}
+        />
+      </Columns>
+      <SwitchRow
+        title={t('gradebook.override.closeLater')}
+        subtitle={t('gradebook.override.classCloses', {
+          time: dates.formatDateTime(column.closesAt),
+        })}
+        isOn={override.closesAt !== null}
+        onChange={isOn =>
+          updateOverride({ closesAt: isOn ? defaultClosesAt : null })
+        }
+      />
+      {override.closesAt !== null && (
+        <TimestampField
+          dateLabel={t('assessments.window.closesOn')}
+          timeLabel={t('assessments.window.closesAt')}
+          value={override.closesAt}
+          onChange={closesAt => updateOverride({ closesAt })}
+        />
+      )}
+      {isClosed && (
+        <Banner tone="amber" message={t('gradebook.override.closed')} />
+      )}
+    </Sheet>
+  );
+}

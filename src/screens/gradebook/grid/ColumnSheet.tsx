@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityTile } from '../../../components/ActivityTile';
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { WindowFields } from '../../../components/WindowFields';
+import { useSaveWindow } from '../../../hooks/queries/useGradebook';
+import type { GradebookColumn } from '../../../services/api/schema';
+import { describeRules } from '../describeRules';
+
+interface ColumnSheetProps {
+  column: GradebookColumn;
+  onClose: () => void;
+}
+
+/** Changes an assessment's window for the whole class, and leads to its questions. */
+export function ColumnSheet({
+  column,
+  onClose,
+}: ColumnSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [timeWindow, setTimeWindow] = useState({
+    opensAt: column.opensAt,
+    closesAt: column.closesAt,
+  });
+  const save = useSaveWindow(column);
+
+  function openBuilder(): void {
+    onClose();
+    navigation.navigate('AssessmentBuilder', {
+      assessmentId: column.assessmentId,
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={column.title}
+      subtitle={describeRules(column)}
+      footer={
+        <>
+          <ErrorBanner error={save.error} />
+          <Button
+            label={t('gradebook.saveWindow')}
+            isBusy={save.isPending}
+            onPress={() => save.mutate(timeWindow, { onSuccess: onClose })}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        <ListRow
+          leading={<ActivityTile type="assessment" />}
+          title={t('gradebook.openBuilder')}
+          subtitle={t('gradebook.openBuilderHint')}
+          onPress={openBuilder}
+        />
+      </ListCard>
+      <WindowFields value={timeWindow} onChange={setTimeWindow} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import type { AnswerSave, Attempt, AttemptSave } from '../api/schema';
+import type { SyncEntry } from './SyncQueue';
+
+/** An attempt with this device's edits applied. */
+export interface LocalAttempt extends Attempt {
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+}
+
+export function createLocalAttempt(attempt: Attempt): LocalAttempt {
+  return {
+    ...attempt,
+    clockOffsetMs: Date.parse(attempt.serverTime) - Date.now(),
+  };
+}
+
+/** `part` is a question's id, `flags` or `submit`. */
+export function buildAttemptEntryKey(submissionId: string, part = ''): string {
+  return `attempt:${submissionId}:${part}`;
+}
+
+export function filterAttemptEntries(
+  entries: SyncEntry[],
+  submissionId: string,
+): SyncEntry[] {
+  return entries.filter(({ key }) =>
+    key.startsWith(buildAttemptEntryKey(submissionId)),
+  );
+}
+
+/** The revision is the server's time, so that the later of two tablets' edits wins. */
+export function createAnswerSave(
+  attempt: LocalAttempt,
+  questionId: string,
+  value: string[],
+): AnswerSave {
+  const previousRevision = attempt.revisions[questionId] ?? 0;
+  return {
+    questionId,
+    value,
+    revision: Math.max(
+      previousRevision + 1,
+      Date.now() + attempt.clockOffsetMs,
+    ),
+  };
+}
+
+export function listAnswerSaves(attempt: Attempt): AnswerSave[] {
+  return Object.entries(attempt.revisions)
+    .filter(([, revision]) => revision > 0)
+    .map(([questionId, revision]) => ({
+      questionId,
+      revision,
+      value: attempt.answers[questionId] ?? [],
+    }));
+}
+
+/** Applies `save` by the server's rule: an older revision never overwrites a newer one. */
+export function applyAttemptSave(
+  attempt: LocalAttempt,
+  save: AttemptSave,
+): LocalAttempt {
+  const answers = { ...attempt.answers };
+  const revisions = { ...attempt.revisions };
+  for (const { questionId, value, revision } of save.answers ?? []) {
+    if (revision > (revisions[questionId] ?? 0)) {
+      answers[questionId] = value;
+      revisions[questionId] = revision;
+    }
+  }
+  return {
+    ...attempt,
+    answers,
+    revisions,
+    flaggedQuestionIds: save.flaggedQuestionIds ?? attempt.flaggedQuestionIds,
+  };
+}
+
+export function applyAttemptEntry(
+  attempt: LocalAttempt,
+  { key, request }: SyncEntry,
+): LocalAttempt {
+  return {
+    ...applyAttemptSave(attempt, request.body as AttemptSave),
+    isConfirmed:
+      attempt.isConfirmed || key === buildAttemptEntryKey(attempt.id, 'submit'),
+  };
+}

@@ -1,0 +1,6 @@
+/** Returns `items` without `item` if they have it, and else with it. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
