@@ -1,8 +1,11 @@
 import type {
   ActivityDetail,
+  Colleague,
   Media,
   PlanDetail,
+  PlanShareDetail,
 } from '../../src/services/api/schema';
+import { RIVERSIDE_SCHOOL } from './accounts';
 
 export function buildMedia(overrides: Partial<Media> = {}): Media {
   return {
@@ -58,6 +61,30 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
     homeActivityCount: 0,
     classActivityCount: 0,
     activities: [],
+    ...overrides,
+  };
+}
+
+export function buildColleague(overrides: Partial<Colleague> = {}): Colleague {
+  return {
+    id: 'colleague-1',
+    displayName: 'Vikram Sethi',
+    school: RIVERSIDE_SCHOOL,
+    ...overrides,
+  };
+}
+
+export function buildPlanShare(
+  overrides: Partial<PlanShareDetail> = {},
+): PlanShareDetail {
+  return {
+    id: 'share-1',
+    planId: 'plan-1',
+    fromId: 'teacher-membership',
+    toId: 'colleague-1',
+    permission: 'view',
+    createdAt: '2027-01-11T09:00:00Z',
+    recipient: buildColleague(),
     ...overrides,
   };
 }

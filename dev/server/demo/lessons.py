@@ -80,6 +80,7 @@ def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan])
         if plan.grade != school_class.grade or plan.status is PlanStatus.DRAFT:
             continue
         due_date = start_date + timedelta(days=2 + SUBJECTS.index(school_class.subject))
+        plan.updated_at = datetime.combine(start_date, time(8), ZoneInfo(timezone))
         assignment = Assignment(
             plan=plan,
             school_class=school_class,

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ActivityTile } from '../../components/ActivityTile';
@@ -12,6 +13,7 @@ import { UploadProgress } from '../../components/MediaField/UploadProgress';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { spacing } from '../../theme';
 import { formatDuration, joinDetails } from '../../utils/format';
 import {
   type ActivityDraft,
@@ -19,6 +21,8 @@ import {
   isActivityBlank,
 } from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
+
+const TRAILING_BADGE_MIN_WIDTH = 800;
 
 interface ActivityRowProps {
   editor: PlanEditorState;
@@ -34,6 +38,7 @@ export function ActivityRow({
   onOpen,
 }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= TRAILING_BADGE_MIN_WIDTH;
   const removeDialog = useDisclosure();
   const { id, type, phase, durationSec } = activity;
   const title = activity.title || t('planEditor.untitledActivity');
@@ -86,11 +91,18 @@ export function ActivityRow({
       <ListRow
         leading={<ActivityTile type={type} />}
         title={title}
-        subtitle={upload ? undefined : details}
-        trailing={<PhaseBadge phase={phase} />}
+        trailing={isWide && <PhaseBadge phase={phase} />}
         action={action}
         onPress={onOpen}
       >
+        <View style={styles.details}>
+          {!isWide && <PhaseBadge phase={phase} />}
+          {!upload && (
+            <Text variant="caption" color="secondaryText">
+              {details}
+            </Text>
+          )}
+        </View>
         {upload && <UploadProgress upload={upload} />}
         {warning !== '' && (
           <Text variant="smallLabel" tone="amber">
@@ -110,3 +122,12 @@ export function ActivityRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildPlan } from '../../../test/builders/plans';
-import { fillField, pressButton, renderScreen } from '../../../test/render';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderScreen,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 
 beforeEach(async () => {
@@ -61,4 +67,43 @@ it('names the activity that blocks publishing', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     '“Halves and quarters” needs something to read.',
   );
+});
+
+it('adds the plan to the library from the Publish step', async () => {
+  server.setResponse('post', '/plans/{plan_id}/validate', undefined);
+  server.setResponse(
+    'post',
+    '/plans/{plan_id}/publish',
+    buildPlan({ status: 'published' }),
+  );
+  await pressButton('Publish');
+
+  await pressControl('switch', /School library/);
+  await pressDialogButton('Publish plan', 'Publish');
+
+  await screen.findByText('Plan published');
+  expect(server.listRequests('post', '/plans/{plan_id}/publish')).toMatchObject(
+    [{ body: { version: 1, isInLibrary: true } }],
+  );
+});
+
+it('reopens an edit that was left on the device', async () => {
+  await fillField('Title', 'Decimals');
+  await pressButton('Back');
+  await pressButton('Leave');
+
+  await pressButton(/^Decimals/);
+
+  expect(await screen.findByDisplayValue('Decimals')).toBeOnTheScreen();
+});
+
+it('discards a refused edit when the user leaves', async () => {
+  server.setError('put', '/plans/{plan_id}', 422, 'invalid_input');
+  await fillField('Title', 'Decimals');
+  await pressButton('Back');
+
+  await pressButton('Leave');
+
+  await screen.findByText('Hello, Meera');
+  expect(screen.queryByText('Decimals')).toBeNull();
 });

@@ -77,3 +77,25 @@ it('attaches the video after a failed upload is retried', async () => {
 
   expect(await screen.findByText('Uploaded · 1 MB')).toBeOnTheScreen();
 });
+
+it("shows the server's duration for a file that was picked without one", async () => {
+  platform.files.uploadFile.mockResolvedValue({
+    status: 201,
+    body: JSON.stringify(buildMedia({ durationSec: 360 })),
+  });
+
+  await pickVideo();
+  await pressButton('Done');
+
+  expect(await screen.findByText('Video · 6 min')).toBeOnTheScreen();
+});
+
+it('does not publish during an upload', async () => {
+  await startEndlessUpload();
+
+  await pressButton('Publish');
+
+  expect(
+    await screen.findByText('Finish or cancel the uploads before you publish.'),
+  ).toBeOnTheScreen();
+});

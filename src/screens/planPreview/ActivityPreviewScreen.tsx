@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { StackScreen } from '../../components/Screen';
 import type { MainScreenProps } from '../../navigation/types';
 import type { PlanDetail } from '../../services/api/schema';
 import { ActivityContent } from '../activityViewer/ActivityContent';
+import { hasActivityContent } from '../planEditor/planDraft';
 import { PlanBoundary } from './PlanBoundary';
 
 export function ActivityPreviewScreen({
@@ -65,7 +67,15 @@ export function ActivityPreviewScreen({
           )
         }
       >
-        <ActivityContent activity={activity} />
+        {hasActivityContent(activity) ? (
+          <ActivityContent activity={activity} />
+        ) : (
+          <EmptyState
+            icon={NotebookPen}
+            title={t('plans.preview.noContent')}
+            message={t('plans.preview.noContentMessage')}
+          />
+        )}
       </StackScreen>
     );
   }

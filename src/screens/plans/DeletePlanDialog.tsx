@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useDeletePlan } from '../../hooks/queries/usePlans';
+import type { PlanSummary } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
 
 interface DeletePlanDialogProps {
-  planId: string;
-  title: string;
+  plan: PlanSummary;
   onClose: () => void;
 }
 
 export function DeletePlanDialog({
-  planId,
-  title,
+  plan,
   onClose,
 }: DeletePlanDialogProps): ReactElement {
   const { t } = useTranslation();
   const deletion = useDeletePlan();
 
   function deletePlan(): void {
-    deletion.mutate(planId, {
+    deletion.mutate(plan.id, {
       onSuccess: ({ isArchived }) => {
         showToast(t(isArchived ? 'plans.archived' : 'plans.deleted'));
         onClose();
@@ -32,7 +31,9 @@ export function DeletePlanDialog({
     <ConfirmDialog
       isOpen
       isDestructive
-      title={t('plans.deleteTitle', { title })}
+      title={t('plans.deleteTitle', {
+        title: plan.title || t('plans.untitled'),
+      })}
       message={t('plans.deleteMessage')}
       confirmLabel={t('common.delete')}
       isBusy={deletion.isPending}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipTabs } from '../../components/ChipTabs';
 import { IconButton } from '../../components/IconButton';
@@ -16,34 +16,38 @@ import { PlanList } from './PlanList';
 import { UnsavedPlans } from './UnsavedPlans';
 
 const TAB_SCOPES: PlanScope[] = ['mine', 'shared', 'library'];
+const SINGLE_ROW_MIN_WIDTH = 960;
 
 export function PlanListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
   const [scope, setScope] = useState<PlanScope>('mine');
   const { search, fieldProps } = useSearchText();
 
   const toolbar = (
     <>
-      <ChipTabs
-        options={TAB_SCOPES.map(value => ({
-          value,
-          label: t(`plans.scopes.${value}`),
-        }))}
-        value={scope}
-        onChange={setScope}
-      />
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField label={t('plans.search')} {...fieldProps} />
+      <View style={[styles.controls, isWide && styles.wideControls]}>
+        <ChipTabs
+          options={TAB_SCOPES.map(value => ({
+            value,
+            label: t(`plans.scopes.${value}`),
+          }))}
+          value={scope}
+          onChange={setScope}
+        />
+        <View style={[styles.searchRow, isWide && styles.wideSearchRow]}>
+          <View style={styles.searchField}>
+            <SearchField label={t('plans.search')} {...fieldProps} />
+          </View>
+          {scope === 'mine' && (
+            <IconButton
+              icon={Archive}
+              label={t('plans.scopes.archived')}
+              onPress={() => navigation.navigate('ArchivedPlans')}
+            />
+          )}
         </View>
-        {scope === 'mine' && (
-          <IconButton
-            icon={Archive}
-            label={t('plans.scopes.archived')}
-            onPress={() => navigation.navigate('ArchivedPlans')}
-          />
-        )}
       </View>
       <UnsavedPlans />
     </>
@@ -61,6 +65,13 @@ export function PlanListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: spacing.md },
+  wideControls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  wideSearchRow: { width: '40%' },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   searchField: { flex: 1 },
 });
