@@ -22,7 +22,9 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 
 
 def authenticate_user(credentials: Credentials) -> User:
-    user = db.session.scalar(select(User).where(User.email == credentials.email))
+    # A concurrent password reset waits for this sign-in, and then revokes its session too.
+    statement = select(User).where(User.email == credentials.email).with_for_update(read=True)
+    user = db.session.scalar(statement)
     if user is None:
         # Hash anyway, so that the response time does not reveal whether the account exists.
         generate_password_hash(credentials.password)
