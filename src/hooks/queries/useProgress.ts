@@ -1,20 +1,12 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import type {
-  DueActivityPage,
-  Progress,
-  ProgressReport,
-  StudentAssignment,
-} from '../../services/api/schema';
+import type { ProgressReport } from '../../services/api/schema';
 import { showErrorToast } from '../../store/toastStore';
 import { useMembership } from '../useSession';
 import { useEnqueueRequest } from '../useSyncQueue';
+import { cacheProgress } from './progressCache';
 import { assignmentKeys } from './useAssignments';
 import { classKeys } from './useClasses';
 
@@ -25,37 +17,6 @@ interface PlaybackReport extends ProgressReport {
 
 /** `percent` is this device's estimate, shown until the server has calculated its own. */
 export type ReportProgress = (percent: number, report?: PlaybackReport) => void;
-
-function cacheProgress(queryClient: QueryClient, progress: Progress): void {
-  const { assignmentId, activityId, percent } = progress;
-  queryClient.setQueryData<StudentAssignment>(
-    assignmentKeys.detail(assignmentId),
-    assignment =>
-      assignment && {
-        ...assignment,
-        progress: [
-          ...assignment.progress.filter(
-            other => other.activityId !== activityId,
-          ),
-          progress,
-        ],
-      },
-  );
-
-  function updatePage(page: DueActivityPage): DueActivityPage {
-    const items = page.items.map(item =>
-      item.assignment.id === assignmentId && item.activity.id === activityId
-        ? { ...item, percent }
-        : item,
-    );
-    return { ...page, items: items.filter(item => item.percent < 100) };
-  }
-
-  queryClient.setQueryData<InfiniteData<DueActivityPage>>(
-    assignmentKeys.dueActivities(),
-    data => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-}
 
 export function useReportProgress(
   assignmentId: string,

@@ -1,11 +1,17 @@
 import {
+  type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { ClassSummary, ReviseItem } from '../../services/api/schema';
+import type {
+  ClassSummary,
+  ReviseItem,
+  RevisePage,
+} from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
 
@@ -25,12 +31,30 @@ export function useReviseItems(
   filters: ReviseFilters,
 ): UseInfiniteQueryResult<ReviseItem[]> {
   const api = useApi();
+  const queryClient = useQueryClient();
+
+  /** The class's part of the unfiltered feed shows at once, and is all there is offline. */
+  function selectLoadedItems(): InfiniteData<RevisePage, number> | undefined {
+    const allClasses = queryClient.getQueryData<InfiniteData<RevisePage>>(
+      reviseKeys.items({ ...filters, classId: undefined }),
+    );
+    const items =
+      allClasses &&
+      flattenPages<ReviseItem>(allClasses).filter(
+        ({ schoolClass }) => schoolClass.id === filters.classId,
+      );
+    return items?.length
+      ? { pages: [{ items, nextOffset: null }], pageParams: [0] }
+      : undefined;
+  }
+
   return useInfiniteQuery({
     queryKey: reviseKeys.items(filters),
     queryFn: ({ pageParam }) =>
       api.get('/revise', { query: { ...filters, offset: pageParam } }),
     ...offsetPagination,
     select: flattenPages<ReviseItem>,
+    placeholderData: selectLoadedItems,
   });
 }
 

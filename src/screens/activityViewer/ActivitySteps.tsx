@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import type { StudentAssignment } from '../../services/api/schema';
 import { radii, spacing, useTheme } from '../../theme';
-import { isActivityComplete } from '../assignment/activityProgress';
+import { isActivityComplete } from '../../utils/activityProgress';
 
 interface ActivityStepsProps {
   assignment: StudentAssignment;

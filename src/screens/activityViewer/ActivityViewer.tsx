@@ -16,9 +16,9 @@ import type {
   StudentAssignment,
 } from '../../services/api/schema';
 import { sizes } from '../../theme';
+import { findNextActivity, findProgress } from '../../utils/activityProgress';
 import { joinDetails } from '../../utils/format';
 import { ActivityList } from '../assignment/ActivityList';
-import { findNextActivity, findProgress } from '../assignment/activityProgress';
 import { ActivityContent } from './ActivityContent';
 import { ActivitySteps } from './ActivitySteps';
 

@@ -1,11 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAssignment } from '../../../test/builders/assignments';
 import { buildClassOverview } from '../../../test/builders/classes';
+import { buildPage } from '../../../test/builders/pages';
 import { buildActivity, buildPlan } from '../../../test/builders/plans';
 import { pressButton, pressControl, renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';
 
 async function submitDates(startDate: string, dueDate: string) {
+  await openSheet();
   await pressControl('checkbox', /Maths 8A/);
   await pressButton(/^Start date/);
   fireEvent.changeText(screen.getByLabelText('Date picker'), startDate);
@@ -14,7 +17,7 @@ async function submitDates(startDate: string, dueDate: string) {
   await pressButton('Assign');
 }
 
-beforeEach(async () => {
+beforeEach(() => {
   server.setResponse(
     'get',
     '/plans/{plan_id}',
@@ -22,9 +25,12 @@ beforeEach(async () => {
   );
   server.setResponse('get', '/classes', { items: [buildClassOverview()] });
   server.setResponse('post', '/assignments', { items: [] });
+});
+
+async function openSheet() {
   await renderScreen('teacher', 'PlanEditor', { planId: 'plan-1' });
   await pressButton('Assign to a class');
-});
+}
 
 it("sends the due time in the school's time zone", async () => {
   await submitDates('2099-03-01', '2099-03-03');
@@ -45,9 +51,37 @@ it('rejects a due date before the start date', async () => {
 });
 
 it('requires a class', async () => {
+  await openSheet();
+
   await pressButton('Assign');
 
   expect(
     await screen.findByText('Choose at least one class.'),
   ).toBeOnTheScreen();
+});
+
+it('marks a class that already has the plan', async () => {
+  server.setResponse('get', '/plans/{plan_id}/assignments', {
+    items: [buildAssignment()],
+  });
+
+  await openSheet();
+
+  expect(await screen.findByText('Assigned')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: /Maths 8A/ })).toBeNull();
+});
+
+it('selects the class from which the plan was chosen', async () => {
+  server.setResponse(
+    'get',
+    '/classes/{class_id}/assignable-plans',
+    buildPage([buildPlan()]),
+  );
+  await renderScreen('teacher', 'ChoosePlan', { classId: 'class-1' });
+
+  await pressButton(/Fractions/);
+
+  expect(
+    await screen.findByRole('checkbox', { name: /Maths 8A/ }),
+  ).toBeChecked();
 });

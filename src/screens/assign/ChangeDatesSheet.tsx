@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useChangeAssignmentDates } from '../../hooks/queries/useAssigning';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { AssignmentSummary } from '../../services/api/schema';
@@ -46,26 +44,16 @@ export function ChangeDatesSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t('assign.changeDates')}
-      subtitle={assignment.title}
-      footer={
-        <>
-          <ErrorBanner error={change.error} />
-          <Button
-            variant="accent"
-            label={t('common.save')}
-            isBusy={change.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      mutation={change}
+      onSubmit={submitForm}
     >
       <FormProvider {...form}>
         <AssignmentDateFields />
       </FormProvider>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -15,14 +14,13 @@ import { SearchField } from '../../components/SearchField';
 import { Tile } from '../../components/Tile';
 import { useAssignablePlans } from '../../hooks/queries/useAssigning';
 import { useClassOverview } from '../../hooks/queries/useClasses';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { MainScreenProps } from '../../navigation/types';
 import type { AssignablePlan } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { NewPlanButton } from '../plans/NewPlanButton';
 import { AssignPlanSheet } from './AssignPlanSheet';
-
-const SEARCH_DELAY_MS = 300;
 
 export function ChoosePlanScreen({
   route,
@@ -31,8 +29,7 @@ export function ChoosePlanScreen({
   const { t } = useTranslation();
   const { classId } = route.params;
   const overview = useClassOverview(classId);
-  const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, fieldProps } = useSearchText();
   const plansQuery = useAssignablePlans(classId, search);
   const [selectedPlan, setSelectedPlan] = useState<AssignablePlan>();
 
@@ -40,13 +37,7 @@ export function ChoosePlanScreen({
     <StackScreen
       title={t('assign.choosePlan')}
       subtitle={overview?.schoolClass.name}
-      toolbar={
-        <SearchField
-          label={t('assign.searchPlans')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
+      toolbar={<SearchField label={t('assign.searchPlans')} {...fieldProps} />}
     >
       <QueryBoundary query={plansQuery} renderFallback={renderInScrollView}>
         {plans => (

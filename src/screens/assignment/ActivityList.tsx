@@ -8,8 +8,8 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import type { ActivitySummary, Progress } from '../../services/api/schema';
+import { findProgress } from '../../utils/activityProgress';
 import { joinDetails } from '../../utils/format';
-import { findProgress } from './activityProgress';
 import { describeActivity } from './describeActivity';
 
 export interface ActivityListProps {

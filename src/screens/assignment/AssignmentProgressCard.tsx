@@ -10,7 +10,7 @@ import { getSubjectTone } from '../../theme';
 import {
   countCompletedHomeActivities,
   listHomeActivities,
-} from './activityProgress';
+} from '../../utils/activityProgress';
 import { AssignmentStatusBadge } from './AssignmentStatusBadge';
 
 export function AssignmentProgressCard({

@@ -10,8 +10,8 @@ import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useAssignment } from '../../hooks/queries/useAssignments';
 import type { MainScreenProps } from '../../navigation/types';
+import { findIncompleteActivity } from '../../utils/activityProgress';
 import { AssignmentDownloadCard } from '../downloads/AssignmentDownloadCard';
-import { findIncompleteActivity } from './activityProgress';
 import { AssignmentProgressCard } from './AssignmentProgressCard';
 import { PlanOutline } from './PlanOutline';
 

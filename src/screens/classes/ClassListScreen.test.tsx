@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAssignment } from '../../../test/builders/assignments';
 import { buildClassOverview } from '../../../test/builders/classes';
+import { buildPage } from '../../../test/builders/pages';
 import { pressButton, renderTab, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
 
@@ -30,4 +32,20 @@ it('says that uncached classes are not available offline', async () => {
   await renderTab('teacher', 'Classes');
 
   expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+});
+
+it("opens a student's class with their progress in each assignment", async () => {
+  server.setResponse('get', '/classes', { items: [buildClassOverview()] });
+  server.setResponse(
+    'get',
+    '/classes/{class_id}/assignments',
+    buildPage([
+      { assignment: buildAssignment(), completedCount: 1, requiredCount: 3 },
+    ]),
+  );
+  await renderTab('student', 'Classes');
+
+  await pressButton(/Maths 8A/);
+
+  expect(await screen.findByText(/1 of 3 done/)).toBeOnTheScreen();
 });

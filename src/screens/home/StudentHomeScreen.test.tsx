@@ -3,10 +3,12 @@ import { screen } from '@testing-library/react-native';
 import {
   buildAssignment,
   buildDueActivity,
+  buildStudentAssignment,
 } from '../../../test/builders/assignments';
+import { buildClassOverview } from '../../../test/builders/classes';
 import { buildPage } from '../../../test/builders/pages';
 import { buildActivity } from '../../../test/builders/plans';
-import { renderTab } from '../../../test/render';
+import { pressButton, renderTab, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
 
 async function renderHome(dueActivities) {
@@ -41,4 +43,41 @@ it('marks work after its due time as overdue', async () => {
   ]);
 
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
+it('lists the rest of the due activities under See all', async () => {
+  await renderHome(
+    ['First', 'Second', 'Third', 'Fourth'].map(title =>
+      buildDueActivity({ activity: buildActivity({ id: title, title }) }),
+    ),
+  );
+  await screen.findByText('First');
+  expect(screen.queryByText('Fourth')).toBeNull();
+
+  await pressButton('See all');
+
+  expect(await screen.findByText('Fourth')).toBeOnTheScreen();
+});
+
+it("counts work done offline in the lesson's completion", async () => {
+  const current = { assignment: buildAssignment(), completionPercent: 0 };
+  server.setResponse('get', '/classes', {
+    items: [buildClassOverview({ current })],
+  });
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}',
+    buildStudentAssignment(),
+  );
+  await renderHome([buildDueActivity()]);
+  await pressButton(/Halves and quarters/);
+  await screen.findByText('Two quarters make a half.');
+  server.reset();
+  await setOnline(false);
+
+  await pressButton('Done');
+
+  expect(
+    await screen.findByRole('button', { name: /Fractions/ }),
+  ).toHaveTextContent(/100%/);
 });

@@ -5,7 +5,6 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -13,23 +12,21 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView, TabScreen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useReviseItems } from '../../hooks/queries/useRevise';
+import { useSearchText } from '../../hooks/useSearchText';
 import { ClassFilter } from './ClassFilter';
 import { ReviseFeed } from './ReviseFeed';
-
-const SEARCH_DELAY_MS = 300;
 
 export function ReviseScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [classId, setClassId] = useState<string>();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, fieldProps } = useSearchText();
   const itemsQuery = useReviseItems({ classId, search });
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
-    setSearchText('');
+    fieldProps.onChangeText('');
   }
 
   const emptyState =
@@ -72,8 +69,7 @@ export function ReviseScreen(): ReactElement {
             <SearchField
               autoFocus
               label={t('revise.searchLabel')}
-              value={searchText}
-              onChangeText={setSearchText}
+              {...fieldProps}
             />
           )}
           <ClassFilter classId={classId} onChange={setClassId} />

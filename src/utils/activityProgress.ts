@@ -2,7 +2,7 @@ import type {
   ActivityDetail,
   Progress,
   StudentAssignment,
-} from '../../services/api/schema';
+} from '../services/api/schema';
 
 export function findProgress(
   progress: Progress[],

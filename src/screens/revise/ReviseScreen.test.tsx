@@ -1,0 +1,101 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildAssignment,
+  buildStudentAssignment,
+} from '../../../test/builders/assignments';
+import { buildClass } from '../../../test/builders/classes';
+import { buildPage } from '../../../test/builders/pages';
+import { buildActivity } from '../../../test/builders/plans';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderTab,
+  setOnline,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import type { ReviseItem } from '../../services/api/schema';
+
+const maths = buildClass();
+const science = buildClass({
+  id: 'class-2',
+  subject: 'Science',
+  name: 'Science 8A',
+});
+
+function buildItem(title: string, schoolClass = maths): ReviseItem {
+  return {
+    id: title,
+    occurredAt: '2020-01-05T18:30:00Z',
+    schoolClass,
+    content: {
+      kind: 'assignment',
+      assignment: buildAssignment({ title }),
+      activities: [buildActivity()],
+    },
+  };
+}
+
+async function renderRevise(items: ReviseItem[], classes = [maths, science]) {
+  server.setResponse('get', '/revise/classes', { items: classes });
+  server.setResponse('get', '/revise', ({ query }) =>
+    buildPage(query.search ? [] : items),
+  );
+  await renderTab('student', 'Revise');
+}
+
+it("groups items under their date in the school's time zone", async () => {
+  await renderRevise([buildItem('Fractions'), buildItem('Cells', science)]);
+
+  expect(
+    await screen.findByRole('heading', { name: '6 Jan 2020' }),
+  ).toBeOnTheScreen();
+});
+
+it('opens an activity', async () => {
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}',
+    buildStudentAssignment(),
+  );
+  await renderRevise([buildItem('Fractions')]);
+
+  await pressButton(/Halves and quarters/);
+
+  expect(
+    await screen.findByText('Two quarters make a half.'),
+  ).toBeOnTheScreen();
+});
+
+it('filters the loaded items by class while offline', async () => {
+  await renderRevise([buildItem('Fractions'), buildItem('Cells', science)]);
+  await screen.findByText('Fractions');
+  server.reset();
+  await setOnline(false);
+
+  await pressControl('tab', 'Science');
+
+  await waitFor(() => expect(screen.queryByText('Fractions')).toBeNull());
+  expect(screen.getByText('Cells')).toBeOnTheScreen();
+});
+
+it('names the term when two classes share a subject', async () => {
+  await renderRevise(
+    [],
+    [maths, buildClass({ id: 'class-3', term: 'Term 1' })],
+  );
+
+  expect(
+    await screen.findByRole('tab', { name: 'Maths 8A · Term 1' }),
+  ).toBeOnTheScreen();
+});
+
+it('says when a search finds nothing', async () => {
+  await renderRevise([buildItem('Fractions')]);
+
+  await pressControl('switch', 'Search');
+  await fillField('Search by title', 'volcano');
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});
