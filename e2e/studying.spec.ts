@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ActivityType } from '../src/services/api/schema';
 import {
   assignPlan,
+  createApi,
   publishPlan,
   uploadMedia,
   VIDEO_PATH,
@@ -76,9 +77,12 @@ test('a lesson studied offline after a restart reaches the teacher on reconnecti
   await expect(page.getByText('All caught up.')).toBeVisible();
 
   await goOnline(page);
-  await expect(
-    page.getByRole('button', { name: 'Right triangles' }),
-  ).toContainText('100%');
+  await expect
+    .poll(
+      async () =>
+        (await createApi(school.student).get('/due-activities')).data.items,
+    )
+    .toEqual([]);
   const teacherPage = await openDevice(school.teacher);
   await clickButton(teacherPage, 'Maths 8A');
   await expect(
