@@ -2,6 +2,7 @@
 
 import re
 from contextlib import contextmanager
+from functools import cache
 
 from flask import current_app
 from flask.testing import FlaskClient
@@ -24,6 +25,12 @@ class ApiClient(FlaskClient):
         return response
 
 
+@cache
+def get_openapi_document(app):
+    """APIFlask regenerates the document on every read of `spec`."""
+    return app.spec
+
+
 def validate_response(app, response):
     if not response.is_json or not response.data:
         return
@@ -32,10 +39,11 @@ def validate_response(app, response):
         rule, _ = app.url_map.bind("").match(request.path, request.method, return_rule=True)
     except HTTPException:
         return
-    responses = app.spec["paths"][format_openapi_path(rule)][request.method.lower()]["responses"]
+    document = get_openapi_document(app)
+    responses = document["paths"][format_openapi_path(rule)][request.method.lower()]["responses"]
     status_key = "default" if response.status_code >= 400 else str(response.status_code)
     schema = responses[status_key]["content"]["application/json"]["schema"]
-    Draft202012Validator({**schema, "components": app.spec["components"]}).validate(response.json)
+    Draft202012Validator({**schema, "components": document["components"]}).validate(response.json)
 
 
 def format_openapi_path(rule):
