@@ -32,6 +32,7 @@ export function buildActivity(
     title: 'Halves and quarters',
     body: '<p>Two quarters make a half.</p>',
     linkUrl: null,
+    snapshot: null,
     assessmentId: null,
     media: null,
     mediaUrl: overrides.media?.url ?? null,

@@ -8,6 +8,7 @@ from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.lessons import create_lessons
 from dev.server.demo.schools import create_school_group
 from dev.server.demo.sharing import share_plans
+from dev.server.demo.whiteboards import create_whiteboard_session
 from sunslate.auth.models import User
 from sunslate.extensions import db
 
@@ -20,4 +21,5 @@ def load_demo_data_once() -> None:
     vary_accounts(demo_classes)
     create_lessons(random, demo_classes)
     share_plans(demo_classes)
+    create_whiteboard_session(random, demo_classes[0])
     db.session.commit()

@@ -591,61 +591,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "activities",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("order", sa.Integer(), nullable=False),
-        sa.Column(
-            "phase",
-            sa.Enum("home", "class", name="activityphase", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "video",
-                "preread",
-                "image",
-                "link",
-                "assessment",
-                name="activitytype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("media_id", sa.Uuid(), nullable=True),
-        sa.Column("body", sa.Text(), nullable=True),
-        sa.Column("link_url", sa.Text(), nullable=True),
-        sa.Column("assessment_id", sa.Uuid(), nullable=True),
-        sa.Column("duration_sec", sa.Integer(), nullable=True),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "(type = 'assessment') = (assessment_id IS NOT NULL)",
-            name=op.f("ck_activities_assessment_matches_type"),
-        ),
-        sa.CheckConstraint(
-            "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
-        ),
-        sa.CheckConstraint("assessment_id = id", name=op.f("ck_activities_assessment_shares_id")),
-        sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
-        sa.ForeignKeyConstraint(
-            ["assessment_id"], ["assessments.id"], name=op.f("fk_activities_assessment_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
-        sa.UniqueConstraint("assessment_id", name=op.f("uq_activities_assessment_id")),
-    )
-    op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
-    op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
-    op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
@@ -741,6 +686,7 @@ def upgrade() -> None:
         "snapshots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("strokes", sa.JSON(), nullable=False),
         sa.Column("image_id", sa.Uuid(), nullable=True),
         sa.Column("image_frame", sa.JSON(none_as_null=True), nullable=True),
@@ -849,42 +795,66 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'live'"),
     )
     op.create_table(
-        "activity_progress",
+        "activities",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("assignment_id", sa.Uuid(), nullable=False),
-        sa.Column("activity_id", sa.Uuid(), nullable=False),
-        sa.Column("student_id", sa.Uuid(), nullable=False),
-        sa.Column("percent", sa.Integer(), nullable=False),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("played_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("position_sec", sa.Integer(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum("home", "class", name="activityphase", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "video",
+                "preread",
+                "image",
+                "link",
+                "snapshot",
+                "assessment",
+                name="activitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("snapshot_id", sa.Uuid(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
-            "(percent = 100) = (completed_at IS NOT NULL)",
-            name=op.f("ck_activity_progress_complete_at_100"),
+            "(type = 'assessment') = (assessment_id IS NOT NULL)",
+            name=op.f("ck_activities_assessment_matches_type"),
         ),
         sa.CheckConstraint(
-            "percent BETWEEN 0 AND 100", name=op.f("ck_activity_progress_percent_in_range")
+            "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
+        ),
+        sa.CheckConstraint("assessment_id = id", name=op.f("ck_activities_assessment_shares_id")),
+        sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_activities_assessment_id")
         ),
         sa.ForeignKeyConstraint(
-            ["activity_id"], ["activities.id"], name=op.f("fk_activity_progress_activity_id")
+            ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
         ),
         sa.ForeignKeyConstraint(
-            ["assignment_id"], ["assignments.id"], name=op.f("fk_activity_progress_assignment_id")
+            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
-            ["student_id"], ["memberships.id"], name=op.f("fk_activity_progress_student_id")
+            ["snapshot_id"], ["snapshots.id"], name=op.f("fk_activities_snapshot_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_progress")),
-        sa.UniqueConstraint(
-            "assignment_id",
-            "student_id",
-            "activity_id",
-            name=op.f("uq_activity_progress_assignment_id_student_id_activity_id"),
-        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.UniqueConstraint("assessment_id", name=op.f("uq_activities_assessment_id")),
     )
-    op.create_index(
-        op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
-    )
+    op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
+    op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_activities_snapshot_id"), "activities", ["snapshot_id"], unique=False)
     op.create_table(
         "assessment_overrides",
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
@@ -1117,6 +1087,43 @@ def upgrade() -> None:
         op.f("ix_whiteboard_pages_image_id"), "whiteboard_pages", ["image_id"], unique=False
     )
     op.create_table(
+        "activity_progress",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("played_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("position_sec", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(percent = 100) = (completed_at IS NOT NULL)",
+            name=op.f("ck_activity_progress_complete_at_100"),
+        ),
+        sa.CheckConstraint(
+            "percent BETWEEN 0 AND 100", name=op.f("ck_activity_progress_percent_in_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["activity_id"], ["activities.id"], name=op.f("fk_activity_progress_activity_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_activity_progress_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["memberships.id"], name=op.f("fk_activity_progress_student_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_progress")),
+        sa.UniqueConstraint(
+            "assignment_id",
+            "student_id",
+            "activity_id",
+            name=op.f("uq_activity_progress_assignment_id_student_id_activity_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
+    )
+    op.create_table(
         "answers",
         sa.Column("submission_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -1194,6 +1201,8 @@ def downgrade() -> None:
     op.drop_table("poll_answers")
     op.drop_index(op.f("ix_answers_question_id"), table_name="answers")
     op.drop_table("answers")
+    op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
+    op.drop_table("activity_progress")
     op.drop_index(op.f("ix_whiteboard_pages_image_id"), table_name="whiteboard_pages")
     op.drop_table("whiteboard_pages")
     op.drop_index(
@@ -1218,8 +1227,10 @@ def downgrade() -> None:
     op.drop_table("assessment_windows")
     op.drop_index(op.f("ix_assessment_overrides_assessment_id"), table_name="assessment_overrides")
     op.drop_table("assessment_overrides")
-    op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
-    op.drop_table("activity_progress")
+    op.drop_index(op.f("ix_activities_snapshot_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_media_id"), table_name="activities")
+    op.drop_table("activities")
     op.drop_index(
         "uq_whiteboard_sessions_live_class",
         table_name="whiteboard_sessions",
@@ -1248,9 +1259,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
     op.drop_table("assignments")
-    op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_media_id"), table_name="activities")
-    op.drop_table("activities")
     op.drop_index(op.f("ix_usage_events_membership_id_at"), table_name="usage_events")
     op.drop_table("usage_events")
     op.drop_index(op.f("ix_timetable_slots_class_id"), table_name="timetable_slots")

@@ -29,6 +29,7 @@ from sunslate.classes.models import Class, Enrolment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.plans.models import Activity
+from sunslate.plans.snapshots import load_snapshots
 from sunslate.schemas import PageQuery
 from sunslate.schools.models import Membership
 
@@ -126,6 +127,7 @@ def build_student_assignment(student: Membership, assignment: Assignment) -> Stu
         .join(Assignment, is_required_of_student(student))
         .where(Assignment.id == assignment.id)
     )
+    load_snapshots(activities)
     return StudentAssignment(
         **dict(AssignmentSummary.model_validate(assignment)),
         school_class=assignment.school_class,

@@ -1,9 +1,11 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import JSON, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
+from sunslate.clock import get_current_time
 from sunslate.media.models import MediaFile
 from sunslate.orm import Record
 
@@ -36,3 +38,4 @@ class Snapshot(DrawingRecord):
     __table_args__ = (CheckConstraint(IMAGE_HAS_FRAME, name="image_has_frame"),)
 
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -7,6 +7,7 @@ from sunslate.media.models import MediaFile, MediaKind
 from sunslate.plans.access import get_attachable_media
 from sunslate.plans.models import Activity, ActivityType, LessonPlan
 from sunslate.plans.schemas import ActivityContent
+from sunslate.plans.snapshots import get_attachable_snapshot
 from sunslate.schools.models import Membership
 
 MEDIA_KIND_BY_ACTIVITY_TYPE = {
@@ -45,6 +46,9 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
         raise InvalidInputError("invalid_input", f"type of activity {activity.id} cannot change")
     if content.media_id != activity.media_id:
         activity.media = get_activity_media(owner, content)
+    if content.type is ActivityType.SNAPSHOT and content.snapshot_id != activity.snapshot_id:
+        snapshot_id = content.snapshot_id
+        activity.snapshot = get_attachable_snapshot(owner, snapshot_id) if snapshot_id else None
     activity.phase = content.phase
     activity.title = content.title
     activity.body = content.body

@@ -37,6 +37,8 @@ def has_content(activity: Activity) -> bool:
             return activity.media is not None
         case ActivityType.PREREAD:
             return activity.media is not None or has_visible_text(activity.body)
+        case ActivityType.SNAPSHOT:
+            return activity.snapshot is not None
         case ActivityType.LINK:
             return activity.link_url is not None
         case ActivityType.ASSESSMENT:

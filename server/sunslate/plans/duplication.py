@@ -41,6 +41,7 @@ def copy_activity(activity: Activity) -> Activity:
         media=activity.media,
         body=activity.body,
         link_url=activity.link_url,
+        snapshot_id=activity.snapshot_id,
         duration_sec=activity.duration_sec,
         assessment=copy_assessment(activity.assessment, copy_id) if activity.assessment else None,
     )

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunslate.assessments.models import Assessment
 from sunslate.clock import get_current_time
+from sunslate.drawings.models import Snapshot
 from sunslate.media.models import MediaFile
 from sunslate.orm import Record
 from sunslate.schools.models import Membership, School
@@ -33,6 +34,7 @@ class ActivityType(StrEnum):
     PREREAD = "preread"
     IMAGE = "image"
     LINK = "link"
+    SNAPSHOT = "snapshot"
     ASSESSMENT = "assessment"
 
 
@@ -63,12 +65,14 @@ class Activity(Record):
     media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)
     body: Mapped[str | None]
     link_url: Mapped[str | None]
+    snapshot_id: Mapped[UUID | None] = mapped_column(ForeignKey("snapshots.id"), index=True)
     assessment_id: Mapped[UUID | None] = mapped_column(ForeignKey("assessments.id"), unique=True)
     duration_sec: Mapped[int | None]
     published_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]
 
     media: Mapped[MediaFile | None] = relationship(lazy="joined")
+    snapshot: Mapped[Snapshot | None] = relationship()
     assessment: Mapped[Assessment | None] = relationship(cascade="all")
 
     @property

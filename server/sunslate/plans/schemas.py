@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, HttpUrl, field_validator
 
+from sunslate.drawings.schemas import SnapshotDetail
 from sunslate.media.schemas import Media
 from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
 from sunslate.plans.rich_text import RichText
@@ -23,6 +24,7 @@ class ActivityContent(RequestModel):
     media_id: UUID | None = None
     body: RichText | None = None
     link_url: HttpUrl | None = None
+    snapshot_id: UUID | None = None
     duration_sec: int | None = Field(default=None, gt=0, le=MAX_DURATION_SECONDS)
 
 
@@ -98,6 +100,7 @@ class ActivityDetail(ActivitySummary):
     media_url: str | None
     body: str | None
     link_url: str | None
+    snapshot: SnapshotDetail | None
     is_published: bool
 
 

@@ -5,6 +5,7 @@ from collections import Counter
 from sunslate.plans.access import get_plan_permission, list_readable_activities
 from sunslate.plans.models import ActivityPhase, LessonPlan
 from sunslate.plans.schemas import PlanDetail, PlanSummary
+from sunslate.plans.snapshots import load_snapshots
 from sunslate.schools.models import Membership
 
 
@@ -29,6 +30,7 @@ def summarise_plan(reader: Membership, plan: LessonPlan) -> PlanSummary:
 
 
 def describe_plan(reader: Membership, plan: LessonPlan) -> PlanDetail:
+    load_snapshots(plan.activities)
     return PlanDetail(
         **dict(summarise_plan(reader, plan)),
         version=plan.version,

@@ -7,6 +7,7 @@ from sunslate.classes.schemas import ClassSummary
 from sunslate.plans.schemas import ActivitySummary
 from sunslate.schemas import Page, PageQuery, ResponseModel, Title
 from sunslate.submissions.schemas import ResultSummary
+from sunslate.whiteboard.schemas import WhiteboardSummary
 
 
 class ReviseQuery(PageQuery):
@@ -25,7 +26,12 @@ class ReviseResult(ResponseModel):
     result: ResultSummary
 
 
-ReviseContent = ReviseAssignment | ReviseResult
+class ReviseWhiteboard(ResponseModel):
+    kind: Literal["whiteboard"] = "whiteboard"
+    session: WhiteboardSummary
+
+
+ReviseContent = ReviseAssignment | ReviseResult | ReviseWhiteboard
 
 
 class ReviseItem(ResponseModel):

@@ -10,7 +10,7 @@ from sqlalchemy import Select, literal, select, union_all
 from sunslate.classes.access import is_class_student
 from sunslate.classes.models import Class
 from sunslate.extensions import db
-from sunslate.revise import assignments, results
+from sunslate.revise import assignments, results, whiteboards
 from sunslate.revise.schemas import ReviseContent, ReviseItem, RevisePage, ReviseQuery
 from sunslate.schools.models import Membership
 
@@ -27,7 +27,7 @@ class ReviseSource(Protocol):
         """Return the content of each of `ids`, with a fixed number of SQL statements."""
 
 
-SOURCES: list[ReviseSource] = [assignments, results]
+SOURCES: list[ReviseSource] = [assignments, results, whiteboards]
 
 
 def list_items(student: Membership, query: ReviseQuery) -> RevisePage:

@@ -34,10 +34,10 @@ class PageSelection(RequestModel):
 
 
 class PlanPagesAddition(RequestModel):
-    """`sequence` is that of the writer's last operation, which must have arrived."""
+    """Copies the pages as they are after operation `sequence`. A null `planId` creates a plan."""
 
     sequence: SequenceNumber
-    plan_id: UUID
+    plan_id: UUID | None
     pages: list[PageSelection] = Field(min_length=1, max_length=MAX_PAGE_COUNT)
 
 

@@ -4,6 +4,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
+import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactElement } from 'react';
 
 import type { ActivityType } from '../../services/api/schema';
@@ -18,6 +19,7 @@ const APPEARANCE_BY_TYPE: Record<
   preread: { icon: FileText, tone: 'teal' },
   image: { icon: ImageIcon, tone: 'green' },
   link: { icon: Link, tone: 'neutral' },
+  snapshot: { icon: Presentation, tone: 'amber' },
   assessment: { icon: ListChecks, tone: 'indigo' },
 };
 

@@ -5,6 +5,7 @@ import { AssessmentPreview } from '../assessmentBuilder/AssessmentPreview';
 import { ImageContent } from './ImageContent';
 import { LinkContent } from './LinkContent';
 import { PrereadContent } from './PrereadContent';
+import { SnapshotContent } from './SnapshotContent';
 import type { ActivityContentProps } from './types';
 import { VideoContent } from './VideoContent';
 
@@ -16,6 +17,7 @@ const CONTENT_BY_TYPE: Record<
   preread: PrereadContent,
   image: ImageContent,
   link: LinkContent,
+  snapshot: SnapshotContent,
   assessment: AssessmentPreview,
 };
 

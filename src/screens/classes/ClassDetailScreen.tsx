@@ -8,6 +8,8 @@ import { useClassCompletion } from '../../hooks/queries/useClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
 import { GradebookButton } from '../gradebook/GradebookButton';
+import { LiveWhiteboardButton } from '../whiteboard/LiveWhiteboardButton';
+import { PastSessionsSection } from '../whiteboard/replay/PastSessionsSection';
 import { AssignmentsSection } from './AssignmentsSection';
 import { ClassDetailSkeleton } from './ClassDetailSkeleton';
 import { StudentsSection } from './StudentsSection';
@@ -29,6 +31,9 @@ export function ClassDetailScreen({
           data.schoolClass.term,
         )
       }
+      mainAction={
+        data && <LiveWhiteboardButton classId={data.schoolClass.id} />
+      }
       actions={data && <GradebookButton classId={data.schoolClass.id} />}
     >
       <ScreenScrollView>
@@ -38,7 +43,12 @@ export function ClassDetailScreen({
         >
           {completion => (
             <Panes
-              start={<AssignmentsSection completion={completion} />}
+              start={
+                <>
+                  <AssignmentsSection completion={completion} />
+                  <PastSessionsSection classId={completion.schoolClass.id} />
+                </>
+              }
               end={<StudentsSection completion={completion} />}
             />
           )}

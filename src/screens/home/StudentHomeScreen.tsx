@@ -8,6 +8,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/format';
 import { RecentResultsSection } from '../results/RecentResultsSection';
+import { LiveSessionsSection } from '../whiteboard/LiveSessionsSection';
 import { CurrentAssignmentsSection } from './CurrentAssignmentsSection';
 import { DueSoonSection } from './DueSoonSection';
 
@@ -25,7 +26,12 @@ export function StudentHomeScreen(): ReactElement {
       <ScreenScrollView>
         <Panes
           startFraction={0.6}
-          start={<DueSoonSection />}
+          start={
+            <>
+              <LiveSessionsSection />
+              <DueSoonSection />
+            </>
+          }
           end={
             <>
               <RecentResultsSection />

@@ -11,6 +11,7 @@ import { getFirstName, joinDetails } from '../../utils/format';
 import { GradingQueueSection } from '../gradebook/GradingQueueSection';
 import { NewPlanButton } from '../plans/NewPlanButton';
 import { RecentPlansSection } from '../plans/RecentPlansSection';
+import { LiveSessionsSection } from '../whiteboard/LiveSessionsSection';
 import { TodayClassesSection } from './TodayClassesSection';
 
 export function TeacherHomeScreen(): ReactElement {
@@ -35,6 +36,7 @@ export function TeacherHomeScreen(): ReactElement {
           startFraction={0.6}
           start={
             <>
+              <LiveSessionsSection />
               <TodayClassesSection />
               {!isTablet && <GradingQueueSection />}
               <RecentPlansSection />

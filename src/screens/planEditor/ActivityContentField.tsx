@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MediaField } from '../../components/MediaField';
 import { LinkField } from './LinkField';
 import { PrereadField } from './PrereadField';
+import { SnapshotField } from './SnapshotField';
 import type { ActivityFieldProps } from './types';
 
 export function ActivityContentField(props: ActivityFieldProps): ReactElement {
@@ -19,6 +20,8 @@ export function ActivityContentField(props: ActivityFieldProps): ReactElement {
           {...props.mediaProps}
         />
       );
+    case 'snapshot':
+      return <SnapshotField {...props} />;
     case 'link':
       return <LinkField {...props} />;
     case 'assessment':

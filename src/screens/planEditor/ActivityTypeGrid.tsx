@@ -10,7 +10,13 @@ import { useLayout } from '../../hooks/useLayout';
 import type { ActivityType } from '../../services/api/schema';
 import { spacing } from '../../theme';
 
-const ACTIVITY_TYPES: ActivityType[] = ['video', 'preread', 'image', 'link'];
+const ACTIVITY_TYPES: ActivityType[] = [
+  'video',
+  'preread',
+  'image',
+  'link',
+  'snapshot',
+];
 
 export function ActivityTypeGrid({
   onSelect,

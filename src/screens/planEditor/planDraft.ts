@@ -17,6 +17,7 @@ export type ActivityDraft = Pick<
   | 'media'
   | 'body'
   | 'linkUrl'
+  | 'snapshot'
   | 'durationSec'
 >;
 
@@ -51,6 +52,7 @@ export function createActivityDraft(type: ActivityType): ActivityDraft {
     media: null,
     body: null,
     linkUrl: null,
+    snapshot: null,
     durationSec: null,
   };
 }
@@ -62,6 +64,8 @@ export function hasActivityContent(activity: ActivityDraft): boolean {
       return activity.media !== null;
     case 'preread':
       return Boolean(activity.media ?? activity.body);
+    case 'snapshot':
+      return activity.snapshot !== null;
     case 'link':
       return webUrlSchema.safeParse(activity.linkUrl).success;
     // Its questions are not part of the draft.
@@ -96,6 +100,7 @@ export function buildPlanContent({
       title: activity.title,
       body: activity.body,
       linkUrl: webUrlSchema.safeParse(activity.linkUrl).data,
+      snapshotId: activity.snapshot?.id,
       mediaId: activity.media?.id,
       durationSec: activity.durationSec,
     })),

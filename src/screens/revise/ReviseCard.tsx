@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ReviseItem } from '../../services/api/schema';
 import { ResultCard } from '../results/ResultCard';
+import { WhiteboardCard } from '../whiteboard/replay/WhiteboardCard';
 import { AssignmentCard } from './AssignmentCard';
 
 export function ReviseCard({
@@ -12,6 +13,8 @@ export function ReviseCard({
   switch (content.kind) {
     case 'result':
       return <ResultCard result={content.result} />;
+    case 'whiteboard':
+      return <WhiteboardCard session={content.session} />;
     case 'assignment':
       return <AssignmentCard schoolClass={schoolClass} content={content} />;
   }

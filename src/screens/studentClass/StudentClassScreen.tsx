@@ -20,6 +20,7 @@ import type { AssignmentProgress } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { AssignmentStatusBadge } from '../assignment/AssignmentStatusBadge';
+import { LiveWhiteboardButton } from '../whiteboard/LiveWhiteboardButton';
 import { TimetableBadges } from './TimetableBadges';
 
 export function StudentClassScreen({
@@ -55,6 +56,9 @@ export function StudentClassScreen({
   return (
     <StackScreen
       title={overview?.schoolClass.name ?? t('classes.detail.title')}
+      mainAction={
+        overview && <LiveWhiteboardButton classId={overview.schoolClass.id} />
+      }
       subtitle={
         overview &&
         joinDetails(

@@ -95,3 +95,18 @@ def build_poll_change_request(scenario):
 def build_vote_request(scenario):
     poll = create_poll(create_session(scenario))
     return {"path": f"/polls/{poll.id}/vote", "json": {"optionIndex": 0}}
+
+
+@define_access("POST /whiteboard-sessions/{session_id}/save-to-plan", Target.RECORD, CLASS_TEACHER)
+def build_save_to_plan_request(scenario):
+    body = {"sequence": 0, "planId": None, "pages": [{"index": 0, "title": "Page 1"}]}
+    return {"path": build_session_path(scenario, "/save-to-plan"), "json": body}
+
+
+@define_access(
+    "POST /whiteboard-sessions/{session_id}/pages/{page_index}/snapshots",
+    Target.RECORD,
+    CLASS_TEACHER,
+)
+def build_snapshot_request(scenario):
+    return {"path": build_session_path(scenario, "/pages/0/snapshots")}

@@ -1,3 +1,4 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Users from 'lucide-react-native/icons/users';
@@ -16,6 +17,7 @@ import { spacing } from '../../../theme';
 import { NewPollSheet } from '../polls/NewPollSheet';
 import { useBoardLayout } from '../useBoardLayout';
 import { PresenceNames } from './PresenceNames';
+import { SaveToPlanSheet } from './SaveToPlanSheet';
 
 export function SessionActions({
   writer,
@@ -28,6 +30,7 @@ export function SessionActions({
   const isLocked = useStore(writer.store, state => state.board.isScrollLocked);
   const presenceSheet = useDisclosure();
   const pollSheet = useDisclosure();
+  const saveSheet = useDisclosure();
   const Action = hasButtonLabels ? Chip : IconButton;
 
   return (
@@ -59,6 +62,14 @@ export function SessionActions({
         label={t('whiteboard.poll.title')}
         onPress={pollSheet.open}
       />
+      <Action
+        icon={BookmarkPlus}
+        label={t('whiteboard.save.action')}
+        onPress={saveSheet.open}
+      />
+      {saveSheet.isOpen && (
+        <SaveToPlanSheet writer={writer} onClose={saveSheet.close} />
+      )}
       <Sheet
         isOpen={presenceSheet.isOpen}
         onClose={presenceSheet.close}

@@ -1,0 +1,37 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DrawingView } from '../../components/DrawingView';
+import { ZoomablePage } from '../../components/ZoomablePage';
+import { useLayout } from '../../hooks/useLayout';
+import { EMPTY_PAGE } from '../../services/whiteboard/board';
+import type { ActivityContentProps } from './types';
+
+export function SnapshotContent({
+  activity,
+  onComplete,
+}: ActivityContentProps): ReactElement {
+  const { gutter } = useLayout();
+  const completeActivity = useEffectEvent(() => onComplete?.());
+  useEffect(() => completeActivity(), []);
+
+  return (
+    <View
+      style={[
+        styles.content,
+        { paddingHorizontal: gutter, paddingBottom: gutter },
+      ]}
+    >
+      <ZoomablePage label={activity.title}>
+        {width => (
+          <DrawingView
+            drawing={activity.snapshot ?? EMPTY_PAGE}
+            width={width}
+          />
+        )}
+      </ZoomablePage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

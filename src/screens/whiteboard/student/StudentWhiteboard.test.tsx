@@ -1,0 +1,217 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildAddition,
+  buildPoll,
+  buildSavedBoard,
+  buildStroke,
+  buildTextStroke,
+  buildWhiteboard,
+  buildWhiteboardPage,
+} from '../../../../test/builders/whiteboards';
+import {
+  pressButton,
+  pressControl,
+  renderScreen,
+  renderTab,
+} from '../../../../test/render';
+import { server } from '../../../../test/server';
+import { socketServer } from '../../../../test/socketServer';
+import { countStrokes, layOutPage } from '../../../../test/whiteboardPage';
+import { serveOperationLog } from '../../../../test/whiteboardServer';
+import type {
+  SavedBoard,
+  WhiteboardSummary,
+} from '../../../services/api/schema';
+
+const session = buildWhiteboard();
+
+const boardOnSecondPage = {
+  session: buildWhiteboard({ currentPage: 1 }),
+  pages: [buildWhiteboardPage(0), buildWhiteboardPage(1)],
+};
+
+function setLiveSession(liveSession: WhiteboardSummary | null) {
+  server.setResponse('get', '/classes/{class_id}/whiteboard', {
+    schoolClass: session.schoolClass,
+    liveSession,
+    interruptedSession: null,
+  });
+  server.setResponse('get', '/live-whiteboard-sessions', {
+    items: liveSession ? [liveSession] : [],
+  });
+}
+
+function emitEvent(event: string, payload: unknown) {
+  return act(async () => socketServer.emitEvent(event, payload));
+}
+
+function announceLiveSession(liveSession: WhiteboardSummary | null) {
+  setLiveSession(liveSession);
+  return emitEvent('session:status', { sessionId: session.id });
+}
+
+async function openWhiteboard(
+  liveSession: WhiteboardSummary | null,
+  board?: Partial<SavedBoard>,
+) {
+  serveOperationLog();
+  setLiveSession(liveSession);
+  server.setResponse(
+    'get',
+    '/whiteboard-sessions/{session_id}/board',
+    buildSavedBoard(board),
+  );
+  await renderScreen('student', 'LiveWhiteboard', { classId: session.classId });
+}
+
+async function joinSession(board?: Partial<SavedBoard>) {
+  await openWhiteboard(session, board);
+  await layOutPage();
+}
+
+describe('live session', () => {
+  it('shows Live now on Home without a refresh', async () => {
+    setLiveSession(null);
+    await renderTab('student', 'Home');
+
+    await announceLiveSession(session);
+
+    expect(
+      await screen.findByRole('button', { name: 'Join class' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('waits for the teacher, then opens the board', async () => {
+    await openWhiteboard(null);
+    await screen.findByText('Waiting for teacher…');
+
+    await announceLiveSession(session);
+
+    expect(
+      await screen.findByRole('img', { name: 'Whiteboard' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows the teacher's new text", async () => {
+    await joinSession();
+
+    await emitEvent(
+      'stroke:add',
+      buildAddition(1, buildTextStroke('Hypotenuse')),
+    );
+
+    expect(await screen.findByText('Hypotenuse')).toBeOnTheScreen();
+  });
+
+  it('shows Reconnecting while the socket is down', async () => {
+    await joinSession(boardOnSecondPage);
+    await screen.findByText(/Page 2 of 2/);
+
+    act(() => socketServer.setReachable(false));
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  });
+
+  it('shows Session ended', async () => {
+    await joinSession();
+
+    await announceLiveSession(null);
+
+    expect(await screen.findByText('Session ended')).toBeOnTheScreen();
+  });
+
+  it('has no page controls while scrolling is locked', async () => {
+    await joinSession(boardOnSecondPage);
+
+    await screen.findByText(/Page 2 of 2/);
+
+    expect(screen.queryByRole('button', { name: 'Previous page' })).toBeNull();
+  });
+
+  it('returns from an earlier page with Back to live', async () => {
+    await joinSession({ ...boardOnSecondPage, isScrollLocked: false });
+    await pressButton('Previous page');
+
+    await pressButton('Back to live');
+
+    expect(
+      screen.getByRole('button', { name: 'Page 2 of 2' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("returns to the teacher's page when scrolling becomes locked", async () => {
+    await joinSession({ ...boardOnSecondPage, isScrollLocked: false });
+    await pressButton('Previous page');
+
+    await emitEvent('lock:scroll', {
+      type: 'lock:scroll',
+      sequence: 1,
+      isLocked: true,
+    });
+
+    expect(screen.getByText(/Page 2 of 2/)).toBeOnTheScreen();
+  });
+
+  it('sends the answer to a poll', async () => {
+    await joinSession();
+    server.setResponse('put', '/polls/{poll_id}/vote', buildPoll());
+    await emitEvent('poll:change', buildPoll());
+
+    await pressControl('radio', 'No');
+
+    await screen.findByText(/Answer sent/);
+    expect(server.listRequests('put', '/polls/{poll_id}/vote')[0].body).toEqual(
+      { optionIndex: 1 },
+    );
+  });
+});
+
+describe('replay', () => {
+  async function openReplay() {
+    server.setResponse('get', '/whiteboard-sessions/{session_id}', {
+      session,
+      polls: [buildPoll({ isOpen: false, counts: [3, 1] })],
+      ownVotes: {},
+    });
+    const strokes = [buildStroke(1), buildTextStroke('c = 5', 3)];
+    server.setResponse(
+      'get',
+      '/whiteboard-sessions/{session_id}/pages/{page_index}',
+      buildWhiteboardPage(0, strokes),
+    );
+    await renderScreen('student', 'WhiteboardReplay', {
+      sessionId: session.id,
+    });
+    await layOutPage();
+  }
+
+  it('opens on the finished page, with its shared poll', async () => {
+    await openReplay();
+
+    expect(screen.getByText('c = 5')).toBeOnTheScreen();
+    expect(screen.getByText('4 answers')).toBeOnTheScreen();
+  });
+
+  it('hides the later strokes when the scrubber moves back', async () => {
+    await openReplay();
+
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(screen.queryByText('c = 5')).toBeNull();
+  });
+
+  it('redraws the page in half the time at double speed', async () => {
+    await openReplay();
+    await pressButton('1×');
+    jest.useFakeTimers();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Replay' }));
+    expect(countStrokes()).toBe(0);
+
+    act(() => jest.advanceTimersByTime(950));
+    expect(screen.getByText('c = 5')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,263 @@
+import fc from 'fast-check';
+
+import {
+  buildAddition,
+  buildPoll,
+  buildSavedBoard,
+  buildStroke,
+  buildWhiteboard,
+  buildWhiteboardPage,
+} from '../../../test/builders/whiteboards';
+import { createClientSocket, socketServer } from '../../../test/socketServer';
+import {
+  buildRefusal,
+  serveOperationLog,
+} from '../../../test/whiteboardServer';
+import { getPage } from './board';
+import type { BoardConnection } from './BoardConnection';
+import { BoardViewer } from './BoardViewer';
+import { BoardWriter } from './BoardWriter';
+import { applyDraftBatch } from './draft';
+import { BATCH_INTERVAL_MS, StrokeRecorder } from './StrokeRecorder';
+
+const RECOVERY_TIME_MS = 40_000;
+const DRAFT_START = {
+  pageIndex: 0,
+  style: { tool: 'pen', color: '#000000', width: 6 },
+} as const;
+
+const advanceTime = (durationMs = 0) =>
+  jest.advanceTimersByTimeAsync(durationMs);
+
+async function openConnection<Connection extends BoardConnection>(
+  connection: Connection,
+) {
+  connection.open();
+  await advanceTime(BATCH_INTERVAL_MS);
+  return connection;
+}
+
+function openWriter() {
+  return openConnection(
+    new BoardWriter(createClientSocket().connect(), {
+      writerId: 'writer-1',
+      board: buildSavedBoard(),
+    }),
+  );
+}
+
+function openViewer(fetchBoard = async () => buildSavedBoard()) {
+  return openConnection(
+    new BoardViewer(
+      createClientSocket().connect(),
+      buildWhiteboard(),
+      fetchBoard,
+    ),
+  );
+}
+
+function listStrokeIds(connection: BoardConnection) {
+  return getPage(connection.store.getState().board).strokes.map(
+    stroke => stroke.id,
+  );
+}
+
+let log: ReturnType<typeof serveOperationLog>;
+
+function loseLog() {
+  Object.assign(log, { operations: [], isOpen: false });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  log = serveOperationLog();
+});
+
+describe('BoardWriter', () => {
+  it('delivers strokes drawn during a disconnection', async () => {
+    const writer = await openWriter();
+    socketServer.setReachable(false);
+    writer.editor.addStroke(buildStroke(1));
+
+    socketServer.setReachable(true);
+    await advanceTime();
+
+    expect(log.operations).toEqual([buildAddition(1)]);
+  });
+
+  it('sends unsaved operations again when a heartbeat finds the log lost', async () => {
+    const writer = await openWriter();
+    writer.editor.addStroke(buildStroke(1));
+
+    loseLog();
+    await advanceTime(RECOVERY_TIME_MS);
+
+    expect(log.operations).toEqual([buildAddition(1)]);
+  });
+
+  it('forgets an operation once it is saved', async () => {
+    const writer = await openWriter();
+    writer.editor.addStroke(buildStroke(1));
+    socketServer.emitEvent('page:save', {
+      sessionId: 'session-1',
+      sequence: 1,
+    });
+
+    loseLog();
+    await advanceTime(RECOVERY_TIME_MS);
+
+    expect(socketServer.listPayloads('stroke:add')).toHaveLength(1);
+  });
+
+  it('stops when another device has become the writer', async () => {
+    const writer = await openWriter();
+    socketServer.setHandler('session:join', () =>
+      buildRefusal('writer_replaced'),
+    );
+
+    socketServer.emitEvent('session:reset', { sessionId: 'session-1' });
+    await advanceTime();
+
+    expect(writer.store.getState().status).toBe('failed');
+  });
+
+  it('leaves a viewer with its strokes after any series of failures', async () => {
+    const step = fc.constantFrom(
+      'draw',
+      'undo',
+      'disconnect',
+      'reconnect',
+      'loseLog',
+      'wait',
+    );
+    const property = fc.asyncProperty(
+      fc.array(step, { maxLength: 25, size: 'max' }),
+      async steps => {
+        jest.clearAllTimers();
+        socketServer.reset();
+        log = serveOperationLog();
+        const writer = await openWriter();
+        for (const [index, name] of [...steps, 'reconnect'].entries()) {
+          await {
+            draw: () => writer.editor.addStroke(buildStroke(index)),
+            undo: () => writer.editor.undoChange(),
+            disconnect: () => socketServer.setReachable(false),
+            reconnect: () => socketServer.setReachable(true),
+            wait: () => advanceTime(1000),
+            loseLog,
+          }[name]();
+        }
+        await advanceTime(RECOVERY_TIME_MS);
+
+        expect(listStrokeIds(await openViewer())).toEqual(
+          listStrokeIds(writer),
+        );
+      },
+    );
+
+    await fc.assert(property, { numRuns: 30 });
+  });
+});
+
+describe('BoardViewer', () => {
+  const boardWithOneStroke = buildSavedBoard({
+    sequence: 1,
+    pages: [buildWhiteboardPage(0, [buildStroke(1)])],
+  });
+
+  it('applies the replayed operations to the saved pages', async () => {
+    log.operations = [buildAddition(1), buildAddition(2)];
+
+    const viewer = await openViewer(async () => boardWithOneStroke);
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
+  });
+
+  it('loads the pages again if the log no longer reaches back to them', async () => {
+    log.operations = [buildAddition(2)];
+
+    const viewer = await openViewer(
+      jest
+        .fn()
+        .mockResolvedValueOnce(buildSavedBoard())
+        .mockResolvedValue(boardWithOneStroke),
+    );
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
+  });
+
+  it('applies an operation that overtakes the acknowledgement of its join', async () => {
+    socketServer.setHandler('session:join', () => {
+      socketServer.emitEvent('stroke:add', buildAddition(1));
+      return { sequence: 0, operations: [], openPoll: null };
+    });
+
+    expect(listStrokeIds(await openViewer())).toEqual(['stroke-1']);
+  });
+
+  it('ignores a repeated operation', async () => {
+    log.operations = [buildAddition(1)];
+    const viewer = await openViewer();
+
+    socketServer.emitEvent('stroke:add', buildAddition(1));
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1']);
+  });
+
+  it('joins again after a gap in the sequence numbers', async () => {
+    const viewer = await openViewer();
+    log.operations = [buildAddition(1), buildAddition(2)];
+
+    socketServer.emitEvent('stroke:add', buildAddition(2));
+    await advanceTime();
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
+  });
+
+  it('learns of a missed last operation from its heartbeat', async () => {
+    const viewer = await openViewer();
+    log.operations = [buildAddition(1)];
+
+    await advanceTime(RECOVERY_TIME_MS);
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1']);
+  });
+
+  it('does not reopen a poll for an overtaken event', async () => {
+    const viewer = await openViewer();
+
+    socketServer.emitEvent(
+      'poll:change',
+      buildPoll({ revision: 3, isOpen: false }),
+    );
+    socketServer.emitEvent('poll:change', buildPoll({ revision: 2 }));
+
+    expect(viewer.store.getState().openPoll).toBeNull();
+  });
+});
+
+describe('StrokeRecorder', () => {
+  it('sends no second batch while the first is unacknowledged', async () => {
+    const sendBatch = jest.fn(() => new Promise(() => undefined));
+    const recorder = new StrokeRecorder(sendBatch);
+
+    recorder.startStroke(DRAFT_START, { x: 1, y: 1, pressure: 50 });
+    recorder.addSample({ x: 2, y: 2, pressure: 50 });
+    await advanceTime(10 * BATCH_INTERVAL_MS);
+
+    expect(sendBatch).toHaveBeenCalledTimes(1);
+  });
+
+  it('sends the samples of one interval as one batch', async () => {
+    const samples = [10, 14, 9].map(x => ({ x, y: 2 * x, pressure: 50 }));
+    const batches = [];
+    const recorder = new StrokeRecorder(async batch => batches.push(batch));
+
+    recorder.startStroke(DRAFT_START, samples[0]);
+    samples.slice(1).forEach(sample => recorder.addSample(sample));
+    await advanceTime(BATCH_INTERVAL_MS);
+
+    expect(batches).toHaveLength(2);
+    expect(batches.reduce(applyDraftBatch, null).samples).toEqual(samples);
+  });
+});

@@ -1,0 +1,44 @@
+import type { JoinRequest } from '../src/services/api/schema';
+import type { Operation } from '../src/services/whiteboard/board';
+import { socketServer } from './socketServer';
+
+const OPERATION_EVENTS = [
+  'stroke:add',
+  'stroke:remove',
+  'image:change',
+  'page:add',
+  'page:change',
+  'lock:scroll',
+];
+
+export function buildRefusal(code: string, status = 409) {
+  return { status, error: { code, message: code, fieldErrors: [] } };
+}
+
+/** Makes `socketServer` keep an operation log by the real server's rules, and returns the log. */
+export function serveOperationLog() {
+  const log = { operations: [] as Operation[], isOpen: false };
+  const getSequence = () => log.operations.at(-1)?.sequence ?? 0;
+
+  socketServer.setHandler('session:join', ({ sequence }: JoinRequest) => {
+    log.isOpen = true;
+    const operations = log.operations.filter(
+      operation => operation.sequence > sequence,
+    );
+    return { sequence: getSequence(), operations, openPoll: null };
+  });
+  socketServer.setHandler('session:heartbeat', () =>
+    log.isOpen ? { sequence: getSequence() } : buildRefusal('join_required'),
+  );
+  socketServer.setHandler('stroke:draw', () => ({}));
+  for (const event of OPERATION_EVENTS) {
+    socketServer.setHandler(event, (operation: Operation) => {
+      if (!log.isOpen || operation.sequence > getSequence() + 1) {
+        return buildRefusal(log.isOpen ? 'sequence_gap' : 'join_required');
+      }
+      log.operations[operation.sequence - 1] ??= operation;
+      return {};
+    });
+  }
+  return log;
+}
