@@ -61,7 +61,7 @@ class RosterClient:
 
     def list_class_codes(self, **query):
         items = self.send_request("GET", "/classes", query_string=query).json["items"]
-        return [item["schoolClass"]["code"] for item in items]
+        return [item["code"] for item in items]
 
     def get_class(self, class_id):
         return self.send_request("GET", f"/classes/{class_id}").json

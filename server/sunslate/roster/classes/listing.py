@@ -4,7 +4,7 @@ from sqlalchemy.orm import subqueryload
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
 from sunslate.roster.class_members import CLASS_ORDER, select_class_members
-from sunslate.roster.classes.schemas import RosterClassDetail, RosterClassListItem
+from sunslate.roster.classes.schemas import RosterClass, RosterClassDetail, RosterClassListItem
 from sunslate.roster.members.listing import MEMBER_ORDER
 from sunslate.schools.models import School
 
@@ -23,7 +23,7 @@ def list_classes(school: School, *, is_archived: bool) -> list[RosterClassListIt
     )
     return [
         RosterClassListItem(
-            school_class=school_class, teachers=school_class.teachers, student_count=count
+            **dict(RosterClass.model_validate(school_class)), teachers=school_class.teachers, student_count=count
         )
         for school_class, count in rows
     ]

@@ -62,8 +62,7 @@ class RosterClass(ClassSummary):
     archived_at: datetime | None
 
 
-class RosterClassListItem(ResponseModel):
-    school_class: RosterClass
+class RosterClassListItem(RosterClass):
     teachers: list[MembershipName]
     student_count: int
 

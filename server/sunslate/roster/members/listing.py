@@ -7,9 +7,10 @@ from sqlalchemy import func, select
 from sunslate.access_codes.models import AccessCode
 from sunslate.accounts.models import EmailToken
 from sunslate.classes.models import Class
+from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.plans.models import LessonPlan
-from sunslate.roster.access import is_active_class, is_roster_member
+from sunslate.roster.access import can_manage_role, is_active_class, is_roster_member
 from sunslate.roster.class_members import CLASS_MEMBERS, CLASS_ORDER, select_member_classes
 from sunslate.roster.members.roles import list_assignable_roles
 from sunslate.roster.members.schemas import (
@@ -58,13 +59,14 @@ def find_class_codes(school: School, members: Sequence[Membership]) -> dict[UUID
 
 def build_member_detail(manager: Membership, school: School, member: Membership) -> MemberDetail:
     classes = db.session.scalars(select_member_classes(member).where(is_active_class(school)))
-    invitation = db.session.scalar(select(EmailToken).where(EmailToken.membership_id == member.id))
+    invitation = db.session.scalar(select(EmailToken).where(EmailToken.membership_id == member.id, EmailToken.expires_at > get_current_time()))
     return MemberDetail(
         member=member,
         classes=classes.all(),
         invitation=invitation,
         has_access_code=db.session.get(AccessCode, member.id) is not None,
-        is_email_locked=member.user_id is not None,
+        has_user=member.user_id is not None,
+        is_editable=can_manage_role(manager, member.role),
         assignable_roles=list_assignable_roles(manager, member),
         plan_count=db.session.scalar(select(func.count()).where(LessonPlan.owner_id == member.id)),
     )

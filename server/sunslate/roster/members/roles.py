@@ -17,12 +17,10 @@ from sunslate.schools.models import (
 
 
 def list_assignable_roles(manager: Membership, member: Membership) -> list[Role]:
-    """Return the roles that `manager` can give `member`: none if it cannot edit the member.
+    """Return the roles that `manager` can give `member`.
 
     Plans and results belong to a membership, so an active teacher or student keeps that role.
     """
-    if not can_manage_role(manager, member.role):
-        return []
     roles = [role for role in Role if can_manage_role(manager, role)]
     if member.status is MembershipStatus.INVITED:
         return roles

@@ -69,10 +69,13 @@ class MemberInvitation(ResponseModel):
 
 
 class MemberDetail(ResponseModel):
+    """`invitation` is null once it has been accepted or has expired."""
+
     member: MemberSummary
     classes: list[ClassSummary]
     invitation: MemberInvitation | None
     has_access_code: bool
-    is_email_locked: bool
+    has_user: bool
+    is_editable: bool
     assignable_roles: list[Role]
     plan_count: int

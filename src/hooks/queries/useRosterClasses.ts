@@ -1,0 +1,66 @@
+import {
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  ClassCopy,
+  ClassSave,
+  RosterClass,
+  RosterClassDetail,
+  RosterClassListItem,
+} from '../../services/api/schema';
+import { useActiveSchool } from '../useActiveSchool';
+import { useApi } from '../useSession';
+import { rosterKeys, useRosterMutation } from './roster';
+
+export function useRosterClasses({ isArchived = false } = {}): UseQueryResult<RosterClassListItem[]> {
+  const api = useApi();
+  const school = useActiveSchool();
+  return useQuery({
+    queryKey: rosterKeys.classes(school.id, isArchived),
+    queryFn: () =>
+      api.get('/schools/{school_id}/classes', {
+        path: { school_id: school.id },
+        query: { isArchived },
+      }),
+    select: list => list.items,
+  });
+}
+
+export function useRosterClass(classId: string): UseQueryResult<RosterClassDetail> {
+  const api = useApi();
+  const school = useActiveSchool();
+  return useQuery({
+    queryKey: rosterKeys.class(school.id, classId),
+    queryFn: () =>
+      api.get('/schools/{school_id}/classes/{class_id}', {
+        path: { school_id: school.id, class_id: classId },
+      }),
+  });
+}
+
+/** Creates a class if `classId` is undefined. */
+export function useSaveClass(classId: string | undefined): UseMutationResult<RosterClass, Error, ClassSave> {
+  const api = useApi();
+  return useRosterMutation((path, body) =>
+    classId
+      ? api.put('/schools/{school_id}/classes/{class_id}', { path: { ...path, class_id: classId }, body })
+      : api.post('/schools/{school_id}/classes', { path, body }),
+  );
+}
+
+export function useClassArchiving(classId: string, action: 'archive' | 'restore'): UseMutationResult<RosterClass, Error, void> {
+  const api = useApi();
+  return useRosterMutation(path =>
+    api.post(`/schools/{school_id}/classes/{class_id}/${action}`, { path: { ...path, class_id: classId } }),
+  );
+}
+
+export function useCopyClass(classId: string): UseMutationResult<RosterClass, Error, ClassCopy> {
+  const api = useApi();
+  return useRosterMutation((path, body) =>
+    api.post('/schools/{school_id}/classes/{class_id}/copy', { path: { ...path, class_id: classId }, body }),
+  );
+}

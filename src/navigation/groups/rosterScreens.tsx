@@ -1,0 +1,18 @@
+//AUTO
+export type RosterParamList = {
+  RosterDetail: RosterSelection;
+  RosterImport: undefined;
+  /** With `role` it adds a person, whose role starts as that. */
+  MemberEditor: { membershipId: string } | { role: Role };
+  /** Without parameters it creates a class. */
+  ClassEditor: { classId: string } | undefined;
+};
+
+export const rosterScreens = (
+  <Stack.Group>
+    <Stack.Screen name="RosterDetail" component={RosterDetailScreen} />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} />
+    <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
+    <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
+  </Stack.Group>
+);

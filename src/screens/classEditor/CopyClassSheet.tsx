@@ -1,0 +1,47 @@
+//AUTO
+interface CopyClassSheetProps {
+  schoolClass: RosterClass;
+  onClose: () => void;
+  onCopied: (copy: RosterClass) => void;
+}
+
+/** Mount it to open it, so that each use starts with a new form. */
+export function CopyClassSheet({ schoolClass: { id, name, code, grade, archivedAt }, onClose, onCopied }: CopyClassSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useSchoolLabels(useActiveSchool().id).data;
+  const copying = useCopyClass(id);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(classCopySchema),
+    defaultValues: { code, grade, term: '', archiveOriginal: true },
+  });
+  const { field: archiveField } = useController({ control, name: 'archiveOriginal' });
+
+  const submitForm = handleSubmit(values =>
+    copying.mutate(values, {
+      onSuccess: copy => {
+        showToast(t('classEditor.copy.done', { term: copy.term }));
+        onClose();
+        onCopied(copy);
+      },
+    }),
+  );
+
+  return (
+    <FormSheet isOpen onClose={onClose} title={t('classEditor.copy.title')} mutation={copying} onSubmit={submitForm}>
+      <Text color="secondaryText">{t('classEditor.copy.message', { name })}</Text>
+      <FormSuggestionField control={control} name="term" label={t('classEditor.copy.term')} suggestions={labels?.terms} />
+      <Columns>
+        <FormTextField control={control} name="code" label={t('roster.fields.classCode')} autoCorrect={false} maxLength={MAX_LABEL_LENGTH} />
+        <FormSuggestionField control={control} name="grade" label={t('common.grade')} suggestions={labels?.grades} />
+      </Columns>
+      {!archivedAt && (
+        <SwitchRow
+          title={t('classEditor.copy.archive')}
+          subtitle={t('classEditor.copy.archiveHint')}
+          isOn={archiveField.value}
+          onChange={archiveField.onChange}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+//AUTO
+interface PeriodSheetProps {
+  period: Period;
+  otherPeriods: Period[];
+  onSave: (period: Period) => void;
+  onClose: () => void;
+}
+
+export function PeriodSheet({ period, otherPeriods, onSave, onClose }: PeriodSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(buildPeriodSchema(otherPeriods)),
+    defaultValues: period,
+  });
+  const { field, fieldState } = useController({ control, name: 'weekdays' });
+
+  function toggleWeekday(weekday: number): void {
+    field.onChange(field.value.includes(weekday) ? field.value.filter(other => other !== weekday) : [...field.value, weekday].sort());
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('classEditor.timetable.period')}
+      footer={<Button label={t('common.done')} onPress={handleSubmit(onSave)} />}
+    >
+      <Field label={t('classEditor.timetable.days')} error={fieldState.error?.message}>
+        <View style={styles.weekdays}>
+          {WEEKDAYS.map(weekday => (
+            <Chip
+              key={weekday}
+              role="switch"
+              label={formatWeekday(dates, weekday)}
+              isSelected={field.value.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          ))}
+        </View>
+      </Field>
+      <Columns>
+        <FormDateField control={control} name="startTime" mode="time" label={t('classEditor.timetable.start')} />
+        <FormDateField control={control} name="endTime" mode="time" label={t('classEditor.timetable.end')} />
+      </Columns>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,28 @@
+//AUTO Plus
+const NEW_MEMBER_ROLES: Partial<Record<RosterTab, Role>> = {
+  teachers: 'teacher',
+  students: 'student',
+  staff: 'viewer',
+  invited: 'teacher',
+};
+
+interface AddButtonProps {
+  tab: RosterTab;
+  variant?: ButtonVariant;
+  label?: string;
+}
+
+/** Adds the kind of record that `tab` lists. */
+export function AddButton({ tab, variant, label }: AddButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const role = NEW_MEMBER_ROLES[tab];
+  return (
+    <Button
+      variant={variant}
+      icon={Plus}
+      label={label ?? t(role ? 'roster.addPerson' : 'classEditor.newClass')}
+      onPress={() => (role ? navigation.navigate('MemberEditor', { role }) : navigation.navigate('ClassEditor'))}
+    />
+  );
+}

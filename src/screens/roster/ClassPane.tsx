@@ -1,0 +1,50 @@
+//AUTO
+interface ClassPaneProps extends Pick<SelectionProps, 'onSelect'> {
+  classId: string;
+}
+
+export function ClassPane({ classId, onSelect }: ClassPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const classQuery = useRosterClass(classId);
+
+  function renderMember(member: MemberSummary): ReactElement {
+    return <MemberRow key={member.id} member={member} onSelect={onSelect} />;
+  }
+
+  function renderHeader({ schoolClass, timetable, members }: RosterClassDetail): ReactElement {
+    const teachers = members.filter(isTeacher);
+    return (
+      <View style={styles.header}>
+        <ClassSummaryCard schoolClass={schoolClass} onSelect={onSelect} />
+        <RowSection title={t('roster.tabs.teachers.title')} emptyMessage={t('classEditor.teachers.empty')}>
+          {teachers.map(renderMember)}
+        </RowSection>
+        <RowSection title={t('classEditor.timetable.title')} emptyMessage={t('classEditor.timetable.empty')}>
+          {groupSlots(timetable).map(period => (
+            <PeriodRow key={getPeriodKey(period)} period={period} />
+          ))}
+        </RowSection>
+        <Section title={t('classes.studentCount', { count: members.length - teachers.length })} />
+      </View>
+    );
+  }
+
+  return (
+    <QueryBoundary query={classQuery} renderFallback={renderInScrollView}>
+      {detail => (
+        <ScreenList
+          isNarrow
+          header={renderHeader(detail)}
+          items={detail.members.filter(isStudent)}
+          getKey={student => student.id}
+          renderRow={renderMember}
+          emptyState={<HintCard message={t('classEditor.students.empty')} />}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl },
+});

@@ -1,0 +1,70 @@
+//AUTO Archive ArchiveRestore Copy Pencil
+interface ClassSummaryCardProps extends Pick<SelectionProps, 'onSelect'> {
+  schoolClass: RosterClass;
+}
+
+export function ClassSummaryCard({ schoolClass, onSelect }: ClassSummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateFormatter();
+  const copySheet = useDisclosure();
+  const archiveDialog = useDisclosure();
+  const { id: classId, name, archivedAt } = schoolClass;
+  const archiving = useClassArchiving(classId, 'archive');
+  const restoring = useClassArchiving(classId, 'restore');
+
+  const menu = (
+    <ActionMenu
+      variant="outlined"
+      title={name}
+      actions={[
+        { label: t('classEditor.copy.title'), icon: Copy, onPress: copySheet.open },
+        !archivedAt && { label: t('roster.class.archive'), icon: Archive, onPress: archiveDialog.open },
+      ]}
+    />
+  );
+
+  return (
+    <DetailCard {...describeClass(schoolClass)} actions={menu}>
+      {archivedAt ? (
+        <>
+          <Banner tone="neutral" icon={Archive} message={t('roster.class.archivedOn', { date: dates.formatDate(archivedAt) })} />
+          <Button
+            variant="secondary"
+            icon={ArchiveRestore}
+            label={t('roster.class.restore')}
+            isBusy={restoring.isPending}
+            onPress={() => restoring.mutate(undefined, { onError: showErrorToast })}
+          />
+        </>
+      ) : (
+        <>
+          <Button
+            variant="accent"
+            icon={Pencil}
+            label={t('classEditor.editClass')}
+            onPress={() => navigation.navigate('ClassEditor', { classId })}
+          />
+          <PrintAccessCodesButton classId={classId} />
+        </>
+      )}
+      <ConfirmDialog
+        isOpen={archiveDialog.isOpen}
+        onClose={archiveDialog.close}
+        title={t('roster.class.archiveTitle', { name })}
+        message={t('roster.class.archiveMessage')}
+        confirmLabel={t('roster.class.archive')}
+        isBusy={archiving.isPending}
+        error={archiving.error}
+        onConfirm={() => archiving.mutate(undefined, { onSuccess: archiveDialog.close })}
+      />
+      {copySheet.isOpen && (
+        <CopyClassSheet
+          schoolClass={schoolClass}
+          onClose={copySheet.close}
+          onCopied={copy => onSelect({ kind: 'class', id: copy.id })}
+        />
+      )}
+    </DetailCard>
+  );
+}

@@ -1,0 +1,16 @@
+//AUTO
+export function MemberEditorScreen({ route: { params } }: MainScreenProps<'MemberEditor'>): ReactElement {
+  return 'membershipId' in params ? <ExistingMemberEditor membershipId={params.membershipId} /> : <MemberEditor initialRole={params.role} />;
+}
+
+function ExistingMemberEditor({ membershipId }: { membershipId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryBoundary
+      query={useMember(membershipId)}
+      renderFallback={fallback => <StackScreen title={t('roster.editPerson')}>{renderInScrollView(fallback)}</StackScreen>}
+    >
+      {detail => <MemberEditor initialRole={detail.member.role} detail={detail} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,33 @@
+//AUTO
+interface MemberPaneProps extends Pick<SelectionProps, 'onSelect'> {
+  membershipId: string;
+  onRemoved: () => void;
+}
+
+export function MemberPane({ membershipId, onSelect, onRemoved }: MemberPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const memberQuery = useMember(membershipId);
+  return (
+    <ScreenScrollView isNarrow>
+      <QueryBoundary query={memberQuery}>
+        {detail => (
+          <>
+            <MemberSummaryCard detail={detail} onRemoved={onRemoved} />
+            <SignInSection detail={detail} />
+            {canJoinClasses(detail.member) && (
+              <RowSection title={t('roster.tabs.classes.title')} emptyMessage={t('roster.member.noClasses')}>
+                {detail.classes.map(schoolClass => (
+                  <ListRow
+                    key={schoolClass.id}
+                    {...describeClass(schoolClass)}
+                    onPress={() => onSelect({ kind: 'class', id: schoolClass.id })}
+                  />
+                ))}
+              </RowSection>
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </ScreenScrollView>
+  );
+}

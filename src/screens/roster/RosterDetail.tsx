@@ -1,0 +1,14 @@
+//AUTO
+interface RosterDetailProps extends Pick<SelectionProps, 'onSelect'> {
+  selection: RosterSelection;
+  onRemoved: () => void;
+}
+
+/** A class or a member: the second pane on a tablet, and a screen of its own on a phone. */
+export function RosterDetail({ selection: { kind, id }, onSelect, onRemoved }: RosterDetailProps): ReactElement {
+  return kind === 'class' ? (
+    <ClassPane key={id} classId={id} onSelect={onSelect} />
+  ) : (
+    <MemberPane key={id} membershipId={id} onSelect={onSelect} onRemoved={onRemoved} />
+  );
+}

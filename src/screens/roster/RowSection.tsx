@@ -1,0 +1,16 @@
+//AUTO
+interface RowSectionProps {
+  title: string;
+  emptyMessage: string;
+  trailing?: ReactNode;
+  children: ReactElement[];
+}
+
+/** A titled card of a few rows, or of `emptyMessage` if there are none. */
+export function RowSection({ emptyMessage, children, ...sectionProps }: RowSectionProps): ReactElement {
+  return (
+    <Section {...sectionProps}>
+      {children.length > 0 ? <ListCard>{children}</ListCard> : <HintCard message={emptyMessage} />}
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+//AUTO MailCheck QrCode
+export function SignInSection({ detail }: { detail: MemberDetail }): ReactElement {
+  const { t } = useTranslation();
+  const cardSheet = useDisclosure();
+  const { member, hasUser, hasAccessCode } = detail;
+  return (
+    <Section title={t('roster.member.signIn')}>
+      <ListCard>
+        {member.email !== null && hasUser && (
+          <ListRow leading={<Tile icon={MailCheck} tone="green" />} title={t('roster.member.joined')} subtitle={member.email} />
+        )}
+        {member.email !== null && !hasUser && <InvitationRow email={member.email} detail={detail} />}
+        {hasAccessCode && (
+          <ListRow
+            leading={<Tile icon={QrCode} tone="indigo" />}
+            title={t('accessCodes.card')}
+            subtitle={t('roster.member.accessCodeHint')}
+            onPress={cardSheet.open}
+          />
+        )}
+      </ListCard>
+      {cardSheet.isOpen && <AccessCodeSheet studentId={member.id} onClose={cardSheet.close} />}
+    </Section>
+  );
+}

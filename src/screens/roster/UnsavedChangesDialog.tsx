@@ -1,0 +1,12 @@
+//AUTO
+export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LeaveDialog
+      isEnabled={hasChanges}
+      title={t('common.autosave.leaveTitle')}
+      message={t('common.autosave.leaveMessage')}
+      stayLabel={t('common.autosave.stay')}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+//AUTO
+export function isTeacher({ role }: MemberSummary): boolean {
+  return role === 'teacher';
+}
+
+export function isStudent({ role }: MemberSummary): boolean {
+  return role === 'student';
+}
+
+export function canJoinClasses({ role }: { role: Role }): boolean {
+  return role === 'teacher' || role === 'student';
+}
+
+export function isOtherStaff(member: MemberSummary): boolean {
+  return !canJoinClasses(member);
+}
+
+export function isInvited({ status }: MemberSummary): boolean {
+  return status === 'invited';
+}

@@ -1,0 +1,36 @@
+//AUTO
+export type RowContent = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'>;
+
+/** `classCodes` tell two students of one name apart when neither has an address. */
+export function describeMember({
+  displayName,
+  email,
+  externalId,
+  classCodes = [],
+}: MemberSummary & { classCodes?: string[] }): RowContent {
+  return {
+    leading: <Avatar name={displayName} />,
+    title: displayName,
+    subtitle: email ?? joinDetails(i18next.t('accessCodes.card'), externalId, classCodes[0]),
+  };
+}
+
+export function describeClass(schoolClass: ClassSummary): RowContent {
+  const { name, grade, term } = schoolClass;
+  return {
+    leading: <ClassTile schoolClass={schoolClass} />,
+    title: name,
+    subtitle: joinDetails(grade && i18next.t('common.gradeName', { grade }), term),
+  };
+}
+
+export function getMemberSearchFields(member: MemberListItem): SearchFields {
+  return {
+    name: member.displayName,
+    details: [member.email, member.externalId, ...member.classCodes],
+  };
+}
+
+export function getClassSearchFields({ name, term, teachers }: RosterClassListItem): SearchFields {
+  return { name, details: [term, ...teachers.map(teacher => teacher.displayName)] };
+}

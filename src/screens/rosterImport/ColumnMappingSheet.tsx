@@ -1,0 +1,78 @@
+//AUTO
+interface ColumnMappingSheetProps extends PreviewProps {
+  onClose: () => void;
+}
+
+export function ColumnMappingSheet({ preview: { columns }, options, onChange, onClose }: ColumnMappingSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const roles = useGrantableRoles();
+  const classes = useRosterClasses().data ?? [];
+  const [mapping, setMapping] = useState(() => getColumnMapping(columns));
+  const [role, setRole] = useState(options.role ?? null);
+  const [classCode, setClassCode] = useState(options.classCode ?? null);
+
+  function applyMapping(): void {
+    onChange({
+      columnMapping: mapping,
+      role: mapping.role === null ? role : null,
+      classCode: mapping.classCode === null ? classCode : null,
+    });
+    onClose();
+  }
+
+  function renderColumnField(field: RosterField): ReactElement {
+    return (
+      <SelectField
+        label={t(`roster.fields.${field}`)}
+        emptyLabel={t('rosterImport.columns.none')}
+        options={columns.map(({ index, header }) => ({ value: String(index), label: header }))}
+        value={mapping[field]?.toString() ?? null}
+        onChange={index => setMapping({ ...mapping, [field]: index === null ? null : Number(index) })}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('rosterImport.columns.title')}
+      subtitle={t('rosterImport.columns.hint')}
+      footer={<Button label={t('rosterImport.apply')} onPress={applyMapping} />}
+    >
+      {renderColumnField('name')}
+      {mapping.name === null && (
+        <Columns>
+          {renderColumnField('firstName')}
+          {renderColumnField('lastName')}
+        </Columns>
+      )}
+      {renderColumnField('email')}
+      <Columns>
+        {renderColumnField('role')}
+        {mapping.role === null && (
+          <SelectField
+            label={t('rosterImport.columns.fileRole')}
+            emptyLabel={t('rosterImport.columns.notSet')}
+            options={roles.map(value => ({ value, label: t(`common.roles.${value}`) }))}
+            value={role}
+            onChange={setRole}
+          />
+        )}
+      </Columns>
+      <Columns>
+        {renderColumnField('classCode')}
+        {mapping.classCode === null && (
+          <SelectField
+            label={t('rosterImport.columns.fileClass')}
+            emptyLabel={t('rosterImport.columns.notSet')}
+            options={classes.map(({ code, name }) => ({ value: code, label: name }))}
+            value={classCode}
+            onChange={setClassCode}
+          />
+        )}
+      </Columns>
+      {renderColumnField('externalId')}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+//AUTO FolderOpen
+interface FileImportProps {
+  file: LocalFile;
+  onChooseFile: () => void;
+}
+
+/** The preview of `file`, and then the result of importing it. */
+export function FileImport({ file, onChooseFile }: FileImportProps): ReactElement {
+  const { t } = useTranslation();
+  const [options, setOptions] = useState<ImportOptions>({});
+  const previewQuery = useImportPreview(file, options);
+  const commit = useCommitImport(file);
+
+  function changeOptions(changes: ImportOptions): void {
+    setOptions(current => ({ ...current, ...changes }));
+  }
+
+  function reviewRejectedRows(): void {
+    commit.reset();
+    void previewQuery.refetch();
+  }
+
+  if (commit.isSuccess) {
+    return <ImportResult fileName={file.name} summary={commit.data} onReview={reviewRejectedRows} />;
+  }
+  return (
+    <StackScreen
+      title={t('rosterImport.preview.title')}
+      subtitle={file.name}
+      actions={<IconButton icon={FolderOpen} label={t('rosterImport.chooseAnotherFile')} isDisabled={commit.isPending} onPress={onChooseFile} />}
+      toolbar={<ErrorBanner error={commit.error} onRetry={() => commit.mutate(options)} />}
+      mainAction={
+        previewQuery.data && (
+          <CommitButton
+            summary={previewQuery.data.summary}
+            isBusy={previewQuery.isFetching || commit.isPending}
+            onPress={() => commit.mutate(options)}
+          />
+        )
+      }
+    >
+      {isFileError(previewQuery.error) ? (
+        <UnreadableFileState error={previewQuery.error} onChooseFile={onChooseFile} />
+      ) : (
+        <QueryBoundary query={previewQuery} renderFallback={renderInScrollView}>
+          {preview => <PreviewList preview={preview} options={options} onChange={changeOptions} />}
+        </QueryBoundary>
+      )}
+      <UnsavedChangesDialog hasChanges={Object.keys(options).length > 0} />
+    </StackScreen>
+  );
+}

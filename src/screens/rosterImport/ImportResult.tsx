@@ -1,0 +1,47 @@
+//AUTO Check CircleAlert Mail QrCode School UserRoundPlus
+const RESULT_ROWS = [
+  { key: 'invitationCount', icon: Mail, tone: 'green' },
+  { key: 'accessCodeCount', icon: QrCode, tone: 'indigo' },
+  { key: 'newClassCount', icon: School, tone: 'teal' },
+  { key: 'newClassMemberCount', icon: UserRoundPlus, tone: 'coral' },
+] as const;
+
+interface ImportResultProps {
+  fileName: string;
+  summary: ImportSummary;
+  onReview: () => void;
+}
+
+export function ImportResult({ fileName, summary, onReview }: ImportResultProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackScreen
+      title={t('rosterImport.title')}
+      subtitle={fileName}
+      mainAction={<Button variant="accent" label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <ScreenScrollView isNarrow isRefreshable={false}>
+        <EmptyState isCompact icon={Check} title={t('rosterImport.result.title')} message={t('rosterImport.result.message')} />
+        <ListCard>
+          {RESULT_ROWS.filter(({ key }) => summary[key] > 0).map(({ key, icon, tone }) => (
+            <ListRow
+              key={key}
+              leading={<Tile icon={icon} tone={tone} />}
+              title={t(`rosterImport.result.${key}`, { count: summary[key] })}
+              subtitle={t(`rosterImport.result.hints.${key}`)}
+            />
+          ))}
+          {summary.rejectedRowCount > 0 && (
+            <ListRow
+              leading={<Tile icon={CircleAlert} tone="red" />}
+              title={t('rosterImport.result.rejectedRowCount', { count: summary.rejectedRowCount })}
+              subtitle={t('rosterImport.result.hints.rejectedRowCount')}
+              onPress={onReview}
+            />
+          )}
+        </ListCard>
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

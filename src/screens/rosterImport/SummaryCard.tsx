@@ -1,0 +1,28 @@
+//AUTO
+export function SummaryCard({ summary }: { summary: ImportSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { invitationCount, accessCodeCount, unchangedRowCount, rejectedRowCount } = summary;
+  const figures = [
+    { key: 'newPeople', count: invitationCount + accessCodeCount, tone: 'green' },
+    { key: 'unchangedRows', count: unchangedRowCount, tone: 'neutral' },
+    { key: 'rejectedRows', count: rejectedRowCount, tone: 'red' },
+  ] as const;
+
+  return (
+    <Card>
+      <Columns>
+        {figures.map(({ key, count, tone }) => (
+          <View key={key} accessible>
+            <Text variant="title" tone={count > 0 ? tone : 'neutral'} numberOfLines={1} adjustsFontSizeToFit>
+              {count}
+            </Text>
+            <Text variant="smallLabel">{t(`rosterImport.summary.${key}`)}</Text>
+          </View>
+        ))}
+      </Columns>
+      <Text variant="caption" color="secondaryText">
+        {rejectedRowCount > 0 ? t('rosterImport.summary.skipped', { count: rejectedRowCount }) : t('rosterImport.summary.notSaved')}
+      </Text>
+    </Card>
+  );
+}

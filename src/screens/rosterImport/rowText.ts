@@ -1,0 +1,8 @@
+//AUTO
+export function findRowRole(row: PreviewRow): Role | undefined {
+  return ALL_ROLES.find(role => role === row.role);
+}
+
+export function describeRowErrors({ errors, role, classCode, conflictingName }: PreviewRow): string {
+  return errors.map(code => i18next.t(`rosterImport.rowErrors.${code}`, { role, classCode, name: conflictingName })).join(' ');
+}
