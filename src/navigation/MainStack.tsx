@@ -7,6 +7,7 @@ import { classScreens } from './groups/classScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { planScreens } from './groups/planScreens';
 import { reportScreens } from './groups/reportScreens';
+import { rosterScreens } from './groups/rosterScreens';
 import { Stack } from './groups/Stack';
 import { studyScreens } from './groups/studyScreens';
 import { whiteboardScreens } from './groups/whiteboardScreens';
@@ -23,6 +24,7 @@ export function MainStack(): ReactElement {
       {notificationScreens}
       {planScreens}
       {reportScreens}
+      {rosterScreens}
       {studyScreens}
       {whiteboardScreens}
     </Stack.Navigator>

@@ -19,6 +19,7 @@ import { TeacherHomeScreen } from '../screens/home/TeacherHomeScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { PlanListScreen } from '../screens/plans/PlanListScreen';
 import { ReviseScreen } from '../screens/revise/ReviseScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { SchoolsScreen } from '../screens/schools/SchoolsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Role } from '../services/api/schema';
@@ -48,6 +49,12 @@ const dashboardTab: TabDefinition = {
   component: DashboardScreen,
 };
 
+const rosterTab: TabDefinition = {
+  name: 'Roster',
+  icon: UsersRound,
+  component: RosterScreen,
+};
+
 const settingsTab: TabDefinition = {
   name: 'Settings',
   icon: Settings,
@@ -68,9 +75,10 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     { name: 'Revise', icon: BookOpen, component: ReviseScreen },
     settingsTab,
   ],
-  schoolManager: [dashboardTab, settingsTab],
+  schoolManager: [dashboardTab, rosterTab, settingsTab],
   groupManager: [
     dashboardTab,
+    rosterTab,
     { name: 'Schools', icon: School, component: SchoolsScreen },
     settingsTab,
   ],

@@ -8,6 +8,7 @@ import type { ClassParamList } from './groups/classScreens';
 import type { NotificationParamList } from './groups/notificationScreens';
 import type { PlanParamList } from './groups/planScreens';
 import type { ReportParamList } from './groups/reportScreens';
+import type { RosterParamList } from './groups/rosterScreens';
 import type { StudyParamList } from './groups/studyScreens';
 import type { WhiteboardParamList } from './groups/whiteboardScreens';
 import type { TabParamList } from './TabNavigator';
@@ -20,6 +21,7 @@ export type MainStackParamList = {
   NotificationParamList &
   PlanParamList &
   ReportParamList &
+  RosterParamList &
   StudyParamList &
   WhiteboardParamList;
 

@@ -33,22 +33,30 @@ export class SearchIndex<Item> {
       return this.items;
     }
     const matches = this.findExactMatches(words);
-    return matches.length > 0 ? matches : this.findFuzzyMatches(words.join(' '));
+    return matches.length > 0
+      ? matches
+      : this.findFuzzyMatches(words.join(' '));
   }
 
   private findExactMatches(words: string[]): Item[] {
     const texts = (this.texts ??= this.items
       .map(this.getFields)
       .map(({ name, details }) => foldText([name, ...details].join(' '))));
-    return this.items.filter((_, index) => words.every(word => texts[index]?.includes(word)));
+    return this.items.filter((_, index) =>
+      words.every(word => texts[index]?.includes(word)),
+    );
   }
 
   private findFuzzyMatches(query: string): Item[] {
     this.fuse ??= new Fuse(this.items, {
-      keys: [{ name: 'name', getFn: item => foldText(this.getFields(item).name) }],
+      keys: [
+        { name: 'name', getFn: item => foldText(this.getFields(item).name) },
+      ],
       threshold: FUZZY_THRESHOLD,
       ignoreLocation: true,
     });
-    return this.fuse.search(query, { limit: MAX_FUZZY_RESULT_COUNT }).map(result => result.item);
+    return this.fuse
+      .search(query, { limit: MAX_FUZZY_RESULT_COUNT })
+      .map(result => result.item);
   }
 }

@@ -8,7 +8,9 @@ import type {
 } from '../../src/services/api/schema';
 import { buildClass } from './classes';
 
-export function buildMember(overrides: Partial<MemberListItem> = {}): MemberListItem {
+export function buildMember(
+  overrides: Partial<MemberListItem> = {},
+): MemberListItem {
   return {
     id: 'member-1',
     displayName: 'Anaya Rao',
@@ -25,7 +27,9 @@ export function buildMemberPage(items: MemberListItem[]): MemberPage {
   return { items, nextOffset: null, totalCount: items.length };
 }
 
-export function buildMemberDetail(overrides: Partial<MemberDetail> = {}): MemberDetail {
+export function buildMemberDetail(
+  overrides: Partial<MemberDetail> = {},
+): MemberDetail {
   return {
     member: buildMember(),
     classes: [],
@@ -43,7 +47,9 @@ export function buildRosterClass(): RosterClassListItem {
   return { ...buildClass(), archivedAt: null, teachers: [], studentCount: 0 };
 }
 
-export function buildPreviewRow(overrides: Partial<PreviewRow> = {}): PreviewRow {
+export function buildPreviewRow(
+  overrides: Partial<PreviewRow> = {},
+): PreviewRow {
   return {
     lineNumber: 2,
     name: 'Kabir Shah',
@@ -58,7 +64,9 @@ export function buildPreviewRow(overrides: Partial<PreviewRow> = {}): PreviewRow
   };
 }
 
-export function buildImportPreview(overrides: Partial<ImportPreview> = {}): ImportPreview {
+export function buildImportPreview(
+  overrides: Partial<ImportPreview> = {},
+): ImportPreview {
   return {
     encoding: null,
     columns: [

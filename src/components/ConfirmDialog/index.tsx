@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
@@ -16,6 +16,8 @@ interface ConfirmDialogProps extends SheetControlProps {
   isDestructive?: boolean;
   isBusy?: boolean;
   error?: unknown;
+  /** Options of the action, shown below `message`. */
+  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -26,6 +28,7 @@ export function ConfirmDialog({
   isDestructive,
   isBusy,
   error,
+  children,
   ...sheetProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +52,7 @@ export function ConfirmDialog({
       }
     >
       <Text color="secondaryText">{message}</Text>
+      {children}
       <ErrorBanner error={error} />
     </Sheet>
   );

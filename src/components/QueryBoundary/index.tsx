@@ -14,7 +14,10 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ListSkeleton } from '../Skeleton';
 
-interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'isPaused'> {
+export interface QueryState<Data> extends Pick<
+  UseQueryResult,
+  'error' | 'isPaused'
+> {
   data: Data | undefined;
   refetch: () => unknown;
 }

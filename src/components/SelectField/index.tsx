@@ -27,7 +27,11 @@ export function SelectField<Value extends string>({
   const selectedOption = options.find(option => option.value === value);
   return (
     <>
-      <PickerField {...fieldProps} valueText={selectedOption?.label ?? emptyLabel} onPress={sheet.open} />
+      <PickerField
+        {...fieldProps}
+        valueText={selectedOption?.label ?? emptyLabel}
+        onPress={sheet.open}
+      />
       <OptionSheet<Value | typeof EMPTY_VALUE>
         isOpen={sheet.isOpen}
         onClose={sheet.close}

@@ -10,12 +10,19 @@ interface SplitViewProps {
 }
 
 /** Two panes that scroll separately. Each brings its own scroll view, and they share one gutter. */
-export function SplitView({ children, secondaryPane }: SplitViewProps): ReactElement {
+export function SplitView({
+  children,
+  secondaryPane,
+}: SplitViewProps): ReactElement {
   const { isTablet, gutter } = useLayout();
   return (
     <View style={styles.row}>
       <View style={styles.pane}>{children}</View>
-      {isTablet && <View style={[styles.pane, { marginLeft: -gutter }]}>{secondaryPane}</View>}
+      {isTablet && (
+        <View style={[styles.pane, { marginLeft: -gutter }]}>
+          {secondaryPane}
+        </View>
+      )}
     </View>
   );
 }

@@ -32,7 +32,9 @@ function combinePages(pages: UseQueryResult<MemberPage>[]): CombinedPages {
   // Pages are refetched separately, so a member can briefly be on two of them.
   const membersById = new Map(members.map(member => [member.id, member]));
   return {
-    data: pages.every(page => page.data) ? [...membersById.values()] : undefined,
+    data: pages.every(page => page.data)
+      ? [...membersById.values()]
+      : undefined,
     error: pages.find(page => page.error)?.error ?? null,
     isPaused: pages.some(page => page.isPaused),
   };
@@ -43,7 +45,9 @@ function combinePages(pages: UseQueryResult<MemberPage>[]): CombinedPages {
  * its own, because a large school does not fit in one entry of the offline cache.
  * `isIncluded` filters the result and must be a stable reference.
  */
-export function useMembers(isIncluded: (member: MemberListItem) => boolean): CombinedPages & { refetch: () => Promise<void> } {
+export function useMembers(
+  isIncluded: (member: MemberListItem) => boolean,
+): CombinedPages & { refetch: () => Promise<void> } {
   const api = useApi();
   const schoolId = useActiveSchool().id;
   const queryClient = useQueryClient();
@@ -62,14 +66,23 @@ export function useMembers(isIncluded: (member: MemberListItem) => boolean): Com
   const totalCount = useQuery(buildPageOptions(0)).data?.totalCount ?? 0;
   const pageCount = Math.max(1, Math.ceil(totalCount / PAGE_SIZE));
   const pages = useQueries({
-    queries: Array.from({ length: pageCount }, (_, index) => buildPageOptions(index)),
+    queries: Array.from({ length: pageCount }, (_, index) =>
+      buildPageOptions(index),
+    ),
     combine: combinePages,
   });
   const refetch = useCallback(
-    () => queryClient.refetchQueries({ queryKey: rosterKeys.members(schoolId) }, { cancelRefetch: false }),
+    () =>
+      queryClient.refetchQueries(
+        { queryKey: rosterKeys.members(schoolId) },
+        { cancelRefetch: false },
+      ),
     [queryClient, schoolId],
   );
-  const data = useMemo(() => pages.data?.filter(isIncluded), [pages.data, isIncluded]);
+  const data = useMemo(
+    () => pages.data?.filter(isIncluded),
+    [pages.data, isIncluded],
+  );
   return { ...pages, data, refetch };
 }
 
@@ -86,25 +99,42 @@ export function useMember(membershipId: string): UseQueryResult<MemberDetail> {
 }
 
 /** Adds a member if `membershipId` is undefined. */
-export function useSaveMember(membershipId: string | undefined): UseMutationResult<MemberSummary, Error, MemberSave> {
+export function useSaveMember(
+  membershipId: string | undefined,
+): UseMutationResult<MemberSummary, Error, MemberSave> {
   const api = useApi();
   return useRosterMutation((path, body) =>
     membershipId
-      ? api.put('/schools/{school_id}/members/{membership_id}', { path: { ...path, membership_id: membershipId }, body })
+      ? api.put('/schools/{school_id}/members/{membership_id}', {
+          path: { ...path, membership_id: membershipId },
+          body,
+        })
       : api.post('/schools/{school_id}/members', { path, body }),
   );
 }
 
-export function useRemoveMember(membershipId: string): UseMutationResult<undefined, Error, MemberRemoval> {
+export function useRemoveMember(
+  membershipId: string,
+): UseMutationResult<undefined, Error, MemberRemoval> {
   const api = useApi();
   return useRosterMutation((path, query) =>
-    api.delete('/schools/{school_id}/members/{membership_id}', { path: { ...path, membership_id: membershipId }, query }),
+    api.delete('/schools/{school_id}/members/{membership_id}', {
+      path: { ...path, membership_id: membershipId },
+      query,
+    }),
   );
 }
 
-export function useResendInvitations(): UseMutationResult<InvitationResendResult, Error, string[]> {
+export function useResendInvitations(): UseMutationResult<
+  InvitationResendResult,
+  Error,
+  string[]
+> {
   const api = useApi();
   return useRosterMutation((path, membershipIds) =>
-    api.post('/schools/{school_id}/invitations', { path, body: { membershipIds } }),
+    api.post('/schools/{school_id}/invitations', {
+      path,
+      body: { membershipIds },
+    }),
   );
 }

@@ -15,7 +15,9 @@ import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { rosterKeys, useRosterMutation } from './roster';
 
-export function useRosterClasses({ isArchived = false } = {}): UseQueryResult<RosterClassListItem[]> {
+export function useRosterClasses({ isArchived = false } = {}): UseQueryResult<
+  RosterClassListItem[]
+> {
   const api = useApi();
   const school = useActiveSchool();
   return useQuery({
@@ -29,7 +31,9 @@ export function useRosterClasses({ isArchived = false } = {}): UseQueryResult<Ro
   });
 }
 
-export function useRosterClass(classId: string): UseQueryResult<RosterClassDetail> {
+export function useRosterClass(
+  classId: string,
+): UseQueryResult<RosterClassDetail> {
   const api = useApi();
   const school = useActiveSchool();
   return useQuery({
@@ -42,25 +46,40 @@ export function useRosterClass(classId: string): UseQueryResult<RosterClassDetai
 }
 
 /** Creates a class if `classId` is undefined. */
-export function useSaveClass(classId: string | undefined): UseMutationResult<RosterClass, Error, ClassSave> {
+export function useSaveClass(
+  classId: string | undefined,
+): UseMutationResult<RosterClass, Error, ClassSave> {
   const api = useApi();
   return useRosterMutation((path, body) =>
     classId
-      ? api.put('/schools/{school_id}/classes/{class_id}', { path: { ...path, class_id: classId }, body })
+      ? api.put('/schools/{school_id}/classes/{class_id}', {
+          path: { ...path, class_id: classId },
+          body,
+        })
       : api.post('/schools/{school_id}/classes', { path, body }),
   );
 }
 
-export function useClassArchiving(classId: string, action: 'archive' | 'restore'): UseMutationResult<RosterClass, Error, void> {
+export function useClassArchiving(
+  classId: string,
+  action: 'archive' | 'restore',
+): UseMutationResult<RosterClass, Error, void> {
   const api = useApi();
   return useRosterMutation(path =>
-    api.post(`/schools/{school_id}/classes/{class_id}/${action}`, { path: { ...path, class_id: classId } }),
+    api.post(`/schools/{school_id}/classes/{class_id}/${action}`, {
+      path: { ...path, class_id: classId },
+    }),
   );
 }
 
-export function useCopyClass(classId: string): UseMutationResult<RosterClass, Error, ClassCopy> {
+export function useCopyClass(
+  classId: string,
+): UseMutationResult<RosterClass, Error, ClassCopy> {
   const api = useApi();
   return useRosterMutation((path, body) =>
-    api.post('/schools/{school_id}/classes/{class_id}/copy', { path: { ...path, class_id: classId }, body }),
+    api.post('/schools/{school_id}/classes/{class_id}/copy', {
+      path: { ...path, class_id: classId },
+      body,
+    }),
   );
 }

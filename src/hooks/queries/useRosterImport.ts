@@ -1,18 +1,26 @@
 import {
   keepPreviousData,
+  useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { LocalFile } from '../../platform/types';
-import type { ImportOptions, ImportPreview, ImportSummary } from '../../services/api/schema';
+import type {
+  ImportOptions,
+  ImportPreview,
+  ImportSummary,
+} from '../../services/api/schema';
 import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { useRosterMutation } from './roster';
 
 /** Each fetch uploads `file`, so only a change of `options` causes one. */
-export function useImportPreview(file: LocalFile, options: ImportOptions): UseQueryResult<ImportPreview> {
+export function useImportPreview(
+  file: LocalFile,
+  options: ImportOptions,
+): UseQueryResult<ImportPreview> {
   const api = useApi();
   const school = useActiveSchool();
   return useQuery({
@@ -32,17 +40,31 @@ export function useImportPreview(file: LocalFile, options: ImportOptions): UseQu
   });
 }
 
-export function useCommitImport(file: LocalFile): UseMutationResult<ImportSummary, Error, ImportOptions> {
+export function useCommitImport(
+  file: LocalFile,
+): UseMutationResult<ImportSummary, Error, ImportOptions> {
   const api = useApi();
   return useRosterMutation((path, options) =>
-    api.uploadFile('/schools/{school_id}/imports', { path, file, fields: { options: JSON.stringify(options) } }),
+    api.uploadFile('/schools/{school_id}/imports', {
+      path,
+      file,
+      fields: { options: JSON.stringify(options) },
+    }),
   );
 }
 
-export function useShareImportTemplate(): UseMutationResult<void, Error, string> {
+export function useShareImportTemplate(): UseMutationResult<
+  void,
+  Error,
+  string
+> {
   const api = useApi();
   const school = useActiveSchool();
   return useMutation({
-    mutationFn: fileName => api.shareDownload('/schools/{school_id}/imports/template', { path: { school_id: school.id }, fileName }),
+    mutationFn: fileName =>
+      api.shareDownload('/schools/{school_id}/imports/template', {
+        path: { school_id: school.id },
+        fileName,
+      }),
   });
 }

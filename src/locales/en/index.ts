@@ -3,6 +3,7 @@ import assessmentBuilder from './assessmentBuilder.json';
 import assessments from './assessments.json';
 import assign from './assign.json';
 import auth from './auth.json';
+import classEditor from './classEditor.json';
 import classes from './classes.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
@@ -16,6 +17,8 @@ import plans from './plans.json';
 import readiness from './readiness.json';
 import reports from './reports.json';
 import revise from './revise.json';
+import roster from './roster.json';
+import rosterImport from './rosterImport.json';
 import schools from './schools.json';
 import settings from './settings.json';
 import study from './study.json';
@@ -28,6 +31,7 @@ export const en = {
   assessments,
   assign,
   auth,
+  classEditor,
   classes,
   common,
   dashboard,
@@ -41,6 +45,8 @@ export const en = {
   readiness,
   reports,
   revise,
+  roster,
+  rosterImport,
   schools,
   settings,
   study,

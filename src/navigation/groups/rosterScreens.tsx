@@ -1,4 +1,11 @@
-//AUTO
+import { ClassEditorScreen } from '../../screens/classEditor/ClassEditorScreen';
+import { MemberEditorScreen } from '../../screens/roster/MemberEditorScreen';
+import { RosterDetailScreen } from '../../screens/roster/RosterDetailScreen';
+import type { RosterSelection } from '../../screens/roster/selection';
+import { RosterImportScreen } from '../../screens/rosterImport/RosterImportScreen';
+import type { Role } from '../../services/api/schema';
+import { Stack } from './Stack';
+
 export type RosterParamList = {
   RosterDetail: RosterSelection;
   RosterImport: undefined;

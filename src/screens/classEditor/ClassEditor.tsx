@@ -1,4 +1,24 @@
-//AUTO
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Panes } from '../../components/Panes';
+import { ScreenScrollView } from '../../components/Screen';
+import { useSaveClass } from '../../hooks/queries/useRosterClasses';
+import type { RosterClassDetail } from '../../services/api/schema';
+import { showToast } from '../../store/toastStore';
+import { FormScreen } from '../roster/FormScreen';
+import { ClassDetailsCard } from './ClassDetailsCard';
+import {
+  buildClassForm,
+  buildClassSave,
+  type ClassForm,
+  classFormSchema,
+} from './classForm';
+import { ClassMembersSection } from './ClassMembersSection';
+import { TimetableSection } from './TimetableSection';
+
 interface ClassEditorProps {
   /** Undefined for a new class. */
   detail?: RosterClassDetail;
@@ -9,10 +29,15 @@ export function ClassEditor({ detail }: ClassEditorProps): ReactElement {
   const saving = useSaveClass(detail?.schoolClass.id);
   // A refetch must not move the baseline from which the member changes are calculated.
   const [defaultValues] = useState(() => buildClassForm(detail));
-  const form = useForm({ resolver: zodResolver(classFormSchema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(classFormSchema),
+    defaultValues,
+  });
 
   async function saveClass(values: ClassForm): Promise<void> {
-    const { name } = await saving.mutateAsync(buildClassSave(defaultValues, values));
+    const { name } = await saving.mutateAsync(
+      buildClassSave(defaultValues, values),
+    );
     showToast(t('classEditor.saved', { name }));
   }
 

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMember, buildMemberPage, buildRosterClass } from '../../../test/builders/roster';
-import { fillField, pressButton, pressControl, renderScreen } from '../../../test/render';
+import {
+  buildMember,
+  buildMemberPage,
+  buildRosterClass,
+} from '../../../test/builders/roster';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 
 const CLASS = '/schools/{school_id}/classes/{class_id}';
@@ -21,7 +30,11 @@ beforeEach(async () => {
     timetable: [{ weekday: 1, startTime: '09:00:00', endTime: '09:45:00' }],
     members: [enrolledStudent],
   });
-  server.setResponse('get', '/schools/{school_id}/members', buildMemberPage([enrolledStudent, otherStudent]));
+  server.setResponse(
+    'get',
+    '/schools/{school_id}/members',
+    buildMemberPage([enrolledStudent, otherStudent]),
+  );
   server.setResponse('put', CLASS, buildRosterClass());
   await renderScreen('schoolManager', 'ClassEditor', { classId: 'class-1' });
 });
@@ -32,7 +45,10 @@ it('sends only the students that were added or removed', async () => {
   await pressControl('checkbox', /Dev Kapoor/);
   await pressButton('Done');
 
-  expect((await saveClass()).members).toEqual({ added: [otherStudent.id], removed: [enrolledStudent.id] });
+  expect((await saveClass()).members).toEqual({
+    added: [otherStudent.id],
+    removed: [enrolledStudent.id],
+  });
 });
 
 it('sends one slot for each weekday of a period', async () => {
@@ -51,7 +67,9 @@ it('rejects a period that overlaps another', async () => {
   await pressControl('switch', 'Mon');
   await pressButton('Done');
 
-  expect(await screen.findByText('This overlaps another period.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This overlaps another period.'),
+  ).toBeOnTheScreen();
 });
 
 it('reports a code that is in use', async () => {
@@ -60,5 +78,7 @@ it('reports a code that is in use', async () => {
   await fillField('Class code', '8B');
   await pressButton('Save');
 
-  expect(await screen.findByText('Another class already has this code.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Another class already has this code.'),
+  ).toBeOnTheScreen();
 });

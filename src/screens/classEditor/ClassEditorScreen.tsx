@@ -1,6 +1,20 @@
-//AUTO
-export function ClassEditorScreen({ route: { params } }: MainScreenProps<'ClassEditor'>): ReactElement {
-  return params ? <ExistingClassEditor classId={params.classId} /> : <ClassEditor />;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { useRosterClass } from '../../hooks/queries/useRosterClasses';
+import type { MainScreenProps } from '../../navigation/types';
+import { ClassEditor } from './ClassEditor';
+
+export function ClassEditorScreen({
+  route: { params },
+}: MainScreenProps<'ClassEditor'>): ReactElement {
+  return params ? (
+    <ExistingClassEditor classId={params.classId} />
+  ) : (
+    <ClassEditor />
+  );
 }
 
 function ExistingClassEditor({ classId }: { classId: string }): ReactElement {
@@ -8,7 +22,11 @@ function ExistingClassEditor({ classId }: { classId: string }): ReactElement {
   return (
     <QueryBoundary
       query={useRosterClass(classId)}
-      renderFallback={fallback => <StackScreen title={t('classEditor.editClass')}>{renderInScrollView(fallback)}</StackScreen>}
+      renderFallback={fallback => (
+        <StackScreen title={t('classEditor.editClass')}>
+          {renderInScrollView(fallback)}
+        </StackScreen>
+      )}
     >
       {detail => <ClassEditor detail={detail} />}
     </QueryBoundary>

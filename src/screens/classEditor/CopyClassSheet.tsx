@@ -1,4 +1,22 @@
-//AUTO
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '../../components/Columns';
+import { FormSheet } from '../../components/FormSheet';
+import { FormSuggestionField } from '../../components/FormSuggestionField';
+import { FormTextField } from '../../components/FormTextField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { useSchoolLabels } from '../../hooks/queries/useClasses';
+import { useCopyClass } from '../../hooks/queries/useRosterClasses';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import type { RosterClass } from '../../services/api/schema';
+import { showToast } from '../../store/toastStore';
+import { MAX_LABEL_LENGTH } from '../roster/formValues';
+import { classCopySchema } from './classForm';
+
 interface CopyClassSheetProps {
   schoolClass: RosterClass;
   onClose: () => void;
@@ -6,7 +24,11 @@ interface CopyClassSheetProps {
 }
 
 /** Mount it to open it, so that each use starts with a new form. */
-export function CopyClassSheet({ schoolClass: { id, name, code, grade, archivedAt }, onClose, onCopied }: CopyClassSheetProps): ReactElement {
+export function CopyClassSheet({
+  schoolClass: { id, name, code, grade, archivedAt },
+  onClose,
+  onCopied,
+}: CopyClassSheetProps): ReactElement {
   const { t } = useTranslation();
   const labels = useSchoolLabels(useActiveSchool().id).data;
   const copying = useCopyClass(id);
@@ -14,7 +36,10 @@ export function CopyClassSheet({ schoolClass: { id, name, code, grade, archivedA
     resolver: zodResolver(classCopySchema),
     defaultValues: { code, grade, term: '', archiveOriginal: true },
   });
-  const { field: archiveField } = useController({ control, name: 'archiveOriginal' });
+  const { field: archiveField } = useController({
+    control,
+    name: 'archiveOriginal',
+  });
 
   const submitForm = handleSubmit(values =>
     copying.mutate(values, {
@@ -27,12 +52,36 @@ export function CopyClassSheet({ schoolClass: { id, name, code, grade, archivedA
   );
 
   return (
-    <FormSheet isOpen onClose={onClose} title={t('classEditor.copy.title')} mutation={copying} onSubmit={submitForm}>
-      <Text color="secondaryText">{t('classEditor.copy.message', { name })}</Text>
-      <FormSuggestionField control={control} name="term" label={t('classEditor.copy.term')} suggestions={labels?.terms} />
+    <FormSheet
+      isOpen
+      onClose={onClose}
+      title={t('classEditor.copy.title')}
+      mutation={copying}
+      onSubmit={submitForm}
+    >
+      <Text color="secondaryText">
+        {t('classEditor.copy.message', { name })}
+      </Text>
+      <FormSuggestionField
+        control={control}
+        name="term"
+        label={t('classEditor.copy.term')}
+        suggestions={labels?.terms}
+      />
       <Columns>
-        <FormTextField control={control} name="code" label={t('roster.fields.classCode')} autoCorrect={false} maxLength={MAX_LABEL_LENGTH} />
-        <FormSuggestionField control={control} name="grade" label={t('common.grade')} suggestions={labels?.grades} />
+        <FormTextField
+          control={control}
+          name="code"
+          label={t('roster.fields.classCode')}
+          autoCorrect={false}
+          maxLength={MAX_LABEL_LENGTH}
+        />
+        <FormSuggestionField
+          control={control}
+          name="grade"
+          label={t('common.grade')}
+          suggestions={labels?.grades}
+        />
       </Columns>
       {!archivedAt && (
         <SwitchRow

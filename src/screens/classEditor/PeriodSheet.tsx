@@ -1,4 +1,24 @@
-//AUTO
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Columns } from '../../components/Columns';
+import { Field } from '../../components/Field';
+import { FormDateField } from '../../components/FormDateField';
+import { Sheet } from '../../components/Sheet';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { spacing } from '../../theme';
+import {
+  buildPeriodSchema,
+  formatWeekday,
+  type Period,
+  WEEKDAYS,
+} from './periods';
+
 interface PeriodSheetProps {
   period: Period;
   otherPeriods: Period[];
@@ -6,7 +26,12 @@ interface PeriodSheetProps {
   onClose: () => void;
 }
 
-export function PeriodSheet({ period, otherPeriods, onSave, onClose }: PeriodSheetProps): ReactElement {
+export function PeriodSheet({
+  period,
+  otherPeriods,
+  onSave,
+  onClose,
+}: PeriodSheetProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { control, handleSubmit } = useForm({
@@ -16,7 +41,11 @@ export function PeriodSheet({ period, otherPeriods, onSave, onClose }: PeriodShe
   const { field, fieldState } = useController({ control, name: 'weekdays' });
 
   function toggleWeekday(weekday: number): void {
-    field.onChange(field.value.includes(weekday) ? field.value.filter(other => other !== weekday) : [...field.value, weekday].sort());
+    field.onChange(
+      field.value.includes(weekday)
+        ? field.value.filter(other => other !== weekday)
+        : [...field.value, weekday].sort(),
+    );
   }
 
   return (
@@ -24,9 +53,14 @@ export function PeriodSheet({ period, otherPeriods, onSave, onClose }: PeriodShe
       isOpen
       onClose={onClose}
       title={t('classEditor.timetable.period')}
-      footer={<Button label={t('common.done')} onPress={handleSubmit(onSave)} />}
+      footer={
+        <Button label={t('common.done')} onPress={handleSubmit(onSave)} />
+      }
     >
-      <Field label={t('classEditor.timetable.days')} error={fieldState.error?.message}>
+      <Field
+        label={t('classEditor.timetable.days')}
+        error={fieldState.error?.message}
+      >
         <View style={styles.weekdays}>
           {WEEKDAYS.map(weekday => (
             <Chip
@@ -40,8 +74,18 @@ export function PeriodSheet({ period, otherPeriods, onSave, onClose }: PeriodShe
         </View>
       </Field>
       <Columns>
-        <FormDateField control={control} name="startTime" mode="time" label={t('classEditor.timetable.start')} />
-        <FormDateField control={control} name="endTime" mode="time" label={t('classEditor.timetable.end')} />
+        <FormDateField
+          control={control}
+          name="startTime"
+          mode="time"
+          label={t('classEditor.timetable.start')}
+        />
+        <FormDateField
+          control={control}
+          name="endTime"
+          mode="time"
+          label={t('classEditor.timetable.end')}
+        />
       </Columns>
     </Sheet>
   );

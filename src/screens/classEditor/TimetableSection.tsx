@@ -1,7 +1,27 @@
-//AUTO Plus X
-const NEW_PERIOD: Period = { weekdays: [], startTime: '09:00', endTime: '09:45' };
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function TimetableSection({ control }: { control: Control<ClassForm> }): ReactElement {
+import { IconButton } from '../../components/IconButton';
+import { RowSection } from '../roster/RowSection';
+import type { ClassForm } from './classForm';
+import { PeriodRow } from './PeriodRow';
+import { formatPeriodTimes, getPeriodKey, type Period } from './periods';
+import { PeriodSheet } from './PeriodSheet';
+
+const NEW_PERIOD: Period = {
+  weekdays: [],
+  startTime: '09:00',
+  endTime: '09:45',
+};
+
+export function TimetableSection({
+  control,
+}: {
+  control: Control<ClassForm>;
+}): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'periods' });
   const periods = field.value;
@@ -13,7 +33,11 @@ export function TimetableSection({ control }: { control: Control<ClassForm> }): 
   }
 
   function savePeriod(index: number, period: Period): void {
-    field.onChange([...periods.slice(0, index), period, ...periods.slice(index + 1)]);
+    field.onChange([
+      ...periods.slice(0, index),
+      period,
+      ...periods.slice(index + 1),
+    ]);
     setEditedIndex(undefined);
   }
 
@@ -22,7 +46,13 @@ export function TimetableSection({ control }: { control: Control<ClassForm> }): 
       <RowSection
         title={t('classEditor.timetable.title')}
         emptyMessage={t('classEditor.timetable.empty')}
-        trailing={<IconButton icon={Plus} label={t('classEditor.timetable.add')} onPress={() => setEditedIndex(periods.length)} />}
+        trailing={
+          <IconButton
+            icon={Plus}
+            label={t('classEditor.timetable.add')}
+            onPress={() => setEditedIndex(periods.length)}
+          />
+        }
       >
         {periods.map((period, index) => (
           <PeriodRow
@@ -33,7 +63,9 @@ export function TimetableSection({ control }: { control: Control<ClassForm> }): 
               <IconButton
                 variant="plain"
                 icon={X}
-                label={t('roster.selection.remove', { name: formatPeriodTimes(period) })}
+                label={t('roster.selection.remove', {
+                  name: formatPeriodTimes(period),
+                })}
                 onPress={() => field.onChange(listOtherPeriods(index))}
               />
             }

@@ -1,5 +1,19 @@
-//AUTO
-const classCodeSchema = labelSchema.min(1, translateIssue('classEditor.codeRequired'));
+import { z } from 'zod';
+
+import type {
+  ClassSave,
+  MemberSummary,
+  RosterClassDetail,
+} from '../../services/api/schema';
+import { translateIssue } from '../../utils/validation';
+import { calculateIdChanges, labelSchema } from '../roster/formValues';
+import { isStudent, isTeacher } from '../roster/memberFilters';
+import { expandPeriods, groupSlots, type Period } from './periods';
+
+const classCodeSchema = labelSchema.min(
+  1,
+  translateIssue('classEditor.codeRequired'),
+);
 const membersSchema = z.array(z.custom<MemberSummary>());
 
 export const classFormSchema = z.object({
@@ -21,7 +35,9 @@ export const classCopySchema = z.object({
 
 export type ClassForm = z.infer<typeof classFormSchema>;
 
-export function buildClassForm(detail: RosterClassDetail | undefined): ClassForm {
+export function buildClassForm(
+  detail: RosterClassDetail | undefined,
+): ClassForm {
   const { schoolClass, timetable = [], members = [] } = detail ?? {};
   return {
     code: schoolClass?.code ?? '',
@@ -34,10 +50,16 @@ export function buildClassForm(detail: RosterClassDetail | undefined): ClassForm
   };
 }
 
-export function buildClassSave(initial: ClassForm, { periods, teachers, students, ...labels }: ClassForm): ClassSave {
+export function buildClassSave(
+  initial: ClassForm,
+  { periods, teachers, students, ...labels }: ClassForm,
+): ClassSave {
   return {
     ...labels,
     timetable: expandPeriods(periods),
-    members: calculateIdChanges([...initial.teachers, ...initial.students], [...teachers, ...students]),
+    members: calculateIdChanges(
+      [...initial.teachers, ...initial.students],
+      [...teachers, ...students],
+    ),
   };
 }

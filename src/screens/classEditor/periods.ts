@@ -1,4 +1,12 @@
-//AUTO
+import { z } from 'zod';
+
+import type {
+  TimetableSlotDetail,
+  TimetableSlotSave,
+} from '../../services/api/schema';
+import { DateFormatter } from '../../utils/DateFormatter';
+import { translateIssue } from '../../utils/validation';
+
 /** The slots that share their times. Times are `HH:mm`, and Monday is weekday 1. */
 export interface Period {
   weekdays: number[];
@@ -17,7 +25,11 @@ export function groupSlots(slots: TimetableSlotDetail[]): Period[] {
   for (const slot of slots) {
     const startTime = slot.startTime.slice(0, 'HH:mm'.length);
     const endTime = slot.endTime.slice(0, 'HH:mm'.length);
-    const period = periodsByTimes.get(startTime + endTime) ?? { weekdays: [], startTime, endTime };
+    const period = periodsByTimes.get(startTime + endTime) ?? {
+      weekdays: [],
+      startTime,
+      endTime,
+    };
     period.weekdays.push(slot.weekday);
     periodsByTimes.set(startTime + endTime, period);
   }
@@ -25,7 +37,9 @@ export function groupSlots(slots: TimetableSlotDetail[]): Period[] {
 }
 
 export function expandPeriods(periods: Period[]): TimetableSlotSave[] {
-  return periods.flatMap(({ weekdays, ...times }) => weekdays.map(weekday => ({ weekday, ...times })));
+  return periods.flatMap(({ weekdays, ...times }) =>
+    weekdays.map(weekday => ({ weekday, ...times })),
+  );
 }
 
 function doPeriodsOverlap(first: Period, second: Period): boolean {
@@ -36,10 +50,14 @@ function doPeriodsOverlap(first: Period, second: Period): boolean {
   );
 }
 
-export function buildPeriodSchema(otherPeriods: Period[]): z.ZodType<Period, Period> {
+export function buildPeriodSchema(
+  otherPeriods: Period[],
+): z.ZodType<Period, Period> {
   return z
     .object({
-      weekdays: z.array(z.number()).min(1, translateIssue('classEditor.timetable.dayRequired')),
+      weekdays: z
+        .array(z.number())
+        .min(1, translateIssue('classEditor.timetable.dayRequired')),
       startTime: z.iso.time(),
       endTime: z.iso.time(),
     })
@@ -47,10 +65,13 @@ export function buildPeriodSchema(otherPeriods: Period[]): z.ZodType<Period, Per
       ...translateIssue('classEditor.timetable.endsTooEarly'),
       path: ['endTime'],
     })
-    .refine(period => !otherPeriods.some(other => doPeriodsOverlap(period, other)), {
-      ...translateIssue('classEditor.timetable.overlaps'),
-      path: ['startTime'],
-    });
+    .refine(
+      period => !otherPeriods.some(other => doPeriodsOverlap(period, other)),
+      {
+        ...translateIssue('classEditor.timetable.overlaps'),
+        path: ['startTime'],
+      },
+    );
 }
 
 export function formatPeriodTimes({ startTime, endTime }: Period): string {

@@ -1,4 +1,12 @@
-//AUTO Plus
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonVariant } from '../../components/Button';
+import type { Role } from '../../services/api/schema';
+import type { RosterTab } from './tabs';
+
 const NEW_MEMBER_ROLES: Partial<Record<RosterTab, Role>> = {
   teachers: 'teacher',
   students: 'student',
@@ -13,7 +21,11 @@ interface AddButtonProps {
 }
 
 /** Adds the kind of record that `tab` lists. */
-export function AddButton({ tab, variant, label }: AddButtonProps): ReactElement {
+export function AddButton({
+  tab,
+  variant,
+  label,
+}: AddButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const role = NEW_MEMBER_ROLES[tab];
@@ -22,7 +34,11 @@ export function AddButton({ tab, variant, label }: AddButtonProps): ReactElement
       variant={variant}
       icon={Plus}
       label={label ?? t(role ? 'roster.addPerson' : 'classEditor.newClass')}
-      onPress={() => (role ? navigation.navigate('MemberEditor', { role }) : navigation.navigate('ClassEditor'))}
+      onPress={() =>
+        role
+          ? navigation.navigate('MemberEditor', { role })
+          : navigation.navigate('ClassEditor')
+      }
     />
   );
 }

@@ -1,4 +1,18 @@
-//AUTO
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { OptionRow } from '../../components/OptionRow';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import { useSearch } from '../../hooks/useSearch';
+import { sizes } from '../../theme';
+import type { SearchFields } from '../../utils/SearchIndex';
+import { HintCard } from './HintCard';
+import { NoMatchesState } from './NoMatchesState';
+import type { RowContent } from './rowContent';
+
 const VISIBLE_ROW_COUNT = 8;
 
 export interface ChecklistProps<Item, Option> {
@@ -22,12 +36,18 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
   const { t } = useTranslation();
   const search = useSearch(options, getSearchFields);
   const selectedIds = new Set(selectedItems.map(item => item.id));
-  const areAllSelected = search.results.every(option => selectedIds.has(option.id));
+  const areAllSelected = search.results.every(option =>
+    selectedIds.has(option.id),
+  );
 
   function toggleOptions(toggled: Option[]): void {
     const unselected = toggled.filter(option => !selectedIds.has(option.id));
     const toggledIds = new Set(toggled.map(option => option.id));
-    onChange(unselected.length > 0 ? [...selectedItems, ...unselected] : selectedItems.filter(item => !toggledIds.has(item.id)));
+    onChange(
+      unselected.length > 0
+        ? [...selectedItems, ...unselected]
+        : selectedItems.filter(item => !toggledIds.has(item.id)),
+    );
   }
 
   if (options.length === 0) {
@@ -35,7 +55,10 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
   }
   return (
     <>
-      <SearchField label={t(`roster.tabs.${kind}.search`)} {...search.fieldProps} />
+      <SearchField
+        label={t(`roster.tabs.${kind}.search`)}
+        {...search.fieldProps}
+      />
       <View style={styles.summary}>
         <Text variant="caption" color="secondaryText">
           {t('roster.selection.count', { count: selectedItems.length })}
@@ -43,7 +66,12 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
         {search.results.length > 0 && (
           <TextLink
             color="text"
-            label={t(areAllSelected ? 'roster.selection.deselectAll' : 'roster.selection.selectAll', { count: search.results.length })}
+            label={t(
+              areAllSelected
+                ? 'roster.selection.deselectAll'
+                : 'roster.selection.selectAll',
+              { count: search.results.length },
+            )}
             onPress={() => toggleOptions(search.results)}
           />
         )}
@@ -68,7 +96,11 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   // A fixed height keeps the sheet from resizing with the search results.
   list: { height: VISIBLE_ROW_COUNT * sizes.field },
 });

@@ -1,10 +1,31 @@
-//AUTO Archive School
+import Archive from 'lucide-react-native/icons/archive';
+import School from 'lucide-react-native/icons/school';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView } from '../../components/Screen';
+import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
+import type { RosterClassListItem } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+import { describeClass, getClassSearchFields } from './rowContent';
+import { SearchableList } from './SearchableList';
+import type { SelectionProps } from './selection';
+import type { ClassTab } from './tabs';
+
 interface ClassListProps extends SelectionProps {
   tab: ClassTab;
   header?: ReactElement;
 }
 
-export function ClassList({ tab, header, selectedId, onSelect }: ClassListProps): ReactElement {
+export function ClassList({
+  tab,
+  header,
+  selectedId,
+  onSelect,
+}: ClassListProps): ReactElement {
   const { t } = useTranslation();
   const isArchived = tab === 'archived';
   const classesQuery = useRosterClasses({ isArchived });
@@ -15,10 +36,17 @@ export function ClassList({ tab, header, selectedId, onSelect }: ClassListProps)
       <ListRow
         {...describeClass(schoolClass)}
         subtitle={joinDetails(
-          isArchived ? term : teachers.map(teacher => teacher.displayName).join(', '),
+          isArchived
+            ? term
+            : teachers.map(teacher => teacher.displayName).join(', '),
           t('classes.studentCount', { count: studentCount }),
         )}
-        trailing={!isArchived && teachers.length === 0 && <Badge tone="amber" label={t('roster.class.noTeacher')} />}
+        trailing={
+          !isArchived &&
+          teachers.length === 0 && (
+            <Badge tone="amber" label={t('roster.class.noTeacher')} />
+          )
+        }
         onPress={() => onSelect({ kind: 'class', id })}
       />
     );

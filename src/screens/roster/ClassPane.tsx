@@ -1,4 +1,25 @@
-//AUTO
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, ScreenList } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useRosterClass } from '../../hooks/queries/useRosterClasses';
+import type {
+  MemberSummary,
+  RosterClassDetail,
+} from '../../services/api/schema';
+import { spacing } from '../../theme';
+import { PeriodRow } from '../classEditor/PeriodRow';
+import { getPeriodKey, groupSlots } from '../classEditor/periods';
+import { ClassSummaryCard } from './ClassSummaryCard';
+import { HintCard } from './HintCard';
+import { isStudent, isTeacher } from './memberFilters';
+import { MemberRow } from './MemberRow';
+import { RowSection } from './RowSection';
+import type { SelectionProps } from './selection';
+
 interface ClassPaneProps extends Pick<SelectionProps, 'onSelect'> {
   classId: string;
 }
@@ -11,20 +32,34 @@ export function ClassPane({ classId, onSelect }: ClassPaneProps): ReactElement {
     return <MemberRow key={member.id} member={member} onSelect={onSelect} />;
   }
 
-  function renderHeader({ schoolClass, timetable, members }: RosterClassDetail): ReactElement {
+  function renderHeader({
+    schoolClass,
+    timetable,
+    members,
+  }: RosterClassDetail): ReactElement {
     const teachers = members.filter(isTeacher);
     return (
       <View style={styles.header}>
         <ClassSummaryCard schoolClass={schoolClass} onSelect={onSelect} />
-        <RowSection title={t('roster.tabs.teachers.title')} emptyMessage={t('classEditor.teachers.empty')}>
+        <RowSection
+          title={t('roster.tabs.teachers.title')}
+          emptyMessage={t('classEditor.teachers.empty')}
+        >
           {teachers.map(renderMember)}
         </RowSection>
-        <RowSection title={t('classEditor.timetable.title')} emptyMessage={t('classEditor.timetable.empty')}>
+        <RowSection
+          title={t('classEditor.timetable.title')}
+          emptyMessage={t('classEditor.timetable.empty')}
+        >
           {groupSlots(timetable).map(period => (
             <PeriodRow key={getPeriodKey(period)} period={period} />
           ))}
         </RowSection>
-        <Section title={t('classes.studentCount', { count: members.length - teachers.length })} />
+        <Section
+          title={t('classes.studentCount', {
+            count: members.length - teachers.length,
+          })}
+        />
       </View>
     );
   }

@@ -1,9 +1,34 @@
-//AUTO Archive ArchiveRestore Copy Pencil
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useClassArchiving } from '../../hooks/queries/useRosterClasses';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type { RosterClass } from '../../services/api/schema';
+import { showErrorToast } from '../../store/toastStore';
+import { PrintAccessCodesButton } from '../accessCodes/PrintAccessCodesButton';
+import { CopyClassSheet } from '../classEditor/CopyClassSheet';
+import { DetailCard } from './DetailCard';
+import { describeClass } from './rowContent';
+import type { SelectionProps } from './selection';
+
 interface ClassSummaryCardProps extends Pick<SelectionProps, 'onSelect'> {
   schoolClass: RosterClass;
 }
 
-export function ClassSummaryCard({ schoolClass, onSelect }: ClassSummaryCardProps): ReactElement {
+export function ClassSummaryCard({
+  schoolClass,
+  onSelect,
+}: ClassSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormatter();
@@ -18,8 +43,16 @@ export function ClassSummaryCard({ schoolClass, onSelect }: ClassSummaryCardProp
       variant="outlined"
       title={name}
       actions={[
-        { label: t('classEditor.copy.title'), icon: Copy, onPress: copySheet.open },
-        !archivedAt && { label: t('roster.class.archive'), icon: Archive, onPress: archiveDialog.open },
+        {
+          label: t('classEditor.copy.title'),
+          icon: Copy,
+          onPress: copySheet.open,
+        },
+        !archivedAt && {
+          label: t('roster.class.archive'),
+          icon: Archive,
+          onPress: archiveDialog.open,
+        },
       ]}
     />
   );
@@ -28,13 +61,21 @@ export function ClassSummaryCard({ schoolClass, onSelect }: ClassSummaryCardProp
     <DetailCard {...describeClass(schoolClass)} actions={menu}>
       {archivedAt ? (
         <>
-          <Banner tone="neutral" icon={Archive} message={t('roster.class.archivedOn', { date: dates.formatDate(archivedAt) })} />
+          <Banner
+            tone="neutral"
+            icon={Archive}
+            message={t('roster.class.archivedOn', {
+              date: dates.formatDate(archivedAt),
+            })}
+          />
           <Button
             variant="secondary"
             icon={ArchiveRestore}
             label={t('roster.class.restore')}
             isBusy={restoring.isPending}
-            onPress={() => restoring.mutate(undefined, { onError: showErrorToast })}
+            onPress={() =>
+              restoring.mutate(undefined, { onError: showErrorToast })
+            }
           />
         </>
       ) : (
@@ -56,7 +97,9 @@ export function ClassSummaryCard({ schoolClass, onSelect }: ClassSummaryCardProp
         confirmLabel={t('roster.class.archive')}
         isBusy={archiving.isPending}
         error={archiving.error}
-        onConfirm={() => archiving.mutate(undefined, { onSuccess: archiveDialog.close })}
+        onConfirm={() =>
+          archiving.mutate(undefined, { onSuccess: archiveDialog.close })
+        }
       />
       {copySheet.isOpen && (
         <CopyClassSheet

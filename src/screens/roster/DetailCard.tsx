@@ -1,11 +1,24 @@
-//AUTO
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { TitleBlock } from '../../components/TitleBlock';
+import { spacing } from '../../theme';
+import type { RowContent } from './rowContent';
+
 interface DetailCardProps extends RowContent {
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** The card that heads a detail pane. */
-export function DetailCard({ leading, title, subtitle, actions, children }: DetailCardProps): ReactElement {
+export function DetailCard({
+  leading,
+  title,
+  subtitle,
+  actions,
+  children,
+}: DetailCardProps): ReactElement {
   return (
     <Card>
       <View style={styles.header}>

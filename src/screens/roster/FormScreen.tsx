@@ -1,4 +1,23 @@
-//AUTO
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  type FieldPath,
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { StackScreen } from '../../components/Screen';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { ApiError } from '../../services/api/ApiError';
+import { UnsavedChangesDialog } from './UnsavedChangesDialog';
+
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
   form: UseFormReturn<Values>;
@@ -22,7 +41,9 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
 
   function findErrorField(error: unknown): FieldPath<Values> | undefined {
-    return error instanceof ApiError ? fieldsByErrorCode[error.code] : undefined;
+    return error instanceof ApiError
+      ? fieldsByErrorCode[error.code]
+      : undefined;
   }
 
   const { mutate, error, isPending, isSuccess } = useMutation({
@@ -30,7 +51,11 @@ export function FormScreen<Values extends FieldValues>({
     onError: submitError => {
       const field = findErrorField(submitError);
       if (field) {
-        form.setError(field, { message: getErrorMessage(submitError) }, { shouldFocus: true });
+        form.setError(
+          field,
+          { message: getErrorMessage(submitError) },
+          { shouldFocus: true },
+        );
       }
     },
   });
@@ -47,8 +72,19 @@ export function FormScreen<Values extends FieldValues>({
     <StackScreen
       title={title}
       subtitle={school.name}
-      toolbar={!findErrorField(error) && <ErrorBanner error={error} onRetry={submitForm} />}
-      mainAction={<Button variant="accent" label={t('common.save')} isBusy={isPending || isSuccess} onPress={submitForm} />}
+      toolbar={
+        !findErrorField(error) && (
+          <ErrorBanner error={error} onRetry={submitForm} />
+        )
+      }
+      mainAction={
+        <Button
+          variant="accent"
+          label={t('common.save')}
+          isBusy={isPending || isSuccess}
+          onPress={submitForm}
+        />
+      }
     >
       <FormProvider {...form}>{children}</FormProvider>
       <UnsavedChangesDialog hasChanges={isDirty && !isSuccess} />

@@ -1,9 +1,15 @@
-//AUTO
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+
 /** Stands in for the rows of a section that has none. */
 export function HintCard({ message }: { message: string }): ReactElement {
   return (
     <Card>
-      <Text variant="caption" color="secondaryText">{message}</Text>
+      <Text variant="caption" color="secondaryText">
+        {message}
+      </Text>
     </Card>
   );
 }

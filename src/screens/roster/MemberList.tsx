@@ -1,4 +1,18 @@
-//AUTO MailCheck UsersRound
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView } from '../../components/Screen';
+import { useMembers } from '../../hooks/queries/useMembers';
+import { isInvited, isOtherStaff, isStudent, isTeacher } from './memberFilters';
+import { MemberRow } from './MemberRow';
+import { ResendAllButton } from './ResendAllButton';
+import { getMemberSearchFields } from './rowContent';
+import { SearchableList } from './SearchableList';
+import type { SelectionProps } from './selection';
+import type { MemberTab } from './tabs';
+
 const FILTERS_BY_TAB = {
   teachers: isTeacher,
   students: isStudent,
@@ -10,7 +24,11 @@ interface MemberListProps extends SelectionProps {
   tab: MemberTab;
 }
 
-export function MemberList({ tab, selectedId, onSelect }: MemberListProps): ReactElement {
+export function MemberList({
+  tab,
+  selectedId,
+  onSelect,
+}: MemberListProps): ReactElement {
   const membersQuery = useMembers(FILTERS_BY_TAB[tab]);
   const isInvitedTab = tab === 'invited';
   return (
@@ -21,9 +39,17 @@ export function MemberList({ tab, selectedId, onSelect }: MemberListProps): Reac
           items={members}
           getSearchFields={getMemberSearchFields}
           selectedId={selectedId}
-          renderRow={member => <MemberRow member={member} showsRole={isInvitedTab || tab === 'staff'} onSelect={onSelect} />}
+          renderRow={member => (
+            <MemberRow
+              member={member}
+              showsRole={isInvitedTab || tab === 'staff'}
+              onSelect={onSelect}
+            />
+          )}
           emptyIcon={isInvitedTab ? MailCheck : UsersRound}
-          header={isInvitedTab ? <ResendAllButton members={members} /> : undefined}
+          header={
+            isInvitedTab ? <ResendAllButton members={members} /> : undefined
+          }
         />
       )}
     </QueryBoundary>

@@ -1,10 +1,30 @@
-//AUTO Lock Pencil UserRoundMinus
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type { MemberDetail } from '../../services/api/schema';
+import { sizes } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import { DetailCard } from './DetailCard';
+import { RemoveMemberDialog } from './RemoveMemberDialog';
+
 interface MemberSummaryCardProps {
   detail: MemberDetail;
   onRemoved: () => void;
 }
 
-export function MemberSummaryCard({ detail, onRemoved }: MemberSummaryCardProps): ReactElement {
+export function MemberSummaryCard({
+  detail,
+  onRemoved,
+}: MemberSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const removalDialog = useDisclosure();
@@ -18,7 +38,11 @@ export function MemberSummaryCard({ detail, onRemoved }: MemberSummaryCardProps)
   if (!detail.isEditable) {
     return (
       <DetailCard {...content}>
-        <Banner tone="neutral" icon={Lock} message={t('roster.errors.role_not_allowed')} />
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          message={t('roster.errors.role_not_allowed')}
+        />
       </DetailCard>
     );
   }
@@ -29,14 +53,31 @@ export function MemberSummaryCard({ detail, onRemoved }: MemberSummaryCardProps)
     onPress: removalDialog.open,
   };
   return (
-    <DetailCard {...content} actions={<ActionMenu variant="outlined" title={displayName} actions={[removeAction]} />}>
+    <DetailCard
+      {...content}
+      actions={
+        <ActionMenu
+          variant="outlined"
+          title={displayName}
+          actions={[removeAction]}
+        />
+      }
+    >
       <Button
         variant="accent"
         icon={Pencil}
         label={t('roster.editPerson')}
-        onPress={() => navigation.navigate('MemberEditor', { membershipId: id })}
+        onPress={() =>
+          navigation.navigate('MemberEditor', { membershipId: id })
+        }
       />
-      {removalDialog.isOpen && <RemoveMemberDialog detail={detail} onClose={removalDialog.close} onRemoved={onRemoved} />}
+      {removalDialog.isOpen && (
+        <RemoveMemberDialog
+          detail={detail}
+          onClose={removalDialog.close}
+          onRemoved={onRemoved}
+        />
+      )}
     </DetailCard>
   );
 }

@@ -1,10 +1,27 @@
-//AUTO Send
-export function ResendAllButton({ members }: { members: MemberSummary[] }): ReactElement {
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useResendInvitations } from '../../hooks/queries/useMembers';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type { MemberSummary } from '../../services/api/schema';
+import { showToast } from '../../store/toastStore';
+import { useGrantableRoles } from './useGrantableRoles';
+
+export function ResendAllButton({
+  members,
+}: {
+  members: MemberSummary[];
+}): ReactElement {
   const { t } = useTranslation();
   const dialog = useDisclosure();
   const resend = useResendInvitations();
   const roles = useGrantableRoles();
-  const membershipIds = members.filter(member => roles.includes(member.role)).map(member => member.id);
+  const membershipIds = members
+    .filter(member => roles.includes(member.role))
+    .map(member => member.id);
 
   function resendInvitations(): void {
     resend.mutate(membershipIds, {
@@ -27,7 +44,9 @@ export function ResendAllButton({ members }: { members: MemberSummary[] }): Reac
       <ConfirmDialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title={t('roster.invitation.resendTitle', { count: membershipIds.length })}
+        title={t('roster.invitation.resendTitle', {
+          count: membershipIds.length,
+        })}
         message={t('roster.invitation.resendMessage')}
         confirmLabel={t('roster.invitation.resend')}
         isBusy={resend.isPending}

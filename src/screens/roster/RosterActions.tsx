@@ -1,4 +1,14 @@
-//AUTO FileUp
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useLayout } from '../../hooks/useLayout';
+import { AddButton } from './AddButton';
+import type { RosterTab } from './tabs';
+
 export function RosterActions({ tab }: { tab: RosterTab }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -10,7 +20,11 @@ export function RosterActions({ tab }: { tab: RosterTab }): ReactElement {
   };
   return (
     <>
-      {isTablet ? <Button variant="secondary" {...importProps} /> : <IconButton {...importProps} />}
+      {isTablet ? (
+        <Button variant="secondary" {...importProps} />
+      ) : (
+        <IconButton {...importProps} />
+      )}
       <AddButton tab={tab} label={isTablet ? undefined : t('roster.add')} />
     </>
   );

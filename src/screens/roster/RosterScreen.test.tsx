@@ -1,7 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMember, buildMemberDetail, buildMemberPage, buildRosterClass } from '../../../test/builders/roster';
-import { fillField, pressButton, pressControl, pressDialogButton, renderScreen, renderTab } from '../../../test/render';
+import {
+  buildMember,
+  buildMemberDetail,
+  buildMemberPage,
+  buildRosterClass,
+} from '../../../test/builders/roster';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderScreen,
+  renderTab,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 import { setWindowSize, TABLET_WINDOW } from '../../../test/window';
 import type { MemberDetail } from '../../services/api/schema';
@@ -10,11 +22,18 @@ const CLASSES = '/schools/{school_id}/classes';
 const MEMBERS = '/schools/{school_id}/members';
 const MEMBER = '/schools/{school_id}/members/{membership_id}';
 
-const teacher = buildMember({ id: 'teacher-1', displayName: 'Meera Iyer', role: 'teacher' });
+const teacher = buildMember({
+  id: 'teacher-1',
+  displayName: 'Meera Iyer',
+  role: 'teacher',
+});
 
 async function renderMember(overrides: Partial<MemberDetail>) {
   server.setResponse('get', MEMBER, buildMemberDetail(overrides));
-  await renderScreen('schoolManager', 'RosterDetail', { kind: 'member', id: 'member-1' });
+  await renderScreen('schoolManager', 'RosterDetail', {
+    kind: 'member',
+    id: 'member-1',
+  });
 }
 
 beforeEach(() => {
@@ -34,7 +53,10 @@ describe('lists', () => {
   });
 
   it('searches the members of every page', async () => {
-    const lastMember = buildMember({ id: 'member-2', displayName: 'Zoya Khan' });
+    const lastMember = buildMember({
+      id: 'member-2',
+      displayName: 'Zoya Khan',
+    });
     server.setResponse('get', MEMBERS, ({ query }) => ({
       ...buildMemberPage([query.offset === '0' ? buildMember() : lastMember]),
       totalCount: 1_001,
@@ -63,13 +85,17 @@ describe('lists', () => {
 
 describe('member', () => {
   it('resends an expired invitation', async () => {
-    server.setResponse('post', '/schools/{school_id}/invitations', { invitationCount: 1 });
+    server.setResponse('post', '/schools/{school_id}/invitations', {
+      invitationCount: 1,
+    });
     await renderMember({ hasUser: false });
     await screen.findByText('The invitation has expired');
 
     await pressButton('Resend invitation');
 
-    expect(await screen.findByText('1 invitation is on its way')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('1 invitation is on its way'),
+    ).toBeOnTheScreen();
   });
 
   it('offers no editing of a higher role', async () => {
@@ -81,7 +107,10 @@ describe('member', () => {
 
   it('sends the chosen plan recipient with a removal', async () => {
     server.setResponse('delete', MEMBER, undefined);
-    await renderMember({ member: buildMember({ role: 'teacher' }), planCount: 3 });
+    await renderMember({
+      member: buildMember({ role: 'teacher' }),
+      planCount: 3,
+    });
     await pressButton('More actions for Anaya Rao');
     await pressButton('Remove from school');
 
@@ -90,7 +119,9 @@ describe('member', () => {
     await pressDialogButton('Remove Anaya Rao?', 'Remove');
 
     await screen.findByText('Anaya Rao was removed');
-    expect(server.listRequests('delete', MEMBER)[0].query).toEqual({ planRecipientId: teacher.id });
+    expect(server.listRequests('delete', MEMBER)[0].query).toEqual({
+      planRecipientId: teacher.id,
+    });
   });
 });
 
@@ -103,7 +134,9 @@ describe('add-person form', () => {
   it('requires an address', async () => {
     await pressButton('Save');
 
-    expect(await screen.findByText('Enter a valid e-mail address.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Enter a valid e-mail address.'),
+    ).toBeOnTheScreen();
   });
 
   it('adds a student without an address', async () => {
@@ -112,7 +145,9 @@ describe('add-person form', () => {
     await pressControl('switch', /No e-mail address/);
     await pressButton('Save');
 
-    expect(await screen.findByText('Kabir Shah was added with a sign-in card')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Kabir Shah was added with a sign-in card'),
+    ).toBeOnTheScreen();
   });
 
   it('does not offer a school manager the group manager role', () => {

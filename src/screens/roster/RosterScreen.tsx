@@ -1,4 +1,23 @@
-//AUTO UsersRound
+import { useNavigation } from '@react-navigation/native';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipTabs } from '../../components/ChipTabs';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenScrollView, TabScreen } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { useLayout } from '../../hooks/useLayout';
+import { ClassList } from './ClassList';
+import { MemberList } from './MemberList';
+import { RosterActions } from './RosterActions';
+import { RosterDetail } from './RosterDetail';
+import type { RosterSelection, SelectionProps } from './selection';
+import { SetupGuide } from './SetupGuide';
+import { ROSTER_TABS, type RosterTab } from './tabs';
+import { useSetupProgress } from './useSetupProgress';
+
 export function RosterScreen(): ReactElement {
   // The key drops the selection and the search when a group manager switches schools.
   return <SchoolRoster key={useActiveSchool().id} />;
@@ -23,22 +42,38 @@ function SchoolRoster(): ReactElement {
 
   const guide =
     progress && !progress.isComplete ? (
-      <SetupGuide progress={progress} onOpenInvitations={() => changeTab('invited')} />
+      <SetupGuide
+        progress={progress}
+        onOpenInvitations={() => changeTab('invited')}
+      />
     ) : undefined;
 
   const detailPane = selection ? (
-    <RosterDetail selection={selection} onSelect={setSelection} onRemoved={() => setSelection(undefined)} />
+    <RosterDetail
+      selection={selection}
+      onSelect={setSelection}
+      onRemoved={() => setSelection(undefined)}
+    />
   ) : (
     <ScreenScrollView>
       {guide ?? (
-        <EmptyState icon={UsersRound} title={t('roster.noSelection.title')} message={t('roster.noSelection.message')} />
+        <EmptyState
+          icon={UsersRound}
+          title={t('roster.noSelection.title')}
+          message={t('roster.noSelection.message')}
+        />
       )}
     </ScreenScrollView>
   );
 
   const list =
     tab === 'classes' || tab === 'archived' ? (
-      <ClassList key={tab} tab={tab} header={isTablet ? undefined : guide} {...selectionProps} />
+      <ClassList
+        key={tab}
+        tab={tab}
+        header={isTablet ? undefined : guide}
+        {...selectionProps}
+      />
     ) : (
       <MemberList key={tab} tab={tab} {...selectionProps} />
     );
@@ -49,7 +84,10 @@ function SchoolRoster(): ReactElement {
       actions={<RosterActions tab={tab} />}
       toolbar={
         <ChipTabs
-          options={ROSTER_TABS.map(value => ({ value, label: t(`roster.tabs.${value}.title`) }))}
+          options={ROSTER_TABS.map(value => ({
+            value,
+            label: t(`roster.tabs.${value}.title`),
+          }))}
           value={tab}
           onChange={changeTab}
         />
@@ -57,7 +95,12 @@ function SchoolRoster(): ReactElement {
     >
       {progress?.isEmpty && tab === 'classes' ? (
         <ScreenScrollView isNarrow>
-          <EmptyState isCompact icon={UsersRound} title={t('roster.empty.title')} message={t('roster.empty.message')} />
+          <EmptyState
+            isCompact
+            icon={UsersRound}
+            title={t('roster.empty.title')}
+            message={t('roster.empty.message')}
+          />
           {guide}
         </ScreenScrollView>
       ) : (

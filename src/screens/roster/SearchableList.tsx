@@ -1,4 +1,20 @@
-//AUTO
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenList, ScreenScrollView } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
+import { useSearch } from '../../hooks/useSearch';
+import { radii, spacing, useTheme } from '../../theme';
+import type { SearchFields } from '../../utils/SearchIndex';
+import { AddButton } from './AddButton';
+import { NoMatchesState } from './NoMatchesState';
+import type { RosterTab } from './tabs';
+
 interface SearchableListProps<Item> {
   tab: RosterTab;
   items: Item[];
@@ -28,7 +44,11 @@ export function SearchableList<Item extends { id: string }>({
   if (items.length === 0) {
     return (
       <ScreenScrollView>
-        <EmptyState icon={emptyIcon} title={t(`roster.tabs.${tab}.empty`)} message={t(`roster.tabs.${tab}.emptyMessage`)}>
+        <EmptyState
+          icon={emptyIcon}
+          title={t(`roster.tabs.${tab}.empty`)}
+          message={t(`roster.tabs.${tab}.emptyMessage`)}
+        >
           {tab !== 'archived' && <AddButton tab={tab} variant="accent" />}
         </EmptyState>
       </ScreenScrollView>
@@ -37,7 +57,10 @@ export function SearchableList<Item extends { id: string }>({
   return (
     <>
       <View style={[styles.search, { paddingHorizontal: gutter }]}>
-        <SearchField label={t(`roster.tabs.${tab}.search`)} {...search.fieldProps} />
+        <SearchField
+          label={t(`roster.tabs.${tab}.search`)}
+          {...search.fieldProps}
+        />
       </View>
       <ScreenList
         // New results start at the top.
@@ -45,7 +68,14 @@ export function SearchableList<Item extends { id: string }>({
         items={search.results}
         getKey={item => item.id}
         renderRow={item => (
-          <View style={item.id === selectedId && [styles.selected, { backgroundColor: colors.highlight }]}>
+          <View
+            style={
+              item.id === selectedId && [
+                styles.selected,
+                { backgroundColor: colors.highlight },
+              ]
+            }
+          >
             {renderRow(item)}
           </View>
         )}

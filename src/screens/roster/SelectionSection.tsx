@@ -1,14 +1,34 @@
-//AUTO Plus X
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary, type QueryState } from '../../components/QueryBoundary';
+import { Sheet } from '../../components/Sheet';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { joinDetails } from '../../utils/format';
+import { Checklist, type ChecklistProps } from './Checklist';
+import { RowSection } from './RowSection';
+
 /** The section is not virtualised, so further items appear only in the sheet. */
 const MAX_ROW_COUNT = 60;
 
-interface SelectionSectionProps<Item, Option> extends Omit<ChecklistProps<Item, Option>, 'options'> {
+interface SelectionSectionProps<Item, Option> extends Omit<
+  ChecklistProps<Item, Option>,
+  'options'
+> {
   emptyMessage: string;
   optionsQuery: QueryState<Option[]>;
 }
 
 /** Lists the chosen classes, teachers or students of a form, and opens a sheet to choose more. */
-export function SelectionSection<Item extends { id: string }, Option extends Item>({
+export function SelectionSection<
+  Item extends { id: string },
+  Option extends Item,
+>({
   emptyMessage,
   optionsQuery,
   ...checklistProps
@@ -34,15 +54,26 @@ export function SelectionSection<Item extends { id: string }, Option extends Ite
   const rows = selectedItems.slice(0, MAX_ROW_COUNT).map(renderRow);
   if (selectedItems.length > MAX_ROW_COUNT) {
     const count = selectedItems.length - MAX_ROW_COUNT;
-    rows.push(<ListRow key="more" title={t('roster.selection.more', { count })} onPress={sheet.open} />);
+    rows.push(
+      <ListRow
+        key="more"
+        title={t('roster.selection.more', { count })}
+        onPress={sheet.open}
+      />,
+    );
   }
 
   return (
     <>
       <RowSection
-        title={joinDetails(t(`roster.tabs.${kind}.title`), selectedItems.length > 0 && String(selectedItems.length))}
+        title={joinDetails(
+          t(`roster.tabs.${kind}.title`),
+          selectedItems.length > 0 && String(selectedItems.length),
+        )}
         emptyMessage={emptyMessage}
-        trailing={<IconButton icon={Plus} label={chooseLabel} onPress={sheet.open} />}
+        trailing={
+          <IconButton icon={Plus} label={chooseLabel} onPress={sheet.open} />
+        }
       >
         {rows}
       </RowSection>

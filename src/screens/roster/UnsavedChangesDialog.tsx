@@ -1,5 +1,13 @@
-//AUTO
-export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LeaveDialog } from '../../components/LeaveDialog';
+
+export function UnsavedChangesDialog({
+  hasChanges,
+}: {
+  hasChanges: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <LeaveDialog

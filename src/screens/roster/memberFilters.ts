@@ -1,4 +1,5 @@
-//AUTO
+import type { MemberSummary, Role } from '../../services/api/schema';
+
 export function isTeacher({ role }: MemberSummary): boolean {
   return role === 'teacher';
 }

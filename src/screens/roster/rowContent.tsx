@@ -1,4 +1,17 @@
-//AUTO
+import i18next from 'i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { ClassTile } from '../../components/ClassTile';
+import type { ListRowProps } from '../../components/ListRow';
+import type {
+  ClassSummary,
+  MemberListItem,
+  MemberSummary,
+  RosterClassListItem,
+} from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
+import type { SearchFields } from '../../utils/SearchIndex';
+
 export type RowContent = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'>;
 
 /** `classCodes` tell two students of one name apart when neither has an address. */
@@ -11,7 +24,9 @@ export function describeMember({
   return {
     leading: <Avatar name={displayName} />,
     title: displayName,
-    subtitle: email ?? joinDetails(i18next.t('accessCodes.card'), externalId, classCodes[0]),
+    subtitle:
+      email ??
+      joinDetails(i18next.t('accessCodes.card'), externalId, classCodes[0]),
   };
 }
 
@@ -20,7 +35,10 @@ export function describeClass(schoolClass: ClassSummary): RowContent {
   return {
     leading: <ClassTile schoolClass={schoolClass} />,
     title: name,
-    subtitle: joinDetails(grade && i18next.t('common.gradeName', { grade }), term),
+    subtitle: joinDetails(
+      grade && i18next.t('common.gradeName', { grade }),
+      term,
+    ),
   };
 }
 
@@ -31,6 +49,13 @@ export function getMemberSearchFields(member: MemberListItem): SearchFields {
   };
 }
 
-export function getClassSearchFields({ name, term, teachers }: RosterClassListItem): SearchFields {
-  return { name, details: [term, ...teachers.map(teacher => teacher.displayName)] };
+export function getClassSearchFields({
+  name,
+  term,
+  teachers,
+}: RosterClassListItem): SearchFields {
+  return {
+    name,
+    details: [term, ...teachers.map(teacher => teacher.displayName)],
+  };
 }

@@ -1,4 +1,11 @@
-export const ROSTER_TABS = ['classes', 'teachers', 'students', 'staff', 'invited', 'archived'] as const;
+export const ROSTER_TABS = [
+  'classes',
+  'teachers',
+  'students',
+  'staff',
+  'invited',
+  'archived',
+] as const;
 
 export type RosterTab = (typeof ROSTER_TABS)[number];
 export type ClassTab = Extract<RosterTab, 'classes' | 'archived'>;

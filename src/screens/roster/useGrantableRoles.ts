@@ -1,4 +1,6 @@
-//AUTO
+import { useMembership } from '../../hooks/useSession';
+import type { Role } from '../../services/api/schema';
+
 const SCHOOL_ROLES: Role[] = ['student', 'teacher', 'viewer', 'schoolManager'];
 
 export const ALL_ROLES: Role[] = [...SCHOOL_ROLES, 'groupManager'];

@@ -1,4 +1,7 @@
-//AUTO
+import { useMembers } from '../../hooks/queries/useMembers';
+import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
+import { canJoinClasses, isInvited, isTeacher } from './memberFilters';
+
 export interface SetupProgress {
   classCount: number;
   memberCount: number;

@@ -1,9 +1,26 @@
-//AUTO
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { SelectField } from '../../components/SelectField';
+import { Sheet } from '../../components/Sheet';
+import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
+import type { RosterField } from '../../services/api/schema';
+import { useGrantableRoles } from '../roster/useGrantableRoles';
+import { getColumnMapping } from './columnMapping';
+import type { PreviewProps } from './types';
+
 interface ColumnMappingSheetProps extends PreviewProps {
   onClose: () => void;
 }
 
-export function ColumnMappingSheet({ preview: { columns }, options, onChange, onClose }: ColumnMappingSheetProps): ReactElement {
+export function ColumnMappingSheet({
+  preview: { columns },
+  options,
+  onChange,
+  onClose,
+}: ColumnMappingSheetProps): ReactElement {
   const { t } = useTranslation();
   const roles = useGrantableRoles();
   const classes = useRosterClasses().data ?? [];
@@ -25,9 +42,17 @@ export function ColumnMappingSheet({ preview: { columns }, options, onChange, on
       <SelectField
         label={t(`roster.fields.${field}`)}
         emptyLabel={t('rosterImport.columns.none')}
-        options={columns.map(({ index, header }) => ({ value: String(index), label: header }))}
+        options={columns.map(({ index, header }) => ({
+          value: String(index),
+          label: header,
+        }))}
         value={mapping[field]?.toString() ?? null}
-        onChange={index => setMapping({ ...mapping, [field]: index === null ? null : Number(index) })}
+        onChange={index =>
+          setMapping({
+            ...mapping,
+            [field]: index === null ? null : Number(index),
+          })
+        }
       />
     );
   }
@@ -54,7 +79,10 @@ export function ColumnMappingSheet({ preview: { columns }, options, onChange, on
           <SelectField
             label={t('rosterImport.columns.fileRole')}
             emptyLabel={t('rosterImport.columns.notSet')}
-            options={roles.map(value => ({ value, label: t(`common.roles.${value}`) }))}
+            options={roles.map(value => ({
+              value,
+              label: t(`common.roles.${value}`),
+            }))}
             value={role}
             onChange={setRole}
           />
@@ -66,7 +94,10 @@ export function ColumnMappingSheet({ preview: { columns }, options, onChange, on
           <SelectField
             label={t('rosterImport.columns.fileClass')}
             emptyLabel={t('rosterImport.columns.notSet')}
-            options={classes.map(({ code, name }) => ({ value: code, label: name }))}
+            options={classes.map(({ code, name }) => ({
+              value: code,
+              label: name,
+            }))}
             value={classCode}
             onChange={setClassCode}
           />

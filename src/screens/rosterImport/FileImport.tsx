@@ -1,11 +1,33 @@
-//AUTO FolderOpen
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { IconButton } from '../../components/IconButton';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
+import {
+  useCommitImport,
+  useImportPreview,
+} from '../../hooks/queries/useRosterImport';
+import type { LocalFile } from '../../platform/types';
+import type { ImportOptions } from '../../services/api/schema';
+import { UnsavedChangesDialog } from '../roster/UnsavedChangesDialog';
+import { CommitButton } from './CommitButton';
+import { ImportResult } from './ImportResult';
+import { PreviewList } from './PreviewList';
+import { isFileError, UnreadableFileState } from './UnreadableFileState';
+
 interface FileImportProps {
   file: LocalFile;
   onChooseFile: () => void;
 }
 
 /** The preview of `file`, and then the result of importing it. */
-export function FileImport({ file, onChooseFile }: FileImportProps): ReactElement {
+export function FileImport({
+  file,
+  onChooseFile,
+}: FileImportProps): ReactElement {
   const { t } = useTranslation();
   const [options, setOptions] = useState<ImportOptions>({});
   const previewQuery = useImportPreview(file, options);
@@ -21,14 +43,32 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactElemen
   }
 
   if (commit.isSuccess) {
-    return <ImportResult fileName={file.name} summary={commit.data} onReview={reviewRejectedRows} />;
+    return (
+      <ImportResult
+        fileName={file.name}
+        summary={commit.data}
+        onReview={reviewRejectedRows}
+      />
+    );
   }
   return (
     <StackScreen
       title={t('rosterImport.preview.title')}
       subtitle={file.name}
-      actions={<IconButton icon={FolderOpen} label={t('rosterImport.chooseAnotherFile')} isDisabled={commit.isPending} onPress={onChooseFile} />}
-      toolbar={<ErrorBanner error={commit.error} onRetry={() => commit.mutate(options)} />}
+      actions={
+        <IconButton
+          icon={FolderOpen}
+          label={t('rosterImport.chooseAnotherFile')}
+          isDisabled={commit.isPending}
+          onPress={onChooseFile}
+        />
+      }
+      toolbar={
+        <ErrorBanner
+          error={commit.error}
+          onRetry={() => commit.mutate(options)}
+        />
+      }
       mainAction={
         previewQuery.data && (
           <CommitButton
@@ -40,10 +80,19 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactElemen
       }
     >
       {isFileError(previewQuery.error) ? (
-        <UnreadableFileState error={previewQuery.error} onChooseFile={onChooseFile} />
+        <UnreadableFileState
+          error={previewQuery.error}
+          onChooseFile={onChooseFile}
+        />
       ) : (
         <QueryBoundary query={previewQuery} renderFallback={renderInScrollView}>
-          {preview => <PreviewList preview={preview} options={options} onChange={changeOptions} />}
+          {preview => (
+            <PreviewList
+              preview={preview}
+              options={options}
+              onChange={changeOptions}
+            />
+          )}
         </QueryBoundary>
       )}
       <UnsavedChangesDialog hasChanges={Object.keys(options).length > 0} />

@@ -1,4 +1,22 @@
-//AUTO CircleCheck
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipTabs } from '../../components/ChipTabs';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenList, ScreenScrollView } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import { useLayout } from '../../hooks/useLayout';
+import type { PreviewRow, RowCorrection } from '../../services/api/schema';
+import { spacing } from '../../theme';
+import { FileSettings } from './FileSettings';
+import { PreviewListRow } from './PreviewListRow';
+import { Resolutions } from './Resolutions';
+import { RowCorrectionSheet } from './RowCorrectionSheet';
+import { SummaryCard } from './SummaryCard';
+import type { PreviewProps } from './types';
+
 type RowFilter = 'all' | 'rejected';
 
 export function PreviewList(props: PreviewProps): ReactElement {
@@ -13,7 +31,10 @@ export function PreviewList(props: PreviewProps): ReactElement {
   };
 
   function saveCorrection(correction: RowCorrection): void {
-    const others = options.corrections?.filter(other => other.lineNumber !== correction.lineNumber) ?? [];
+    const others =
+      options.corrections?.filter(
+        other => other.lineNumber !== correction.lineNumber,
+      ) ?? [];
     onChange({ corrections: [...others, correction] });
     setEditedRow(undefined);
   }
@@ -31,7 +52,9 @@ export function PreviewList(props: PreviewProps): ReactElement {
       <ChipTabs
         options={(['all', 'rejected'] as const).map(value => ({
           value,
-          label: t(`rosterImport.preview.filters.${value}`, { count: rowsByFilter[value].length }),
+          label: t(`rosterImport.preview.filters.${value}`, {
+            count: rowsByFilter[value].length,
+          }),
         }))}
         value={filter}
         onChange={setFilter}
@@ -40,18 +63,35 @@ export function PreviewList(props: PreviewProps): ReactElement {
   );
 
   return (
-    <SplitView secondaryPane={<ScreenScrollView isRefreshable={false}>{overview}</ScreenScrollView>}>
+    <SplitView
+      secondaryPane={
+        <ScreenScrollView isRefreshable={false}>{overview}</ScreenScrollView>
+      }
+    >
       <ScreenList
         isRefreshable={false}
         header={header}
         items={rowsByFilter[filter]}
         getKey={row => String(row.lineNumber)}
-        renderRow={row => <PreviewListRow row={row} onPress={() => setEditedRow(row)} />}
+        renderRow={row => (
+          <PreviewListRow row={row} onPress={() => setEditedRow(row)} />
+        )}
         emptyState={
-          <EmptyState isCompact icon={CircleCheck} title={t('rosterImport.preview.noErrors')} message={t('rosterImport.preview.noErrorsMessage')} />
+          <EmptyState
+            isCompact
+            icon={CircleCheck}
+            title={t('rosterImport.preview.noErrors')}
+            message={t('rosterImport.preview.noErrorsMessage')}
+          />
         }
       />
-      {editedRow && <RowCorrectionSheet row={editedRow} onSave={saveCorrection} onClose={() => setEditedRow(undefined)} />}
+      {editedRow && (
+        <RowCorrectionSheet
+          row={editedRow}
+          onSave={saveCorrection}
+          onClose={() => setEditedRow(undefined)}
+        />
+      )}
     </SplitView>
   );
 }

@@ -1,14 +1,37 @@
-//AUTO QrCode School UsersRound
+import QrCode from 'lucide-react-native/icons/qr-code';
+import School from 'lucide-react-native/icons/school';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Tile } from '../../components/Tile';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { RepeatedNamesSheet } from './RepeatedNamesSheet';
+import type { PreviewProps } from './types';
+
 /** The actions that resolve one kind of error in all rows. */
 export function Resolutions(props: PreviewProps): ReactElement | null {
   const { preview, options, onChange } = props;
   const { t } = useTranslation();
   const namesSheet = useDisclosure();
-  const { createClasses = false, issueAccessCodes = false, nameAnswers = {} } = options;
+  const {
+    createClasses = false,
+    issueAccessCodes = false,
+    nameAnswers = {},
+  } = options;
   const hasUnknownClasses = preview.unknownClassCodes.length > 0;
   const hasRepeatedNames = preview.repeatedNames.length > 0;
-  const offersAccessCodes = issueAccessCodes || preview.rows.some(row => row.role === 'student' && row.errors.includes('missingEmail'));
-  const unansweredCount = preview.repeatedNames.filter(({ name }) => !nameAnswers[name]).length;
+  const offersAccessCodes =
+    issueAccessCodes ||
+    preview.rows.some(
+      row => row.role === 'student' && row.errors.includes('missingEmail'),
+    );
+  const unansweredCount = preview.repeatedNames.filter(
+    ({ name }) => !nameAnswers[name],
+  ).length;
 
   if (!hasUnknownClasses && !offersAccessCodes && !hasRepeatedNames) {
     return null;
@@ -18,7 +41,9 @@ export function Resolutions(props: PreviewProps): ReactElement | null {
       <ListCard>
         {hasUnknownClasses && (
           <SwitchRow
-            leading={<Tile icon={School} tone={createClasses ? 'green' : 'amber'} />}
+            leading={
+              <Tile icon={School} tone={createClasses ? 'green' : 'amber'} />
+            }
             title={t('rosterImport.resolutions.createClasses')}
             subtitle={preview.unknownClassCodes.join(', ')}
             isOn={createClasses}
@@ -27,7 +52,9 @@ export function Resolutions(props: PreviewProps): ReactElement | null {
         )}
         {offersAccessCodes && (
           <SwitchRow
-            leading={<Tile icon={QrCode} tone={issueAccessCodes ? 'green' : 'amber'} />}
+            leading={
+              <Tile icon={QrCode} tone={issueAccessCodes ? 'green' : 'amber'} />
+            }
             title={t('rosterImport.resolutions.issueAccessCodes')}
             subtitle={t('rosterImport.resolutions.issueAccessCodesHint')}
             isOn={issueAccessCodes}
@@ -36,14 +63,25 @@ export function Resolutions(props: PreviewProps): ReactElement | null {
         )}
         {hasRepeatedNames && (
           <ListRow
-            leading={<Tile icon={UsersRound} tone={unansweredCount > 0 ? 'amber' : 'green'} />}
+            leading={
+              <Tile
+                icon={UsersRound}
+                tone={unansweredCount > 0 ? 'amber' : 'green'}
+              />
+            }
             title={t('rosterImport.names.title')}
-            subtitle={unansweredCount > 0 ? t('rosterImport.names.unanswered', { count: unansweredCount }) : t('rosterImport.names.answered')}
+            subtitle={
+              unansweredCount > 0
+                ? t('rosterImport.names.unanswered', { count: unansweredCount })
+                : t('rosterImport.names.answered')
+            }
             onPress={namesSheet.open}
           />
         )}
       </ListCard>
-      {namesSheet.isOpen && <RepeatedNamesSheet {...props} onClose={namesSheet.close} />}
+      {namesSheet.isOpen && (
+        <RepeatedNamesSheet {...props} onClose={namesSheet.close} />
+      )}
     </>
   );
 }

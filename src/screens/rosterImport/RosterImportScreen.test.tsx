@@ -1,21 +1,37 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildImportPreview, buildPreviewRow } from '../../../test/builders/roster';
+import {
+  buildImportPreview,
+  buildPreviewRow,
+} from '../../../test/builders/roster';
 import { createFakePlatform } from '../../../test/fakePlatform';
-import { fillField, pressButton, pressControl, renderScreen } from '../../../test/render';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../test/render';
 import type { ImportPreview } from '../../services/api/schema';
 import { MEGABYTE } from '../../utils/format';
 
 let platform: ReturnType<typeof createFakePlatform>;
 
 function setUploadResponse(body: object, status = 200) {
-  platform.files.uploadFile.mockResolvedValue({ status, body: JSON.stringify(body) });
+  platform.files.uploadFile.mockResolvedValue({
+    status,
+    body: JSON.stringify(body),
+  });
 }
 
 async function chooseFile(sizeBytes = 100) {
   platform.pickers.pickDocument.mockResolvedValue({
     status: 'picked',
-    file: { uri: 'file:///roster.csv', name: 'roster.csv', mimeType: 'text/csv', sizeBytes },
+    file: {
+      uri: 'file:///roster.csv',
+      name: 'roster.csv',
+      mimeType: 'text/csv',
+      sizeBytes,
+    },
   });
   await pressButton('Choose a CSV file');
 }
@@ -42,7 +58,14 @@ it('rejects a file over 5 MB before uploading it', async () => {
 });
 
 it('names the line of a malformed file', async () => {
-  setUploadResponse({ code: 'roster_malformed', message: '', fieldErrors: [{ field: 'line.12', message: '' }] }, 422);
+  setUploadResponse(
+    {
+      code: 'roster_malformed',
+      message: '',
+      fieldErrors: [{ field: 'line.12', message: '' }],
+    },
+    422,
+  );
 
   await chooseFile();
 
@@ -70,7 +93,10 @@ it('sends the picked column and the role for the whole file', async () => {
   await pressControl('radio', 'Student');
   await pressButton('Apply');
 
-  expect(getLastSentOptions()).toMatchObject({ columnMapping: { name: 0, email: 1 }, role: 'student' });
+  expect(getLastSentOptions()).toMatchObject({
+    columnMapping: { name: 0, email: 1 },
+    role: 'student',
+  });
 });
 
 it('rereads the file in another code page', async () => {
@@ -83,18 +109,31 @@ it('rereads the file in another code page', async () => {
 });
 
 it('sends the answer about a repeated name', async () => {
-  await openPreview({ repeatedNames: [{ name: 'Kabir Shah', lineNumbers: [2, 3], classCodes: [], existingCount: 0 }] });
+  await openPreview({
+    repeatedNames: [
+      {
+        name: 'Kabir Shah',
+        lineNumbers: [2, 3],
+        classCodes: [],
+        existingCount: 0,
+      },
+    ],
+  });
 
   await pressButton(/1 name needs your answer/);
   await pressControl('radio', 'One student');
   await pressButton('Done');
 
-  expect(getLastSentOptions().nameAnswers).toEqual({ 'Kabir Shah': 'sameStudent' });
+  expect(getLastSentOptions().nameAnswers).toEqual({
+    'Kabir Shah': 'sameStudent',
+  });
 });
 
 describe('row correction', () => {
   beforeEach(async () => {
-    await openPreview({ rows: [buildPreviewRow({ role: 'cook', errors: ['unknownRole'] })] });
+    await openPreview({
+      rows: [buildPreviewRow({ role: 'cook', errors: ['unknownRole'] })],
+    });
     await pressButton(/“cook” isn't a role/);
     await pressControl('radio', 'Teacher');
   });
@@ -102,13 +141,17 @@ describe('row correction', () => {
   it('sends the corrected row', async () => {
     await pressButton('Apply');
 
-    expect(getLastSentOptions().corrections).toMatchObject([{ lineNumber: 2, role: 'teacher' }]);
+    expect(getLastSentOptions().corrections).toMatchObject([
+      { lineNumber: 2, role: 'teacher' },
+    ]);
   });
 
   it('applies the rules of the add-person form', async () => {
     await fillField('E-mail', '');
     await pressButton('Apply');
 
-    expect(await screen.findByText('Enter a valid e-mail address.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Enter a valid e-mail address.'),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,14 @@
-//AUTO
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../platform/context';
+import type { LocalFile } from '../../platform/types';
+import { showErrorToast, showToast } from '../../store/toastStore';
+import { MEGABYTE } from '../../utils/format';
+import { FileImport } from './FileImport';
+import { ImportIntroduction } from './ImportIntroduction';
+
 const MAX_FILE_BYTES = 5 * MEGABYTE;
 
 export function RosterImportScreen(): ReactElement {

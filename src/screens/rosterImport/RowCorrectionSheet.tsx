@@ -1,5 +1,24 @@
-//AUTO
-const correctionSchema = memberFormSchema.safeExtend({ classCode: labelSchema });
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormSuggestionField } from '../../components/FormSuggestionField';
+import { Sheet } from '../../components/Sheet';
+import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
+import type { PreviewRow, RowCorrection } from '../../services/api/schema';
+import { labelSchema } from '../roster/formValues';
+import { MemberFields } from '../roster/MemberFields';
+import { buildMemberSave, memberFormSchema } from '../roster/memberForm';
+import { useGrantableRoles } from '../roster/useGrantableRoles';
+import { describeRowErrors, findRowRole } from './rowText';
+
+const correctionSchema = memberFormSchema.safeExtend({
+  classCode: labelSchema,
+});
 
 interface RowCorrectionSheetProps {
   row: PreviewRow;
@@ -7,11 +26,15 @@ interface RowCorrectionSheetProps {
   onClose: () => void;
 }
 
-export function RowCorrectionSheet({ row, onSave, onClose }: RowCorrectionSheetProps): ReactElement {
+export function RowCorrectionSheet({
+  row,
+  onSave,
+  onClose,
+}: RowCorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const roles = useGrantableRoles();
   const classes = useRosterClasses().data;
-  const form = useForm({
+  const form = useForm<z.infer<typeof correctionSchema>>({
     resolver: zodResolver(correctionSchema),
     defaultValues: {
       displayName: row.name,

@@ -1,9 +1,30 @@
-//AUTO
-export function SummaryCard({ summary }: { summary: ImportSummary }): ReactElement {
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { Text } from '../../components/Text';
+import type { ImportSummary } from '../../services/api/schema';
+
+export function SummaryCard({
+  summary,
+}: {
+  summary: ImportSummary;
+}): ReactElement {
   const { t } = useTranslation();
-  const { invitationCount, accessCodeCount, unchangedRowCount, rejectedRowCount } = summary;
+  const {
+    invitationCount,
+    accessCodeCount,
+    unchangedRowCount,
+    rejectedRowCount,
+  } = summary;
   const figures = [
-    { key: 'newPeople', count: invitationCount + accessCodeCount, tone: 'green' },
+    {
+      key: 'newPeople',
+      count: invitationCount + accessCodeCount,
+      tone: 'green',
+    },
     { key: 'unchangedRows', count: unchangedRowCount, tone: 'neutral' },
     { key: 'rejectedRows', count: rejectedRowCount, tone: 'red' },
   ] as const;
@@ -13,7 +34,12 @@ export function SummaryCard({ summary }: { summary: ImportSummary }): ReactEleme
       <Columns>
         {figures.map(({ key, count, tone }) => (
           <View key={key} accessible>
-            <Text variant="title" tone={count > 0 ? tone : 'neutral'} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="title"
+              tone={count > 0 ? tone : 'neutral'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {count}
             </Text>
             <Text variant="smallLabel">{t(`rosterImport.summary.${key}`)}</Text>
@@ -21,7 +47,9 @@ export function SummaryCard({ summary }: { summary: ImportSummary }): ReactEleme
         ))}
       </Columns>
       <Text variant="caption" color="secondaryText">
-        {rejectedRowCount > 0 ? t('rosterImport.summary.skipped', { count: rejectedRowCount }) : t('rosterImport.summary.notSaved')}
+        {rejectedRowCount > 0
+          ? t('rosterImport.summary.skipped', { count: rejectedRowCount })
+          : t('rosterImport.summary.notSaved')}
       </Text>
     </Card>
   );

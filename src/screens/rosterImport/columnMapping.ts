@@ -1,20 +1,43 @@
-//AUTO
-export const ROSTER_FIELDS: RosterField[] = ['name', 'firstName', 'lastName', 'email', 'role', 'classCode', 'externalId'];
+import type {
+  ImportColumn,
+  ImportOptions,
+  RosterField,
+} from '../../services/api/schema';
+
+export const ROSTER_FIELDS: RosterField[] = [
+  'name',
+  'firstName',
+  'lastName',
+  'email',
+  'role',
+  'classCode',
+  'externalId',
+];
 
 export type ColumnMapping = Record<string, number | null>;
 
 /** Returns the column index of every field, which is null for a field that is not read. */
 export function getColumnMapping(columns: ImportColumn[]): ColumnMapping {
-  return Object.fromEntries(ROSTER_FIELDS.map(field => [field, columns.find(column => column.fields.includes(field))?.index ?? null]));
+  return Object.fromEntries(
+    ROSTER_FIELDS.map(field => [
+      field,
+      columns.find(column => column.fields.includes(field))?.index ?? null,
+    ]),
+  );
 }
 
 /** Lists the required fields for which the file has no column and `options` no substitute. */
-export function listMissingFields(columns: ImportColumn[], options: ImportOptions): RosterField[] {
+export function listMissingFields(
+  columns: ImportColumn[],
+  options: ImportOptions,
+): RosterField[] {
   const mapping = getColumnMapping(columns);
   const hasSubstitute = {
     name: mapping.firstName !== null,
     email: options.issueAccessCodes,
     role: options.role,
   };
-  return (['name', 'email', 'role'] as const).filter(field => mapping[field] === null && !hasSubstitute[field]);
+  return (['name', 'email', 'role'] as const).filter(
+    field => mapping[field] === null && !hasSubstitute[field],
+  );
 }

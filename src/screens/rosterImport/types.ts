@@ -1,4 +1,5 @@
-//AUTO
+import type { ImportOptions, ImportPreview } from '../../services/api/schema';
+
 export interface PreviewProps {
   preview: ImportPreview;
   options: ImportOptions;

@@ -23,7 +23,9 @@ def list_classes(school: School, *, is_archived: bool) -> list[RosterClassListIt
     )
     return [
         RosterClassListItem(
-            **dict(RosterClass.model_validate(school_class)), teachers=school_class.teachers, student_count=count
+            **dict(RosterClass.model_validate(school_class)),
+            teachers=school_class.teachers,
+            student_count=count,
         )
         for school_class, count in rows
     ]

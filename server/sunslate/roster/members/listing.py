@@ -59,7 +59,11 @@ def find_class_codes(school: School, members: Sequence[Membership]) -> dict[UUID
 
 def build_member_detail(manager: Membership, school: School, member: Membership) -> MemberDetail:
     classes = db.session.scalars(select_member_classes(member).where(is_active_class(school)))
-    invitation = db.session.scalar(select(EmailToken).where(EmailToken.membership_id == member.id, EmailToken.expires_at > get_current_time()))
+    invitation = db.session.scalar(
+        select(EmailToken).where(
+            EmailToken.membership_id == member.id, EmailToken.expires_at > get_current_time()
+        )
+    )
     return MemberDetail(
         member=member,
         classes=classes.all(),
