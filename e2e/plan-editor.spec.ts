@@ -24,17 +24,20 @@ test('a plan created offline survives a restart and syncs on reconnect', async (
   openDevice,
 }) => {
   const page = await openDevice(school.teacher);
-  const planRow = page.getByRole('button', { name: /^Decimals/ });
   await page.getByRole('button', { name: 'Create a plan' }).click();
   await goOffline(page);
   await page.getByRole('textbox', { name: 'Title' }).fill('Decimals');
   await expect(page.getByText('Saved on device')).toBeVisible();
 
   await page.reload();
-  await expect(planRow).toContainText('Saved on this device');
+  await expect(
+    page.getByRole('button', { name: /^Decimals Saved on this device/ }),
+  ).toBeVisible();
   await goOnline(page);
 
-  await expect(planRow).toContainText('Draft');
+  await expect(
+    page.getByRole('button', { name: /^Decimals .*Draft/ }),
+  ).toBeVisible();
 });
 
 test('dragging an activity saves the new order', async ({
@@ -51,11 +54,9 @@ test('dragging an activity saves the new order', async ({
 
   await handles.first().dragTo(handles.last(), { steps: 40 });
 
-  await expect
-    .poll(fetchPlan)
-    .toMatchObject({
-      activities: [{ title: 'Quarters' }, { title: 'Halves' }],
-    });
+  await expect.poll(fetchPlan).toMatchObject({
+    activities: [{ title: 'Quarters' }, { title: 'Halves' }],
+  });
 });
 
 test('the toolbar turns selected text into a link', async ({
@@ -74,9 +75,7 @@ test('the toolbar turns selected text into a link', async ({
     .fill('example.org/wall');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect
-    .poll(fetchPlan)
-    .toMatchObject({
-      objectives: '<p><a href="https://example.org/wall">Fraction wall</a></p>',
-    });
+  await expect.poll(fetchPlan).toMatchObject({
+    objectives: '<p><a href="https://example.org/wall">Fraction wall</a></p>',
+  });
 });

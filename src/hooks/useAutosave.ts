@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -29,6 +29,12 @@ export function useAutosave<Draft, Saved extends VersionedRecord>(
   // Timers are suspended in the background.
   useEffect(
     () => focusManager.subscribe(() => void autosave.flush()),
+    [autosave],
+  );
+
+  useEffect(
+    () =>
+      onlineManager.subscribe(isOnline => isOnline && void autosave.flush()),
     [autosave],
   );
 

@@ -3,6 +3,7 @@ import { webUrlSchema } from './webUrl';
 it.each([
   [' example.org/page ', 'https://example.org/page'],
   ['example.org:8443/page', 'https://example.org:8443/page'],
+  ['example.org/@maths', 'https://example.org/@maths'],
   ['http://example.org', 'http://example.org'],
 ])('parses "%s" as %s', (text, expected) => {
   expect(webUrlSchema.parse(text)).toBe(expected);

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { translateIssue } from './validation';
 
 const SCHEME_PATTERN = /^[a-z]+:/i;
+// `z.httpUrl` relies on `URL`, and React Native's misreads the host of a URL with "@" in its path.
+const WEB_URL_PATTERN =
+  /^https?:\/\/([a-z\d-]+\.)+[a-z][a-z\d-]+(:\d{1,4})?([/?#]\S*)?$/i;
 
 export const WEB_URL_INPUT_PROPS = {
   inputMode: 'url',
@@ -16,4 +19,8 @@ export const webUrlSchema = z
   .string()
   .trim()
   .transform(text => (SCHEME_PATTERN.test(text) ? text : `https://${text}`))
-  .pipe(z.httpUrl(translateIssue('common.invalidWebAddress')));
+  .pipe(
+    z
+      .string()
+      .regex(WEB_URL_PATTERN, translateIssue('common.invalidWebAddress')),
+  );

@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from sunslate.classes.schemas import ClassSummary, TimetableSlotDetail
+from sunslate.media.videos import MAX_DURATION_SECONDS
 from sunslate.plans.schemas import (
     MAX_ACTIVITY_COUNT,
-    MAX_DURATION_SECONDS,
     ActivityDetail,
     ActivitySummary,
 )

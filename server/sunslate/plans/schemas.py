@@ -6,12 +6,12 @@ from pydantic import Field, HttpUrl, field_validator
 
 from sunslate.drawings.schemas import SnapshotDetail
 from sunslate.media.schemas import Media
+from sunslate.media.videos import MAX_DURATION_SECONDS
 from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
 from sunslate.plans.rich_text import RichText
 from sunslate.schemas import Label, Page, PageQuery, RequestModel, ResponseModel, Title
 
 MAX_ACTIVITY_COUNT = 100
-MAX_DURATION_SECONDS = 24 * 60 * 60
 
 
 class ActivityContent(RequestModel):

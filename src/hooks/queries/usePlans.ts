@@ -96,9 +96,15 @@ export function usePublishPlan(
   planId: string,
 ): UseMutationResult<PlanDetail, Error, PlanPublication> {
   const api = useApi();
-  return usePlanMutation(body =>
-    api.post('/plans/{plan_id}/publish', { path: { plan_id: planId }, body }),
-  );
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: body =>
+      api.post('/plans/{plan_id}/publish', { path: { plan_id: planId }, body }),
+    onSuccess: plan => cachePlan(queryClient, plan),
+    // After `stale_version`, a second attempt needs the newer version.
+    onError: () =>
+      void queryClient.invalidateQueries({ queryKey: planKeys.detail(planId) }),
+  });
 }
 
 export function useDuplicatePlan(
