@@ -35,14 +35,13 @@ export async function uploadMedia(teacher: Member, path: string) {
   ).data;
 }
 
-export async function publishPlan(
+export async function saveDraftPlan(
   teacher: Member,
   title: string,
   activities: Omit<ActivityContent, 'id'>[],
 ) {
-  const api = createApi(teacher);
   const path = `/plans/${randomUUID()}`;
-  await api.put(path, {
+  const response = await createApi(teacher).put<PlanDetail>(path, {
     version: 0,
     saveId: randomUUID(),
     title,
@@ -51,7 +50,29 @@ export async function publishPlan(
     objectives: '',
     activities: activities.map(activity => ({ id: randomUUID(), ...activity })),
   });
-  return (await api.post<PlanDetail>(`${path}/publish`, { version: 1 })).data;
+  return response.data;
+}
+
+export async function publishDraftPlan(
+  teacher: Member,
+  { id, version }: PlanDetail,
+) {
+  return (
+    await createApi(teacher).post<PlanDetail>(`/plans/${id}/publish`, {
+      version,
+    })
+  ).data;
+}
+
+export async function publishPlan(
+  teacher: Member,
+  title: string,
+  activities: Omit<ActivityContent, 'id'>[],
+) {
+  return publishDraftPlan(
+    teacher,
+    await saveDraftPlan(teacher, title, activities),
+  );
 }
 
 export async function assignPlan(

@@ -5,6 +5,7 @@ from random import Random
 from sqlalchemy import select
 
 from dev.server.demo.accounts import vary_accounts
+from dev.server.demo.assessments import create_assessments
 from dev.server.demo.lessons import create_lessons
 from dev.server.demo.schools import create_school_group
 from dev.server.demo.sharing import share_plans
@@ -20,6 +21,7 @@ def load_demo_data_once() -> None:
     demo_classes = create_school_group(random)
     vary_accounts(demo_classes)
     create_lessons(random, demo_classes)
+    create_assessments(random, demo_classes)
     share_plans(demo_classes)
     create_whiteboard_session(random, demo_classes[0])
     db.session.commit()

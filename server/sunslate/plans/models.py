@@ -124,9 +124,7 @@ class LessonPlan(Record):
     shares: Mapped[list[PlanShare]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )
-    all_activities: Mapped[list[Activity]] = relationship(
-        cascade="all, delete-orphan", passive_deletes=True
-    )
+    all_activities: Mapped[list[Activity]] = relationship(cascade="all, delete-orphan")
 
     @property
     def activities(self) -> list[Activity]:

@@ -8,6 +8,7 @@ import { Sheet, type SheetControlProps } from '../Sheet';
 
 interface FormSheetProps extends SheetControlProps {
   title: string;
+  subtitle?: string;
   mutation: Pick<UseMutationResult, 'error' | 'isPending'>;
   onSubmit: () => void;
   children: ReactNode;

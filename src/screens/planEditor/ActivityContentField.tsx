@@ -7,7 +7,9 @@ import { PrereadField } from './PrereadField';
 import { SnapshotField } from './SnapshotField';
 import type { ActivityFieldProps } from './types';
 
-export function ActivityContentField(props: ActivityFieldProps): ReactElement {
+export function ActivityContentField(
+  props: ActivityFieldProps,
+): ReactElement | null {
   const { t } = useTranslation();
   const { type } = props.activity;
   switch (type) {
@@ -24,7 +26,9 @@ export function ActivityContentField(props: ActivityFieldProps): ReactElement {
       return <SnapshotField {...props} />;
     case 'link':
       return <LinkField {...props} />;
+    // Its content has a screen of its own.
     case 'assessment':
+      return null;
     case 'preread':
       return <PrereadField {...props} />;
   }

@@ -9,6 +9,7 @@ import { TextField } from '../../components/TextField';
 import type { LocalFile } from '../../platform/types';
 import type { ActivityPhase } from '../../services/api/schema';
 import { ActivityContentField } from './ActivityContentField';
+import { OpenBuilderButton } from './OpenBuilderButton';
 import {
   type ActivityDraft,
   isActivityBlank,
@@ -86,6 +87,13 @@ export function ActivitySheet({
           onCancelUpload: () => editor.cancelUpload(activity.id),
         }}
       />
+      {activity.type === 'assessment' && (
+        <OpenBuilderButton
+          editor={editor}
+          activity={activity}
+          onOpen={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { spacing } from '../../theme';
 const ACTIVITY_TYPES: ActivityType[] = [
   'video',
   'preread',
+  'assessment',
   'image',
   'link',
   'snapshot',

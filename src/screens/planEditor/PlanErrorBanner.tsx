@@ -12,6 +12,17 @@ interface PlanErrorBannerProps {
   draft: PlanDraft;
 }
 
+function listIncompleteQuestionNumbers(
+  missingFields: Set<string>,
+  activityId: string,
+): number[] {
+  const prefix = `activities.${activityId}.questions.`;
+  const numbers = [...missingFields]
+    .filter(field => field.startsWith(prefix))
+    .map(field => parseInt(field.slice(prefix.length), 10) + 1);
+  return [...new Set(numbers)];
+}
+
 /** Says why saving or publishing failed, naming everything that the server found missing. */
 export function PlanErrorBanner({
   error,
@@ -35,6 +46,9 @@ export function PlanErrorBanner({
           t('planEditor.missing.activityTitle', { name }),
         missingFields.has(`activities.${id}.content`) &&
           t(`planEditor.missing.${type}`, { name }),
+        ...listIncompleteQuestionNumbers(missingFields, id).map(number =>
+          t('assessmentBuilder.missing.question', { name, number }),
+        ),
       ];
     }),
   ];

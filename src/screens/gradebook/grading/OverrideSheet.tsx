@@ -2,11 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
-import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormSheet } from '../../../components/FormSheet';
 import { NumberField } from '../../../components/NumberField';
-import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { TimestampField } from '../../../components/TimestampField';
@@ -55,21 +53,13 @@ export function OverrideSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t('gradebook.override.title')}
       subtitle={joinDetails(row.student.displayName, column.title)}
-      footer={
-        <>
-          <ErrorBanner error={save.error} />
-          <Button
-            label={t('common.save')}
-            isBusy={save.isPending}
-            onPress={() => save.mutate(override, { onSuccess: confirmSave })}
-          />
-        </>
-      }
+      mutation={save}
+      onSubmit={() => save.mutate(override, { onSuccess: confirmSave })}
     >
       <Text color="secondaryText">
         {t('gradebook.override.message', { rules: describeRules(column) })}
@@ -111,6 +101,6 @@ export function OverrideSheet({
       {isClosed && (
         <Banner tone="amber" message={t('gradebook.override.closed')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

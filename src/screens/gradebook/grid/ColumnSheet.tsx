@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityTile } from '../../../components/ActivityTile';
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormSheet } from '../../../components/FormSheet';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import { WindowFields } from '../../../components/WindowFields';
 import { useSaveWindow } from '../../../hooks/queries/useGradebook';
 import type { GradebookColumn } from '../../../services/api/schema';
@@ -39,21 +38,13 @@ export function ColumnSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={column.title}
       subtitle={describeRules(column)}
-      footer={
-        <>
-          <ErrorBanner error={save.error} />
-          <Button
-            label={t('gradebook.saveWindow')}
-            isBusy={save.isPending}
-            onPress={() => save.mutate(timeWindow, { onSuccess: onClose })}
-          />
-        </>
-      }
+      mutation={save}
+      onSubmit={() => save.mutate(timeWindow, { onSuccess: onClose })}
     >
       <ListCard>
         <ListRow
@@ -63,7 +54,10 @@ export function ColumnSheet({
           onPress={openBuilder}
         />
       </ListCard>
+      <Text role="heading" variant="label">
+        {t('gradebook.classWindow')}
+      </Text>
       <WindowFields value={timeWindow} onChange={setTimeWindow} />
-    </Sheet>
+    </FormSheet>
   );
 }
