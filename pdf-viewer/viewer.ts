@@ -14,6 +14,7 @@ import {
 import { listenForCommands, reportFailure, sendEvent } from './bridge';
 
 const END_TOLERANCE_PX = 48;
+const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 5;
 const REDRAW_DELAY_MS = 300;
 /** iOS discards canvases once their total memory passes its limit. */
@@ -74,7 +75,7 @@ function fitPageWidth(): void {
 
 function changeZoom(scaleFactor: number, origin?: [number, number]): void {
   const scale = Math.min(
-    Math.max(viewer.currentScale * scaleFactor, pageWidthScale),
+    Math.max(viewer.currentScale * scaleFactor, pageWidthScale * MIN_ZOOM),
     pageWidthScale * MAX_ZOOM,
   );
   viewer.updateScale({

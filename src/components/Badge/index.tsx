@@ -20,7 +20,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {Icon && <Icon size={sizes.smallIcon} color={foreground} />}
-      <Text variant="badge" tone={tone}>
+      <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });

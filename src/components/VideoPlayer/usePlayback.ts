@@ -83,7 +83,11 @@ export function usePlayback(
     durationSec,
     rate,
     togglePlaying: status === 'playing' ? pausePlayback : startPlayback,
-    seekTo: targetSec => seekTo(Math.min(Math.max(targetSec, 0), durationSec)),
+    seekTo: targetSec => {
+      if (durationSec > 0) {
+        seekTo(Math.min(Math.max(targetSec, 0), durationSec));
+      }
+    },
     cycleRate: () => setRate(RATES[RATES.indexOf(rate) + 1] ?? 1),
     videoProps: {
       paused: status !== 'playing',

@@ -91,6 +91,19 @@ describe('video', () => {
     expect(screen.getByText('0:12 / 0:20')).toBeOnTheScreen();
   });
 
+  it('keeps the resume position after a skip before loading', async () => {
+    await openActivity(activity, {
+      progress: [buildProgress({ percent: 60, positionSec: 12 })],
+    });
+
+    await pressButton('Forward 10 seconds');
+    await fireEventAsync(await screen.findByLabelText('Proof'), 'load', {
+      duration: 20,
+    });
+
+    expect(screen.getByText('0:12 / 0:20')).toBeOnTheScreen();
+  });
+
   it('changes speed', async () => {
     const video = await loadVideo();
 

@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import type { ActivitySummary, Progress } from '../../services/api/schema';
 import { findProgress } from '../../utils/activityProgress';
-import { joinDetails } from '../../utils/format';
 import { describeActivity } from './describeActivity';
 
 export interface ActivityListProps {
@@ -36,10 +35,9 @@ export function ActivityList({
         leading={<ActivityTile type={activity.type} />}
         title={activity.title}
         titleTone={isCurrent ? 'indigo' : undefined}
-        subtitle={joinDetails(
-          isCurrent && t('study.current'),
-          describeActivity(activity, percent),
-        )}
+        subtitle={
+          isCurrent ? t('study.current') : describeActivity(activity, percent)
+        }
         trailing={
           percent === 100 ? (
             <Badge tone="green" icon={Check} label={t('study.done')} />

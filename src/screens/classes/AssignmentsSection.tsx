@@ -63,8 +63,9 @@ export function AssignmentsSection({
                 key={assignment.id}
                 leading={<Tile icon={NotebookPen} tone={tone} />}
                 title={assignment.title}
+                hasChevron={false}
                 subtitle={t('classes.detail.due', {
-                  date: dates.formatDateTime(assignment.dueAt),
+                  date: dates.formatDate(assignment.dueAt),
                 })}
                 trailing={
                   dates.countDaysUntil(assignment.startDate) > 0 ? (

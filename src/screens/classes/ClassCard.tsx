@@ -30,7 +30,9 @@ export function ClassCard({
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <ClassTile schoolClass={schoolClass} />
-        <Badge label={badgeLabel} />
+        <View style={styles.badge}>
+          <Badge label={badgeLabel} />
+        </View>
       </View>
       <View style={styles.titles}>
         <Text variant="label" numberOfLines={2}>
@@ -63,7 +65,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.sm,
   },
+  badge: { flexShrink: 1 },
   titles: { flexGrow: 1 },
   completion: { gap: spacing.xs },
 });

@@ -7,6 +7,7 @@ import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useClassCompletion } from '../../hooks/queries/useClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
+import { ClassAccessCodesLink } from '../accessCodes/ClassAccessCodesLink';
 import { GradebookButton } from '../gradebook/GradebookButton';
 import { LiveWhiteboardButton } from '../whiteboard/LiveWhiteboardButton';
 import { PastSessionsSection } from '../whiteboard/replay/PastSessionsSection';
@@ -49,7 +50,14 @@ export function ClassDetailScreen({
                   <PastSessionsSection classId={completion.schoolClass.id} />
                 </>
               }
-              end={<StudentsSection completion={completion} />}
+              end={
+                <StudentsSection completion={completion}>
+                  <ClassAccessCodesLink
+                    classId={completion.schoolClass.id}
+                    className={completion.schoolClass.name}
+                  />
+                </StudentsSection>
+              }
             />
           )}
         </QueryBoundary>

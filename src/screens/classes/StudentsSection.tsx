@@ -1,5 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
@@ -14,15 +14,20 @@ import type {
 } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { formatPercent } from '../../utils/format';
-import { ClassAccessCodesLink } from '../accessCodes/ClassAccessCodesLink';
 import { CompletionMeter } from './CompletionMeter';
 import { StudentSheet } from './StudentSheet';
 
+interface StudentsSectionProps {
+  /** Of a whole class, or of one assignment. */
+  completion: Omit<ClassCompletion, 'assignments'>;
+  /** Shown above the list. */
+  children?: ReactNode;
+}
+
 export function StudentsSection({
   completion,
-}: {
-  completion: Omit<ClassCompletion, 'assignments'>;
-}): ReactElement {
+  children,
+}: StudentsSectionProps): ReactElement {
   const { t } = useTranslation();
   const tone = getSubjectTone(completion.schoolClass.subject);
   const [selectedStudent, setSelectedStudent] = useState<MembershipName>();
@@ -37,10 +42,7 @@ export function StudentsSection({
 
   return (
     <Section title={t('classes.detail.students')} trailing={overallBadge}>
-      <ClassAccessCodesLink
-        classId={completion.schoolClass.id}
-        className={completion.schoolClass.name}
-      />
+      {children}
       {completion.students.length === 0 ? (
         <EmptyState
           isCompact
