@@ -1,13 +1,16 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useAssignment } from '../../hooks/queries/useAssignments';
 import type { MainScreenProps } from '../../navigation/types';
+import { findNextActivity } from '../../utils/activityProgress';
 import { AssessmentActivity } from '../attempt/AssessmentActivity';
 import { ActivityViewer } from './ActivityViewer';
 
@@ -26,6 +29,10 @@ export function ActivityViewerScreen({
   const { t } = useTranslation();
   const { assignmentId, activityId } = route.params;
   const assignmentQuery = useAssignment(assignmentId);
+
+  function openActivity(id: string): void {
+    navigation.setParams({ activityId: id });
+  }
 
   function renderFallback(fallback: ReactNode): ReactElement {
     return (
@@ -47,10 +54,21 @@ export function ActivityViewerScreen({
           ...assignment.removedActivities,
         ].find(({ id }) => id === activityId);
         if (activity?.type === 'assessment') {
+          const nextActivity = findNextActivity(assignment, activityId);
           return (
             <AssessmentActivity
               assignmentId={assignmentId}
               assessmentId={activity.id}
+              key={activityId}
+              actions={
+                nextActivity && (
+                  <IconButton
+                    icon={ArrowRight}
+                    label={t('viewer.next')}
+                    onPress={() => openActivity(nextActivity.id)}
+                  />
+                )
+              }
             />
           );
         }
@@ -59,7 +77,7 @@ export function ActivityViewerScreen({
             key={activityId}
             assignment={assignment}
             activity={activity}
-            onOpenActivity={id => navigation.setParams({ activityId: id })}
+            onOpenActivity={openActivity}
             onFinish={() => navigation.goBack()}
           />
         ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -8,8 +8,15 @@ import { useAssessmentOverview } from '../../hooks/queries/useAttempts';
 import type { AttemptStart } from '../../services/api/schema';
 import { StartPage } from './StartPage';
 
+interface AssessmentActivityProps extends AttemptStart {
+  actions: ReactNode;
+}
+
 /** The screen that a student gets on opening an assessment activity. */
-export function AssessmentActivity(target: AttemptStart): ReactElement {
+export function AssessmentActivity({
+  actions,
+  ...target
+}: AssessmentActivityProps): ReactElement {
   const { t } = useTranslation();
   const query = useAssessmentOverview(target);
   return (
@@ -17,12 +24,17 @@ export function AssessmentActivity(target: AttemptStart): ReactElement {
       query={query}
       skeleton={<ListSkeleton rowCount={5} />}
       renderFallback={fallback => (
-        <StackScreen title={t('common.activityTypes.assessment')}>
+        <StackScreen
+          title={t('common.activityTypes.assessment')}
+          actions={actions}
+        >
           <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>
         </StackScreen>
       )}
     >
-      {overview => <StartPage target={target} overview={overview} />}
+      {overview => (
+        <StartPage target={target} overview={overview} actions={actions} />
+      )}
     </QueryBoundary>
   );
 }

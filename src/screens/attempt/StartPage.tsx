@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -23,6 +23,7 @@ import { RulesSection } from './RulesSection';
 interface StartPageProps {
   target: AttemptStart;
   overview: AssessmentOverview;
+  actions: ReactNode;
 }
 
 /** Says why an attempt cannot start, or that closing time would cut it short. */
@@ -69,7 +70,11 @@ function AvailabilityNotice({
   return null;
 }
 
-export function StartPage({ target, overview }: StartPageProps): ReactElement {
+export function StartPage({
+  target,
+  overview,
+  actions,
+}: StartPageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -110,6 +115,7 @@ export function StartPage({ target, overview }: StartPageProps): ReactElement {
         overview.schoolClass.name,
         t('common.activityTypes.assessment'),
       )}
+      actions={actions}
       toolbar={<ErrorBanner error={start.error} />}
       mainAction={mainAction}
     >
