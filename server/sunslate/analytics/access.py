@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 
+from sunslate.analytics.labels import match_any_spelling
 from sunslate.analytics.parameters import DashboardQuery, PeriodQuery, StudentReportQuery
 from sunslate.analytics.periods import Period
 from sunslate.analytics.scope import ReportScope
@@ -43,7 +44,7 @@ def list_dashboard_schools(membership: Membership, school_id: UUID | None) -> Se
 def get_dashboard_scope(membership: Membership, query: DashboardQuery) -> ReportScope:
     schools = list_dashboard_schools(membership, query.school_id)
     class_conditions = [
-        func.lower(column) == func.lower(label)
+        match_any_spelling(column, label, schools)
         for column, label in ((Class.grade, query.grade), (Class.subject, query.subject))
         if label
     ]

@@ -1,6 +1,5 @@
 """Student performance across a school or a group of schools."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
@@ -11,7 +10,6 @@ from sunslate.analytics.schemas import (
     Comparison,
     ComparisonLevel,
     ComparisonRow,
-    FilterOptions,
     PerformanceDashboard,
     SubjectPerformance,
 )
@@ -22,26 +20,7 @@ from sunslate.assignments.class_reports import count_students
 from sunslate.classes.labels import match_label
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
-from sunslate.schools.models import Membership, MembershipStatus, Role, School
-
-
-def list_filter_options(schools: Iterable[School]) -> FilterOptions:
-    rows = db.session.execute(
-        select(Class.grade, Class.subject)
-        .where(Class.school_id.in_([school.id for school in schools]))
-        .distinct()
-    ).all()
-    return FilterOptions(
-        # Shorter values first, so that grade 9 precedes grade 10.
-        grades=sorted(deduplicate_labels(row.grade for row in rows), key=len),
-        subjects=deduplicate_labels(row.subject for row in rows),
-    )
-
-
-def deduplicate_labels(labels: Iterable[str]) -> list[str]:
-    """Return the non-empty `labels`, sorted, with one spelling of those that differ in case."""
-    spellings = sorted(set(labels) - {""})
-    return sorted({match_label(label, spellings) for label in spellings}, key=str.casefold)
+from sunslate.schools.models import Membership, MembershipStatus, Role
 
 
 def build_dashboard(scope: ReportScope) -> PerformanceDashboard:

@@ -5,12 +5,14 @@ from flask import Response
 from flask_babel import force_locale
 
 from sunslate.analytics import access, exports, parameters
+from sunslate.analytics.planner import configure_planner
 from sunslate.auth.models import Language
 from sunslate.csv_export import build_csv_response
 from sunslate.schools.access import get_current_membership
 from sunslate.schools.models import Membership
 
 blueprint = APIBlueprint("analytics_exports", __name__, url_prefix="/analytics")
+blueprint.before_request(configure_planner)
 
 
 def build_export(reader: Membership, name: str, rows: exports.Rows) -> Response:

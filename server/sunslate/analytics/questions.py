@@ -52,7 +52,6 @@ def analyse_question(question: Question, answers: Sequence[Answer]) -> QuestionA
     return QuestionAccuracy(
         question_id=question.id,
         number=question.order + 1,
-        type=question.type,
         prompt=question.prompt,
         accuracy_percent=calculate_percentage(earned_points, question.points * len(answers)),
         commonest_wrong_answer=find_commonest_answer(question, wrong_values),

@@ -47,8 +47,7 @@ def build_readiness_summary(school_class: Class) -> ClassReadinessSummary:
         .limit(1)
     )
     return ClassReadinessSummary(
-        school_class=school_class,
-        current=build_assignment_readiness(assignment) if assignment else None,
+        current=build_assignment_readiness(assignment) if assignment else None
     )
 
 

@@ -5,9 +5,8 @@ from apiflask import APIBlueprint
 from sunslate.analytics.readiness import build_readiness_summary
 from sunslate.analytics.reminders import send_reminder
 from sunslate.analytics.schemas import ClassReadinessSummary, ReminderReceipt
-from sunslate.assignments.access import get_assignment
-from sunslate.classes.access import get_taught_class, is_class_teacher
-from sunslate.classes.models import Class
+from sunslate.assignments.access import get_taught_assignment
+from sunslate.classes.access import get_taught_class
 from sunslate.schools.access import get_current_membership
 
 blueprint = APIBlueprint("readiness", __name__)
@@ -22,7 +21,4 @@ def read_readiness(class_id: UUID) -> ClassReadinessSummary:
 @blueprint.post("/assignments/<uuid:assignment_id>/reminders")
 @blueprint.output(ReminderReceipt, status_code=201)
 def create_reminder(assignment_id: UUID) -> ReminderReceipt:
-    teacher = get_current_membership()
-    return send_reminder(
-        get_assignment(teacher, assignment_id, is_class_teacher(teacher, Class.id))
-    )
+    return send_reminder(get_taught_assignment(get_current_membership(), assignment_id))

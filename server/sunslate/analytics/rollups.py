@@ -19,6 +19,7 @@ from sunslate.analytics.models import (
     StudentRollup,
     UsageRollup,
 )
+from sunslate.analytics.planner import configure_planner
 from sunslate.analytics.rollup_queries import USAGE_EVENT_DAY, RollupQuery
 from sunslate.assignments.models import Assignment
 from sunslate.extensions import db
@@ -43,6 +44,7 @@ def try_acquire_writer_lock() -> bool:
 def rebuild_rollups() -> None:
     """Recompute every rollup. Readers see the previous rows until the transaction commits."""
     db.session.execute(select(func.pg_advisory_xact_lock(WRITER_LOCK_KEY)))
+    configure_planner()
     db.session.execute(delete(SourceChange))
     replace_performance_rollups(None)
     replace_rows(UsageRollup, true(), rollup_queries.select_usage_rollups(true()))
@@ -50,6 +52,7 @@ def rebuild_rollups() -> None:
 
 def apply_change_batch() -> None:
     """Recompute the rollups of the oldest changes. The caller must hold the writer lock."""
+    configure_planner()
     record_ids = dequeue_changes()
     if assignment_ids := find_stale_assignment_ids(record_ids):
         replace_performance_rollups(assignment_ids)

@@ -4,6 +4,8 @@ from apiflask import APIBlueprint
 
 from sunslate.analytics import access, dashboard, parameters, schemas, teacher_usage
 from sunslate.analytics.class_report import build_class_report
+from sunslate.analytics.labels import list_filter_options
+from sunslate.analytics.planner import configure_planner
 from sunslate.analytics.questions import list_result_accuracy
 from sunslate.analytics.risk import build_at_risk_counts
 from sunslate.analytics.rollups import rebuild_rollups
@@ -12,6 +14,7 @@ from sunslate.schools.access import get_current_membership
 from sunslate.transactions import commit_transaction
 
 blueprint = APIBlueprint("analytics", __name__, url_prefix="/analytics", cli_group="analytics")
+blueprint.before_request(configure_planner)
 
 
 @blueprint.cli.command("rebuild-rollups")
@@ -26,7 +29,7 @@ def run_rollup_rebuild() -> None:
 @blueprint.output(schemas.FilterOptions)
 def read_filter_options(query: parameters.FilterOptionsQuery) -> schemas.FilterOptions:
     schools = access.list_dashboard_schools(get_current_membership(), query.school_id)
-    return dashboard.list_filter_options(schools)
+    return list_filter_options(schools)
 
 
 @blueprint.get("/performance")

@@ -5,7 +5,6 @@ from enum import StrEnum
 from uuid import UUID
 
 from sunslate.analytics.periods import TrendInterval
-from sunslate.assessments.models import QuestionType
 from sunslate.assignments.schemas import AssignmentSummary
 from sunslate.classes.schemas import ClassSummary
 from sunslate.schemas import Page, ResponseModel
@@ -139,7 +138,6 @@ class QuestionAccuracy(ResponseModel):
 
     question_id: UUID
     number: int
-    type: QuestionType
     prompt: str
     accuracy_percent: float | None
     commonest_wrong_answer: WrongAnswer | None
@@ -185,7 +183,6 @@ class AssignmentReadiness(ResponseModel):
 class ClassReadinessSummary(ResponseModel):
     """`current` is null if no started assignment has home activities."""
 
-    school_class: ClassSummary
     current: AssignmentReadiness | None
 
 

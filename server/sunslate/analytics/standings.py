@@ -11,8 +11,12 @@ from sunslate.analytics.schemas import StudentStanding
 from sunslate.analytics.scope import ReportScope
 from sunslate.analytics.totals import Totals, sum_rollups
 from sunslate.assessments.models import Assessment
-from sunslate.assignments.assessment_models import AssessmentOverride, AssessmentWindow
-from sunslate.assignments.completion import IS_REQUIRED_OF_ENROLMENT
+from sunslate.assignments.assessment_models import AssessmentOverride
+from sunslate.assignments.assessment_windows import (
+    STUDENT_CLOSES_AT,
+    is_override_of,
+    join_assigned_assessments,
+)
 from sunslate.assignments.models import Assignment
 from sunslate.classes.models import Enrolment
 from sunslate.clock import get_current_time
@@ -45,43 +49,22 @@ def list_standings(scope: ReportScope, students: Sequence[Membership]) -> list[S
 
 def count_missed_assessments(scope: ReportScope, student_ids: Sequence[UUID]) -> dict[UUID, int]:
     """Count the assessments that have closed for each student without an attempt of theirs."""
-    closes_at = func.greatest(
-        func.coalesce(AssessmentWindow.closes_at, Assessment.closes_at, Assignment.due_at),
-        AssessmentOverride.closes_at,
-    )
     has_attempt = exists().where(
         Submission.assignment_id == Assignment.id,
         Submission.assessment_id == Assessment.id,
         Submission.student_id == Enrolment.student_id,
     )
     rows = db.session.execute(
-        select(Enrolment.student_id, func.count())
-        .select_from(Assignment)
-        .join(Activity, Activity.plan_id == Assignment.plan_id)
-        .join(Activity.assessment)
-        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
-        .outerjoin(
-            AssessmentWindow,
-            and_(
-                AssessmentWindow.assignment_id == Assignment.id,
-                AssessmentWindow.assessment_id == Assessment.id,
-            ),
-        )
-        .outerjoin(
-            AssessmentOverride,
-            and_(
-                AssessmentOverride.assignment_id == Assignment.id,
-                AssessmentOverride.assessment_id == Assessment.id,
-                AssessmentOverride.student_id == Enrolment.student_id,
-            ),
-        )
+        join_assigned_assessments(select(Enrolment.student_id, func.count()))
+        .join(Enrolment, Enrolment.class_id == Assignment.class_id)
+        .outerjoin(AssessmentOverride, is_override_of(Enrolment.student_id))
         .where(
             Assignment.class_id.in_(scope.select_class_ids()),
             Assignment.start_date.between(scope.period.start_date, scope.period.end_date),
             Enrolment.student_id.in_(student_ids),
-            Activity.published_at.is_not(None),
+            Enrolment.unenrolled_at.is_(None),
             Activity.removed_at.is_(None),
-            closes_at.between(Enrolment.enrolled_at, get_current_time()),
+            STUDENT_CLOSES_AT.between(Enrolment.enrolled_at, get_current_time()),
             ~has_attempt,
         )
         .group_by(Enrolment.student_id)
