@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 
-import { spacing, useFontStyle } from '../../theme';
+import { useFontStyle } from '../../theme';
 import { Text } from '../Text';
 import {
   type ChartCategory,
@@ -12,7 +12,8 @@ import {
 } from './chartLayout';
 
 const MAX_FONT_SCALE = 1.15;
-const CHARACTER_WIDTH = 7.5;
+/** A character's width, plus its share of the gap between two labels. */
+const DISTANCE_PER_CHARACTER = 11;
 
 interface ChartAxesProps {
   scales: ChartScales;
@@ -28,10 +29,8 @@ export function ChartAxes({
 }: ChartAxesProps): ReactElement {
   const { lineHeight } = useFontStyle('badge');
   const labels = categories.map(category => category.axisLabel);
-  const labelWidth =
-    Math.max(...labels.map(label => label.length)) * CHARACTER_WIDTH;
   const labelDistance =
-    labelWidth <= bandWidth ? labelWidth : labelWidth + spacing.xl;
+    Math.max(...labels.map(label => label.length)) * DISTANCE_PER_CHARACTER;
 
   return (
     <>

@@ -12,7 +12,8 @@ import {
 } from './chartLayout';
 
 const LINE_WIDTH = 2.5;
-const POINT_RADIUS = 5;
+const POINT_RADIUS = 3;
+const MARKED_POINT_RADIUS = 5;
 /** The y axis starts here or lower, so that a small change does not look like a large one. */
 const MAX_AXIS_START_PERCENT = 40;
 
@@ -71,6 +72,7 @@ function SeriesLine({
     value === null ? null : [x(index), y(value)],
   );
   const definedPoints = points.filter(point => point !== null);
+  const hasGaps = definedPoints.length < points.length;
   const markedPoint =
     selectedIndex === null ? definedPoints.at(-1) : points[selectedIndex];
   return (
@@ -83,11 +85,15 @@ function SeriesLine({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      {hasGaps &&
+        definedPoints.map(([cx, cy]) => (
+          <Circle key={cx} cx={cx} cy={cy} r={POINT_RADIUS} fill={color} />
+        ))}
       {markedPoint && (
         <Circle
           cx={markedPoint[0]}
           cy={markedPoint[1]}
-          r={POINT_RADIUS}
+          r={MARKED_POINT_RADIUS}
           fill={color}
           stroke={colors.surface}
           strokeWidth={2}

@@ -3,10 +3,13 @@ import {
   partialMatchKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { Route, UrlOptions } from '../../services/api/operations';
 import type {
   AssessmentAverage,
   AtRiskCounts,
@@ -23,6 +26,7 @@ import type {
   TeacherUsage,
   UsageSummary,
 } from '../../services/api/schema';
+import { showErrorToast } from '../../store/toastStore';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
 
@@ -136,5 +140,16 @@ export function useStudentReport(
         path: { student_id: studentId },
         query,
       }),
+  });
+}
+
+export function useReportExport<R extends Route<'get'>>(
+  route: R,
+  options: UrlOptions<'get', R> & { fileName: string },
+): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => api.shareDownload(route, options),
+    onError: error => showErrorToast(error),
   });
 }

@@ -90,11 +90,13 @@ export function ComparisonTable({
         teachers.map(teacher => teacher.displayName).join(', '),
         schoolClass?.term,
       ),
-      phoneDetails: joinDetails(
-        describeCompletion(performance),
-        atRiskCount > 0 && t('dashboard.atRiskCount', { count: atRiskCount }),
-      ),
-      phoneBadge: <ScoreBadge percent={performance.averagePercent} />,
+      phone: {
+        details: joinDetails(
+          describeCompletion(performance),
+          atRiskCount > 0 && t('dashboard.atRiskCount', { count: atRiskCount }),
+        ),
+        badge: <ScoreBadge percent={performance.averagePercent} />,
+      },
       onPress: () =>
         schoolClass
           ? navigation.navigate('ClassReport', {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
@@ -61,19 +60,6 @@ export function UsageReport({
           t('dashboard.usage.lastActive', {
             day: dates.formatRelativeDay(teacher.lastActiveDate),
           }),
-      ),
-      phoneDetails: joinDetails(
-        t('dashboard.usage.planCount', { count: teacher.plansCreated }),
-        t('dashboard.usage.sessionCount', { count: teacher.sessionsRun }),
-        t('dashboard.usage.gradedCount', { count: teacher.assessmentsGraded }),
-      ),
-      phoneBadge: (
-        <Badge
-          label={t('dashboard.usage.activeDayCount', {
-            count: teacher.activeDays,
-          })}
-          tone={teacher.activeDays === 0 ? 'amber' : 'neutral'}
-        />
       ),
     };
   }

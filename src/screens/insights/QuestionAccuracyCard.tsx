@@ -6,11 +6,12 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useQuestionAccuracy } from '../../hooks/queries/useReports';
 import type { AssessmentAverage } from '../../services/api/schema';
+import { getScoreTone } from '../../utils/scores';
 import { ExpandableList } from '../reports/ExpandableList';
 import { ExportButton } from '../reports/ExportButton';
 import { LabelledMeter } from '../reports/Meter';
 import { ReportCard } from '../reports/ReportCard';
-import { describeWrongAnswer, getScoreTone } from '../reports/reportFormats';
+import { describeWrongAnswer } from '../reports/reportFormats';
 import { AssessmentFilter } from './AssessmentFilter';
 
 /** Starts with the newest of `assessments`. Renders nothing if there is none. */

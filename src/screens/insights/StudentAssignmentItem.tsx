@@ -9,10 +9,8 @@ import { useLayout } from '../../hooks/useLayout';
 import type { StudentAssignmentRow } from '../../services/api/schema';
 import { radii, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import {
-  describeCompletion,
-  formatDecimalPercent,
-} from '../reports/reportFormats';
+import { formatScorePercent } from '../../utils/scores';
+import { describeCompletion } from '../reports/reportFormats';
 import { ScoreBadge } from '../reports/ScoreBadge';
 
 /** One assignment of a student, with their results in it. */
@@ -53,7 +51,7 @@ export function StudentAssignmentItem({
               key={result.submissionId}
               title={result.title}
               subtitle={t('insights.classAverage', {
-                percent: formatDecimalPercent(result.classAveragePercent),
+                percent: formatScorePercent(result.classAveragePercent),
               })}
               trailing={<ScoreBadge percent={result.percent} />}
             />

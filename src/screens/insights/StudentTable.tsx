@@ -57,8 +57,11 @@ export function StudentTable({
           riskReasons.length > 0 && t('reports.atRisk'),
           !isEnrolled && t('insights.leftClass'),
         ),
-        phoneDetails: describeCompletion(performance),
-        phoneBadge: <ScoreBadge percent={performance.averagePercent} />,
+        subtitleTone: riskReasons.length > 0 ? 'red' : undefined,
+        phone: {
+          details: describeCompletion(performance),
+          badge: <ScoreBadge percent={performance.averagePercent} />,
+        },
         onPress: () => onOpenStudent(student.id),
       })}
       emptyState={

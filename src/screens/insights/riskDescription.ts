@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import type { StudentStanding } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
-import { formatDecimalPercent } from '../reports/reportFormats';
+import { formatScorePercent } from '../../utils/scores';
 
 /** "Average 41.0% · 2 missed quizzes" */
 export function describeRisk(standing: StudentStanding): string {
@@ -13,7 +13,7 @@ export function describeRisk(standing: StudentStanding): string {
   return joinDetails(
     ...standing.riskReasons.map(reason =>
       i18next.t(`insights.risk.${reason}`, {
-        percent: formatDecimalPercent(percentByReason[reason]),
+        percent: formatScorePercent(percentByReason[reason]),
       }),
     ),
     standing.missedAssessmentCount > 0 &&

@@ -1,16 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useReportExport } from '../../hooks/queries/useReports';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
-import { useApi } from '../../hooks/useSession';
 import type { Route, UrlOptions } from '../../services/api/operations';
 import type { DateRange } from '../../services/api/schema';
-import { showErrorToast } from '../../store/toastStore';
 import { formatDateRange } from './reportFormats';
 
 /** A file name has at most 255 bytes, and a Devanagari character takes three. */
@@ -38,16 +36,12 @@ export function ExportButton<R extends Route<'get'>>({
 }: ExportButtonProps<R>): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const api = useApi();
   const dates = useDateFormatter();
   const shortScopeName = Array.from(scopeName)
     .slice(0, MAX_SCOPE_NAME_LENGTH)
     .join('');
   const fileName = `${shortScopeName} - ${tableName} - ${formatDateRange(dates, period)}.csv`;
-  const download = useMutation({
-    mutationFn: () => api.shareDownload(route, { ...options, fileName }),
-    onError: showErrorToast,
-  });
+  const download = useReportExport(route, { ...options, fileName });
 
   return isTablet && !isInCard ? (
     <Button

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { sizes, spacing, type Tone } from '../../theme';
-import { formatDecimalPercent } from './reportFormats';
+import { formatScorePercent } from '../../utils/scores';
 
 interface MeterProps {
   label: string;
@@ -21,7 +21,7 @@ export function InlineMeter({
   return (
     <View style={styles.inline}>
       <Text variant="label" style={styles.inlineValue}>
-        {formatDecimalPercent(percent)}
+        {formatScorePercent(percent)}
       </Text>
       {percent !== null && (
         <ProgressBar
@@ -48,7 +48,7 @@ export function LabelledMeter({
         <Text variant="label" style={styles.fill}>
           {label}
         </Text>
-        <Text variant="label">{formatDecimalPercent(percent)}</Text>
+        <Text variant="label">{formatScorePercent(percent)}</Text>
       </View>
       <View aria-hidden>
         <ProgressBar label={label} percent={percent ?? 0} tone={tone} />

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PerformanceSummary } from '../../services/api/schema';
-import { formatDecimalPercent } from './reportFormats';
+import { formatScorePercent } from '../../utils/scores';
 import { StatCard } from './StatCard';
 import { StatGrid } from './StatGrid';
 
 interface PerformanceStatsProps {
   summary: PerformanceSummary;
   /** The two cards that follow the average and the completion. */
-  children: [ReactNode, ReactNode];
+  children: ReactNode;
 }
 
 export function PerformanceStats({
@@ -21,16 +21,15 @@ export function PerformanceStats({
     <StatGrid>
       <StatCard
         label={t('reports.averageScore')}
-        value={formatDecimalPercent(summary.performance.averagePercent)}
+        value={formatScorePercent(summary.performance.averagePercent)}
         change={summary.averageChange}
       />
       <StatCard
         label={t('reports.completionRate')}
-        value={formatDecimalPercent(summary.performance.completionPercent)}
+        value={formatScorePercent(summary.performance.completionPercent)}
         change={summary.completionChange}
       />
-      {children[0]}
-      {children[1]}
+      {children}
     </StatGrid>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
-import { formatDecimalPercent, getScoreTone } from './reportFormats';
+import { formatScorePercent, getScoreTone } from '../../utils/scores';
 
 export function ScoreBadge({
   percent,
@@ -9,6 +9,6 @@ export function ScoreBadge({
   percent: number | null;
 }): ReactElement {
   return (
-    <Badge label={formatDecimalPercent(percent)} tone={getScoreTone(percent)} />
+    <Badge label={formatScorePercent(percent)} tone={getScoreTone(percent)} />
   );
 }

@@ -2,14 +2,16 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { formatCount } from './reportFormats';
+
+/** From this width, a large figure and its change fit on one line of each of four cards. */
+const WIDE_WINDOW_WIDTH = 1000;
 
 interface StatCardProps {
   label: string;
@@ -26,15 +28,15 @@ export function StatCard({
   change,
   isLowerBetter = false,
 }: StatCardProps): ReactElement {
-  const { isTablet } = useLayout();
+  const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   return (
-    <Card style={[styles.card, !isTablet && styles.compactCard]}>
+    <Card style={[styles.card, !isWide && styles.compactCard]}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
       <View style={styles.figures}>
         {typeof value === 'string' ? (
-          <Text variant={isTablet ? 'title' : 'subtitle'}>{value}</Text>
+          <Text variant={isWide ? 'title' : 'subtitle'}>{value}</Text>
         ) : (
           value
         )}

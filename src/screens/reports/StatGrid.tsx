@@ -1,30 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 
 import { Columns } from '../../components/Columns';
-import { CardPair } from './CardPair';
-
-interface StatGridProps {
-  children: [ReactNode, ReactNode, ReactNode, ReactNode];
-}
+import { useLayout } from '../../hooks/useLayout';
 
 /** Four cards: in one row on a tablet, and in two on a phone. */
-export function StatGrid({
-  children: [first, second, third, fourth],
-}: StatGridProps): ReactElement {
-  return (
-    <CardPair
-      start={
-        <Columns>
-          {first}
-          {second}
-        </Columns>
-      }
-      end={
-        <Columns>
-          {third}
-          {fourth}
-        </Columns>
-      }
-    />
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  const { isTablet } = useLayout();
+  const cards = Children.toArray(children);
+  return isTablet ? (
+    <Columns>{cards}</Columns>
+  ) : (
+    <>
+      <Columns>{cards.slice(0, 2)}</Columns>
+      <Columns>{cards.slice(2)}</Columns>
+    </>
   );
 }

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartLegend, LineChart } from '../../components/Chart';
+import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PerformanceSummary } from '../../services/api/schema';
 import { useTheme } from '../../theme';
 import { formatPercent } from '../../utils/format';
+import { formatScorePercent } from '../../utils/scores';
 import { ReportCard } from './ReportCard';
-import { buildTrendCategories, formatDecimalPercent } from './reportFormats';
+import { buildTrendCategories } from './reportFormats';
 
 export function TrendCard({
   summary,
@@ -38,10 +40,15 @@ export function TrendCard({
         title={title}
         categories={buildTrendCategories(dates, trend, period.interval)}
         series={series}
-        formatValue={formatDecimalPercent}
+        formatValue={formatScorePercent}
         formatTick={formatPercent}
         emptyMessage={t('reports.trend.empty')}
       />
+      {summary.performance.completionPercent !== null && (
+        <Text variant="caption" color="secondaryText">
+          {t('reports.trend.completionNote')}
+        </Text>
+      )}
     </ReportCard>
   );
 }

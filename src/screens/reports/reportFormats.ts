@@ -7,18 +7,10 @@ import type {
   QuestionAccuracy,
   TrendInterval,
 } from '../../services/api/schema';
-import type { Tone } from '../../theme';
 import type { DateFormatter } from '../../utils/DateFormatter';
 import { formatPercent } from '../../utils/format';
 
 const NO_DATA = '–';
-const LOW_SCORE_PERCENT = 50;
-const HIGH_SCORE_PERCENT = 70;
-
-/** Always shows one decimal, so that a column of percentages lines up. */
-export function formatDecimalPercent(percent: number | null): string {
-  return percent === null ? NO_DATA : `${percent.toFixed(1)}%`;
-}
 
 export function formatCount(count: number | null): string {
   return count === null ? NO_DATA : count.toLocaleString(i18next.language);
@@ -43,16 +35,6 @@ export function describeWrongAnswer({
         count: answer.studentCount,
       })
     : '';
-}
-
-export function getScoreTone(percent: number | null): Tone {
-  if (percent === null) {
-    return 'neutral';
-  }
-  if (percent < LOW_SCORE_PERCENT) {
-    return 'red';
-  }
-  return percent < HIGH_SCORE_PERCENT ? 'amber' : 'green';
 }
 
 /** "9 Jan 2027", "4 Jan – 9 Jan 2027" or "12 Oct 2026 – 9 Jan 2027" */

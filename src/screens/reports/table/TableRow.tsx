@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../../components/ListRow';
+import { Columns } from '../../../components/Columns';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useLayout } from '../../../hooks/useLayout';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { radii, sizes, spacing, type Tone, useTheme } from '../../../theme';
 import { tableStyles } from './tableStyles';
 import type { RowSummary, TableColumn } from './types';
 
@@ -16,91 +16,103 @@ interface TableRowProps<Row> {
   columns: TableColumn<Row>[];
 }
 
-export function TableRow<Row>(props: TableRowProps<Row>): ReactElement {
-  const { isTablet } = useLayout();
-  const { name, subtitle, leading, phoneDetails, phoneBadge, onPress } =
-    props.summary;
-  return isTablet ? (
-    <ColumnRow {...props} />
-  ) : (
-    <ListRow
-      title={name}
-      subtitle={subtitle}
-      leading={leading}
-      trailing={phoneBadge}
-      onPress={onPress}
-    >
-      {phoneDetails ? (
-        <Text variant="caption" color="secondaryText">
-          {phoneDetails}
-        </Text>
-      ) : null}
-    </ListRow>
-  );
+interface Cell {
+  key: string;
+  label: string;
+  text: string;
 }
 
-function ColumnRow<Row>({
+export function TableRow<Row>({
   row,
-  summary: { name, subtitle, leading, onPress },
+  summary,
   columns,
 }: TableRowProps<Row>): ReactElement {
   const { colors } = useTheme();
-  const formatCell = (column: TableColumn<Row>): string =>
-    column.formatValue(column.getValue(row));
-  const cellTexts = columns.map(
-    column => `${column.label} ${formatCell(column)}`,
-  );
-  const rowProps = {
-    'aria-label': [name, subtitle, ...cellTexts].filter(Boolean).join(', '),
-    style: [tableStyles.row, styles.row],
-  };
-  const cells = (
+  const { isTablet } = useLayout();
+  const { name, subtitle, subtitleTone, leading, phone, onPress } = summary;
+  const cells = columns.map(column => ({
+    ...column,
+    text: column.formatValue(column.getValue(row)),
+  }));
+  const label = [
+    name,
+    subtitle,
+    ...cells.map(cell => `${cell.label} ${cell.text}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  const content = (
     <>
-      <View style={[tableStyles.row, tableStyles.nameColumn]}>
-        {leading}
-        <View style={styles.names}>
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {subtitle}
+      <View style={tableStyles.row}>
+        <View style={[tableStyles.row, tableStyles.nameColumn]}>
+          {leading}
+          <View style={styles.names}>
+            <Text variant="label" numberOfLines={2}>
+              {name}
             </Text>
-          ) : null}
+            <Caption text={subtitle} tone={subtitleTone} />
+            {!isTablet && <Caption text={phone?.details} />}
+          </View>
         </View>
-      </View>
-      {columns.map(column => (
-        <View
-          key={column.key}
-          style={[tableStyles.cell, { flex: column.widthWeight }]}
-        >
-          {column.renderCell ? (
-            column.renderCell(row)
-          ) : (
-            <Text>{formatCell(column)}</Text>
+        {isTablet
+          ? cells.map(({ key, widthWeight, renderCell, text }) => (
+              <View key={key} style={[tableStyles.cell, { flex: widthWeight }]}>
+                {renderCell ? renderCell(row) : <Text>{text}</Text>}
+              </View>
+            ))
+          : phone?.badge}
+        <View style={tableStyles.chevronColumn}>
+          {onPress && (
+            <ChevronRight size={sizes.icon} color={colors.secondaryText} />
           )}
         </View>
-      ))}
-      <View style={tableStyles.chevronColumn}>
-        {onPress && (
-          <ChevronRight size={sizes.icon} color={colors.secondaryText} />
-        )}
       </View>
+      {!isTablet && !phone && <CellStrip cells={cells} />}
     </>
   );
 
   return onPress ? (
-    <Touchable {...rowProps} onPress={onPress}>
-      {cells}
+    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+      {content}
     </Touchable>
   ) : (
-    <View {...rowProps} accessible role="group">
-      {cells}
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+function Caption({ text, tone }: { text?: string; tone?: Tone }): ReactNode {
+  return text ? (
+    <Text variant="caption" color="secondaryText" tone={tone}>
+      {text}
+    </Text>
+  ) : null;
+}
+
+function CellStrip({ cells }: { cells: Cell[] }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.strip, { backgroundColor: colors.fill }]}>
+      <Columns>
+        {cells.map(({ key, label, text }) => (
+          <View key={key}>
+            <Text variant="label" align="center">
+              {text}
+            </Text>
+            <Text variant="badge" color="secondaryText" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Columns>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.md, gap: spacing.sm },
   names: { flex: 1 },
+  strip: { padding: spacing.sm, borderRadius: radii.control },
 });

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Performance } from '../../../services/api/schema';
 import type { Tone } from '../../../theme';
+import { formatScorePercent } from '../../../utils/scores';
 import { InlineMeter } from '../Meter';
-import { formatDecimalPercent } from '../reportFormats';
 import type { TableColumn } from './types';
 
 type PerformanceColumn = TableColumn<{ performance: Performance }>;
@@ -18,7 +18,7 @@ function buildMeterColumn(
     label,
     widthWeight: 2.2,
     getValue: row => row.performance[key],
-    formatValue: formatDecimalPercent,
+    formatValue: formatScorePercent,
     renderCell: row => (
       <InlineMeter label={label} percent={row.performance[key]} tone={tone} />
     ),

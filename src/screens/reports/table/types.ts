@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { Tone } from '../../../theme';
+
 export const NAME_KEY = 'name';
 
 /** A numeric column. Every table also has the name column, whose sort key is `NAME_KEY`. */
@@ -19,13 +21,13 @@ export interface TableSort<Key extends string = string> {
   isDescending: boolean;
 }
 
-/** A row's name cell, and the line and the badge that replace its columns on a phone. */
 export interface RowSummary {
   key: string;
   name: string;
   leading: ReactNode;
   subtitle?: string;
-  phoneDetails: string;
-  phoneBadge: ReactNode;
+  subtitleTone?: Tone;
+  /** Replaces the columns on a phone. Without it, they are listed below the name. */
+  phone?: { details: string; badge: ReactNode };
   onPress?: () => void;
 }
