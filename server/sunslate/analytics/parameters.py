@@ -11,6 +11,7 @@ from sunslate.schemas import Label, PageQuery, RequestModel
 
 MAX_DAY_COUNT = 731
 
+FilterLabel = Annotated[Label, Field(pattern=r"^[^\x00]*$")]
 ReportDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2200, 1, 1))]
 
 
@@ -37,8 +38,8 @@ class FilterOptionsQuery(RequestModel):
 
 
 class DashboardQuery(FilterOptionsQuery, PeriodQuery):
-    grade: Label = ""
-    subject: Label = ""
+    grade: FilterLabel = ""
+    subject: FilterLabel = ""
 
 
 class StudentReportQuery(PeriodQuery):
