@@ -6,10 +6,12 @@ from sqlalchemy import select
 
 from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.assessments import create_assessments
+from dev.server.demo.history import create_history
 from dev.server.demo.lessons import create_lessons
 from dev.server.demo.schools import create_school_group
 from dev.server.demo.sharing import share_plans
 from dev.server.demo.whiteboards import create_whiteboard_session
+from sunslate.analytics.rollups import rebuild_rollups
 from sunslate.auth.models import User
 from sunslate.extensions import db
 
@@ -24,4 +26,6 @@ def load_demo_data_once() -> None:
     create_assessments(random, demo_classes)
     share_plans(demo_classes)
     create_whiteboard_session(random, demo_classes[0])
+    create_history(random, demo_classes)
+    rebuild_rollups()
     db.session.commit()

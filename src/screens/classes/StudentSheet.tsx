@@ -14,6 +14,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useStudentDueActivities } from '../../hooks/queries/useAssignments';
 import type { ClassSummary, MembershipName } from '../../services/api/schema';
 import { getDueActivityKey } from '../home/DueActivityRow';
+import { StudentReportButton } from '../insights/StudentReportButton';
 
 interface StudentSheetProps {
   schoolClass: ClassSummary;
@@ -36,6 +37,13 @@ export function StudentSheet({
       onClose={onClose}
       title={student.displayName}
       subtitle={t('classes.student.incomplete', { name: schoolClass.name })}
+      footer={
+        <StudentReportButton
+          studentId={student.id}
+          classId={schoolClass.id}
+          onNavigate={onClose}
+        />
+      }
     >
       <QueryBoundary
         isCompact

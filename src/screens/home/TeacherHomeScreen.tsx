@@ -11,6 +11,7 @@ import { getFirstName, joinDetails } from '../../utils/format';
 import { GradingQueueSection } from '../gradebook/GradingQueueSection';
 import { NewPlanButton } from '../plans/NewPlanButton';
 import { RecentPlansSection } from '../plans/RecentPlansSection';
+import { NextClassReadiness } from '../readiness/NextClassReadiness';
 import { LiveSessionsSection } from '../whiteboard/LiveSessionsSection';
 import { TodayClassesSection } from './TodayClassesSection';
 
@@ -19,6 +20,12 @@ export function TeacherHomeScreen(): ReactElement {
   const { displayName, school } = useMembership();
   const { isTablet } = useLayout();
   const dates = useDateFormatter();
+  const actionSections = (
+    <>
+      <GradingQueueSection />
+      <NextClassReadiness />
+    </>
+  );
 
   return (
     <TabScreen
@@ -38,11 +45,11 @@ export function TeacherHomeScreen(): ReactElement {
             <>
               <LiveSessionsSection />
               <TodayClassesSection />
-              {!isTablet && <GradingQueueSection />}
+              {!isTablet && actionSections}
               <RecentPlansSection />
             </>
           }
-          end={isTablet && <GradingQueueSection />}
+          end={isTablet && actionSections}
         />
       </ScreenScrollView>
     </TabScreen>
