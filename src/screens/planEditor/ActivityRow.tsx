@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ActivityTile } from '../../components/ActivityTile';
@@ -13,6 +13,7 @@ import { UploadProgress } from '../../components/MediaField/UploadProgress';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { formatDuration, joinDetails } from '../../utils/format';
 import {
@@ -21,8 +22,6 @@ import {
   isActivityBlank,
 } from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
-
-const TRAILING_BADGE_MIN_WIDTH = 800;
 
 interface ActivityRowProps {
   editor: PlanEditorState;
@@ -38,7 +37,7 @@ export function ActivityRow({
   onOpen,
 }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useWindowDimensions().width >= TRAILING_BADGE_MIN_WIDTH;
+  const { isWide } = useLayout();
   const removeDialog = useDisclosure();
   const { id, type, phase, durationSec } = activity;
   const title = activity.title || t('planEditor.untitledActivity');

@@ -25,9 +25,9 @@ export function ActivityTypeGrid({
   onSelect: (type: ActivityType) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   return (
-    <Grid minColumnWidth={isTablet ? 180 : 150}>
+    <Grid minColumnWidth={isWide ? 180 : 150}>
       {ACTIVITY_TYPES.map(type => (
         <Card key={type} onPress={() => onSelect(type)} style={styles.card}>
           <ActivityTile type={type} />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AutosaveDialogs } from '../../components/AutosaveDialogs';
 import { Banner } from '../../components/Banner';
-import { Panes } from '../../components/Panes';
 import { SaveStatus } from '../../components/SaveStatus';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -15,6 +14,7 @@ import { AssignPlanSheet } from '../assign/AssignPlanSheet';
 import { SharePlanSheet } from '../planSharing/SharePlanSheet';
 import { ActivitiesPane } from './ActivitiesPane';
 import { ActivitySheet } from './ActivitySheet';
+import { EditorPanes } from './EditorPanes';
 import { PlanDetailsCard } from './PlanDetailsCard';
 import type { ActivityDraft } from './planDraft';
 import { PlanEditorActions } from './PlanEditorActions';
@@ -22,8 +22,6 @@ import { PlanErrorBanner } from './PlanErrorBanner';
 import { PublishSheet } from './PublishSheet';
 import { usePlanEditor } from './usePlanEditor';
 import { usePublishStep } from './usePublishStep';
-
-export const DETAILS_PANE_FRACTION = 0.38;
 
 interface PlanEditorProps {
   planId: string;
@@ -73,10 +71,9 @@ export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
             message={t('planEditor.liveEditsNotice')}
           />
         )}
-        <Panes
-          startFraction={DETAILS_PANE_FRACTION}
-          start={<PlanDetailsCard editor={editor} />}
-          end={
+        <EditorPanes
+          details={<PlanDetailsCard editor={editor} />}
+          activities={
             <ActivitiesPane
               editor={editor}
               onOpenActivity={setSelectedActivity}

@@ -30,7 +30,7 @@ export function PlanEditorActions({
 }: PlanEditorActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const isPublished = editor.saved?.status === 'published';
 
   function runAfterSave(action: (plan: PlanDetail) => void): void {
@@ -74,7 +74,7 @@ export function PlanEditorActions({
   return (
     <View style={styles.row}>
       {secondaryActions.map(action =>
-        isTablet ? (
+        isWide ? (
           <Button key={action.label} variant="secondary" {...action} />
         ) : (
           <IconButton key={action.label} {...action} />

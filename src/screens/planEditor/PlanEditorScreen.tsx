@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import { Card } from '../../components/Card';
-import { Panes } from '../../components/Panes';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView, StackScreen } from '../../components/Screen';
 import {
@@ -16,7 +15,8 @@ import type { MainScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
 import { PlanPreview } from '../planPreview/PlanPreview';
 import { isPlanEditable } from '../plans/isPlanEditable';
-import { DETAILS_PANE_FRACTION, PlanEditor } from './PlanEditor';
+import { EditorPanes } from './EditorPanes';
+import { PlanEditor } from './PlanEditor';
 import { useStoredPlanDrafts } from './usePlanAutosave';
 
 function PlanEditorSkeleton(): ReactElement {
@@ -29,13 +29,7 @@ function PlanEditorSkeleton(): ReactElement {
       </Card>
     </Skeleton>
   );
-  return (
-    <Panes
-      startFraction={DETAILS_PANE_FRACTION}
-      start={details}
-      end={<ListSkeleton />}
-    />
-  );
+  return <EditorPanes details={details} activities={<ListSkeleton />} />;
 }
 
 export function PlanEditorScreen({

@@ -1,7 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -11,6 +11,7 @@ import type {
   PlanShareChange,
   PlanShareDetail,
 } from '../../services/api/schema';
+import { spacing } from '../../theme';
 import { ColleagueRow } from './ColleagueRow';
 
 interface ColleagueListProps {
@@ -62,6 +63,7 @@ export function ColleagueList({
             />
           )}
           ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={
             <EmptyState
               isCompact
@@ -84,3 +86,7 @@ export function ColleagueList({
     </QueryBoundary>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.sm },
+});

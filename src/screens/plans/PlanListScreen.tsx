@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipTabs } from '../../components/ChipTabs';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useLayout } from '../../hooks/useLayout';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { PlanScope } from '../../services/api/schema';
 import { spacing } from '../../theme';
@@ -16,12 +17,11 @@ import { PlanList } from './PlanList';
 import { UnsavedPlans } from './UnsavedPlans';
 
 const TAB_SCOPES: PlanScope[] = ['mine', 'shared', 'library'];
-const SINGLE_ROW_MIN_WIDTH = 960;
 
 export function PlanListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
+  const { isWide } = useLayout();
   const [scope, setScope] = useState<PlanScope>('mine');
   const { search, fieldProps } = useSearchText();
 
