@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import moment from 'moment';
 
 export const MEGABYTE = 1024 * 1024;
 
@@ -15,6 +16,12 @@ export function formatDuration(durationSec: number): string {
   return durationSec < 60
     ? i18next.t('common.seconds', { count: Math.round(durationSec) })
     : i18next.t('common.minutes', { count: Math.round(durationSec / 60) });
+}
+
+/** "4:05", or "1:04:05" from an hour. */
+export function formatClock(durationSec: number): string {
+  const time = moment.utc(Math.max(0, durationSec) * 1000);
+  return time.format(time.hours() > 0 ? 'H:mm:ss' : 'm:ss');
 }
 
 /** Joins the non-empty `parts` with middle dots. */

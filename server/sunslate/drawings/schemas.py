@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, model_validator
 
+from sunslate.media.schemas import Media
 from sunslate.schemas import RequestModel, ResponseModel
 
 MAX_STROKE_POINT_COUNT = 2000
@@ -79,10 +80,15 @@ class ImageFrame(RelayedModel):
     height: Coordinate
 
 
+class PageImage(Media):
+    """`Media` that is also read back, from the writer and from the operation log."""
+
+    model_config = ConfigDict(validate_by_alias=True)
+
+
 class Drawing(ResponseModel):
     strokes: list[Stroke]
-    image_id: UUID | None
-    image_url: str | None
+    image: PageImage | None
     image_frame: ImageFrame | None
 
 

@@ -1,3 +1,4 @@
+from sunslate.drawings.schemas import PageImage
 from sunslate.errors import InvalidInputError
 from sunslate.media.models import MediaKind
 from sunslate.plans.access import get_attachable_media
@@ -46,10 +47,9 @@ def relay_operation(sid: str, operation: protocol.Operation) -> None:
 
 @register_socket_event("image:change", protocol.ImageChange)
 def relay_image_change(sid: str, change: protocol.ImageChange) -> None:
-    change.image_url = None
-    if change.image_id:
-        image = get_attachable_media(get_socket_membership(sid), change.image_id)
+    if change.image:
+        image = get_attachable_media(get_socket_membership(sid), change.image.id)
         if image.kind is not MediaKind.IMAGE:
-            raise InvalidInputError("unsupported_media_type", f"imageId is of kind {image.kind}")
-        change.image_url = image.url
+            raise InvalidInputError("unsupported_media_type", f"image is of kind {image.kind}")
+        change.image = PageImage.model_validate(image)
     relay_operation(sid, change)

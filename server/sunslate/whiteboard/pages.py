@@ -59,7 +59,7 @@ def edit_page(
         case protocol.StrokeRemoval():
             removed_ids = set(operation.stroke_ids)
             page.strokes = [stroke for stroke in page.strokes if stroke["id"] not in removed_ids]
-        case protocol.ImageChange(image_id=image_id, image_frame=frame):
-            page.image = db.session.get(MediaFile, image_id) if image_id else None
+        case protocol.ImageChange(image=image, image_frame=frame):
+            page.image = db.session.get(MediaFile, image.id) if image else None
             page.image_frame = frame.model_dump() if frame and page.image else None
     page.has_content = bool(page.strokes or page.image)

@@ -8,6 +8,7 @@ from pydantic import Field, model_validator
 from sunslate.drawings.schemas import (
     MAX_STROKE_POINT_COUNT,
     ImageFrame,
+    PageImage,
     RelayedModel,
     Stroke,
     StrokeId,
@@ -40,19 +41,18 @@ class StrokeRemoval(RelayedModel):
 
 
 class ImageChange(RelayedModel):
-    """Sets, moves or removes a page's image. The server replaces `imageUrl` with its own."""
+    """Sets, moves or removes a page's image. Of `image`, the server trusts only `id`."""
 
     type: Literal["image:change"]
     sequence: SequenceNumber
     page_index: PageIndex
-    image_id: UUID | None
-    image_url: str | None = Field(max_length=2000)
+    image: PageImage | None
     image_frame: ImageFrame | None
 
     @model_validator(mode="after")
     def require_frame_with_image(self) -> Self:
-        if (self.image_id is None) != (self.image_frame is None):
-            raise ValueError("imageId and imageFrame must both be set or both be null")
+        if (self.image is None) != (self.image_frame is None):
+            raise ValueError("image and imageFrame must both be set or both be null")
         return self
 
 

@@ -59,6 +59,7 @@ class WhiteboardPageDetail(Drawing):
     id: UUID
     session_id: UUID
     index: int
+    image_url: str | None
     saved_to_plan: bool
 
 

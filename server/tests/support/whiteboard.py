@@ -1,6 +1,7 @@
 """Whiteboard records and payloads. Keyword arguments override their fields."""
 
 from sunslate.clock import get_current_time
+from sunslate.media.schemas import Media
 from sunslate.whiteboard.models import (
     Poll,
     PollKind,
@@ -35,6 +36,17 @@ def build_addition(sequence, page_index=0, **stroke_overrides):
         "sequence": sequence,
         "pageIndex": page_index,
         "strokes": [build_stroke(sequence, **stroke_overrides)],
+    }
+
+
+def build_image_change(media_file):
+    image = {**Media.model_validate(media_file).model_dump(mode="json"), "url": "untrusted"}
+    return {
+        "type": "image:change",
+        "sequence": 1,
+        "pageIndex": 0,
+        "image": image,
+        "imageFrame": IMAGE_FRAME,
     }
 
 

@@ -10,7 +10,7 @@ from tests.support.factories import (
     create_school,
     create_session_token,
 )
-from tests.support.whiteboard import IMAGE_FRAME, build_addition
+from tests.support.whiteboard import build_addition, build_image_change
 
 INVALID_EVENTS = {
     "no payload": ("stroke:add", None),
@@ -28,17 +28,6 @@ INVALID_EVENTS = {
     "shape tool without a shape": ("stroke:add", build_addition(1, tool="shape")),
     "page beyond the limit": ("stroke:add", build_addition(1, page_index=50)),
 }
-
-
-def build_image_change(media_file):
-    return {
-        "type": "image:change",
-        "sequence": 1,
-        "pageIndex": 0,
-        "imageId": str(media_file.id),
-        "imageUrl": "unchecked",
-        "imageFrame": IMAGE_FRAME,
-    }
 
 
 def request_join(connect_socket, membership, session, **overrides):
@@ -115,7 +104,7 @@ def test_image_reaches_students_with_the_servers_signed_url(writer, student_devi
 
     writer.send_operation(build_image_change(image))
 
-    assert student_device.socket.wait_for_event("image:change")["imageUrl"] == image.url
+    assert student_device.socket.wait_for_event("image:change")["image"]["url"] == image.url
 
 
 def test_image_of_another_teacher_is_refused(writer, school):

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Drawing, Stroke, StrokeTool } from '../../services/api/schema';
 import { getFrameStyle } from './imageStyle';
 import { PageSvg } from './PageSvg';
 import { getPathProps } from './pathProps';
+import { StoredImage } from './StoredImage';
 import { getStrokePath } from './strokePath';
 import { TextStroke } from './TextStroke';
 
@@ -30,19 +31,17 @@ export const DrawingView = memo(function DrawingView({
   drawing,
   width,
 }: DrawingViewProps) {
-  const { strokes, imageUrl, imageFrame } = drawing;
+  const { strokes, image, imageFrame } = drawing;
   const filterStrokes = (...tools: StrokeTool[]): Stroke[] =>
     strokes.filter(stroke => tools.includes(stroke.tool));
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.drawing]}>
-      {imageUrl && imageFrame ? (
-        <Image
-          source={{ uri: imageUrl }}
-          resizeMode="contain"
-          style={getFrameStyle(imageFrame)}
-        />
-      ) : null}
+      {image && imageFrame && (
+        <View style={getFrameStyle(imageFrame)}>
+          <StoredImage key={image.id} image={image} />
+        </View>
+      )}
       <PageSvg>
         {filterStrokes('highlighter').map(renderPath)}
         {filterStrokes('pen', 'shape').map(renderPath)}

@@ -16,14 +16,19 @@ function joinPoints(points: Point[]): string {
   return points.map(({ x, y }) => formatPoint(x, y)).join(' ');
 }
 
-/** Returns a curve through the midpoints of the segments between `points`. One point is a dot. */
-export function buildSmoothPath(points: Point[]): string {
+/** Returns the first of `points`, then curves through the midpoints of the segments between them. */
+function joinWithCurves(points: Point[]): string {
   'worklet';
   const curves = points.map(({ x, y }, index) => {
     const next = points[index + 1] ?? { x, y };
     return `Q${formatPoint(x, y)} ${formatPoint((x + next.x) / 2, (y + next.y) / 2)}`;
   });
-  return `M${joinPoints(points.slice(0, 1))}${curves.join('')}`;
+  return joinPoints(points.slice(0, 1)) + curves.join('');
+}
+
+export function buildSmoothPath(points: Point[]): string {
+  'worklet';
+  return `M${joinWithCurves(points)}`;
 }
 
 /** Approximates perfect-freehand's outline, since a worklet cannot call that library. */
@@ -45,7 +50,7 @@ export function buildDraftOutline(samples: Sample[], width: number): string {
   // SVG enlarges an arc's radius to reach its end point, which makes each cap a semicircle.
   const buildCap = (edge: Point[]): string =>
     `A.1 .1 0 0 1 ${joinPoints(edge.slice(0, 1))}`;
-  return `M${joinPoints(leftEdge)}${buildCap(rightEdge)}L${joinPoints(rightEdge)}${buildCap(leftEdge)}Z`;
+  return `M${joinWithCurves(leftEdge)}${buildCap(rightEdge)}L${joinWithCurves(rightEdge)}${buildCap(leftEdge)}Z`;
 }
 
 /** Returns the centre line of a highlighter stroke or a shape. */

@@ -1,20 +1,12 @@
 import Slider from '@react-native-community/slider';
-import moment from 'moment';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, useTheme } from '../../theme';
+import { formatClock } from '../../utils/format';
 import { Text } from '../Text';
 import type { Playback } from './usePlayback';
-
-const HOUR_SEC = 3600;
-
-function formatPosition(positionSec: number): string {
-  return moment
-    .utc(positionSec * 1000)
-    .format(positionSec < HOUR_SEC ? 'm:ss' : 'H:mm:ss');
-}
 
 export function SeekBar({
   playback: { positionSec, durationSec, seekTo },
@@ -25,7 +17,7 @@ export function SeekBar({
   const { colors } = useTheme();
   const [draggedSec, setDraggedSec] = useState<number>();
   const shownSec = draggedSec ?? positionSec;
-  const timeText = `${formatPosition(shownSec)} / ${formatPosition(durationSec)}`;
+  const timeText = `${formatClock(shownSec)} / ${formatClock(durationSec)}`;
 
   return (
     <View style={styles.bar}>

@@ -14,7 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { PAGE_ASPECT_RATIO } from '../../services/whiteboard/geometry';
-import { radii, shadows, spacing } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { pageColors } from '../../theme/whiteboard';
 import { IconButton } from '../IconButton';
 import { type PointerHandlers, usePageGestures } from './usePageGestures';
@@ -43,6 +43,7 @@ export function ZoomablePage({
   pointerHandlers,
 }: ZoomablePageProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [container, setContainer] = useState<Size>({ width: 0, height: 0 });
   const [settledZoom, setSettledZoom] = useState(1);
   const viewport = useSharedValue(FITTED_VIEWPORT);
@@ -90,12 +91,17 @@ export function ZoomablePage({
           collapsable={false}
           style={[StyleSheet.absoluteFill, styles.centred]}
         >
-          <Animated.View style={[styles.shadow, viewportStyle]}>
+          <Animated.View style={[styles.untouchable, viewportStyle]}>
             <View
               accessible
               role="img"
               aria-label={label}
-              style={[styles.page, styles.centred, getPageSize(width)]}
+              style={[
+                styles.page,
+                styles.centred,
+                getPageSize(width),
+                { borderColor: colors.border },
+              ]}
             >
               {width > 0 && (
                 <View
@@ -131,13 +137,10 @@ function getPageSize(width: number): Size {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', borderRadius: radii.control },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  shadow: {
-    pointerEvents: 'none',
-    borderRadius: radii.control,
-    boxShadow: shadows.floating,
-  },
+  untouchable: { pointerEvents: 'none' },
   page: {
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radii.control,
     backgroundColor: pageColors.background,
   },

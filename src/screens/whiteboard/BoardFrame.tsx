@@ -27,6 +27,7 @@ interface BoardFrameProps {
   mainAction?: ReactNode;
   actions?: ReactNode;
   tools?: ReactNode;
+  toolOptions?: ReactNode;
   pageControls: ReactNode;
   /** Shown below the page in an upright window, and beside it otherwise. */
   poll: ReactNode;
@@ -42,6 +43,7 @@ export function BoardFrame({
   mainAction,
   actions,
   tools,
+  toolOptions,
   pageControls,
   poll,
   thumbnails,
@@ -123,6 +125,7 @@ export function BoardFrame({
         ) : (
           isUpright && thumbnails
         )}
+        {toolOptions}
       </View>
       {isSideways ? (
         <ScrollView style={styles.rail} contentContainerStyle={styles.stack}>

@@ -2,8 +2,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import type { WhiteboardSummary } from '../../services/api/schema';
-import { formatClock } from './formatClock';
+import { formatClock, joinDetails } from '../../utils/format';
 
 const CLOCK_INTERVAL_MS = 1000;
 
@@ -12,6 +13,7 @@ export function BoardTitle({
 }: {
   session: WhiteboardSummary;
 }): ReactElement {
+  const { isTablet } = useLayout();
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
@@ -24,8 +26,11 @@ export function BoardTitle({
       <Text role="heading" variant="heading" numberOfLines={1}>
         {session.schoolClass.name}
       </Text>
-      <Text variant="caption" color="secondaryText">
-        {formatClock(nowMs - Date.parse(session.startedAt))}
+      <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        {joinDetails(
+          formatClock((nowMs - Date.parse(session.startedAt)) / 1000),
+          isTablet && session.title,
+        )}
       </Text>
     </View>
   );

@@ -43,15 +43,16 @@ export function PageNavigator({
         total: pages.length,
       })}
       onPress={sheet.open}
-      style={[styles.counter, isSideways && styles.counterRow]}
+      style={styles.counter}
     >
-      <Text variant="label">{`${pageIndex + 1} / ${pages.length}`}</Text>
+      <Text
+        variant={isSideways ? 'smallLabel' : 'label'}
+      >{`${pageIndex + 1} / ${pages.length}`}</Text>
     </Touchable>
   );
 
   return (
     <ToolPanel>
-      {isSideways && counter}
       <IconButton
         variant="plain"
         icon={ChevronLeft}
@@ -67,6 +68,7 @@ export function PageNavigator({
         isDisabled={pageIndex === pages.length - 1}
         onPress={() => onSelectPage(pageIndex + 1)}
       />
+      {isSideways && counter}
       {children}
       <Sheet
         isOpen={sheet.isOpen}
@@ -96,5 +98,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  counterRow: { width: '100%' },
 });

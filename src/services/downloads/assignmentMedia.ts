@@ -4,7 +4,9 @@ import type { Media, StudentAssignment } from '../api/schema';
 export function listAssignmentMedia({
   activities,
 }: StudentAssignment): Media[] {
-  const mediaFiles = activities.flatMap(({ media }) => media ?? []);
+  const mediaFiles = activities.flatMap(
+    ({ media, snapshot }) => media ?? snapshot?.image ?? [],
+  );
   return [...new Map(mediaFiles.map(media => [media.id, media])).values()];
 }
 

@@ -5,8 +5,7 @@ export const MAX_PAGE_COUNT = 50;
 
 export const EMPTY_PAGE: Drawing = {
   strokes: [],
-  imageId: null,
-  imageUrl: null,
+  image: null,
   imageFrame: null,
 };
 
@@ -41,7 +40,7 @@ export function getPage(board: Board, pageIndex = board.currentPage): Drawing {
 }
 
 export function hasContent(page: Drawing): boolean {
-  return page.strokes.length > 0 || page.imageId !== null;
+  return page.strokes.length > 0 || page.image !== null;
 }
 
 export function applyOperation(board: Board, operation: Operation): Board {
@@ -81,8 +80,8 @@ function editPage(page: Drawing, operation: Operation): Drawing {
       };
     }
     case 'image:change': {
-      const { imageId, imageUrl, imageFrame } = operation;
-      return { ...page, imageId, imageUrl, imageFrame };
+      const { image, imageFrame } = operation;
+      return { ...page, image, imageFrame };
     }
     default:
       return page;

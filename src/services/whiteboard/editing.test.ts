@@ -1,3 +1,4 @@
+import { buildMedia } from '../../../test/builders/plans';
 import { buildStroke } from '../../../test/builders/whiteboards';
 import { applyOperation, EMPTY_BOARD, EMPTY_PAGE } from './board';
 import { isStrokeTouched } from './hitTesting';
@@ -18,8 +19,7 @@ describe('PageEditor', () => {
     const { editor } = createEditor();
     const page = {
       strokes: [buildStroke()],
-      imageId: 'image-1',
-      imageUrl: 'url',
+      image: buildMedia(),
       imageFrame: { x: 0, y: 0, width: 1, height: 1 },
     };
     editor.changePage(page);

@@ -41,13 +41,12 @@ export function listPageEdits(
   for (const strokes of splitIntoChunks(addedStrokes, MAX_ADDED_STROKE_COUNT)) {
     edits.push({ type: 'stroke:add', pageIndex, strokes });
   }
-  const { imageId, imageUrl, imageFrame } = target;
-  if (imageId !== current.imageId || imageFrame !== current.imageFrame) {
+  const { image, imageFrame } = target;
+  if (image !== current.image || imageFrame !== current.imageFrame) {
     edits.push({
       type: 'image:change',
       pageIndex,
-      imageId,
-      imageUrl,
+      image,
       imageFrame,
     });
   }

@@ -26,14 +26,17 @@ const DRAFT_START = {
   style: { tool: 'pen', color: '#000000', width: 6 },
 } as const;
 
-const advanceTime = (durationMs = 0) =>
-  jest.advanceTimersByTimeAsync(durationMs);
+/** Delivers a pending `connect` event first, so that the promises that it starts settle too. */
+function advanceTime(durationMs = 0) {
+  jest.runAllTicks();
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
 
 async function openConnection<Connection extends BoardConnection>(
   connection: Connection,
 ) {
   connection.open();
-  await advanceTime(BATCH_INTERVAL_MS);
+  await advanceTime();
   return connection;
 }
 

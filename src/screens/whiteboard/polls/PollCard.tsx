@@ -27,7 +27,7 @@ export function PollCard({
   const voteCount = counts?.reduce((sum, count) => sum + count, 0) ?? 0;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <TitleBlock
           title={t('whiteboard.poll.title')}
@@ -65,6 +65,7 @@ export function PollCard({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   number: { minWidth: spacing.xl },
   word: { width: '28%' },

@@ -1,9 +1,10 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/Chip';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { useChangePoll } from '../../../hooks/queries/usePolls';
 import type { PollDetail } from '../../../services/api/schema';
 import { BoardConnection } from '../../../services/whiteboard/BoardConnection';
@@ -30,11 +31,14 @@ export function TeacherPollCard({
   return (
     <PollCard poll={poll} action={endButton}>
       <ErrorBanner error={change.error} />
-      <SwitchRow
-        title={t('whiteboard.poll.share')}
-        subtitle={t('whiteboard.poll.shareHint')}
-        isOn={poll.isShared}
-        onChange={isShared => change.mutate({ isOpen: true, isShared })}
+      <Chip
+        role="switch"
+        icon={poll.isShared ? Eye : EyeOff}
+        label={t('whiteboard.poll.share')}
+        isSelected={poll.isShared}
+        onPress={() =>
+          change.mutate({ isOpen: true, isShared: !poll.isShared })
+        }
       />
     </PollCard>
   );

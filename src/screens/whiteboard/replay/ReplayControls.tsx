@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -8,9 +9,8 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
-import { spacing } from '../../../theme';
-import { formatClock } from '../formatClock';
-import { Scrubber } from './Scrubber';
+import { sizes, spacing, useTheme } from '../../../theme';
+import { formatClock } from '../../../utils/format';
 import type { Playback } from './usePlayback';
 
 export function ReplayControls({
@@ -20,6 +20,8 @@ export function ReplayControls({
 }): ReactElement {
   const { t } = useTranslation();
   const { durationMs, positionMs, isPlaying, speed } = playback;
+  const { colors } = useTheme();
+  const timeText = `${formatClock(positionMs / 1000)} / ${formatClock(durationMs / 1000)}`;
   const playLabel = t(
     positionMs < durationMs
       ? 'whiteboard.replay.play'
@@ -28,7 +30,18 @@ export function ReplayControls({
 
   return (
     <Card style={styles.card}>
-      <Scrubber playback={playback} />
+      <Slider
+        aria-label={t('whiteboard.replay.position')}
+        aria-valuetext={timeText}
+        value={positionMs}
+        maximumValue={durationMs}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.controlBorder}
+        thumbTintColor={colors.primary}
+        tapToSeek
+        style={styles.slider}
+        onValueChange={playback.seekTo}
+      />
       <View style={styles.row}>
         <Button
           variant="accent"
@@ -42,7 +55,7 @@ export function ReplayControls({
           align="center"
           style={styles.time}
         >
-          {`${formatClock(positionMs)} / ${formatClock(durationMs)}`}
+          {timeText}
         </Text>
         <Chip label={`${speed}×`} onPress={playback.cycleSpeed} />
       </View>
@@ -53,5 +66,6 @@ export function ReplayControls({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.md, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  slider: { height: sizes.touchTarget },
   time: { flex: 1 },
 });

@@ -196,9 +196,7 @@ describe('replay', () => {
   it('hides the later strokes when the scrubber moves back', async () => {
     await openReplay();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
-    });
+    fireEvent(screen.getByLabelText('Replay position'), 'valueChange', 500);
 
     expect(screen.queryByText('c = 5')).toBeNull();
   });

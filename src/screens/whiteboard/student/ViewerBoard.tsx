@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { DrawingView } from '../../../components/DrawingView';
 import { EmptyState } from '../../../components/EmptyState';
+import { LeaveDialog } from '../../../components/LeaveDialog';
 import { Text } from '../../../components/Text';
 import { ZoomablePage } from '../../../components/ZoomablePage';
 import { useMembership } from '../../../hooks/useSession';
@@ -18,7 +19,6 @@ import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { BoardFrame } from '../BoardFrame';
 import { BoardMessage } from '../BoardMessage';
-import { LeaveDialog } from '../LeaveDialog';
 import { PageNavigator } from '../PageNavigator';
 import { PageStrip } from '../PageStrip';
 import { PollCard } from '../polls/PollCard';
@@ -99,7 +99,15 @@ export function ViewerBoard({
           <Poll key={openPoll.id} connection={viewer} poll={openPoll} />
         )
       }
-      thumbnails={!board.isScrollLocked && <PageStrip {...pageSelection} />}
+      thumbnails={
+        board.isScrollLocked ? (
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('whiteboard.zoomHint')}
+          </Text>
+        ) : (
+          <PageStrip {...pageSelection} />
+        )
+      }
     >
       <ZoomablePage key={pageIndex} label={t('whiteboard.title')}>
         {width => (
@@ -109,7 +117,12 @@ export function ViewerBoard({
           </>
         )}
       </ZoomablePage>
-      <LeaveDialog message={t('whiteboard.leave.viewerMessage')} />
+      <LeaveDialog
+        isEnabled
+        title={t('whiteboard.leave.title')}
+        message={t('whiteboard.leave.viewerMessage')}
+        stayLabel={t('whiteboard.leave.stay')}
+      />
     </BoardFrame>
   );
 }

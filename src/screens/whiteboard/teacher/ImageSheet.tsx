@@ -27,15 +27,14 @@ export function ImageSheet({
   onClose,
 }: ImageSheetProps): ReactElement {
   const { t } = useTranslation();
-  const hasImage = editor.getCurrentPage().imageId !== null;
+  const hasImage = editor.getCurrentPage().image !== null;
   const measurement = useMutation({ mutationFn: measureImage });
 
   function insertImage(_uploadId: string, media: Media): void {
     measurement.mutate(media.url, {
       onSuccess: size => {
         editor.changePage({
-          imageId: media.id,
-          imageUrl: media.url,
+          image: media,
           imageFrame: createImageFrame(size),
         });
         onInserted();
@@ -44,7 +43,7 @@ export function ImageSheet({
   }
 
   function removeImage(): void {
-    editor.changePage({ imageId: null, imageUrl: null, imageFrame: null });
+    editor.changePage({ image: null, imageFrame: null });
     onClose();
   }
 

@@ -12,6 +12,7 @@ import { hasContent } from '../../../services/whiteboard/board';
 import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
 import { showToast } from '../../../store/toastStore';
 import { boardSizes } from '../../../theme/whiteboard';
+import { toggleItem } from '../../../utils/toggleItem';
 import { PageThumbnail } from '../PageThumbnail';
 import { PlanChoice } from './PlanChoice';
 
@@ -42,14 +43,6 @@ export function SaveToPlanSheet({
       index,
       title: t('whiteboard.save.activityTitle', { name, number: index + 1 }),
     }));
-
-  function togglePage(index: number): void {
-    setSelectedIndexes(
-      selectedIndexes.includes(index)
-        ? selectedIndexes.filter(other => other !== index)
-        : [...selectedIndexes, index],
-    );
-  }
 
   function reportSuccess(plan: PlanDetail): void {
     showToast(
@@ -99,7 +92,9 @@ export function SaveToPlanSheet({
             page={board.pages[index]}
             index={index}
             isSelected={selectedIndexes.includes(index)}
-            onPress={() => togglePage(index)}
+            onPress={() =>
+              setSelectedIndexes(toggleItem(selectedIndexes, index))
+            }
           />
         ))}
       </Grid>

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
 import { getFrameStyle } from '../../../components/DrawingView/imageStyle';
-import type { ImageFrame } from '../../../services/api/schema';
+import { StoredImage } from '../../../components/DrawingView/StoredImage';
+import type { ImageFrame, Media } from '../../../services/api/schema';
 import { radii, sizes } from '../../../theme';
 import { pageColors } from '../../../theme/whiteboard';
 
 interface SelectedImageProps {
-  url: string;
+  image: Media;
   frame: SharedValue<ImageFrame | null>;
 }
 
 /** A page's image with the outline and the corner handle that show it can be moved and resized. */
 export function SelectedImage({
-  url,
+  image,
   frame,
 }: SelectedImageProps): ReactElement {
   const frameStyle = useAnimatedStyle(() =>
@@ -25,11 +26,7 @@ export function SelectedImage({
   );
   return (
     <Animated.View style={frameStyle}>
-      <Image
-        source={{ uri: url }}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <StoredImage key={image.id} image={image} />
       <View style={[StyleSheet.absoluteFill, styles.outline]} />
       <View style={[styles.outline, styles.handle]} />
     </Animated.View>

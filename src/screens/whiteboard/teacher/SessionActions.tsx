@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   presence: { marginRight: 'auto' },
-  presenceRow: { width: '100%' },
+  presenceRow: { width: '100%', alignItems: 'center' },
 });

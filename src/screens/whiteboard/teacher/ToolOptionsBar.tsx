@@ -35,7 +35,7 @@ const DOT_DIAMETERS: Record<WidthName, number> = {
   thick: 18,
 };
 
-/** Floats over the bottom of the page. */
+/** Floats over the bottom of its parent. */
 export function ToolOptionsBar({
   settings,
   onChangeSettings,
@@ -43,6 +43,7 @@ export function ToolOptionsBar({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isSideways } = useBoardLayout();
+  const PenOnlySwitch = isSideways ? IconButton : Chip;
 
   return (
     <View style={styles.bar}>
@@ -80,7 +81,7 @@ export function ToolOptionsBar({
           />
         ))}
       </ToolPanel>
-      <Chip
+      <PenOnlySwitch
         role="switch"
         icon={PenTool}
         label={t('whiteboard.tools.penOnly')}

@@ -52,7 +52,7 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
   function selectTool(tool: Tool): void {
     if (
       tool === 'image' &&
-      (settings.tool === 'image' || !writer.editor.getCurrentPage().imageId)
+      (settings.tool === 'image' || !writer.editor.getCurrentPage().image)
     ) {
       imageSheet.open();
       return;
@@ -114,6 +114,7 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
           />
         )
       }
+      toolOptions={optionsBar.isOpen && <ToolOptionsBar {...settingsProps} />}
       thumbnails={<PageStrip {...pageSelection} />}
     >
       <WriterCanvas
@@ -122,7 +123,6 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
         writer={writer}
         onPointerDown={optionsBar.close}
       />
-      {optionsBar.isOpen && <ToolOptionsBar {...settingsProps} />}
       {imageSheet.isOpen && (
         <ImageSheet
           editor={writer.editor}

@@ -67,7 +67,7 @@ export function WriterCanvas({
     return isAllowed && toolHandlers.onDown(pointer);
   }
 
-  const selectedImageUrl = tool === 'image' ? page.imageUrl : null;
+  const selectedImage = tool === 'image' ? page.image : null;
 
   return (
     <>
@@ -77,11 +77,11 @@ export function WriterCanvas({
       >
         {width => (
           <>
-            {selectedImageUrl !== null && (
-              <SelectedImage url={selectedImageUrl} frame={imageInput.frame} />
+            {selectedImage !== null && (
+              <SelectedImage image={selectedImage} frame={imageInput.frame} />
             )}
             <DrawingView
-              drawing={selectedImageUrl ? { ...page, imageFrame: null } : page}
+              drawing={selectedImage ? { ...page, imageFrame: null } : page}
               width={width}
             />
             <DraftLayer style={style} samples={draftSamples} />

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { LeaveDialog } from '../../../components/LeaveDialog';
 import {
   useContinueSession,
   useEndSession,
@@ -16,7 +17,6 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
 import { showToast } from '../../../store/toastStore';
 import { BoardMessage } from '../BoardMessage';
-import { LeaveDialog } from '../LeaveDialog';
 import { EndSessionSheet } from './EndSessionSheet';
 import { InterruptedState } from './InterruptedState';
 import type { BoardOpener } from './types';
@@ -88,9 +88,12 @@ export function WriterSession({
         session={writer.session}
         ending={ending}
       />
-      {!ending.isSuccess && (
-        <LeaveDialog message={t('whiteboard.leave.writerMessage')} />
-      )}
+      <LeaveDialog
+        isEnabled={!ending.isSuccess}
+        title={t('whiteboard.leave.title')}
+        message={t('whiteboard.leave.writerMessage')}
+        stayLabel={t('whiteboard.leave.stay')}
+      />
     </>
   );
 }
