@@ -9,6 +9,9 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 MAX_REQUEST_BYTES = 1024 * 1024
+# An unreachable host must not occupy a request's thread for the libraries' default timeouts.
+DATABASE_TIMEOUTS = {"connect_timeout": 10, "tcp_user_timeout": 10_000}
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 
 class Settings(BaseSettings):
@@ -31,6 +34,7 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "sunslate"
     additional_origins: list[str] = []
     trusted_proxy_count: int = 0
+    use_x_accel_redirect: bool = False
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     def build_public_url(self, path: str = "") -> str:
@@ -42,10 +46,17 @@ class Settings(BaseSettings):
             "SECRET_KEY": self.secret_key.get_secret_value(),
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": parse_database_url(self.database_url),
-            # Statement parameters include password hashes and answers, which must not be logged.
-            "SQLALCHEMY_ENGINE_OPTIONS": {"pool_pre_ping": True, "hide_parameters": True},
+            "SQLALCHEMY_ENGINE_OPTIONS": {
+                "connect_args": DATABASE_TIMEOUTS,
+                "pool_pre_ping": True,
+                # Parameters include password hashes and answers, which must not be logged.
+                "hide_parameters": True,
+            },
             "RATELIMIT_STORAGE_URI": self.redis_url,
-            "RATELIMIT_STORAGE_OPTIONS": {"key_prefix": f"{self.redis_key_prefix}:limits"},
+            "RATELIMIT_STORAGE_OPTIONS": {
+                "key_prefix": f"{self.redis_key_prefix}:limits",
+                **REDIS_TIMEOUTS,
+            },
             "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
             "MAIL_SERVER": self.mail_server,
             "MAIL_PORT": self.mail_port,

@@ -13,7 +13,7 @@ from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
 
-from sunslate.config import Settings
+from sunslate.config import REDIS_TIMEOUTS, Settings
 from sunslate.orm import Base
 
 AsyncMode = Literal["threading", "gevent"]
@@ -40,7 +40,7 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
     limiter.init_app(app)
     mailer.init_app(app)
     Babel(app)
-    app.extensions["redis"] = Redis.from_url(settings.redis_url)
+    app.extensions["redis"] = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs omit `transports`.
         app,
         async_mode=async_mode,

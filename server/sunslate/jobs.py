@@ -8,8 +8,9 @@ from typing import TYPE_CHECKING, ParamSpec
 
 from celery import Celery
 from flask import Flask
+from kombu import Queue
 
-from sunslate.config import Settings
+from sunslate.config import REDIS_TIMEOUTS, Settings
 from sunslate.transactions import commit_transaction
 
 if TYPE_CHECKING:
@@ -33,11 +34,22 @@ def configure_jobs(app: Flask, settings: Settings) -> None:
     celery_app.conf.update(
         flask_app=app,
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
+        },
+        # A request must not wait for Redis to return: periodic jobs enqueue lost tasks again.
+        task_publish_retry=False,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         task_acks_late=True,
         task_ignore_result=True,
+        # Mail has its own queue, so that a slow SMTP server delays no page save.
+        task_default_queue="default",
+        task_queues=[Queue(name, routing_key=name) for name in ("default", "mail")],
+        task_routes={"sunslate.mail.*": {"queue": "mail"}},
+        worker_hijack_root_logger=False,
     )
 
 

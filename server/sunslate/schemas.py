@@ -18,7 +18,12 @@ Title = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 class RequestModel(BaseModel):
     """Input from a client. Every subclass is a component of the OpenAPI document."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, allow_inf_nan=False)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        allow_inf_nan=False,
+        hide_input_in_errors=True,
+    )
 
 
 class ResponseModel(BaseModel):
@@ -30,6 +35,7 @@ class ResponseModel(BaseModel):
         validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

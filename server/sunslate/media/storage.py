@@ -1,5 +1,6 @@
 """Reads and writes the files in MEDIA_DIRECTORY."""
 
+import mimetypes
 import shutil
 from collections.abc import Iterator, Mapping
 from pathlib import Path
@@ -36,13 +37,28 @@ def list_stored_files() -> Iterator[Path]:
 
 
 def send_media_file(storage_name: str) -> Response:
+    if get_settings().use_x_accel_redirect:
+        response = build_nginx_redirect(storage_name)
+    else:
+        response = build_file_response(storage_name)
+    response.headers["Cache-Control"] = f"private, max-age={SIGNING_PERIOD_SECONDS}"
+    return response
+
+
+def build_nginx_redirect(storage_name: str) -> Response:
+    """Have nginx send the file, so that a class that watches a video occupies no API thread."""
+    return current_app.response_class(
+        mimetype=mimetypes.guess_type(storage_name)[0],
+        headers={"X-Accel-Redirect": f"/internal-media/{storage_name}"},
+    )
+
+
+def build_file_response(storage_name: str) -> Response:
     # gunicorn's file wrapper cannot seek, so each range request would read the file from byte 0.
     environ = {key: value for key, value in request.environ.items() if key != "wsgi.file_wrapper"}
-    response = send_from_directory(
+    return send_from_directory(
         get_settings().media_directory,
         storage_name,
         environ,
         response_class=current_app.response_class,
     )
-    response.headers["Cache-Control"] = f"private, max-age={SIGNING_PERIOD_SECONDS}"
-    return response

@@ -1,1 +1,1 @@
-"""The entry module of each production process."""
+"""The entry module of each production process. deploy/start-process has the command lines."""

@@ -1,6 +1,5 @@
-"""Socket.IO: `gunicorn --worker-class gevent sunslate.processes.realtime:app`.
+"""Socket.IO, for gunicorn's gevent worker.
 
-Set `--worker-connections` above the number of devices: gunicorn's default is 1,000.
 Do not pass `--preload`: psycopg blocks the process if it is imported before gevent's patch.
 """
 

@@ -1,4 +1,4 @@
-"""The periodic jobs: `python -m sunslate.processes.scheduler`. Run exactly one."""
+"""The periodic jobs. Run exactly one of this process."""
 
 from contextlib import suppress
 

@@ -1,4 +1,4 @@
-"""The task worker: `celery --app sunslate.processes.worker worker`."""
+"""The Celery application of the worker and the mailer."""
 
 import socket
 

@@ -1,5 +1,7 @@
 """The lifecycle of the app's one Socket.IO connection."""
 
+import logging
+
 from blinker import Signal
 from flask_socketio import join_room
 from pydantic import ValidationError
@@ -14,6 +16,8 @@ from sunslate.realtime.schemas import SocketHandshake
 from sunslate.realtime.service import build_membership_room
 from sunslate.schools.access import get_session_membership
 from sunslate.transactions import commit_transaction
+
+logger = logging.getLogger(__name__)
 
 socket_disconnected = Signal("Sent with the socket id. Socket.IO allows one handler per event.")
 
@@ -44,3 +48,13 @@ def unregister_socket(_reason: str) -> None:
     socket_disconnected.send(get_socket_id())
     db.session.execute(delete(SocketConnection).where(SocketConnection.sid == get_socket_id()))
     commit_transaction()
+
+
+@socketio.on_error_default
+def refuse_socket(error: BaseException) -> bool:
+    """Let Socket.IO complete a `connect` or `disconnect` that failed, as during an outage.
+
+    After an exception it would leave the client without an answer, and keep the socket's rooms.
+    """
+    logger.error("The connection handler of socket %s failed", get_socket_id(), exc_info=error)
+    return False

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from sunslate.config import get_settings
 from tests.support.factories import MP4_CONTENT, create_media_file
 
 
@@ -31,3 +32,12 @@ def test_token_of_one_file_does_not_open_another(anonymous_client, media_file, t
     url = media_file.url.replace(media_file.storage_name, create_media_file(teacher).storage_name)
 
     assert anonymous_client.get(url).status_code == 403
+
+
+def test_x_accel_redirect_leaves_the_content_to_nginx(anonymous_client, media_file, monkeypatch):
+    monkeypatch.setattr(get_settings(), "use_x_accel_redirect", True)
+
+    response = anonymous_client.get(media_file.url)
+
+    assert response.headers["X-Accel-Redirect"] == f"/internal-media/{media_file.storage_name}"
+    assert (response.mimetype, response.data) == ("video/mp4", b"")
