@@ -9,6 +9,7 @@ import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
 import { ClassAccessCodesLink } from '../accessCodes/ClassAccessCodesLink';
 import { GradebookButton } from '../gradebook/GradebookButton';
+import { ReadinessSection } from '../readiness/ReadinessSection';
 import { LiveWhiteboardButton } from '../whiteboard/LiveWhiteboardButton';
 import { PastSessionsSection } from '../whiteboard/replay/PastSessionsSection';
 import { AssignmentsSection } from './AssignmentsSection';
@@ -46,6 +47,7 @@ export function ClassDetailScreen({
             <Panes
               start={
                 <>
+                  <ReadinessSection schoolClass={completion.schoolClass} />
                   <AssignmentsSection completion={completion} />
                   <PastSessionsSection classId={completion.schoolClass.id} />
                 </>
