@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import select
 
+from sunslate.accounts.models import EmailToken
+from sunslate.extensions import db
 from tests.support.client import record_statements
 from tests.support.roster import build_csv
 
@@ -56,13 +59,12 @@ def test_commit_puts_teachers_and_students_in_their_class(roster, school_class):
 
 def test_second_commit_sends_no_invitation(roster):
     roster.commit_import(THREE_ROWS)
-    teacher_id = roster.list_members("teacher")[0]["id"]
-    invitation = roster.get_member(teacher_id)["invitation"]
+    token_ids = set(db.session.scalars(select(EmailToken.id)))
 
     summary = roster.commit_import(THREE_ROWS)
 
     assert (summary["invitationCount"], summary["unchangedRowCount"]) == (0, 2)
-    assert roster.get_member(teacher_id)["invitation"] == invitation
+    assert set(db.session.scalars(select(EmailToken.id))) == token_ids
 
 
 def test_commit_rejects_a_class_archived_since_the_preview(roster, school_class):

@@ -3,7 +3,12 @@ import pytest
 from sunslate.schools.models import Role
 from tests.support.accounts import create_invited_membership
 from tests.support.client import create_client
-from tests.support.factories import create_membership, create_plan, create_school
+from tests.support.factories import (
+    create_membership,
+    create_plan,
+    create_school,
+    create_session_token,
+)
 from tests.support.roster import RosterClient
 
 
@@ -11,6 +16,14 @@ def test_removed_member_loses_access_at_once(roster, teacher, teacher_client):
     roster.remove_member(teacher)
 
     assert teacher_client.get("/plans").json["code"] == "membership_required"
+
+
+def test_removal_disconnects_the_socket(roster, teacher, connect_socket):
+    socket = connect_socket(create_session_token(teacher.user))
+
+    roster.remove_member(teacher)
+
+    assert socket.wait_for_event("disconnect") == "server disconnect"
 
 
 def test_removed_members_leave_their_classes(roster, school_class, teacher, student):

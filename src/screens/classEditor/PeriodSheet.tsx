@@ -12,6 +12,7 @@ import { FormDateField } from '../../components/FormDateField';
 import { Sheet } from '../../components/Sheet';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { spacing } from '../../theme';
+import { toggleItem } from '../../utils/toggleItem';
 import {
   buildPeriodSchema,
   formatWeekday,
@@ -40,14 +41,6 @@ export function PeriodSheet({
   });
   const { field, fieldState } = useController({ control, name: 'weekdays' });
 
-  function toggleWeekday(weekday: number): void {
-    field.onChange(
-      field.value.includes(weekday)
-        ? field.value.filter(other => other !== weekday)
-        : [...field.value, weekday].sort(),
-    );
-  }
-
   return (
     <Sheet
       isOpen
@@ -68,7 +61,9 @@ export function PeriodSheet({
               role="switch"
               label={formatWeekday(dates, weekday)}
               isSelected={field.value.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
+              onPress={() =>
+                field.onChange(toggleItem(field.value, weekday).sort())
+              }
             />
           ))}
         </View>

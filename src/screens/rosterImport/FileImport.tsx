@@ -30,6 +30,7 @@ export function FileImport({
 }: FileImportProps): ReactElement {
   const { t } = useTranslation();
   const [options, setOptions] = useState<ImportOptions>({});
+  const [savedOptions, setSavedOptions] = useState(options);
   const previewQuery = useImportPreview(file, options);
   const commit = useCommitImport(file);
 
@@ -38,6 +39,7 @@ export function FileImport({
   }
 
   function reviewRejectedRows(): void {
+    setSavedOptions(options);
     commit.reset();
     void previewQuery.refetch();
   }
@@ -95,7 +97,7 @@ export function FileImport({
           )}
         </QueryBoundary>
       )}
-      <UnsavedChangesDialog hasChanges={Object.keys(options).length > 0} />
+      <UnsavedChangesDialog hasChanges={options !== savedOptions} />
     </StackScreen>
   );
 }
