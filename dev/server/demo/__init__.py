@@ -8,6 +8,7 @@ from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.assessments import create_assessments
 from dev.server.demo.history import create_history
 from dev.server.demo.lessons import create_lessons
+from dev.server.demo.roster import extend_roster
 from dev.server.demo.schools import create_school_group
 from dev.server.demo.sharing import share_plans
 from dev.server.demo.whiteboards import create_whiteboard_session
@@ -25,6 +26,7 @@ def load_demo_data_once() -> None:
     create_lessons(random, demo_classes)
     create_assessments(random, demo_classes)
     share_plans(demo_classes)
+    extend_roster(demo_classes[0])
     create_whiteboard_session(random, demo_classes[0])
     create_history(random, demo_classes)
     rebuild_rollups()

@@ -271,6 +271,13 @@ def upgrade() -> None:
         postgresql_nulls_not_distinct=True,
         postgresql_where=sa.text("email IS NOT NULL AND status <> 'removed'"),
     )
+    op.create_index(
+        "uq_memberships_external_id",
+        "memberships",
+        ["school_id", "external_id"],
+        unique=True,
+        postgresql_where=sa.text("external_id IS NOT NULL AND status <> 'removed'"),
+    )
     op.create_table(
         "access_codes",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -1286,6 +1293,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_membership_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("access_codes")
+    op.drop_index(
+        "uq_memberships_external_id",
+        table_name="memberships",
+        postgresql_where=sa.text("external_id IS NOT NULL AND status <> 'removed'"),
+    )
     op.drop_index(
         "uq_memberships_email_role",
         table_name="memberships",

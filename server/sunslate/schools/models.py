@@ -80,6 +80,13 @@ class Membership(Record):
             postgresql_nulls_not_distinct=True,
             postgresql_where=text("email IS NOT NULL AND status <> 'removed'"),
         ),
+        Index(
+            "uq_memberships_external_id",
+            "school_id",
+            "external_id",
+            unique=True,
+            postgresql_where=text("external_id IS NOT NULL AND status <> 'removed'"),
+        ),
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
