@@ -32,8 +32,9 @@ def get_readable_assessment(membership: Membership, assessment_id: UUID) -> Asse
 def lock_own_assessment(membership: Membership, assessment_id: UUID) -> AssessmentInPlan:
     """Lock the plan against publishing, and the assessment against the start of an attempt."""
     plan = lock_own_plan(membership, get_plan_id(assessment_id))
+    # FOR NO KEY UPDATE: FOR UPDATE would deadlock with the foreign key check of a running submit.
     db.session.execute(
-        select(Assessment.id).where(Assessment.id == assessment_id).with_for_update()
+        select(Assessment.id).where(Assessment.id == assessment_id).with_for_update(key_share=True)
     )
     return load_assessment(plan, assessment_id)
 

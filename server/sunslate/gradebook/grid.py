@@ -19,7 +19,7 @@ from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
 from sunslate.gradebook.cells import build_cell, calculate_average, find_result
 from sunslate.gradebook.schemas import Gradebook, GradebookColumn, GradebookRow
-from sunslate.plans.models import Activity
+from sunslate.plans.models import Activity, LessonPlan
 from sunslate.schools.models import Membership
 from sunslate.submissions.models import Submission, SubmissionStatus
 
@@ -60,6 +60,7 @@ def list_columns(school_class: Class) -> list[GradebookColumn]:
     statement = select(
         Assignment.id.label("assignment_id"),
         Assessment.id.label("assessment_id"),
+        LessonPlan.owner_id,
         Assessment.title,
         Assessment.time_limit_min,
         Assessment.attempts_allowed,
@@ -71,6 +72,7 @@ def list_columns(school_class: Class) -> list[GradebookColumn]:
     )
     rows = db.session.execute(
         join_assigned_assessments(statement)
+        .join(Assignment.plan)
         .where(Assignment.class_id == school_class.id)
         .where(or_(Activity.removed_at.is_(None), count_submissions() > 0))
         .order_by(Assignment.start_date.desc(), Assignment.created_at.desc(), Activity.order)

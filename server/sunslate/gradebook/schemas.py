@@ -100,6 +100,7 @@ class SubmissionReview(ScoredSubmission):
 class GradebookColumn(ResponseModel):
     assignment_id: UUID
     assessment_id: UUID
+    owner_id: UUID
     title: str
     time_limit_min: int | None
     attempts_allowed: int

@@ -27,7 +27,7 @@ def get_assigned_assessment(assignment: Assignment, assessment_id: UUID) -> Asse
             Activity.plan_id == assignment.plan_id,
             Activity.published_at.is_not(None),
         )
-        .with_for_update(of=Assessment, read=True, key_share=True)
+        .with_for_update(of=Assessment, read=True)
     )
     if assessment is None:
         raise NotFoundError("Assessment not found")

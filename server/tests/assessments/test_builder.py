@@ -5,6 +5,8 @@ import pytest
 from sunslate.assessments.models import Assessment, QuestionType
 from sunslate.extensions import db
 from sunslate.media.models import MediaKind
+from sunslate.plans.models import PlanStatus
+from tests.support.client import create_client
 from sunslate.schools.models import Role
 from tests.support.assessment_factories import OPTIONS, build_question, create_assessment
 from tests.support.assessment_requests import (
@@ -120,3 +122,13 @@ def test_deleting_a_plan_deletes_its_assessment(plan, teacher_client):
     teacher_client.delete(f"/plans/{plan.id}")
 
     assert db.session.get(Assessment, assessment_id) is None
+
+
+def test_library_reader_cannot_read_an_unpublished_addition(school, teacher):
+    plan = create_plan(teacher, status=PlanStatus.PUBLISHED, is_in_library=True)
+    assessment = create_assessment(plan)
+    plan.activities[0].published_at = None
+    db.session.commit()
+    colleague_client = create_client(create_membership(school, Role.TEACHER))
+
+    assert colleague_client.get(f"/assessments/{assessment.id}").status_code == 404

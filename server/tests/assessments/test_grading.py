@@ -99,3 +99,11 @@ def test_submission_counts_as_graded_once(attempt):
 
     is_grading = UsageEvent.kind == UsageEventKind.ASSESSMENT_GRADED
     assert db.session.scalar(select(func.count()).where(is_grading)) == 1
+
+
+def test_released_result_is_in_revise(assessment, student_client):
+    attempt = assessment.release_attempt("b")
+
+    content = student_client.get("/revise").json["items"][0]["content"]
+
+    assert content["result"]["id"] == attempt.id
