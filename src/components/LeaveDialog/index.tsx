@@ -14,11 +14,13 @@ interface LeaveDialogProps {
   title: string;
   message: string;
   stayLabel: string;
+  leaveLabel?: string;
 }
 
 export function LeaveDialog({
   isEnabled,
   stayLabel,
+  leaveLabel,
   ...dialogProps
 }: LeaveDialogProps): ReactElement | null {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function LeaveDialog({
       {...dialogProps}
       isOpen
       cancelLabel={stayLabel}
-      confirmLabel={t('common.autosave.leave')}
+      confirmLabel={leaveLabel ?? t('common.autosave.leave')}
       onClose={() => setBlockedAction(undefined)}
       onConfirm={() => navigation.dispatch(blockedAction)}
     />

@@ -1,3 +1,5 @@
+import { buildAttemptEntryKey } from '../../services/sync/attempts';
+import { useSyncEntries } from '../../hooks/useSyncQueue';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
@@ -82,6 +84,9 @@ export function StartPage({
   const running = overview.attempts.find(
     ({ status }) => status === 'inProgress',
   );
+  const isSubmitPending = useSyncEntries(entries =>
+    entries.some(({ key }) => running && key === buildAttemptEntryKey(running.id, 'submit')),
+  );
   const hasAttempts = overview.attempts.length > 0;
 
   function openAttempt({ id }: SubmissionSummary): void {
@@ -117,7 +122,7 @@ export function StartPage({
       )}
       actions={actions}
       toolbar={<ErrorBanner error={start.error} />}
-      mainAction={mainAction}
+      mainAction={!isSubmitPending && mainAction}
     >
       <ScreenScrollView isNarrow>
         {!running && <AvailabilityNotice overview={overview} />}

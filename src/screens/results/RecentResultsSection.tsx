@@ -15,7 +15,7 @@ import { spacing } from '../../theme';
 import { NoResultsState } from './NoResultsState';
 import { ScoreMeter } from './ScoreMeter';
 
-const RESULT_COUNT = 4;
+const RESULT_COUNT = 2;
 const MIN_CARD_WIDTH = 150;
 
 export function RecentResultsSection(): ReactElement {

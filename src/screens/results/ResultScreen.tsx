@@ -50,7 +50,8 @@ function ScoreCard({ result }: { result: Result }): ReactElement {
 
 function GradedAnswerCard({ item }: { item: GradedAnswer }): ReactElement {
   const { t } = useTranslation();
-  const { question } = item;
+  const { question, value, answerKey } = item;
+  const equalsAnswerKey = value.length > 0 && value.length === answerKey?.correct.length && answerKey.correct.every(text => value.includes(text));
   return (
     <Card>
       <QuestionHeader
@@ -62,9 +63,9 @@ function GradedAnswerCard({ item }: { item: GradedAnswer }): ReactElement {
       <AnswerValue
         label={t('assessments.yourAnswer')}
         question={question}
-        value={item.value}
+        value={value} tone={equalsAnswerKey ? 'green' : 'neutral'}
       />
-      <AcceptedAnswers question={question} answerKey={item.answerKey} />
+      {!equalsAnswerKey && <AcceptedAnswers question={question} answerKey={answerKey} />}
       <FeedbackNote text={item.comment} />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useMembership } from '../../../hooks/useSession';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function ColumnSheet({
     opensAt: column.opensAt,
     closesAt: column.closesAt,
   });
+  const isOwner = useMembership().id === column.ownerId;
   const save = useSaveWindow(column);
 
   function openBuilder(): void {
@@ -46,14 +48,14 @@ export function ColumnSheet({
       mutation={save}
       onSubmit={() => save.mutate(timeWindow, { onSuccess: onClose })}
     >
-      <ListCard>
+      {isOwner && (<ListCard>
         <ListRow
           leading={<ActivityTile type="assessment" />}
           title={t('gradebook.openBuilder')}
           subtitle={t('gradebook.openBuilderHint')}
           onPress={openBuilder}
         />
-      </ListCard>
+      </ListCard>)}
       <Text role="heading" variant="label">
         {t('gradebook.classWindow')}
       </Text>
