@@ -6,7 +6,6 @@ from sunslate.assessments.models import Assessment, QuestionType
 from sunslate.extensions import db
 from sunslate.media.models import MediaKind
 from sunslate.plans.models import PlanStatus
-from tests.support.client import create_client
 from sunslate.schools.models import Role
 from tests.support.assessment_factories import OPTIONS, build_question, create_assessment
 from tests.support.assessment_requests import (
@@ -14,6 +13,7 @@ from tests.support.assessment_requests import (
     build_question_content,
     build_window,
 )
+from tests.support.client import create_client
 from tests.support.factories import create_media_file, create_membership, create_plan
 from tests.support.requests import build_activity_content, build_plan_save
 

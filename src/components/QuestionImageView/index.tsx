@@ -1,13 +1,13 @@
-import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
-import { View, useWindowDimensions, Image, StyleSheet } from 'react-native';
-import { ZoomableImage } from '../ZoomableImage';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { brandColors, radii } from '../../theme';
 import { Banner } from '../Banner';
+import { Sheet } from '../Sheet';
+import { Touchable } from '../Touchable';
+import { ZoomableImage } from '../ZoomableImage';
 
 const HEIGHT = 220;
 
@@ -30,19 +30,33 @@ export function QuestionImageView({ url }: { url: string }): ReactElement {
   }
   return (
     <>
-<Touchable aria-label={t('assessments.enlargeImage')} onPress={zoomSheet.open}><Image
-      alt={t('assessments.image')}
-      source={{ uri: url }}
-      resizeMode="contain"
-      onError={() => setFailedUrl(url)}
-      style={styles.image}
-    /></Touchable>
-<Sheet isOpen={zoomSheet.isOpen} onClose={zoomSheet.close} title={t('assessments.image')} isScrollable={false}>
-<View style={[styles.zoomArea, { height: windowHeight }]}>
-<ZoomableImage uri={url} title={t('assessments.image')} onError={zoomSheet.close} />
-</View>
-</Sheet>
-</>
+      <Touchable
+        aria-label={t('assessments.enlargeImage')}
+        onPress={zoomSheet.open}
+      >
+        <Image
+          alt={t('assessments.image')}
+          source={{ uri: url }}
+          resizeMode="contain"
+          onError={() => setFailedUrl(url)}
+          style={styles.image}
+        />
+      </Touchable>
+      <Sheet
+        isOpen={zoomSheet.isOpen}
+        onClose={zoomSheet.close}
+        title={t('assessments.image')}
+        isScrollable={false}
+      >
+        <View style={[styles.zoomArea, { height: windowHeight }]}>
+          <ZoomableImage
+            uri={url}
+            title={t('assessments.image')}
+            onError={zoomSheet.close}
+          />
+        </View>
+      </Sheet>
+    </>
   );
 }
 

@@ -1,17 +1,30 @@
-import type { AssessmentDetail } from '../../services/api/schema';
-import { buildAssessment, buildQuestion } from '../../../test/builders/assessments';
-import { fillField, pressButton, pressControl, pressDialogButton, renderScreen } from '../../../test/render';
-import { server } from '../../../test/server';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import {
+  buildAssessment,
+  buildQuestion,
+} from '../../../test/builders/assessments';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderScreen,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import type { AssessmentDetail } from '../../services/api/schema';
+
 const ROUTE = '/assessments/{assessment_id}';
-const SCORING_ROUTE = '/assessments/{assessment_id}/questions/{question_id}/scoring';
+const SCORING_ROUTE =
+  '/assessments/{assessment_id}/questions/{question_id}/scoring';
 
 async function openBuilder(overrides: Partial<AssessmentDetail> = {}) {
   const assessment = buildAssessment(overrides);
   server.setResponse('get', ROUTE, assessment);
   server.setResponse('put', ROUTE, assessment);
-  await renderScreen('teacher', 'AssessmentBuilder', { assessmentId: assessment.id });
+  await renderScreen('teacher', 'AssessmentBuilder', {
+    assessmentId: assessment.id,
+  });
   await screen.findByRole('heading', { name: 'Questions' });
 }
 
@@ -29,7 +42,12 @@ it('autosaves a choice without its blank options', async () => {
   await pressControl('radio', 'A is correct');
 
   await waitFor(() =>
-    expect(getSavedQuestions()).toMatchObject([{ options: [{ text: '4' }, { text: '5' }], correct: [expect.any(String)] }]),
+    expect(getSavedQuestions()).toMatchObject([
+      {
+        options: [{ text: '4' }, { text: '5' }],
+        correct: [expect.any(String)],
+      },
+    ]),
   );
 });
 
@@ -45,7 +63,9 @@ it('drops a new question that was left blank', async () => {
 it('shows what is missing at the question', async () => {
   await openBuilder({ questions: [buildQuestion({ correct: [] })] });
 
-  expect(screen.getByRole('button', { name: /ladder/ })).toHaveTextContent(/Tick the correct option/);
+  expect(screen.getByRole('button', { name: /ladder/ })).toHaveTextContent(
+    /Tick the correct option/,
+  );
 });
 
 it('duplicates a question', async () => {
@@ -77,7 +97,9 @@ it('previews a correction before regrading', async () => {
   await pressButton('Save and regrade');
 
   await screen.findByText('Regraded: 7 scores changed');
-  expect(server.listRequests('put', SCORING_ROUTE)).toMatchObject([{ body: { correct: ['a'] } }]);
+  expect(server.listRequests('put', SCORING_ROUTE)).toMatchObject([
+    { body: { correct: ['a'] } },
+  ]);
 });
 
 it('is read-only for a colleague', async () => {

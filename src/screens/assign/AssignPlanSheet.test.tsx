@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAssessment } from '../../../test/builders/assessments';
 import { buildAssignment } from '../../../test/builders/assignments';
 import { buildClassOverview } from '../../../test/builders/classes';
 import { buildPage } from '../../../test/builders/pages';
@@ -84,4 +85,40 @@ it('selects the class from which the plan was chosen', async () => {
   expect(
     await screen.findByRole('checkbox', { name: /Maths 8A/ }),
   ).toBeChecked();
+});
+
+describe('a plan with an assessment', () => {
+  function setAssessment(hasRevealedAnswers: boolean) {
+    server.setResponse('get', '/plans/{plan_id}/assessments', {
+      items: [{ ...buildAssessment(), hasRevealedAnswers }],
+    });
+  }
+
+  it('warns that its answers were revealed', async () => {
+    setAssessment(true);
+
+    await openSheet();
+
+    expect(
+      await screen.findByText(/already been shown to students/),
+    ).toBeOnTheScreen();
+  });
+
+  it("sends the class's own window", async () => {
+    setAssessment(false);
+    await openSheet();
+    await pressControl('checkbox', /Maths 8A/);
+    await pressControl('switch', /Open at set times/);
+    await pressButton(/^Closes on/);
+    fireEvent.changeText(screen.getByLabelText('Date picker'), '2099-03-03');
+
+    await pressButton('Assign');
+
+    await screen.findByText('Assigned to 1 class');
+    expect(server.listRequests('post', '/assignments')[0].body).toMatchObject({
+      assessmentWindows: {
+        'assessment-1': { closesAt: '2099-03-03T18:29:00.000Z' },
+      },
+    });
+  });
 });

@@ -1,17 +1,33 @@
-import type { AssessmentOverview, Attempt } from '../../services/api/schema';
-import { buildActivity } from '../../../test/builders/plans';
-import { buildAssessmentOverview, buildAttempt, buildResult, buildReviewedAnswer } from '../../../test/builders/assessments';
-import { buildPage } from '../../../test/builders/pages';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildAssessmentOverview,
+  buildAttempt,
+  buildResult,
+  buildReviewedAnswer,
+} from '../../../test/builders/assessments';
 import { buildStudentAssignment } from '../../../test/builders/assignments';
-import { fillField, pressButton, pressControl, renderScreen, renderTab, setOnline } from '../../../test/render';
+import { buildPage } from '../../../test/builders/pages';
+import { buildActivity } from '../../../test/builders/plans';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+  renderTab,
+  setOnline,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import type { AssessmentOverview, Attempt } from '../../services/api/schema';
 
 const ATTEMPT_ROUTE = '/submissions/{submission_id}';
 const SAVE_ROUTE = '/submissions/{submission_id}/answers';
 const SUBMIT_ROUTE = '/submissions/{submission_id}/submit';
-const ANSWERED_CHOICE = { answers: { choice: ['a'] }, revisions: { choice: 1 } };
+const ANSWERED_CHOICE = {
+  answers: { choice: ['a'] },
+  revisions: { choice: 1 },
+};
 
 async function openAttempt(overrides: Partial<Attempt> = {}) {
   const attempt = buildAttempt(overrides);
@@ -26,14 +42,23 @@ async function openStartPage(overrides: Partial<AssessmentOverview> = {}) {
   const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
   const assignment = buildStudentAssignment({ activities: [activity] });
   server.setResponse('get', '/assignments/{assignment_id}', assignment);
-  server.setResponse('get', '/assignments/{assignment_id}/assessments/{assessment_id}', buildAssessmentOverview(overrides));
-  await renderScreen('student', 'ActivityViewer', { assignmentId: assignment.id, activityId: activity.id });
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}/assessments/{assessment_id}',
+    buildAssessmentOverview(overrides),
+  );
+  await renderScreen('student', 'ActivityViewer', {
+    assignmentId: assignment.id,
+    activityId: activity.id,
+  });
   await screen.findByText('You have 10 minutes');
 }
 
 async function changeAttemptOnServer(overrides: Partial<Attempt>) {
   server.setResponse('get', ATTEMPT_ROUTE, buildAttempt(overrides));
-  await act(async () => socketServer.emitEvent('attempt:change', { submissionId: 'submission-1' }));
+  await act(async () =>
+    socketServer.emitEvent('attempt:change', { submissionId: 'submission-1' }),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -108,7 +133,9 @@ describe('an attempt', () => {
     await changeAttemptOnServer({ serverTime: '2027-01-11T04:10:00Z' });
 
     await screen.findByText(/Your answers were submitted/);
-    expect(server.listRequests('put', SAVE_ROUTE).at(-1).body).toMatchObject({ answers: [{ questionId: 'number', value: ['7.1'] }] });
+    expect(server.listRequests('put', SAVE_ROUTE).at(-1).body).toMatchObject({
+      answers: [{ questionId: 'number', value: ['7.1'] }],
+    });
   });
 
   it('marks a flagged question in the overview', async () => {
@@ -117,7 +144,11 @@ describe('an attempt', () => {
 
     await pressButton('All questions');
 
-    expect(await screen.findByRole('button', { name: 'Question 1 · Not answered · Flagged' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {
+        name: 'Question 1 · Not answered · Flagged',
+      }),
+    ).toBeOnTheScreen();
   });
 
   it('counts unanswered questions before submitting', async () => {
@@ -139,7 +170,9 @@ describe('an attempt', () => {
     await setOnline(true);
 
     await waitFor(() =>
-      expect(server.listRequests('post', SUBMIT_ROUTE)[0].body).toMatchObject({ answers: [{ value: ['a'] }, { value: ['0'] }] }),
+      expect(server.listRequests('post', SUBMIT_ROUTE)[0].body).toMatchObject({
+        answers: [{ value: ['a'] }, { value: ['0'] }],
+      }),
     );
   });
 
@@ -166,7 +199,11 @@ describe('a result', () => {
 
   it('shows a revealed answer key', async () => {
     const items = [buildReviewedAnswer({ value: ['a'], points: 0 })];
-    server.setResponse('get', '/submissions/{submission_id}/result', buildResult({ items }));
+    server.setResponse(
+      'get',
+      '/submissions/{submission_id}/result',
+      buildResult({ items }),
+    );
 
     await renderScreen('student', 'Result', { submissionId: 'submission-1' });
 

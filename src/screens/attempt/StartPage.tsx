@@ -1,5 +1,3 @@
-import { buildAttemptEntryKey } from '../../services/sync/attempts';
-import { useSyncEntries } from '../../hooks/useSyncQueue';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,11 +10,13 @@ import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useStartAttempt } from '../../hooks/queries/useAttempts';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSyncEntries } from '../../hooks/useSyncQueue';
 import type {
   AssessmentOverview,
   AttemptStart,
   SubmissionSummary,
 } from '../../services/api/schema';
+import { buildAttemptEntryKey } from '../../services/sync/attempts';
 import { joinDetails } from '../../utils/format';
 import { AssessmentFacts } from './AssessmentFacts';
 import { AttemptsSection } from './AttemptsSection';
@@ -85,7 +85,10 @@ export function StartPage({
     ({ status }) => status === 'inProgress',
   );
   const isSubmitPending = useSyncEntries(entries =>
-    entries.some(({ key }) => running && key === buildAttemptEntryKey(running.id, 'submit')),
+    entries.some(
+      ({ key }) =>
+        running && key === buildAttemptEntryKey(running.id, 'submit'),
+    ),
   );
   const hasAttempts = overview.attempts.length > 0;
 

@@ -1,17 +1,36 @@
-import type { GradebookCell } from '../../services/api/schema';
-import { PHONE_WINDOW, TABLET_WINDOW, setWindowSize } from '../../../test/window';
-import { buildGradebook, buildReview, buildReviewedAnswer } from '../../../test/builders/assessments';
-import { fillField, pressButton, pressControl, renderScreen } from '../../../test/render';
-import { server } from '../../../test/server';
 import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildGradebook,
+  buildReview,
+  buildReviewedAnswer,
+} from '../../../test/builders/assessments';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../test/render';
+import { server } from '../../../test/server';
+import {
+  PHONE_WINDOW,
+  setWindowSize,
+  TABLET_WINDOW,
+} from '../../../test/window';
+import type { GradebookCell } from '../../services/api/schema';
 
 const REVIEW_ROUTE = '/submissions/{submission_id}/review';
 
-async function openGradebook(gradebook = buildGradebook([{}, {}]), review = buildReview()) {
+async function openGradebook(
+  gradebook = buildGradebook([{}, {}]),
+  review = buildReview(),
+) {
   server.setResponse('get', '/classes/{class_id}/gradebook', gradebook);
   server.setResponse('get', REVIEW_ROUTE, review);
   server.setResponse('put', REVIEW_ROUTE, review);
-  await renderScreen('teacher', 'Gradebook', { classId: gradebook.schoolClass.id });
+  await renderScreen('teacher', 'Gradebook', {
+    classId: gradebook.schoolClass.id,
+  });
 }
 
 beforeEach(() => setWindowSize(TABLET_WINDOW));
@@ -23,7 +42,11 @@ it.each<[Partial<GradebookCell>, string]>([
 ])('shows the cell %j as %s', async (cell, text) => {
   await openGradebook(buildGradebook([cell]));
 
-  expect(await screen.findByRole('button', { name: `Anaya Rao · Right triangles · ${text}` })).toBeVisible();
+  expect(
+    await screen.findByRole('button', {
+      name: `Anaya Rao · Right triangles · ${text}`,
+    }),
+  ).toBeVisible();
 });
 
 it('saves the points and a recent comment', async () => {
@@ -46,7 +69,9 @@ it('opens the next student after saving on a phone', async () => {
 
   await pressButton('Save and next');
 
-  expect(await screen.findByRole('heading', { name: 'Dev Kapoor' })).toBeVisible();
+  expect(
+    await screen.findByRole('heading', { name: 'Dev Kapoor' }),
+  ).toBeVisible();
 });
 
 it('keeps unsaved feedback while another cell is open', async () => {
@@ -69,25 +94,44 @@ it('tells the server that a late answer was opened', async () => {
   await openGradebook(undefined, buildReview({ hasUnseenAnswers: true }));
 
   await waitFor(() =>
-    expect(server.listRequests('post', '/submissions/{submission_id}/seen')).toMatchObject([{ body: { version: 2 } }]),
+    expect(
+      server.listRequests('post', '/submissions/{submission_id}/seen'),
+    ).toMatchObject([{ body: { version: 2 } }]),
   );
 });
 
 it('discards a late answer', async () => {
-  const late = { id: 'late-1', value: ['a'], receivedAt: '2027-01-11T05:00:00Z', status: 'counted' } as const;
-  await openGradebook(undefined, buildReview({ items: [buildReviewedAnswer({ lateAnswers: [late] })] }));
+  const late = {
+    id: 'late-1',
+    value: ['a'],
+    receivedAt: '2027-01-11T05:00:00Z',
+    status: 'counted',
+  } as const;
+  await openGradebook(
+    undefined,
+    buildReview({ items: [buildReviewedAnswer({ lateAnswers: [late] })] }),
+  );
 
   await pressButton('Discard it');
 
-  expect(server.listRequests('put', '/submissions/{submission_id}/late-answers/{late_answer_id}')).toMatchObject([{ body: { isCounted: false } }]);
+  expect(
+    server.listRequests(
+      'put',
+      '/submissions/{submission_id}/late-answers/{late_answer_id}',
+    ),
+  ).toMatchObject([{ body: { isCounted: false } }]);
 });
 
 it('says that releasing all skips an unopened late submission', async () => {
-  await openGradebook(buildGradebook([{ state: 'graded' }], { releasableCount: 1, heldCount: 1 }));
+  await openGradebook(
+    buildGradebook([{ state: 'graded' }], { releasableCount: 1, heldCount: 1 }),
+  );
 
   await pressButton('Release 1 result');
 
-  expect(screen.getByText('1 late submission is skipped until you open it.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 late submission is skipped until you open it.'),
+  ).toBeOnTheScreen();
 });
 
 it('gives one student extra time', async () => {
@@ -98,6 +142,9 @@ it('gives one student extra time', async () => {
   await pressButton('Save');
 
   expect(
-    server.listRequests('put', '/assignments/{assignment_id}/assessments/{assessment_id}/overrides/{student_id}'),
+    server.listRequests(
+      'put',
+      '/assignments/{assignment_id}/assessments/{assessment_id}/overrides/{student_id}',
+    ),
   ).toMatchObject([{ body: { extraTimeMin: 5 } }]);
 });

@@ -51,7 +51,10 @@ function ScoreCard({ result }: { result: Result }): ReactElement {
 function GradedAnswerCard({ item }: { item: GradedAnswer }): ReactElement {
   const { t } = useTranslation();
   const { question, value, answerKey } = item;
-  const equalsAnswerKey = value.length > 0 && value.length === answerKey?.correct.length && answerKey.correct.every(text => value.includes(text));
+  const equalsAnswerKey =
+    value.length > 0 &&
+    value.length === answerKey?.correct.length &&
+    answerKey.correct.every(text => value.includes(text));
   return (
     <Card>
       <QuestionHeader
@@ -63,9 +66,12 @@ function GradedAnswerCard({ item }: { item: GradedAnswer }): ReactElement {
       <AnswerValue
         label={t('assessments.yourAnswer')}
         question={question}
-        value={value} tone={equalsAnswerKey ? 'green' : 'neutral'}
+        value={value}
+        tone={equalsAnswerKey ? 'green' : 'neutral'}
       />
-      {!equalsAnswerKey && <AcceptedAnswers question={question} answerKey={answerKey} />}
+      {!equalsAnswerKey && (
+        <AcceptedAnswers question={question} answerKey={answerKey} />
+      )}
       <FeedbackNote text={item.comment} />
     </Card>
   );

@@ -14,13 +14,21 @@ function startQueue() {
   return queue;
 }
 
-async function enqueueBody(queue: SyncQueue, key: string, body: string) {
-  await queue.enqueue({
-    key,
-    membershipId: 'student',
-    request: { method: 'put', url: '/', body },
-    staleQueryKeys: [],
-  });
+async function enqueueBody(
+  queue: SyncQueue,
+  key: string,
+  body: string,
+  sendDelayMs = 0,
+) {
+  await queue.enqueue(
+    {
+      key,
+      membershipId: 'student',
+      request: { method: 'put', url: '/', body },
+      staleQueryKeys: [],
+    },
+    sendDelayMs,
+  );
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -111,4 +119,21 @@ it('keeps a refused entry and continues with the next', async () => {
   expect(queue.store.getState().entries).toMatchObject([
     { key: 'a', errorCode: 'forbidden' },
   ]);
+});
+
+it('stores a delayed entry at once', async () => {
+  await enqueueBody(startQueue(), 'a', 'h', 2_000);
+
+  expect(await createAsyncStorage('sync').getAllKeys()).toEqual(['a']);
+});
+
+it('sends a burst of delayed entries as one request, without extending the delay', async () => {
+  const queue = startQueue();
+  await enqueueBody(queue, 'a', 'h', 2_000);
+  await jest.advanceTimersByTimeAsync(1_500);
+  await enqueueBody(queue, 'a', 'hy', 2_000);
+
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(listSentBodies()).toEqual(['hy']);
 });

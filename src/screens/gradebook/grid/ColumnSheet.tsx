@@ -1,4 +1,3 @@
-import { useMembership } from '../../../hooks/useSession';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { WindowFields } from '../../../components/WindowFields';
 import { useSaveWindow } from '../../../hooks/queries/useGradebook';
+import { useMembership } from '../../../hooks/useSession';
 import type { GradebookColumn } from '../../../services/api/schema';
 import { describeRules } from '../describeRules';
 
@@ -48,14 +48,16 @@ export function ColumnSheet({
       mutation={save}
       onSubmit={() => save.mutate(timeWindow, { onSuccess: onClose })}
     >
-      {isOwner && (<ListCard>
-        <ListRow
-          leading={<ActivityTile type="assessment" />}
-          title={t('gradebook.openBuilder')}
-          subtitle={t('gradebook.openBuilderHint')}
-          onPress={openBuilder}
-        />
-      </ListCard>)}
+      {isOwner && (
+        <ListCard>
+          <ListRow
+            leading={<ActivityTile type="assessment" />}
+            title={t('gradebook.openBuilder')}
+            subtitle={t('gradebook.openBuilderHint')}
+            onPress={openBuilder}
+          />
+        </ListCard>
+      )}
       <Text role="heading" variant="label">
         {t('gradebook.classWindow')}
       </Text>
