@@ -27,7 +27,7 @@ export function SeekBar({
       <Slider
         aria-label={t('viewer.player.position')}
         aria-valuetext={timeText}
-        value={shownSec}
+        value={Math.min(shownSec, durationSec)}
         maximumValue={Math.max(durationSec, 1)}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.secondaryOnInverse}

@@ -38,7 +38,7 @@ it('shows the time left in a partly watched video', async () => {
 it('marks work after its due time as overdue', async () => {
   await renderHome([
     buildDueActivity({
-      assignment: buildAssignment({ dueAt: '2020-01-08T18:29:00Z' }),
+      dueAt: '2020-01-08T18:29:00Z',
     }),
   ]);
 
