@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import type { MemberSummary } from '../../services/api/schema';
-import { joinDetails } from '../../utils/format';
 import { isInvited } from './memberFilters';
 import { describeMember } from './rowContent';
 import type { SelectionProps } from './selection';
@@ -14,20 +14,16 @@ interface MemberRowProps extends Pick<SelectionProps, 'onSelect'> {
   showsRole?: boolean;
 }
 
-export function MemberRow({
+/** Memoised, so that scrolling a long list renders only the rows that it adds. */
+export const MemberRow = memo(function MemberRow({
   member,
   showsRole = false,
   onSelect,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const content = describeMember(member);
   return (
     <ListRow
-      {...content}
-      subtitle={joinDetails(
-        showsRole && t(`common.roles.${member.role}`),
-        content.subtitle,
-      )}
+      {...describeMember(member)}
       trailing={
         isInvited(member) && (
           <Badge tone="amber" label={t('roster.member.invited')} />
@@ -35,6 +31,10 @@ export function MemberRow({
       }
       hasChevron={!isInvited(member)}
       onPress={() => onSelect({ kind: 'member', id: member.id })}
-    />
+    >
+      {showsRole && (
+        <Text variant="smallLabel">{t(`common.roles.${member.role}`)}</Text>
+      )}
+    </ListRow>
   );
-}
+});

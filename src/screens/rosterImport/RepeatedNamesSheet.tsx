@@ -88,7 +88,6 @@ export function RepeatedNamesSheet({
       <FlatList
         data={repeatedNames}
         keyExtractor={question => question.name}
-        contentContainerStyle={styles.stack}
         ListHeaderComponent={
           <View style={styles.stack}>
             <Text color="secondaryText">{t('rosterImport.names.message')}</Text>
@@ -97,7 +96,7 @@ export function RepeatedNamesSheet({
           </View>
         }
         renderItem={({ item }) => (
-          <Card>
+          <Card style={styles.question}>
             {renderQuestion(item.name, [item], describeOccurrences(item))}
           </Card>
         )}
@@ -108,4 +107,5 @@ export function RepeatedNamesSheet({
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
+  question: { marginTop: spacing.md },
 });
