@@ -1,6 +1,6 @@
 """The source of the current time. SQL takes it as a parameter and never calls now()."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 
@@ -14,3 +14,7 @@ def get_current_date(timezone: str) -> date:
 
 def convert_to_local_date(timestamp: datetime, timezone: str) -> date:
     return timestamp.astimezone(ZoneInfo(timezone)).date()
+
+
+def get_day_start(day: date, timezone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(timezone))

@@ -17,7 +17,7 @@ def allow_request_size(
 ) -> Callable[[Callable[Parameters, Result]], Callable[Parameters, Result]]:
     """Raise the body limit of one view to `max_bytes`. Apply it above `blueprint.input`."""
 
-    def decorate(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
+    def wrap_view(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
         @wraps(view)
         def call_view(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
             request.max_content_length = max_bytes
@@ -25,7 +25,7 @@ def allow_request_size(
 
         return call_view
 
-    return decorate
+    return wrap_view
 
 
 def add_privacy_headers(response: Response) -> Response:

@@ -71,9 +71,9 @@ def register_task(function: Callable[Parameters, None]) -> "Task[Parameters, Non
 def register_periodic_job(interval: timedelta) -> Callable[[JobFunction], JobFunction]:
     """Have the scheduler process run the decorated function, in its own transaction."""
 
-    def register(function: JobFunction) -> JobFunction:
+    def register_job(function: JobFunction) -> JobFunction:
         job = PeriodicJob(wrap_in_transaction(function), interval)
         periodic_jobs.append(job)
         return job.function
 
-    return register
+    return register_job

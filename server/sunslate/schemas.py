@@ -15,6 +15,15 @@ Label = Annotated[str, StringConstraints(strip_whitespace=True, max_length=60)]
 Title = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 
 
+def require_unique_ids(items: list[Any]) -> list[Any]:
+    if len({item.id for item in items}) < len(items):
+        raise ValueError("The list has a repeated id")
+    return items
+
+
+UNIQUE_IDS = AfterValidator(require_unique_ids)
+
+
 class RequestModel(BaseModel):
     """Input from a client. Every subclass is a component of the OpenAPI document."""
 

@@ -10,7 +10,8 @@ from sunslate.analytics.standings import list_standings
 from sunslate.analytics.summary import build_summary
 from sunslate.analytics.totals import calculate_average
 from sunslate.assessments.models import Assessment
-from sunslate.classes.models import Class, Enrolment
+from sunslate.classes.models import Class
+from sunslate.classes.queries import select_student_ids
 from sunslate.extensions import db
 from sunslate.schools.models import Membership
 
@@ -32,13 +33,7 @@ def build_class_report(school_class: Class, scope: ReportScope) -> ClassReport:
 
 def list_class_standings(school_class: Class, scope: ReportScope) -> list[ClassStudentStanding]:
     """List the current students, and the former ones who have results in the period."""
-    enrolled_ids = set(
-        db.session.scalars(
-            select(Enrolment.student_id).where(
-                Enrolment.class_id == school_class.id, Enrolment.unenrolled_at.is_(None)
-            )
-        )
-    )
+    enrolled_ids = set(db.session.scalars(select_student_ids(school_class.id)))
     reported_ids = db.session.scalars(
         select(StudentRollup.student_id).where(scope.match_rollups(StudentRollup)).distinct()
     )

@@ -16,9 +16,9 @@ from sunslate.analytics.schemas import (
 from sunslate.analytics.scope import ReportScope
 from sunslate.analytics.summary import build_summary
 from sunslate.analytics.totals import Totals, add_totals, sum_rollups
-from sunslate.assignments.class_reports import count_students
 from sunslate.classes.labels import match_label
 from sunslate.classes.models import Class, Enrolment
+from sunslate.classes.queries import CLASS_ORDER, count_students
 from sunslate.extensions import db
 from sunslate.schools.models import Membership, MembershipStatus, Role
 
@@ -108,7 +108,7 @@ def list_class_rows(scope: ReportScope) -> list[ComparisonRow]:
         .where(Class.id.in_(scope.select_class_ids()))
         .where(or_(Class.archived_at.is_(None), Class.id.in_(totals)))
         .options(selectinload(Class.teachers))
-        .order_by(func.length(Class.grade), Class.grade, Class.subject, Class.code)
+        .order_by(*CLASS_ORDER)
     ).all()
     student_counts = count_students([school_class.id for school_class in classes])
     return [

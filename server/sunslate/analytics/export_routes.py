@@ -6,7 +6,6 @@ from flask_babel import force_locale
 
 from sunslate.analytics import access, exports, parameters
 from sunslate.analytics.planner import configure_planner
-from sunslate.auth.models import Language
 from sunslate.csv_export import build_csv_response
 from sunslate.schools.access import get_current_membership
 from sunslate.schools.models import Membership
@@ -17,7 +16,7 @@ blueprint.before_request(configure_planner)
 
 def build_export(reader: Membership, name: str, rows: exports.Rows) -> Response:
     """Consume `rows` in the language of `reader`."""
-    with force_locale(reader.user.language if reader.user else Language.ENGLISH):
+    with force_locale(reader.language):
         return build_csv_response(f"{name}.csv", rows)
 
 

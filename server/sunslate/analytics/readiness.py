@@ -9,13 +9,12 @@ from sunslate.analytics.questions import list_question_accuracy
 from sunslate.analytics.results import select_highest_attempts
 from sunslate.analytics.schemas import AssignmentReadiness, ClassReadinessSummary, QuestionAccuracy
 from sunslate.assignments.access import has_assignment_started
-from sunslate.assignments.class_reports import NEWEST_FIRST
 from sunslate.assignments.completion import (
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
     IS_REQUIRED_OF_ENROLMENT,
 )
-from sunslate.assignments.models import ActivityProgress, Assignment
+from sunslate.assignments.models import NEWEST_FIRST, ActivityProgress, Assignment
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
 from sunslate.plans.models import Activity

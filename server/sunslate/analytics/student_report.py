@@ -16,8 +16,7 @@ from sunslate.analytics.standings import list_standings
 from sunslate.analytics.summary import build_summary
 from sunslate.analytics.totals import calculate_average, sum_rollups
 from sunslate.assessments.models import Assessment
-from sunslate.assignments.class_reports import NEWEST_FIRST
-from sunslate.assignments.models import Assignment
+from sunslate.assignments.models import NEWEST_FIRST, Assignment
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
 from sunslate.percentages import calculate_percentage

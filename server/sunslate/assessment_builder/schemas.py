@@ -14,7 +14,8 @@ from sunslate.assessments.schemas import (
     QuestionDetail,
 )
 from sunslate.assignments.schemas import Deadline
-from sunslate.schemas import RequestModel, ResponseModel
+from sunslate.schemas import UNIQUE_IDS, RequestModel, ResponseModel
+from sunslate.versions import Version
 
 Prompt = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=300)]
@@ -40,32 +41,20 @@ class QuestionContent(QuestionScoring):
     type: QuestionType
     prompt: Prompt
     image_id: UUID | None = None
-    options: list[OptionContent] = Field(max_length=MAX_OPTION_COUNT)
-
-    @model_validator(mode="after")
-    def require_unique_option_ids(self) -> Self:
-        if len({option.id for option in self.options}) < len(self.options):
-            raise ValueError("options has a repeated id")
-        return self
+    options: Annotated[list[OptionContent], Field(max_length=MAX_OPTION_COUNT), UNIQUE_IDS]
 
 
 class AssessmentSave(RequestModel):
     """The whole content of an assessment. `version` and `saveId` work as in `PlanSave`."""
 
-    version: int = Field(ge=1)
+    version: Version
     save_id: UUID
     time_limit_min: int | None = Field(gt=0, le=MAX_TIME_LIMIT_MIN)
     attempts_allowed: int = Field(ge=1, le=3)
     opens_at: Deadline | None
     closes_at: Deadline | None
     show_answers: bool
-    questions: list[QuestionContent] = Field(max_length=MAX_QUESTION_COUNT)
-
-    @model_validator(mode="after")
-    def require_unique_question_ids(self) -> Self:
-        if len({question.id for question in self.questions}) < len(self.questions):
-            raise ValueError("questions has a repeated id")
-        return self
+    questions: Annotated[list[QuestionContent], Field(max_length=MAX_QUESTION_COUNT), UNIQUE_IDS]
 
     @model_validator(mode="after")
     def require_whole_window(self) -> Self:

@@ -17,15 +17,16 @@ from sunslate.assignments.assessment_windows import (
     select_published_assessments,
 )
 from sunslate.clock import get_current_time
-from sunslate.errors import ConflictError, InvalidInputError
+from sunslate.errors import ConflictError
 from sunslate.extensions import db
-from sunslate.media.models import MediaFile, MediaKind
+from sunslate.media.models import MediaKind
 from sunslate.plans.access import get_attachable_media
 from sunslate.plans.models import LessonPlan
 from sunslate.schools.models import Membership
 from sunslate.submissions.answer_keys import find_last_reveal_time
 from sunslate.submissions.models import Submission
 from sunslate.submissions.rules import extend_deadlines
+from sunslate.versions import require_current_version
 
 
 def build_assessment_detail(source: AssessmentInPlan) -> AssessmentDetail:
@@ -57,10 +58,7 @@ def list_plan_assessments(plan: LessonPlan) -> list[PlanAssessment]:
 
 def save_assessment(owner: Membership, target: AssessmentInPlan, save: AssessmentSave) -> None:
     assessment = target.assessment
-    if save.version != assessment.version:
-        raise ConflictError(
-            "stale_version", f"version is {save.version}; expected {assessment.version}"
-        )
+    require_current_version(save.version, assessment.version)
     replace_questions(owner, assessment, save.questions)
     if target.activity.is_published:
         require_complete_assessment(assessment)
@@ -116,7 +114,10 @@ def list_locked_fields(assessment: Assessment) -> list[object]:
 
 def update_question(owner: Membership, question: Question, content: QuestionContent) -> None:
     if content.image_id != question.image_id:
-        question.image = get_question_image(owner, content)
+        image_id = content.image_id
+        question.image = (
+            get_attachable_media(owner, image_id, MediaKind.IMAGE) if image_id else None
+        )
     question.type = content.type
     question.prompt = content.prompt
     question.options = [StoredOption(id=option.id, text=option.text) for option in content.options]
@@ -127,15 +128,6 @@ def apply_scoring(question: Question, scoring: QuestionScoring) -> None:
     question.answer_key = list(dict.fromkeys(filter(None, scoring.correct)))
     question.tolerance = scoring.tolerance
     question.points = scoring.points
-
-
-def get_question_image(owner: Membership, content: QuestionContent) -> MediaFile | None:
-    if content.image_id is None:
-        return None
-    media_file = get_attachable_media(owner, content.image_id)
-    if media_file.kind is not MediaKind.IMAGE:
-        raise InvalidInputError("unsupported_media_type", f"imageId has kind {media_file.kind}")
-    return media_file
 
 
 def has_attempts(assessment: Assessment) -> bool:

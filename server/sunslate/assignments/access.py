@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, func, or_, select
+from sqlalchemy import ColumnElement, DateTime, and_, cast, false, func, or_, select
 from sqlalchemy.orm import contains_eager
 
 from sunslate.assignments.models import Assignment
@@ -12,6 +13,11 @@ from sunslate.extensions import db
 from sunslate.plans.models import Activity
 from sunslate.schools.access import is_school_in_scope, load_authorised_record
 from sunslate.schools.models import Membership, Role, School
+
+
+def build_start_timestamp(school: School) -> ColumnElement[datetime]:
+    """Return the midnight at which an assignment starts in the time zone of `school`."""
+    return func.timezone(school.timezone, cast(Assignment.start_date, DateTime))
 
 
 def has_assignment_started(school: School) -> ColumnElement[bool]:

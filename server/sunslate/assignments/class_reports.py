@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import joinedload, selectinload
 
 from sunslate.assignments.access import has_assignment_started
 from sunslate.assignments.completion import calculate_completion
-from sunslate.assignments.models import Assignment
+from sunslate.assignments.models import NEWEST_FIRST, Assignment
 from sunslate.assignments.schemas import (
     AssignmentCompletion,
     ClassCompletion,
@@ -18,10 +18,9 @@ from sunslate.assignments.schemas import (
 )
 from sunslate.classes.access import is_class_member
 from sunslate.classes.models import Class, Enrolment
+from sunslate.classes.queries import CLASS_ORDER, count_students, list_students
 from sunslate.extensions import db
 from sunslate.schools.models import Membership, Role
-
-NEWEST_FIRST = (Assignment.start_date.desc(), Assignment.created_at.desc())
 
 
 def list_class_overviews(membership: Membership) -> list[ClassOverview]:
@@ -29,7 +28,7 @@ def list_class_overviews(membership: Membership) -> list[ClassOverview]:
         select(Class)
         .where(is_class_member(membership, Class.id), Class.archived_at.is_(None))
         .options(selectinload(Class.teachers), selectinload(Class.timetable))
-        .order_by(func.length(Class.grade), Class.grade, Class.subject, Class.code)
+        .order_by(*CLASS_ORDER)
     ).all()
     class_ids = [school_class.id for school_class in classes]
     student_counts = count_students(class_ids)
@@ -44,15 +43,6 @@ def list_class_overviews(membership: Membership) -> list[ClassOverview]:
         )
         for school_class in classes
     ]
-
-
-def count_students(class_ids: Sequence[UUID]) -> dict[UUID, int]:
-    rows = db.session.execute(
-        select(Enrolment.class_id, func.count())
-        .where(Enrolment.class_id.in_(class_ids), Enrolment.unenrolled_at.is_(None))
-        .group_by(Enrolment.class_id)
-    )
-    return dict(rows.all())
 
 
 def find_current_assignments(
@@ -88,12 +78,6 @@ def build_class_completion(school_class: Class) -> ClassCompletion:
         .options(joinedload(Assignment.plan))
         .order_by(*NEWEST_FIRST)
     )
-    students = db.session.scalars(
-        select(Membership)
-        .join(Enrolment)
-        .where(Enrolment.class_id == school_class.id, Enrolment.unenrolled_at.is_(None))
-        .order_by(Membership.display_name, Membership.id)
-    )
     conditions = (
         Assignment.class_id == school_class.id,
         has_assignment_started(school_class.school),
@@ -112,6 +96,6 @@ def build_class_completion(school_class: Class) -> ClassCompletion:
         ],
         students=[
             StudentCompletion(student=student, completion_percent=by_student.get(student.id))
-            for student in students
+            for student in list_students(school_class.id)
         ],
     )

@@ -39,6 +39,9 @@ class Assignment(Record):
         return self.plan.title
 
 
+NEWEST_FIRST = (Assignment.start_date.desc(), Assignment.created_at.desc(), Assignment.id)
+
+
 class ActivityProgress(Record):
     """`played_ranges` holds a video's played seconds as sorted, disjoint [start, end) pairs."""
 

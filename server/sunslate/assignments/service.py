@@ -12,7 +12,7 @@ from sunslate.assignments.schemas import (
     AssignmentCreation,
     AssignmentDates,
 )
-from sunslate.classes.access import get_taught_class, is_class_teacher
+from sunslate.classes.access import get_taught_class, is_class_teacher, require_active_class
 from sunslate.classes.models import Class
 from sunslate.clock import convert_to_local_date
 from sunslate.errors import ConflictError, InvalidInputError
@@ -102,11 +102,6 @@ def require_assignable(plan: LessonPlan, classes: list[Class]) -> None:
             raise ConflictError(
                 "already_assigned", f"Plan {plan.id} is already assigned to {school_class.id}"
             )
-
-
-def require_active_class(school_class: Class) -> None:
-    if school_class.archived_at is not None:
-        raise ConflictError("class_archived", f"Class {school_class.id} is archived")
 
 
 def require_ordered_dates(dates: AssignmentDates, timezone: str) -> None:

@@ -16,7 +16,7 @@ from sunslate.assignments.completion import (
     IS_REQUIRED_ACTIVITY,
     IS_REQUIRED_OF_ENROLMENT,
 )
-from sunslate.assignments.models import ActivityProgress, Assignment
+from sunslate.assignments.models import NEWEST_FIRST, ActivityProgress, Assignment
 from sunslate.assignments.schemas import (
     AssignmentProgress,
     AssignmentProgressPage,
@@ -97,7 +97,7 @@ def list_class_assignments(
         .where(Assignment.class_id == school_class.id, is_assigned_to_student(student))
         .options(selectinload(Assignment.plan))
         .group_by(Assignment.id)
-        .order_by(Assignment.start_date.desc(), Assignment.created_at.desc(), Assignment.id)
+        .order_by(*NEWEST_FIRST)
     )
     rows, next_offset = query.split_rows(db.session.execute(query.limit_statement(statement)).all())
     items = [

@@ -4,7 +4,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import contains_eager, selectinload
 
 from sunslate.assignments.models import Assignment
-from sunslate.classes.models import Class, Enrolment
+from sunslate.classes.models import Class
+from sunslate.classes.queries import select_student_ids
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.jobs import register_periodic_job
@@ -42,11 +43,7 @@ def announce_started_assignments() -> None:
 
 
 def notify_students(assignment: Assignment) -> None:
-    student_ids = db.session.scalars(
-        select(Enrolment.student_id).where(
-            Enrolment.class_id == assignment.class_id, Enrolment.unenrolled_at.is_(None)
-        )
-    )
+    student_ids = db.session.scalars(select_student_ids(assignment.class_id))
     notify_memberships(
         NotificationKind.WORK_ASSIGNED,
         dict.fromkeys(student_ids, assignment.id),

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, false, select
 
 from sunslate.classes.models import Class, ClassTeacher, Enrolment
+from sunslate.errors import ConflictError
 from sunslate.schools.access import is_school_in_scope, load_authorised_record
 from sunslate.schools.models import Membership, Role
 
@@ -43,3 +44,8 @@ def get_class(membership: Membership, class_id: UUID, is_allowed: ColumnElement[
 
 def get_taught_class(membership: Membership, class_id: UUID) -> Class:
     return get_class(membership, class_id, is_class_teacher(membership, Class.id))
+
+
+def require_active_class(school_class: Class) -> None:
+    if school_class.archived_at is not None:
+        raise ConflictError("class_archived", f"Class {school_class.id} is archived")

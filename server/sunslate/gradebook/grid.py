@@ -5,16 +5,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, ScalarSelect, SQLColumnExpression, cast, func, or_, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, or_, select
 
 from sunslate.assessments.models import Assessment
+from sunslate.assignments.access import build_start_timestamp
 from sunslate.assignments.assessment_models import AssessmentOverride
 from sunslate.assignments.assessment_windows import (
     CLASS_CLOSES_AT,
     CLASS_OPENS_AT,
     join_assigned_assessments,
 )
-from sunslate.assignments.models import Assignment
+from sunslate.assignments.models import NEWEST_FIRST, Assignment
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
 from sunslate.gradebook.cells import build_cell, calculate_average, find_result
@@ -32,7 +33,7 @@ def build_gradebook(school_class: Class) -> Gradebook:
     attempts = group_attempts(school_class)
     overrides = find_overrides(school_class)
     rows = []
-    for student, enrolled_at in list_students(school_class):
+    for student, enrolled_at in list_all_students(school_class):
         is_enrolled = enrolled_at is not None
         keys = [(student.id, column.assessment_id) for column in columns]
         if not is_enrolled and not any(attempts[key] for key in keys):
@@ -55,7 +56,7 @@ def build_gradebook(school_class: Class) -> Gradebook:
 
 def list_columns(school_class: Class) -> list[GradebookColumn]:
     """List the class's assessments, newest first. A removed one stays if it has attempts."""
-    starts_at = func.timezone(school_class.school.timezone, cast(Assignment.start_date, DateTime))
+    starts_at = build_start_timestamp(school_class.school)
     is_graded = Submission.status == SubmissionStatus.GRADED
     statement = select(
         Assignment.id.label("assignment_id"),
@@ -75,7 +76,7 @@ def list_columns(school_class: Class) -> list[GradebookColumn]:
         .join(Assignment.plan)
         .where(Assignment.class_id == school_class.id)
         .where(or_(Activity.removed_at.is_(None), count_submissions() > 0))
-        .order_by(Assignment.start_date.desc(), Assignment.created_at.desc(), Activity.order)
+        .order_by(*NEWEST_FIRST, Activity.order)
     )
     return [GradebookColumn.model_validate(row) for row in rows]
 
@@ -89,7 +90,7 @@ def count_submissions(*conditions: SQLColumnExpression[bool]) -> ScalarSelect[in
     )
 
 
-def list_students(school_class: Class) -> Sequence[tuple[Membership, datetime | None]]:
+def list_all_students(school_class: Class) -> Sequence[tuple[Membership, datetime | None]]:
     """List present and former students, with the start of their current enrolment if any."""
     enrolled_at = func.max(Enrolment.enrolled_at).filter(Enrolment.unenrolled_at.is_(None))
     return db.session.execute(

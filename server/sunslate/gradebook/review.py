@@ -23,6 +23,7 @@ from sunslate.submissions.scoring import score_submission
 from sunslate.submissions.service import select_attempts
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
+from sunslate.versions import require_current_version
 
 RECENT_FEEDBACK_COUNT = 6
 RECENT_SUBMISSION_COUNT = 100
@@ -127,7 +128,4 @@ def record_grading(teacher: Membership, submission: Submission) -> None:
 def require_reviewed_version(submission: Submission, version: int) -> None:
     if submission.is_in_progress:
         raise ConflictError("attempt_in_progress", f"Submission {submission.id} is in progress")
-    if version != submission.version:
-        raise ConflictError(
-            "submission_changed", f"version is {version}; expected {submission.version}"
-        )
+    require_current_version(version, submission.version, "submission_changed")

@@ -12,6 +12,7 @@ from sunslate.schemas import Page, RequestModel, ResponseModel
 from sunslate.schools.schemas import MembershipName
 from sunslate.submissions.models import LateAnswerStatus
 from sunslate.submissions.schemas import GradedAnswer, ScoredSubmission, SubmissionSummary
+from sunslate.versions import Version
 
 Comment = Annotated[str, StringConstraints(strip_whitespace=True, max_length=5000)]
 
@@ -29,7 +30,7 @@ class CellState(StrEnum):
 class SubmissionVersion(RequestModel):
     """The `version` of the submission that the teacher is looking at."""
 
-    version: int = Field(ge=1)
+    version: Version
 
 
 class AnswerGrade(RequestModel):

@@ -11,7 +11,7 @@ from sunslate.schools.schemas import SchoolSummary
 
 @cache
 def list_timezones() -> set[str]:
-    # These two are files of the system's zoneinfo directory, and no place has them as its zone.
+    # These two are files of the system's zoneinfo directory, but not geographic time zones.
     return available_timezones() - {"Factory", "localtime"}
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, false, or_, select
 
 from sunslate.assessments.models import Question
-from sunslate.errors import ForbiddenError
-from sunslate.media.models import MediaFile
+from sunslate.errors import ForbiddenError, InvalidInputError
+from sunslate.media.models import MediaFile, MediaKind
 from sunslate.plans.models import Activity, LessonPlan, PlanShare, PlanStatus, SharePermission
 from sunslate.plans.schemas import PlanPermission
 from sunslate.schools.access import is_school_in_scope, load_authorised_record
@@ -107,8 +107,10 @@ def lock_own_plan(membership: Membership, plan_id: UUID) -> LessonPlan:
     return load_plan(membership, select_plan(plan_id).with_for_update(), is_plan_owner(membership))
 
 
-def get_attachable_media(membership: Membership, media_id: UUID) -> MediaFile:
-    """Return a file that `membership` uploaded or that is in one of its own plans."""
+def get_attachable_media(
+    membership: Membership, media_id: UUID, expected_kind: MediaKind | None
+) -> MediaFile:
+    """Return a file of `expected_kind` that `membership` uploaded or has in one of its plans."""
     activity_media_ids = select(Activity.media_id).join(LessonPlan).where(is_plan_owner(membership))
     question_image_ids = (
         select(Question.image_id)
@@ -121,8 +123,14 @@ def get_attachable_media(membership: Membership, media_id: UUID) -> MediaFile:
         MediaFile.id.in_(activity_media_ids),
         MediaFile.id.in_(question_image_ids),
     )
-    return load_authorised_record(
+    media_file = load_authorised_record(
         select(MediaFile).where(MediaFile.id == media_id),
         is_in_scope=or_(is_school_in_scope(membership, MediaFile.school_id), is_attachable),
         is_allowed=is_attachable,
     )
+    if media_file.kind is not expected_kind:
+        raise InvalidInputError(
+            "unsupported_media_type",
+            f"Media {media_id} has kind {media_file.kind}; expected {expected_kind}",
+        )
+    return media_file

@@ -3,7 +3,7 @@
 from sunslate.assessments.models import Assessment
 from sunslate.clock import get_current_time
 from sunslate.errors import InvalidInputError
-from sunslate.media.models import MediaFile, MediaKind
+from sunslate.media.models import MediaKind
 from sunslate.plans.access import get_attachable_media
 from sunslate.plans.models import Activity, ActivityType, LessonPlan
 from sunslate.plans.schemas import ActivityContent
@@ -45,7 +45,8 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
     if content.type is not activity.type:
         raise InvalidInputError("invalid_input", f"type of activity {activity.id} cannot change")
     if content.media_id != activity.media_id:
-        activity.media = get_activity_media(owner, content)
+        media_id, kind = content.media_id, MEDIA_KIND_BY_ACTIVITY_TYPE.get(content.type)
+        activity.media = get_attachable_media(owner, media_id, kind) if media_id else None
     if content.type is ActivityType.SNAPSHOT and content.snapshot_id != activity.snapshot_id:
         snapshot_id = content.snapshot_id
         activity.snapshot = get_attachable_snapshot(owner, snapshot_id) if snapshot_id else None
@@ -59,15 +60,3 @@ def update_activity(owner: Membership, activity: Activity, content: ActivityCont
         activity.assessment = activity.assessment or Assessment(id=activity.id)
         activity.assessment.title = content.title
         activity.duration_sec = activity.assessment.time_limit_sec
-
-
-def get_activity_media(owner: Membership, content: ActivityContent) -> MediaFile | None:
-    if content.media_id is None:
-        return None
-    media_file = get_attachable_media(owner, content.media_id)
-    if media_file.kind is not MEDIA_KIND_BY_ACTIVITY_TYPE.get(content.type):
-        raise InvalidInputError(
-            "unsupported_media_type",
-            f"Media of kind {media_file.kind} cannot be attached to type {content.type}",
-        )
-    return media_file

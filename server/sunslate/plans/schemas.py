@@ -1,15 +1,17 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, HttpUrl, field_validator
+from pydantic import Field, HttpUrl
 
 from sunslate.drawings.schemas import SnapshotDetail
 from sunslate.media.schemas import Media
 from sunslate.media.videos import MAX_DURATION_SECONDS
 from sunslate.plans.models import ActivityPhase, ActivityType, PlanStatus
 from sunslate.plans.rich_text import RichText
-from sunslate.schemas import Label, Page, PageQuery, RequestModel, ResponseModel, Title
+from sunslate.schemas import UNIQUE_IDS, Label, Page, PageQuery, RequestModel, ResponseModel, Title
+from sunslate.versions import Version
 
 MAX_ACTIVITY_COUNT = 100
 
@@ -35,24 +37,17 @@ class PlanSave(RequestModel):
     returned as `lastSaveId`, by which a client recognises a save whose response it did not get.
     """
 
-    version: int = Field(ge=0)
+    version: Version
     save_id: UUID
     title: Title
     subject: Label
     grade: Label
     objectives: RichText
-    activities: list[ActivityContent] = Field(max_length=MAX_ACTIVITY_COUNT)
-
-    @field_validator("activities")
-    @classmethod
-    def require_unique_ids(cls, activities: list[ActivityContent]) -> list[ActivityContent]:
-        if len({activity.id for activity in activities}) < len(activities):
-            raise ValueError("activities has a repeated id")
-        return activities
+    activities: Annotated[list[ActivityContent], Field(max_length=MAX_ACTIVITY_COUNT), UNIQUE_IDS]
 
 
 class PlanPublication(RequestModel):
-    version: int = Field(ge=1)
+    version: Version
     is_in_library: bool = False
 
 

@@ -15,6 +15,7 @@ from sunslate.schools.access import require_role
 from sunslate.schools.models import Membership, Role
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
+from sunslate.versions import require_current_version
 
 
 def save_plan(owner: Membership, plan_id: UUID, save: PlanSave) -> LessonPlan:
@@ -94,5 +95,4 @@ def require_unarchived_plan(plan: LessonPlan) -> None:
 
 def require_editable_version(plan: LessonPlan, version: int) -> None:
     require_unarchived_plan(plan)
-    if version != plan.version:
-        raise ConflictError("stale_version", f"version is {version}; expected {plan.version}")
+    require_current_version(version, plan.version)

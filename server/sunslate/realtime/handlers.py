@@ -38,11 +38,11 @@ def register_socket_event(
 ) -> Callable[[Handler[Payload]], Handler[Payload]]:
     """Call the decorated function with the socket id and the payload of each event `name`."""
 
-    def register(handler: Handler[Payload]) -> Handler[Payload]:
+    def register_handler(handler: Handler[Payload]) -> Handler[Payload]:
         socket_events.append(SocketEvent(name, payload_model, handler))
         return handler
 
-    return register
+    return register_handler
 
 
 def attach_socket_events(app: Flask) -> None:

@@ -4,10 +4,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Select, cast, exists, func, or_, select
+from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.orm import defer, joinedload
 
-from sunslate.assignments.access import is_assigned_to_student, was_activity_shown
+from sunslate.assignments.access import (
+    build_start_timestamp,
+    is_assigned_to_student,
+    was_activity_shown,
+)
 from sunslate.assignments.models import Assignment
 from sunslate.extensions import db
 from sunslate.plans.models import Activity, LessonPlan
@@ -18,7 +22,6 @@ from sunslate.schools.models import Membership
 
 def select_entries(student: Membership, search: str) -> Select[UUID, UUID, datetime]:
     school = student.require_school()
-    started_at = func.timezone(school.timezone, cast(Assignment.start_date, DateTime))
     has_matching_activity = exists().where(
         was_activity_shown(school),
         or_(
@@ -27,7 +30,7 @@ def select_entries(student: Membership, search: str) -> Select[UUID, UUID, datet
         ),
     )
     return (
-        select(Assignment.id, Assignment.class_id, started_at)
+        select(Assignment.id, Assignment.class_id, build_start_timestamp(school))
         .join(Assignment.plan)
         .where(is_assigned_to_student(student), has_matching_activity)
     )

@@ -3,10 +3,11 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select, union_all, update
+from sqlalchemy import Select, delete, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sunslate.classes.models import Class, ClassTeacher, Enrolment
+from sunslate.classes.queries import CLASS_ORDER
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.realtime.models import SocketConnection
@@ -15,8 +16,6 @@ from sunslate.schools.models import Membership, Role
 
 CLASS_ROLES = (Role.TEACHER, Role.STUDENT)
 
-# Shorter grades first, so that grade 9 precedes grade 10.
-CLASS_ORDER = (func.length(Class.grade), Class.grade, Class.subject, Class.code, Class.id)
 
 CLASS_MEMBERS = union_all(
     select(ClassTeacher.class_id, ClassTeacher.teacher_id.label("membership_id")),

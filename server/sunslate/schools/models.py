@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from sunslate.auth.models import User
+from sunslate.auth.models import Language, User
 from sunslate.clock import get_current_time
 from sunslate.orm import Record
 
@@ -114,6 +114,10 @@ class Membership(Record):
     def schools(self) -> list[School]:
         """The schools in scope: `school` or, for a group manager, all of the organisation's."""
         return [self.school] if self.school else self.organisation.schools
+
+    @property
+    def language(self) -> Language:
+        return self.user.language if self.user else Language.ENGLISH
 
     def require_school(self) -> School:
         """Return `school`, for callers that have already ruled out the group manager role."""

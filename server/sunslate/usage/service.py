@@ -1,9 +1,6 @@
-from datetime import datetime, time
-from zoneinfo import ZoneInfo
-
 from sqlalchemy import exists, select
 
-from sunslate.clock import get_current_date
+from sunslate.clock import get_current_date, get_day_start
 from sunslate.extensions import db
 from sunslate.schools.models import Membership
 from sunslate.usage.models import UsageEvent, UsageEventKind
@@ -33,7 +30,7 @@ def record_daily_sign_in(membership: Membership) -> None:
     if membership.school is None:
         return
     timezone = membership.school.timezone
-    day_start = datetime.combine(get_current_date(timezone), time.min, ZoneInfo(timezone))
+    day_start = get_day_start(get_current_date(timezone), timezone)
     is_recorded = exists().where(
         UsageEvent.membership_id == membership.id,
         UsageEvent.kind == UsageEventKind.SIGN_IN,

@@ -1,5 +1,4 @@
 from sunslate.drawings.schemas import PageImage
-from sunslate.errors import InvalidInputError
 from sunslate.media.models import MediaKind
 from sunslate.plans.access import get_attachable_media
 from sunslate.realtime.access import get_socket_membership
@@ -48,8 +47,6 @@ def relay_operation(sid: str, operation: protocol.Operation) -> None:
 @register_socket_event("image:change", protocol.ImageChange)
 def relay_image_change(sid: str, change: protocol.ImageChange) -> None:
     if change.image:
-        image = get_attachable_media(get_socket_membership(sid), change.image.id)
-        if image.kind is not MediaKind.IMAGE:
-            raise InvalidInputError("unsupported_media_type", f"image is of kind {image.kind}")
+        image = get_attachable_media(get_socket_membership(sid), change.image.id, MediaKind.IMAGE)
         change.image = PageImage.model_validate(image)
     relay_operation(sid, change)

@@ -4,14 +4,14 @@ from datetime import UTC, datetime
 from typing import cast
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select, union
+from sqlalchemy import CompoundSelect, select, union
 
-from sunslate.classes.models import ClassTeacher, Enrolment
+from sunslate.classes.models import ClassTeacher
+from sunslate.classes.queries import list_students, select_student_ids
 from sunslate.clock import get_current_time
 from sunslate.extensions import db, get_redis
 from sunslate.realtime.models import SocketConnection
 from sunslate.realtime.service import disconnect_sockets, emit_to_memberships
-from sunslate.schools.models import Membership
 from sunslate.whiteboard.models import WhiteboardSession
 from sunslate.whiteboard.protocol import PresenceCount
 from sunslate.whiteboard.redis_keys import KEY_LIFETIME_SECONDS, build_session_key
@@ -56,10 +56,6 @@ def get_connected_membership_ids(session_id: UUID) -> set[UUID]:
     return {UUID(entry.decode().partition(":")[0]) for entry in entries}
 
 
-def select_student_ids(class_id: UUID) -> Select[UUID]:
-    return select(Enrolment.student_id).filter_by(class_id=class_id, unenrolled_at=None)
-
-
 def select_member_ids(class_id: UUID) -> CompoundSelect[UUID]:
     teacher_ids = select(ClassTeacher.teacher_id).filter_by(class_id=class_id)
     return union(select_student_ids(class_id), teacher_ids)
@@ -77,11 +73,7 @@ def emit_presence_count(session: WhiteboardSession) -> None:
 
 def list_presence(session: WhiteboardSession) -> PresenceList:
     connected_ids = get_connected_membership_ids(session.id)
-    students = db.session.scalars(
-        select(Membership)
-        .where(Membership.id.in_(select_student_ids(session.class_id)))
-        .order_by(Membership.display_name)
-    ).all()
+    students = list_students(session.class_id)
     return PresenceList(
         connected=[student for student in students if student.id in connected_ids],
         absent=[student for student in students if student.id not in connected_ids],

@@ -5,8 +5,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from sunslate.assignments.access import has_assignment_started
-from sunslate.assignments.models import Assignment
+from sunslate.assignments.models import NEWEST_FIRST, Assignment
+from sunslate.classes.access import require_active_class
 from sunslate.classes.models import Class
+from sunslate.classes.queries import select_student_ids
 from sunslate.clock import get_current_time
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
@@ -23,7 +25,7 @@ from sunslate.whiteboard.models import WhiteboardPage, WhiteboardSession, Whiteb
 from sunslate.whiteboard.operation_log import OperationLog
 from sunslate.whiteboard.pages import save_operations, save_operations_through
 from sunslate.whiteboard.polls import close_open_poll
-from sunslate.whiteboard.presence import select_member_ids, select_student_ids
+from sunslate.whiteboard.presence import select_member_ids
 from sunslate.whiteboard.protocol import SessionNotice
 from sunslate.whiteboard.rooms import close_session_room, emit_to_session
 from sunslate.whiteboard.schemas import WhiteboardEnding
@@ -57,8 +59,7 @@ def start_session(teacher: Membership, school_class: Class) -> WhiteboardSession
 def require_available_class(school_class: Class) -> None:
     # The lock makes the second of two simultaneous starts wait, and then find the first.
     db.session.refresh(school_class, with_for_update={"key_share": True})
-    if school_class.archived_at:
-        raise ConflictError("class_archived", f"Class {school_class.id} is archived")
+    require_active_class(school_class)
     live_session_id = select(WhiteboardSession.id).filter_by(
         class_id=school_class.id, status=WhiteboardStatus.LIVE
     )
@@ -71,7 +72,7 @@ def find_current_plan(school_class: Class) -> LessonPlan | None:
         select(LessonPlan)
         .join(Assignment)
         .where(Assignment.class_id == school_class.id, has_assignment_started(school_class.school))
-        .order_by(Assignment.start_date.desc(), Assignment.created_at.desc())
+        .order_by(*NEWEST_FIRST)
         .limit(1)
     )
 

@@ -2,8 +2,9 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import subqueryload
 
 from sunslate.classes.models import Class, Enrolment
+from sunslate.classes.queries import CLASS_ORDER
 from sunslate.extensions import db
-from sunslate.roster.class_members import CLASS_ORDER, select_class_members
+from sunslate.roster.class_members import select_class_members
 from sunslate.roster.classes.schemas import RosterClass, RosterClassDetail, RosterClassListItem
 from sunslate.roster.members.listing import MEMBER_ORDER
 from sunslate.schools.models import School

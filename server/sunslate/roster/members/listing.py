@@ -7,11 +7,12 @@ from sqlalchemy import func, select
 from sunslate.access_codes.models import AccessCode
 from sunslate.accounts.models import EmailToken
 from sunslate.classes.models import Class
+from sunslate.classes.queries import CLASS_ORDER
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.plans.models import LessonPlan
 from sunslate.roster.access import can_manage_role, is_active_class, is_roster_member
-from sunslate.roster.class_members import CLASS_MEMBERS, CLASS_ORDER, select_member_classes
+from sunslate.roster.class_members import CLASS_MEMBERS, select_member_classes
 from sunslate.roster.members.roles import list_assignable_roles
 from sunslate.roster.members.schemas import (
     MemberDetail,

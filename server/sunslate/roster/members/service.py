@@ -5,7 +5,6 @@ from sqlalchemy import exists, select
 
 from sunslate.access_codes.service import issue_access_codes, revoke_membership_access
 from sunslate.accounts.invitations import invite_memberships, revoke_invitations
-from sunslate.auth.models import Language
 from sunslate.classes.models import Class
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
@@ -42,8 +41,7 @@ def get_role_school_id(school: School, role: Role) -> UUID | None:
 
 def issue_credentials(manager: Membership, members: Sequence[Membership]) -> None:
     """Invite each of `members` that has an address, and give the others an access code."""
-    language = manager.user.language if manager.user else Language.ENGLISH
-    invite_memberships([member for member in members if member.email], language)
+    invite_memberships([member for member in members if member.email], manager.language)
     issue_access_codes([member for member in members if not member.email])
 
 
