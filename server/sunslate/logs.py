@@ -10,13 +10,15 @@ from sqlalchemy.engine import ExceptionContext
 
 logger = logging.getLogger("sunslate.requests")
 
-GUNICORN_FAILURE_MESSAGE = "Error handling request"
+# The starts of the messages that Flask and gunicorn log with an unhandled exception.
+FAILURE_MESSAGE_PREFIXES = ("Exception on ", "Error handling request")
 
 
 def configure_logging(app: Flask, log_level: str) -> None:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     logging.getLogger("sunslate").setLevel(log_level)
     logging.getLogger("gunicorn.error").addFilter(remove_request_url)
+    app.logger.addFilter(remove_request_url)
     app.before_request(start_request_timer)
     app.after_request(log_request)
 
@@ -35,9 +37,9 @@ def log_request(response: Response) -> Response:
 
 
 def remove_request_url(record: logging.LogRecord) -> bool:
-    """Drop the URL that gunicorn logs with an exception that Flask did not handle."""
-    if str(record.msg).startswith(GUNICORN_FAILURE_MESSAGE):
-        record.msg, record.args = GUNICORN_FAILURE_MESSAGE, ()
+    """Replace the message of an unhandled exception, because its URL can contain a token."""
+    if str(record.msg).startswith(FAILURE_MESSAGE_PREFIXES):
+        record.msg, record.args = "Error handling request", ()
     return True
 
 

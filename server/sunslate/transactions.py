@@ -3,7 +3,8 @@
 import logging
 from collections.abc import Callable
 
-from flask import Response
+from flask import Response, current_app, make_response
+from sqlalchemy.exc import DBAPIError
 
 from sunslate.extensions import db
 
@@ -33,6 +34,11 @@ def commit_transaction() -> None:
 
 def finish_request_transaction(response: Response) -> Response:
     """Commit if `response` is a success. Otherwise the session's teardown rolls back."""
-    if response.status_code < 400:
+    if response.status_code >= 400:
+        return response
+    try:
         commit_transaction()
+    except DBAPIError as error:
+        # Flask does not apply its error handlers to an `after_request` function.
+        return make_response(current_app.handle_user_exception(error))
     return response

@@ -3,7 +3,7 @@
 from typing import cast
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import ConfigDict, TypeAdapter
 
 from sunslate.errors import ConflictError, TooLargeError
 from sunslate.extensions import get_redis
@@ -30,7 +30,9 @@ redis.call('EXPIRE', operations_key, lifetime_seconds)
 return 'appended'
 """
 
-operation_adapter: TypeAdapter[Operation] = TypeAdapter(Operation)
+operation_adapter: TypeAdapter[Operation] = TypeAdapter(
+    Operation, config=ConfigDict(hide_input_in_errors=True)
+)
 
 
 class OperationLog:

@@ -36,3 +36,11 @@ def test_nul_character_is_invalid_input(teacher_client):
     response = teacher_client.put(f"/plans/{uuid4()}", json=build_plan_save(title="a\x00b"))
 
     assert (response.status_code, response.json["code"]) == (422, "invalid_input")
+
+
+def test_error_at_the_commit_is_rendered_like_any_other(manager_client, school):
+    content = {"name": "a\x00b", "timezone": "Asia/Kolkata"}
+
+    response = manager_client.put(f"/schools/{school.id}", json=content)
+
+    assert (response.status_code, response.json["code"]) == (422, "invalid_input")

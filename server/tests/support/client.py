@@ -40,6 +40,8 @@ def validate_response(app, response):
     except HTTPException:
         return
     document = get_openapi_document(app)
+    if not app.blueprints[rule.endpoint.partition(".")[0]].enable_openapi:
+        return
     responses = document["paths"][format_openapi_path(rule)][request.method.lower()]["responses"]
     status_key = "default" if response.status_code >= 400 else str(response.status_code)
     schema = responses[status_key]["content"]["application/json"]["schema"]
