@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from sunslate.assessments.schemas import (
     MAX_TIME_LIMIT_MIN,
     Points,
     QuestionDetail,
+    Tolerance,
 )
 from sunslate.assignments.schemas import Deadline
 from sunslate.schemas import UNIQUE_IDS, RequestModel, ResponseModel
@@ -30,7 +30,7 @@ class QuestionScoring(RequestModel):
     """The part of a question that decides scores."""
 
     correct: list[ShortText] = Field(max_length=MAX_OPTION_COUNT)
-    tolerance: Annotated[Decimal, Field(ge=0, max_digits=40)] | None = None
+    tolerance: Tolerance | None = None
     points: Points
 
 

@@ -2,7 +2,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidateAs
 
 from sunslate.assessments.models import QuestionType
 from sunslate.media.schemas import Media
@@ -12,7 +12,15 @@ MAX_QUESTION_COUNT = 100
 MAX_OPTION_COUNT = 10
 MAX_TIME_LIMIT_MIN = 600
 
-Points = Annotated[Decimal, Field(ge=0, le=1000, decimal_places=2)]
+
+def build_decimal_validator(maximum: float) -> ValidateAs:
+    """Read a JSON number from 0 to `maximum` as the decimal that it spells."""
+    number_type = Annotated[float, Field(ge=0, le=maximum)]
+    return ValidateAs(number_type, lambda number: Decimal(str(number)))
+
+
+Points = Annotated[Decimal, build_decimal_validator(1000), Field(decimal_places=2)]
+Tolerance = Annotated[Decimal, build_decimal_validator(1e40)]
 
 
 class QuestionOption(ResponseModel):

@@ -15,7 +15,7 @@ MAX_TEXT_LENGTH = 500
 
 Coordinate = Annotated[float, Field(ge=0, le=1)]
 Pressure = Annotated[int, Field(ge=0, le=100)]
-StrokeId = Annotated[str, Field(pattern=r"^[\w-]{1,36}$")]
+StrokeId = Annotated[str, Field(pattern=r"^[\w-]+$", max_length=36)]
 
 
 class RelayedModel(RequestModel):
@@ -43,7 +43,7 @@ class StrokeStyle(RelayedModel):
 
     tool: StrokeTool
     shape: StrokeShape | None = None
-    color: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$")
+    color: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$", max_length=7)
     width: int = Field(ge=1, le=200)
 
 

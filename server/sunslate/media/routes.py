@@ -46,7 +46,7 @@ def upload_media(upload: MediaUpload) -> Media:
 @blueprint.get("/media/<storage_name>")
 @allow_anonymous
 @blueprint.input(MediaQuery, location="query", arg_name="query")
-@blueprint.output(FileSchema(), content_type="application/octet-stream")
+@blueprint.output(FileSchema(), content_type="*/*")
 def read_media(storage_name: str, query: MediaQuery) -> Response:
     """Send the file, or the requested byte range, to the holder of a signed URL."""
     verify_url_token(storage_name, query.token)

@@ -10,11 +10,10 @@ from sunslate.extensions import db
 from sunslate.media.formats import FILE_HEADER_BYTES, MAX_BYTES_BY_KIND, detect_format
 from sunslate.media.images import normalise_image
 from sunslate.media.models import MediaFile, MediaKind
+from sunslate.media.schemas import MAX_FILE_NAME_LENGTH
 from sunslate.media.storage import write_files
-from sunslate.media.videos import read_video_duration
+from sunslate.media.videos import erase_video_metadata, read_video_duration
 from sunslate.schools.models import Membership
-
-MAX_FILE_NAME_LENGTH = 200
 
 
 def store_upload(uploader: Membership, upload: FileStorage) -> MediaFile:
@@ -28,12 +27,13 @@ def store_upload(uploader: Membership, upload: FileStorage) -> MediaFile:
         kind=media_format.kind,
         file_name=(upload.filename or "")[:MAX_FILE_NAME_LENGTH],
     )
+    if media_file.kind is MediaKind.VIDEO:
+        erase_video_metadata(upload.stream)
+        media_file.duration_sec = read_video_duration(upload.stream)
     if media_file.kind is MediaKind.IMAGE:
         store_image(media_file, upload.stream)
     else:
         store_original(media_file, upload.stream, media_format.extension)
-    if media_file.kind is MediaKind.VIDEO:
-        media_file.duration_sec = read_video_duration(upload.stream)
     db.session.add(media_file)
     db.session.flush()
     return media_file

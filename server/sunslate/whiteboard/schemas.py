@@ -7,7 +7,7 @@ from sunslate.classes.schemas import ClassSummary
 from sunslate.drawings.schemas import Drawing
 from sunslate.schemas import Page, PageQuery, RequestModel, ResponseModel, Title
 from sunslate.schools.schemas import MembershipName
-from sunslate.whiteboard.models import PollKind, WhiteboardStatus
+from sunslate.whiteboard.models import OPTION_COUNT_BY_POLL_KIND, PollKind, WhiteboardStatus
 from sunslate.whiteboard.protocol import MAX_PAGE_COUNT, PageIndex, PollDetail, SequenceNumber
 
 
@@ -52,7 +52,7 @@ class PollChange(RequestModel):
 
 
 class PollVote(RequestModel):
-    option_index: int = Field(ge=0)
+    option_index: int = Field(ge=0, lt=max(OPTION_COUNT_BY_POLL_KIND.values()))
 
 
 class WhiteboardPageDetail(Drawing):

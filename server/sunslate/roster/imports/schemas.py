@@ -6,9 +6,12 @@ from pydantic import Field, Json
 
 from sunslate.roster.columns import RosterField
 from sunslate.roster.schemas import RequiredLabel, RequiredTitle
-from sunslate.roster.table import MAX_ROW_COUNT
+from sunslate.roster.table import MAX_FILE_BYTES, MAX_ROW_COUNT
 from sunslate.schemas import Label, RequestModel, ResponseModel, Title
 from sunslate.schools.models import Role
+
+# A file has no more lines or columns than bytes.
+FilePosition = Annotated[int, Field(ge=0, le=MAX_FILE_BYTES)]
 
 
 class CodePage(StrEnum):
@@ -63,7 +66,7 @@ class NameAnswer(StrEnum):
 class RowCorrection(RequestModel):
     """Replaces the row at `lineNumber`. A student with an empty `email` gets an access code."""
 
-    line_number: int = Field(ge=1)
+    line_number: FilePosition
     name: RequiredTitle
     email: str = Field(max_length=254)
     role: Role
@@ -75,7 +78,9 @@ class ImportOptions(RequestModel):
     """The manager's choices. `role` and `classCode` replace those of every uncorrected row."""
 
     encoding: CodePage | None = None
-    column_mapping: dict[RosterField, Annotated[int, Field(ge=0)] | None] = Field(default={})
+    column_mapping: dict[RosterField, FilePosition | None] = Field(
+        default={}, max_length=len(RosterField)
+    )
     role: Role | None = None
     class_code: RequiredLabel | None = None
     create_classes: bool = False
