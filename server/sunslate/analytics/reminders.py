@@ -6,7 +6,8 @@ from sunslate.analytics.models import AssignmentReminder
 from sunslate.analytics.readiness import group_students_by_progress
 from sunslate.analytics.schemas import ReminderReceipt
 from sunslate.assignments.models import Assignment
-from sunslate.clock import get_current_date, get_current_time
+from sunslate.classes.access import require_active_class
+from sunslate.clock import get_current_time
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
 from sunslate.notifications.models import NotificationKind
@@ -17,7 +18,8 @@ MIN_REMINDER_INTERVAL = timedelta(hours=1)
 
 def send_reminder(assignment: Assignment) -> ReminderReceipt:
     """Notify the students who have not finished the assignment's home activities."""
-    if assignment.start_date > get_current_date(assignment.school_class.school.timezone):
+    require_active_class(assignment.school_class)
+    if not assignment.has_started:
         raise ConflictError(
             "reminder_before_start", f"The assignment starts on {assignment.start_date}"
         )

@@ -22,6 +22,7 @@ from sunslate.extensions import db
 from sunslate.media.models import MediaKind
 from sunslate.plans.access import get_attachable_media
 from sunslate.plans.models import LessonPlan
+from sunslate.plans.service import require_unarchived_plan
 from sunslate.schools.models import Membership
 from sunslate.submissions.answer_keys import find_last_reveal_time
 from sunslate.submissions.models import Submission
@@ -58,6 +59,7 @@ def list_plan_assessments(plan: LessonPlan) -> list[PlanAssessment]:
 
 def save_assessment(owner: Membership, target: AssessmentInPlan, save: AssessmentSave) -> None:
     assessment = target.assessment
+    require_unarchived_plan(target.plan)
     require_current_version(save.version, assessment.version)
     replace_questions(owner, assessment, save.questions)
     if target.activity.is_published:

@@ -4,9 +4,8 @@ The class's own window comes first, then the assessment's default, then the assi
 """
 
 from collections.abc import Mapping
-from datetime import datetime, time
+from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, select
 
@@ -75,17 +74,23 @@ def set_class_window(assignment: Assignment, assessment: Assessment, window: Tim
 
 def apply_class_windows(assignment: Assignment, windows: Mapping[UUID, TimeWindow]) -> None:
     """Store `windows` for the new `assignment`, and refuse an assessment that it could not take."""
-    timezone = ZoneInfo(assignment.school_class.school.timezone)
-    starts_at = max(get_current_time(), datetime.combine(assignment.start_date, time.min, timezone))
     for assessment in db.session.scalars(select_published_assessments(assignment.plan)).all():
-        closes_at = assessment.closes_at or assignment.due_at
         if window := windows.get(assessment.id):
             set_class_window(assignment, assessment, window)
-            closes_at = window.closes_at
-        if closes_at <= starts_at:
-            raise ConflictError(
-                "window_closed", f"Assessment {assessment.id} closes before {starts_at}"
-            )
+    require_open_windows(assignment, max(get_current_time(), assignment.starts_at))
+
+
+def require_open_windows(assignment: Assignment, starts_at: datetime) -> None:
+    """Raise `window_closed` if an assessment of `assignment` has closed by `starts_at`."""
+    closed_id = db.session.scalar(
+        join_assigned_assessments(select(Assessment.id)).where(
+            Assignment.id == assignment.id,
+            Activity.removed_at.is_(None),
+            starts_at >= CLASS_CLOSES_AT,
+        )
+    )
+    if closed_id:
+        raise ConflictError("window_closed", f"Assessment {closed_id} closes before {starts_at}")
 
 
 def require_ordered_window(opens_at: datetime, closes_at: datetime) -> None:

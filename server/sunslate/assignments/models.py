@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunslate.classes.models import Class
-from sunslate.clock import get_current_time
+from sunslate.clock import get_current_time, get_day_start
 from sunslate.orm import Record
 from sunslate.plans.models import LessonPlan
 
@@ -37,6 +37,14 @@ class Assignment(Record):
     @property
     def title(self) -> str:
         return self.plan.title
+
+    @property
+    def starts_at(self) -> datetime:
+        return get_day_start(self.start_date, self.school_class.school.timezone)
+
+    @property
+    def has_started(self) -> bool:
+        return self.starts_at <= get_current_time()
 
 
 NEWEST_FIRST = (Assignment.start_date.desc(), Assignment.created_at.desc(), Assignment.id)

@@ -4,7 +4,7 @@ from blinker import Signal
 from sqlalchemy import select
 from sqlalchemy.orm import defer
 
-from sunslate.assignments.assessment_windows import apply_class_windows
+from sunslate.assignments.assessment_windows import apply_class_windows, require_open_windows
 from sunslate.assignments.models import Assignment
 from sunslate.assignments.schemas import (
     AssignablePlanPage,
@@ -50,8 +50,13 @@ def assign_plan(teacher: Membership, creation: AssignmentCreation) -> list[Assig
 def change_dates(assignment: Assignment, dates: AssignmentDates) -> None:
     require_active_class(assignment.school_class)
     require_ordered_dates(dates, assignment.school_class.school.timezone)
+    is_postponed = dates.start_date > assignment.start_date
     assignment.start_date = dates.start_date
     assignment.due_at = dates.due_at
+    if is_postponed:
+        require_open_windows(assignment, assignment.starts_at)
+    if not assignment.has_started:
+        assignment.announced_at = None
     assignment_dates_changed.send(assignment)
 
 

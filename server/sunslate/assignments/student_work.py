@@ -43,13 +43,14 @@ def list_due_activities(
 ) -> DueActivityPage:
     """List the incomplete home activities of `school_class`, or else of every active class.
 
-    Assessments of either phase are listed until they close.
+    Assessments of either phase are listed until they close, whenever the student was enrolled.
     """
     is_open_assessment = and_(
         Activity.published_at.is_not(None),
         Activity.removed_at.is_(None),
         get_current_time() < STUDENT_CLOSES_AT,
     )
+    is_required = and_(IS_REQUIRED_ACTIVITY, IS_REQUIRED_OF_ENROLMENT)
     statement = (
         select(Assignment, Activity, ActivityProgress.percent, STUDENT_CLOSES_AT)
         .join(Assignment.school_class)
@@ -57,12 +58,14 @@ def list_due_activities(
         .outerjoin(Activity.assessment)
         .outerjoin(AssessmentWindow, IS_CLASS_WINDOW)
         .outerjoin(AssessmentOverride, is_override_of(student.id))
-        .join(Enrolment, is_required_of_student(student))
+        .join(Enrolment, Enrolment.class_id == Assignment.class_id)
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(
+            Enrolment.student_id == student.id,
+            Enrolment.unenrolled_at.is_(None),
             is_assigned_to_student(student),
             Class.id == school_class.id if school_class else Class.archived_at.is_(None),
-            case((Assessment.id.is_(None), IS_REQUIRED_ACTIVITY), else_=is_open_assessment),
+            case((Assessment.id.is_(None), is_required), else_=is_open_assessment),
             ActivityProgress.completed_at.is_(None),
         )
         .options(

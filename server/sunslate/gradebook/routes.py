@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
 from flask import Response
+from flask_babel import force_locale
 
 from sunslate.assignments.access import get_enrolled_student, get_taught_assignment
 from sunslate.assignments.schemas import TimeWindow
@@ -37,8 +38,10 @@ def read_gradebook(class_id: UUID) -> Gradebook:
 @blueprint.get("/classes/<uuid:class_id>/gradebook/export")
 @blueprint.output(FileSchema(), content_type="text/csv")
 def export_gradebook(class_id: UUID) -> Response:
-    school_class = get_taught_class(get_current_membership(), class_id)
-    return export.export_gradebook(build_gradebook(school_class))
+    teacher = get_current_membership()
+    gradebook = build_gradebook(get_taught_class(teacher, class_id))
+    with force_locale(teacher.language):
+        return export.export_gradebook(gradebook)
 
 
 @blueprint.post("/classes/<uuid:class_id>/gradebook/release")

@@ -18,7 +18,7 @@ from sunslate.plans.share_schemas import (
     PlanShareList,
     PlanShareUpdate,
 )
-from sunslate.schools.models import Membership, MembershipStatus
+from sunslate.schools.models import Membership, MembershipStatus, Role
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
 
@@ -42,7 +42,7 @@ def list_shares(plan: LessonPlan) -> PlanShareList:
         select(PlanShare)
         .join(PlanShare.recipient)
         .where(PlanShare.plan_id == plan.id, PlanShare.to_id != plan.owner_id)
-        .where(Membership.status != MembershipStatus.REMOVED)
+        .where(Membership.role == Role.TEACHER, Membership.status != MembershipStatus.REMOVED)
         .options(contains_eager(PlanShare.recipient).joinedload(Membership.school, innerjoin=True))
         .order_by(Membership.display_name, Membership.id)
     )

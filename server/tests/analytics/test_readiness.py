@@ -107,3 +107,11 @@ def test_reminder_is_refused_before_the_start_date(teacher_client, school_class)
     assignment = create_assessed_assignment(school_class, days_ago=-1)
 
     assert send_reminder(teacher_client, assignment).json["code"] == "reminder_before_start"
+
+
+def test_reminder_is_refused_for_an_archived_class(
+    teacher_client, manager_client, school, assignment
+):
+    manager_client.post(f"/schools/{school.id}/classes/{assignment.class_id}/archive")
+
+    assert send_reminder(teacher_client, assignment).json["code"] == "class_archived"

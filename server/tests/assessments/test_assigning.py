@@ -4,9 +4,16 @@ import pytest
 
 from sunslate.clock import get_current_time
 from sunslate.plans.models import ActivityPhase, PlanStatus
+from sunslate.schools.models import Role
 from tests.support.assessment_factories import create_assessment
 from tests.support.assessment_requests import build_window
-from tests.support.factories import create_plan
+from tests.support.client import create_client
+from tests.support.factories import (
+    create_assignment,
+    create_enrolment,
+    create_membership,
+    create_plan,
+)
 from tests.support.requests import build_assignment_creation
 
 
@@ -66,3 +73,32 @@ def test_due_list_omits_a_submitted_assessment(assessment, student_client):
     assessment.submit_attempt()
 
     assert list_due_titles(student_client) == []
+
+
+def test_due_list_has_an_open_assessment_of_work_due_before_the_enrolment(plan, school_class):
+    now = get_current_time()
+    create_assessment(plan, title="Ratios", closes_at=now + timedelta(days=1))
+    create_assignment(plan, school_class, due_at=now - timedelta(minutes=1))
+    new_student = create_membership(school_class.school, Role.STUDENT)
+    create_enrolment(school_class, new_student, enrolled_at=now)
+
+    assert list_due_titles(create_client(new_student)) == ["Ratios"]
+
+
+def postpone_assignment(teacher_client, assignment):
+    dates = {"startDate": "2099-03-01", "dueAt": "2099-03-03T18:29:00Z"}
+    return teacher_client.put(f"/assignments/{assignment.id}/dates", json=dates)
+
+
+def test_assignment_cannot_be_postponed_past_a_window(assign_assessment, teacher_client):
+    assessment = assign_assessment(closes_at=get_current_time() + timedelta(days=1))
+
+    response = postpone_assignment(teacher_client, assessment.assignment)
+
+    assert response.json["code"] == "window_closed"
+
+
+def test_assessment_without_a_window_is_postponed_with_its_assignment(assessment, teacher_client):
+    postpone_assignment(teacher_client, assessment.assignment)
+
+    assert assessment.read_gradebook()["columns"][0]["closesAt"].startswith("2099-03-03")

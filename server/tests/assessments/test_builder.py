@@ -132,3 +132,9 @@ def test_library_reader_cannot_read_an_unpublished_addition(school, teacher):
     colleague_client = create_client(create_membership(school, Role.TEACHER))
 
     assert colleague_client.get(f"/assessments/{assessment.id}").status_code == 404
+
+
+def test_assessment_of_an_archived_plan_cannot_be_edited(assessment, teacher_client):
+    teacher_client.delete(f"/plans/{assessment.assignment.plan_id}")
+
+    assert assessment.save_content().json["code"] == "plan_archived"

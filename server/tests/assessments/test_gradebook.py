@@ -96,6 +96,14 @@ def test_export_has_a_row_per_student(closed_assessment, assign_assessment, teac
     ]
 
 
+def test_export_is_in_the_language_of_the_teacher(assessment, teacher_client):
+    teacher_client.patch("/profile", json={"language": "hi"})
+
+    response = teacher_client.get(f"{assessment.gradebook_path}/export")
+
+    assert response.data.decode("utf-8-sig").startswith("विद्यार्थी,")
+
+
 def test_grading_queue_counts_what_waits(
     mixed_assessment, assessment, assign_assessment, teacher_client
 ):

@@ -44,3 +44,16 @@ def test_overdue_assignment_is_not_announced(student, plan, school_class):
     announce_started_assignments()
 
     assert list_notified_subject_ids(student) == []
+
+
+def test_postponed_assignment_is_announced_on_its_new_start_date(
+    student, assignment, teacher_client, clock
+):
+    announce_started_assignments()
+    dates = {"startDate": "2099-03-02", "dueAt": "2099-03-04T00:00:00Z"}
+    teacher_client.put(f"/assignments/{assignment.id}/dates", json=dates)
+    clock.move_to("2099-03-02T00:00+05:30")
+
+    announce_started_assignments()
+
+    assert list_notified_subject_ids(student) == [assignment.id, assignment.id]

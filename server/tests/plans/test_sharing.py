@@ -6,6 +6,7 @@ from sunslate.notifications.models import Notification
 from sunslate.plans.models import SharePermission
 from sunslate.schools.models import MembershipStatus, Role
 from sunslate.usage.models import UsageEvent
+from tests.support.accounts import create_invited_membership
 from tests.support.client import create_client, record_statements
 from tests.support.factories import (
     create_activity,
@@ -17,6 +18,7 @@ from tests.support.factories import (
 )
 from tests.support.plan_factories import create_plan_share
 from tests.support.requests import build_assignment_creation, build_plan_save
+from tests.support.roster import RosterClient
 
 
 def share_plan(client, plan, recipient, permission="view"):
@@ -197,3 +199,14 @@ def test_list_runs_a_fixed_number_of_statements(
         teacher_client.get(path.format(plan.id))
 
     assert len(statements) == expected_count
+
+
+def test_share_list_omits_an_invited_teacher_who_became_a_student(
+    teacher_client, plan, manager, school
+):
+    recipient = create_invited_membership(school)
+    share_plan(teacher_client, plan, recipient)
+
+    RosterClient(manager, school).edit_member(recipient, role="student")
+
+    assert teacher_client.get(f"/plans/{plan.id}/shares").json["items"] == []
