@@ -12,6 +12,7 @@ from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
+from socketio import RedisManager
 
 from sunslate.config import REDIS_TIMEOUTS, Settings
 from sunslate.orm import Base
@@ -20,6 +21,8 @@ AsyncMode = Literal["threading", "gevent"]
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SOCKET_PING_SECONDS = 5
+# Each drawing teacher holds a connection, and redis-py's default limit of 100 raises when exceeded.
+MAX_REDIS_CONNECTIONS = 1000
 
 
 class TypedSocketIO(SocketIO):
@@ -40,14 +43,19 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
     limiter.init_app(app)
     mailer.init_app(app)
     Babel(app)
-    app.extensions["redis"] = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
+    app.extensions["redis"] = Redis.from_url(
+        settings.redis_url, max_connections=MAX_REDIS_CONNECTIONS, **REDIS_TIMEOUTS
+    )
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs omit `transports`.
         app,
         async_mode=async_mode,
         # Concurrent handlers would reorder one client's events.
         async_handlers=False,
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:socketio",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:socketio",
+            redis_options={"max_connections": MAX_REDIS_CONNECTIONS},
+        ),
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.build_public_url(), *settings.additional_origins],
         ping_interval=SOCKET_PING_SECONDS,

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
-import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { LiveBadge } from '../../components/LiveBadge';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,6 +13,7 @@ import { BoardConnection } from '../../services/whiteboard/BoardConnection';
 import { spacing, useTheme } from '../../theme';
 import { boardSizes } from '../../theme/whiteboard';
 import { BoardTitle } from './BoardTitle';
+import { ConnectionBadge } from './ConnectionBadge';
 import { TOOL_RAIL_WIDTH } from './ToolPanel';
 import { useBoardLayout } from './useBoardLayout';
 
@@ -55,7 +53,6 @@ export function BoardFrame({
   const { isTablet } = useLayout();
   const { isUpright, isSideways } = useBoardLayout();
   const insets = useSafeAreaInsets();
-  const status = useStore(connection.store, state => state.status);
   const gap = isTablet && !isSideways ? spacing.md : spacing.sm;
 
   const headerStart = (
@@ -88,7 +85,7 @@ export function BoardFrame({
       {isSideways ? (
         <ScrollView style={styles.rail} contentContainerStyle={styles.stack}>
           <View style={styles.railHeader}>{headerStart}</View>
-          {tools}
+          {tools ?? pageControls}
         </ScrollView>
       ) : (
         <View style={styles.stack}>
@@ -104,36 +101,35 @@ export function BoardFrame({
       <View style={[styles.fill, !isUpright && styles.horizontal, { gap }]}>
         <View style={styles.fill}>
           {children}
-          {status !== 'live' && (
-            <View aria-live="polite" style={styles.banner}>
-              <Badge
-                tone={status === 'connecting' ? 'neutral' : 'amber'}
-                icon={status === 'connecting' ? undefined : WifiOff}
-                label={
-                  status === 'connecting'
-                    ? t('whiteboard.connecting')
-                    : reconnectingMessage
-                }
-              />
-            </View>
-          )}
+          <ConnectionBadge
+            connection={connection}
+            reconnectingMessage={reconnectingMessage}
+          />
         </View>
         {poll ? (
-          <ScrollView style={isUpright ? styles.pollBelow : styles.pollBeside}>
+          <ScrollView
+            style={isUpright ? styles.pollBelow : styles.pollBeside}
+            contentContainerStyle={styles.pollContent}
+          >
             {poll}
           </ScrollView>
         ) : (
-          isUpright && thumbnails
+          isUpright && (
+            <View style={Boolean(toolOptions) && styles.hidden}>
+              {thumbnails}
+            </View>
+          )
         )}
         {toolOptions}
       </View>
-      {isSideways ? (
+      {isSideways && tools !== undefined && (
         <ScrollView style={styles.rail} contentContainerStyle={styles.stack}>
           {mainAction}
           {actions}
           {pageControls}
         </ScrollView>
-      ) : (
+      )}
+      {!isSideways && (
         <View style={styles.footer}>
           {tools}
           {pageControls}
@@ -162,14 +158,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  banner: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  // Removing the thumbnails would move the page under the pen.
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  pollContent: { flexGrow: 1, justifyContent: 'center' },
   pollBelow: { flexGrow: 0, maxHeight: '55%' },
   pollBeside: { flexGrow: 0, width: boardSizes.pollWidth, maxWidth: '45%' },
 });

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -31,15 +32,19 @@ export function TeacherPollCard({
   return (
     <PollCard poll={poll} action={endButton}>
       <ErrorBanner error={change.error} />
-      <Chip
-        role="switch"
-        icon={poll.isShared ? Eye : EyeOff}
-        label={t('whiteboard.poll.share')}
-        isSelected={poll.isShared}
-        onPress={() =>
-          change.mutate({ isOpen: true, isShared: !poll.isShared })
-        }
-      />
+      <View style={styles.share}>
+        <Chip
+          role="switch"
+          icon={poll.isShared ? Eye : EyeOff}
+          label={t('whiteboard.poll.share')}
+          isSelected={poll.isShared}
+          onPress={() =>
+            change.mutate({ isOpen: true, isShared: !poll.isShared })
+          }
+        />
+      </View>
     </PollCard>
   );
 }
+
+const styles = StyleSheet.create({ share: { alignItems: 'flex-start' } });

@@ -13,6 +13,7 @@ import type { PagePointer } from '../../../components/ZoomablePage/usePageGestur
 import { getPage } from '../../../services/whiteboard/board';
 import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
 import type { Point, Sample } from '../../../services/whiteboard/geometry';
+import { showToast } from '../../../store/toastStore';
 import { spacing } from '../../../theme';
 import { useEraserInput } from './input/useEraserInput';
 import { useImageInput } from './input/useImageInput';
@@ -57,6 +58,7 @@ export function WriterCanvas({
     onPointerDown();
     if (isStylus && !isPenOnly) {
       onChangeSettings({ isPenOnly: true });
+      showToast(t('whiteboard.tools.penOnlyEnabled'));
     }
   }
 
