@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { FileStorage } from '../types';
+import { deletePathIfExists } from './deletePath';
 import { PROGRESS_INTERVAL_MS } from './fileTransfers';
 import { convertPathToUri, convertUriToPath } from './fileUris';
 
@@ -69,9 +70,7 @@ export const nativeFileStorage: FileStorage = {
     await excludeFromBackup(path);
   },
 
-  async deletePath(path) {
-    if (await BlobUtil.fs.exists(resolvePath(path))) {
-      await BlobUtil.fs.unlink(resolvePath(path));
-    }
+  deletePath(path) {
+    return deletePathIfExists(resolvePath(path));
   },
 };

@@ -8,7 +8,7 @@ jest.mock('react-native-blob-util', () => ({
   fetch: jest.fn(),
   config: jest.fn().mockReturnThis(),
   wrap: path => `wrapped:${path}`,
-  fs: { dirs: { CacheDir: '/cache' }, unlink: jest.fn() },
+  fs: { dirs: { CacheDir: '/cache' }, exists: jest.fn(), unlink: jest.fn() },
 }));
 
 const request = { url: 'https://school.example/media', headers: {} };
@@ -77,4 +77,22 @@ it('returns an error response instead of sharing it', async () => {
     await nativeFileTransfers.shareDownload({ ...request, fileName: 'a.csv' }),
   ).toEqual({ status: 403, body: '{}' });
   expect(Share.open).not.toHaveBeenCalled();
+});
+
+it('does not unlink a missing export directory, which Android rejects', async () => {
+  mockTask(200);
+  BlobUtil.fs.exists.mockResolvedValueOnce(false);
+
+  await nativeFileTransfers.shareDownload({ ...request, fileName: 'a.csv' });
+
+  expect(BlobUtil.fs.unlink).not.toHaveBeenCalled();
+});
+
+it('deletes the previous export', async () => {
+  mockTask(200);
+  BlobUtil.fs.exists.mockResolvedValueOnce(true);
+
+  await nativeFileTransfers.shareDownload({ ...request, fileName: 'a.csv' });
+
+  expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/exports');
 });

@@ -2,6 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import type { FileTransfers } from '../types';
+import { deletePathIfExists } from './deletePath';
 import { convertPathToUri, convertUriToPath } from './fileUris';
 
 export const PROGRESS_INTERVAL_MS = 200;
@@ -41,7 +42,7 @@ export const nativeFileTransfers: FileTransfers = {
   async shareDownload({ url, headers, fileName }) {
     // The receiving app reads the file later, so the previous export is deleted at the next one.
     const directory = `${BlobUtil.fs.dirs.CacheDir}/exports`;
-    await BlobUtil.fs.unlink(directory);
+    await deletePathIfExists(directory);
     const path = `${directory}/${sanitiseFileName(fileName)}`;
     const response = await BlobUtil.config({ path }).fetch('GET', url, headers);
     const { status } = response.info();
