@@ -1,4 +1,4 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createOrderedStorage } from '../services/orderedStorage';
 
 /** Holds what belongs to the device. Each user's cache and sync queue have their own storage. */
-export const deviceStorage = createAsyncStorage('device');
+export const deviceStorage = createOrderedStorage('device');

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import {
   focusManager,
   onlineManager,
@@ -17,6 +16,7 @@ import { recheckConnectivity } from '../connectivity';
 import { AccountFiles } from '../downloads/AccountFiles';
 import { DownloadManager } from '../downloads/DownloadManager';
 import { MediaCache } from '../downloads/MediaCache';
+import { createOrderedStorage } from '../orderedStorage';
 import { createSocket, openSocket } from '../socket';
 import { DraftStore } from '../sync/DraftStore';
 import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
@@ -50,24 +50,24 @@ export class SessionServices {
     const { token, accountId, membershipId } = identity;
     this.api = this.createApiClient(membershipId);
     this.cacheStorage = new CappedStorage(
-      createAsyncStorage(`cache-${accountId}`),
+      createOrderedStorage(`cache-${accountId}`),
     );
     this.queryClient = createPersistedQueryClient(
       this.cacheStorage,
       membershipId,
     );
     this.syncQueue = new SyncQueue(
-      createAsyncStorage(`sync-${accountId}`),
+      createOrderedStorage(`sync-${accountId}`),
       entry => this.sendSyncEntry(entry),
     );
     this.drafts = new DraftStore(
-      createAsyncStorage(`drafts-${membershipId}`),
+      createOrderedStorage(`drafts-${membershipId}`),
       showErrorToast,
     );
     this.files = new AccountFiles(platform.storage, accountId);
     this.downloads = new DownloadManager(
       this.files,
-      createAsyncStorage(`downloads-${accountId}`),
+      createOrderedStorage(`downloads-${accountId}`),
     );
     this.mediaCache = new MediaCache(this.files);
     this.socket = createSocket(platform.config.serverUrl, {

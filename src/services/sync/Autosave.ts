@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { v4 as generateUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -50,7 +51,7 @@ function getFailureStatus(error: unknown): AutosaveStatus {
 /** Saves a draft shortly after each edit, one request at a time, without overwriting others. */
 export class Autosave<Draft, Saved extends VersionedRecord> {
   readonly store: StoreApi<AutosaveState<Draft, Saved>>;
-  private lastSave: Promise<void> = Promise.resolve();
+  private readonly saveMutex = new Mutex();
   private timer?: ReturnType<typeof setTimeout>;
   private isRunning = false;
 
@@ -94,8 +95,7 @@ export class Autosave<Draft, Saved extends VersionedRecord> {
   /** Saves without delay. Resolves to the state after the attempt. */
   async flush(): Promise<AutosaveState<Draft, Saved>> {
     clearTimeout(this.timer);
-    this.lastSave = this.lastSave.then(() => this.saveChanges());
-    await this.lastSave;
+    await this.saveMutex.runExclusive(() => this.saveChanges());
     return this.store.getState();
   }
 

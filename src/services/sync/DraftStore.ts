@@ -14,33 +14,28 @@ type DraftsByKey = Partial<Record<string, StoredDraft>>;
 /** Keeps the edits that the server has not acknowledged, so that they survive a restart. */
 export class DraftStore {
   readonly store = createStore<DraftsByKey>(() => ({}));
-  /** Storage operations run in sequence, so that an earlier write cannot finish last. */
-  private lastOperation: Promise<void>;
+  private readonly restored: Promise<void>;
 
   constructor(
     private readonly storage: AsyncStorage,
     private readonly onError: (error: unknown) => void,
   ) {
-    this.lastOperation = this.restoreDrafts().catch(onError);
+    this.restored = this.restoreDrafts().catch(onError);
   }
 
   async readDraft(key: string): Promise<StoredDraft | undefined> {
-    await this.lastOperation;
+    await this.restored;
     return this.store.getState()[key];
   }
 
   writeDraft(key: string, draft: StoredDraft): void {
     this.store.setState({ [key]: draft });
-    this.queueOperation(() => this.storage.setItem(key, JSON.stringify(draft)));
+    this.storage.setItem(key, JSON.stringify(draft)).catch(this.onError);
   }
 
   removeDraft(key: string): void {
     this.store.setState(({ [key]: _removed, ...others }) => others, true);
-    this.queueOperation(() => this.storage.removeItem(key));
-  }
-
-  private queueOperation(operation: () => Promise<void>): void {
-    this.lastOperation = this.lastOperation.then(operation).catch(this.onError);
+    this.storage.removeItem(key).catch(this.onError);
   }
 
   private async restoreDrafts(): Promise<void> {
