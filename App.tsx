@@ -13,6 +13,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/context';
 import type { DevicePlatform } from './src/platform/types';
 import { watchConnectivity } from './src/services/connectivity';
+import { usePreferencesStore } from './src/store/preferencesStore';
 import { useTheme } from './src/theme';
 
 interface AppProps {
@@ -22,9 +23,17 @@ interface AppProps {
 export function App({ platform }: AppProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { serverUrl } = platform.config;
+  const appearance = usePreferencesStore(state => state.appearance);
 
   useEffect(() => watchConnectivity(serverUrl), [serverUrl]);
   useEffect(() => platform.links.subscribe(openDeepLink), [platform]);
+  useEffect(
+    () =>
+      platform.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
+    [platform, appearance],
+  );
 
   return (
     <PlatformContext value={platform}>

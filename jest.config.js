@@ -9,7 +9,14 @@ const packagesWithUntranspiledCode = [
   'standard-navigation',
 ];
 
-module.exports = {
+/** The files whose code branches on the platform. Every file runs on iOS. */
+const androidTestFiles = [
+  '**/*.android.test.tsx',
+  '**/platform/native/*.test.{ts,tsx}',
+  '**/Sheet.test.tsx',
+];
+
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'test'],
@@ -23,5 +30,26 @@ module.exports = {
     `node_modules/(?!(${packagesWithUntranspiledCode.join('|')})/)`,
   ],
   clearMocks: true,
+};
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      testPathIgnorePatterns: ['\\.android\\.test\\.'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {
+        defaultPlatform: 'android',
+        platforms: ['android', 'ios', 'native'],
+      },
+      testMatch: process.env.ALL_ANDROID_TESTS
+        ? ['**/*.test.{ts,tsx}']
+        : androidTestFiles,
+    },
+  ],
 };

@@ -17,6 +17,7 @@ export function createFakePlatform() {
     links: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
     storage: createFakeFileStorage(),
     crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
+    setColorScheme: jest.fn(),
     DatePicker: ({ isVisible, onConfirm }) =>
       isVisible && (
         <TextInput aria-label="Date picker" onChangeText={onConfirm} />

@@ -43,20 +43,7 @@ jest.mock('react-native-sortables', () => {
   return { __esModule: true, default: { Grid, Handle: View } };
 });
 
-// The preset's mock never calls `onDismiss`, which iOS calls after a modal is hidden.
-jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { Component } = require('react');
-  class Modal extends Component {
-    componentDidUpdate(previousProps) {
-      if (previousProps.visible && !this.props.visible) {
-        this.props.onDismiss?.();
-      }
-    }
-
-    render() {
-      const { View } = require('react-native');
-      return this.props.visible ? <View {...this.props} role="dialog" /> : null;
-    }
-  }
-  return { __esModule: true, default: Modal };
-});
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));

@@ -15,6 +15,7 @@ export const browserPlatform: DevicePlatform = {
   storage: browserFileStorage,
   links: browserLinks,
   crashReporter: { setUser: () => undefined, reportError: console.error },
+  setColorScheme: () => undefined,
   DatePicker: BrowserDatePicker,
   PdfFrame: BrowserPdfFrame,
   KeepAwake: () => null,

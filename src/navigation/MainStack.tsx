@@ -13,10 +13,13 @@ import { studyScreens } from './groups/studyScreens';
 import { whiteboardScreens } from './groups/whiteboardScreens';
 import { TabNavigator } from './TabNavigator';
 
+// iOS 26 defaults to a full-screen back swipe, which takes the drags of sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function MainStack(): ReactElement {
   useLiveNotifications();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountScreens}
       {assessmentScreens}

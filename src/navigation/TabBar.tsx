@@ -83,7 +83,11 @@ export function TabBar({
       style={[
         surfaceStyle,
         styles.bar,
-        { bottom: Math.max(insets.bottom, spacing.md) },
+        {
+          bottom: Math.max(insets.bottom, spacing.md),
+          left: insets.left + spacing.lg,
+          right: insets.right + spacing.lg,
+        },
       ]}
     >
       {tabs}
@@ -99,8 +103,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   bar: {
-    left: spacing.lg,
-    right: spacing.lg,
     height: sizes.tabBarHeight,
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 export interface LocalFile {
   uri: string;
@@ -122,6 +123,8 @@ export interface DevicePlatform {
   storage: FileStorage;
   links: IncomingLinks;
   crashReporter: CrashReporter;
+  /** Themes the system's views: pickers, the keyboard and the share sheet. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
   DatePicker: ComponentType<DatePickerProps>;
   /** Shows the page in pdf-viewer/ and carries the messages of pdfViewerMessages.ts. */
   PdfFrame: ComponentType<PdfFrameProps>;

@@ -20,6 +20,10 @@ export function watchConnectivity(serverUrl: string): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', status => {
     focusManager.setFocused(status === 'active');
+    // iOS delivers no network events to an app in the background.
+    if (status === 'active') {
+      recheckConnectivity();
+    }
   });
   return () => {
     unsubscribeFromNetwork();

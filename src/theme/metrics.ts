@@ -22,3 +22,6 @@ export const shadows = {
 export const opacities = { pressed: 0.65, disabled: 0.45 };
 
 export const ANIMATION_DURATION_MS = 200;
+
+/** Android's largest font scale. iOS would otherwise go on to 3.6. */
+export const MAX_FONT_SCALE = 2;

@@ -1,4 +1,4 @@
-import { webUrlSchema } from './webUrl';
+import { getHostname, webUrlSchema } from './webUrl';
 
 it.each([
   [' example.org/page ', 'https://example.org/page'],
@@ -17,4 +17,13 @@ it.each([
   'ftp://example.org',
 ])('rejects "%s"', text => {
   expect(webUrlSchema.safeParse(text).success).toBe(false);
+});
+
+it.each([
+  'https://example.org',
+  'https://example.org:8443/page',
+  'https://example.org/@maths',
+  'https://user@example.org/',
+])('finds the hostname of %s', url => {
+  expect(getHostname(url)).toBe('example.org');
 });

@@ -7,6 +7,8 @@ const SCHEME_PATTERN = /^[a-z]+:/i;
 const WEB_URL_PATTERN =
   /^https?:\/\/([a-z\d-]+\.)+[a-z][a-z\d-]+(:\d{1,4})?([/?#]\S*)?$/i;
 
+const HOSTNAME_PATTERN = /\/\/(?:[^/?#]*@)?([^:/?#]+)/;
+
 export const WEB_URL_INPUT_PROPS = {
   inputMode: 'url',
   autoCapitalize: 'none',
@@ -24,3 +26,8 @@ export const webUrlSchema = z
       .string()
       .regex(WEB_URL_PATTERN, translateIssue('common.invalidWebAddress')),
   );
+
+/** React Native's `URL` would return "maths" for https://example.org/@maths. */
+export function getHostname(url: string): string {
+  return HOSTNAME_PATTERN.exec(url)?.[1] ?? url;
+}

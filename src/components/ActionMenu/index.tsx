@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { sizes, useTheme } from '../../theme';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
+import { useMenuSheet } from '../Sheet/useMenuSheet';
 
 export interface MenuAction {
   label: string;
@@ -33,22 +33,7 @@ export function ActionMenu({
 }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
-  const sheet = useDisclosure();
-  const selectedAction = useRef<MenuAction>(null);
-
-  function runSelectedAction(): void {
-    selectedAction.current?.onPress();
-    selectedAction.current = null;
-  }
-
-  // An action may open another modal, which iOS can present only after this one is dismissed.
-  function selectAction(action: MenuAction): void {
-    selectedAction.current = action;
-    sheet.close();
-    if (Platform.OS === 'android') {
-      runSelectedAction();
-    }
-  }
+  const sheet = useMenuSheet();
 
   return (
     <>
@@ -58,12 +43,7 @@ export function ActionMenu({
         label={t('common.moreActions', { title })}
         onPress={sheet.open}
       />
-      <Sheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        onDismiss={runSelectedAction}
-        title={title}
-      >
+      <Sheet {...sheet.sheetProps} title={title}>
         <View>
           {actions
             .filter(action => action !== false)
@@ -81,7 +61,7 @@ export function ActionMenu({
                   />
                 }
                 hasChevron={false}
-                onPress={() => selectAction(action)}
+                onPress={() => sheet.closeAndRun(action.onPress)}
               />
             ))}
         </View>

@@ -6,20 +6,22 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 
 interface ColumnsProps {
   children: ReactNode;
 }
 
-/** Gives each child, such as a field or a button, an equal share of one row. */
+/** Gives each child an equal share of one row or, with large text, a row of its own. */
 export function Columns({ children }: ColumnsProps): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.columns, !hasLargeText && styles.row]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map(child => (
-          <View key={child.key} style={styles.column}>
+          <View key={child.key} style={!hasLargeText && styles.column}>
             {child}
           </View>
         ))}
@@ -28,6 +30,7 @@ export function Columns({ children }: ColumnsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  columns: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -24,11 +25,7 @@ export function Field({
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="smallLabel">{label}</Text>}
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="red">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="secondaryText">
           {hint}

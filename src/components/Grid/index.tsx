@@ -5,7 +5,7 @@ import {
   type ReactNode,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
@@ -17,9 +17,10 @@ interface GridProps {
 /** Lays `children` out in as many equal columns as fit. */
 export function Grid({ minColumnWidth, children }: GridProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const textScale = Math.max(1, useWindowDimensions().fontScale);
   const columnCount = Math.max(
     1,
-    Math.floor(width / (minColumnWidth + spacing.md)),
+    Math.floor(width / (minColumnWidth * textScale + spacing.md)),
   );
   return (
     <View

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing, type Tone, useTheme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
@@ -14,6 +15,7 @@ export interface ListRowProps extends Pick<
   titleTone?: Tone;
   subtitle?: string;
   leading?: ReactNode;
+  /** Shown after the text or, with large text, below it. */
   trailing?: ReactNode;
   /** Content under the subtitle, such as a progress bar. */
   children?: ReactNode;
@@ -36,21 +38,28 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? 4 : 2;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label" tone={titleTone} numberOfLines={2}>
+        <Text variant="label" tone={titleTone} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={maxLineCount}
+          >
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {hasLargeText && <View style={styles.row}>{trailing}</View>}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
     </>
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MediaUpload } from '../../hooks/useMediaUploads';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { formatFileSize } from '../../utils/format';
+import { ErrorText } from '../ErrorText';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
@@ -15,9 +16,11 @@ export function UploadProgress({
   const { t } = useTranslation();
   if (upload.error) {
     return (
-      <Text role="alert" variant="caption" tone="red">
-        {t('media.uploadFailed', { reason: getErrorMessage(upload.error) })}
-      </Text>
+      <ErrorText
+        message={t('media.uploadFailed', {
+          reason: getErrorMessage(upload.error),
+        })}
+      />
     );
   }
   const { sizeBytes } = upload.file;

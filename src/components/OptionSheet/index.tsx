@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { OptionRow } from '../OptionRow';
 import { Sheet, type SheetControlProps } from '../Sheet';
+
+/** Fills the tallest sheet. */
+const INITIAL_ROW_COUNT = 24;
 
 interface OptionSheetProps<Value extends string> extends SheetControlProps {
   title: string;
@@ -19,11 +22,15 @@ export function OptionSheet<Value extends string>({
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   return (
-    <Sheet {...sheetProps}>
-      <View role="radiogroup">
-        {options.map(option => (
+    <Sheet {...sheetProps} isScrollable={false}>
+      <FlatList
+        role="radiogroup"
+        data={options}
+        keyExtractor={option => option.value}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: option }) => (
           <OptionRow
-            key={option.value}
             role="radio"
             title={option.label}
             subtitle={option.description}
@@ -33,8 +40,8 @@ export function OptionSheet<Value extends string>({
               onChange(option.value);
             }}
           />
-        ))}
-      </View>
+        )}
+      />
     </Sheet>
   );
 }

@@ -73,7 +73,7 @@ export function RichTextField({
         />
         <EnrichedTextInput
           ref={input}
-          aria-label={fieldProps.label}
+          accessibilityLabel={fieldProps.label}
           defaultValue={defaultValue}
           placeholder={placeholder}
           placeholderTextColor={colors.secondaryText}

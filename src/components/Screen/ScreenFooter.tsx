@@ -1,40 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
+import { StickyFooter } from '../StickyFooter';
 
-/** A bar at the bottom of the screen that stays above the keyboard. */
+/** A `StickyFooter` that spans the window and keeps `children` inside the safe area. */
 export function ScreenFooter({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottom }}
-      style={[
-        styles.footer,
-        {
-          paddingBottom: bottom + spacing.md,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-        },
-      ]}
+    <StickyFooter
+      style={{
+        paddingBottom: bottom + spacing.md,
+        paddingLeft: left + spacing.lg,
+        paddingRight: right + spacing.lg,
+      }}
     >
       {children}
-    </KeyboardStickyView>
+    </StickyFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-  },
-});

@@ -9,6 +9,8 @@ import { BottomInsetContext } from './BottomInsetContext';
 
 interface ScreenFrameProps {
   header: ReactNode;
+  /** Shown after `header` or, on a phone with large text, below it. */
+  actions?: ReactNode;
   toolbar: ReactNode;
   offlineMessage?: string;
   bottomInset: number;
@@ -18,13 +20,15 @@ interface ScreenFrameProps {
 /** Keeps the header and the content inside the safe area. */
 export function ScreenFrame({
   header,
+  actions,
   toolbar,
   offlineMessage,
   bottomInset,
   children,
 }: ScreenFrameProps): ReactElement {
-  const { gutter } = useLayout();
+  const { gutter, isTablet, isShort, hasLargeText } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
+  const hasActionRow = Boolean(actions) && hasLargeText && !isTablet;
   return (
     <View
       style={[
@@ -32,8 +36,16 @@ export function ScreenFrame({
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={[styles.top, { padding: gutter }]}>
-        <View style={styles.header}>{header}</View>
+      <View
+        style={[styles.top, { padding: gutter }, isShort && styles.shortTop]}
+      >
+        <View style={styles.header}>
+          {header}
+          {!hasActionRow && actions}
+        </View>
+        {hasActionRow && (
+          <View style={[styles.header, styles.actionRow]}>{actions}</View>
+        )}
         <SyncBanner offlineMessage={offlineMessage} />
         {toolbar}
       </View>
@@ -45,5 +57,11 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   top: { gap: spacing.md, paddingBottom: spacing.lg },
+  shortTop: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  actionRow: { flexWrap: 'wrap' },
 });

@@ -44,6 +44,9 @@ export function ScreenList<Item>({
   return (
     <FlatList
       {...scrollProps}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      automaticallyAdjustKeyboardInsets
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) =>

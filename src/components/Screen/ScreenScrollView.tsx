@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { FormScrollView } from '../FormScrollView';
 import { ScrollViewRefContext } from './ScrollViewRefContext';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
-
-/** Room between the focused field and the keyboard, for the field's error and a footer. */
-const KEYBOARD_OFFSET = sizes.button + 2 * spacing.xxl;
 
 type ScreenScrollViewProps = ScrollOptions & ScrollViewProps;
 
@@ -24,11 +19,10 @@ export function ScreenScrollView({
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
     <ScrollViewRefContext value={scrollViewRef}>
-      <KeyboardAwareScrollView
+      <FormScrollView
         ref={scrollViewRef}
         {...scrollProps}
         {...props}
-        bottomOffset={KEYBOARD_OFFSET}
         contentContainerStyle={[
           scrollProps.contentContainerStyle,
           styles.content,

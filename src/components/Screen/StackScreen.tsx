@@ -44,8 +44,6 @@ export function StackScreen({
         onPress={() => navigation.goBack()}
       />
       <TitleBlock title={title} subtitle={subtitle} />
-      {actions}
-      {isTablet && mainAction}
     </>
   );
 
@@ -53,6 +51,16 @@ export function StackScreen({
     <>
       <ScreenFrame
         header={header}
+        actions={
+          isTablet ? (
+            <>
+              {actions}
+              {mainAction}
+            </>
+          ) : (
+            actions
+          )
+        }
         toolbar={toolbar}
         bottomInset={hasFooter ? 0 : insets.bottom}
       >

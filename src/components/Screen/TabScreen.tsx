@@ -9,6 +9,8 @@ import { Text } from '../Text';
 import { Overline } from './Overline';
 import { ScreenFrame } from './ScreenFrame';
 
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface TabScreenProps {
   title: string;
   /** The line above the title. The default is the school's name. */
@@ -31,15 +33,17 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
 
   const header = (
-    <>
-      <View style={styles.titles}>
-        <Overline text={overline} />
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Text>
-      </View>
-      {actions}
-    </>
+    <View style={styles.titles}>
+      <Overline text={overline} />
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
+        {title}
+      </Text>
+    </View>
   );
 
   return (
@@ -47,6 +51,7 @@ export function TabScreen({
       <HeaderGradient />
       <ScreenFrame
         header={header}
+        actions={actions}
         toolbar={toolbar}
         bottomInset={
           insets.bottom + (isTablet ? 0 : sizes.tabBarHeight + spacing.md)

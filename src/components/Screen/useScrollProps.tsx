@@ -21,7 +21,7 @@ export function useScrollProps({
   isRefreshable = true,
 }: ScrollOptions = {}): Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps'
+  'contentContainerStyle' | 'refreshControl'
 > {
   const queryClient = useQueryClient();
   const { colors } = useTheme();
@@ -39,7 +39,6 @@ export function useScrollProps({
   }
 
   return {
-    keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.content,
       isNarrow && { maxWidth: sizes.readingWidth + 2 * gutter },

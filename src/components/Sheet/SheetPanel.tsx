@@ -1,8 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
@@ -10,12 +13,13 @@ import { radii, sizes, spacing, useTheme } from '../../theme';
 import { FadeIn } from '../FadeIn';
 import { IconButton } from '../IconButton';
 import { TitleBlock } from '../TitleBlock';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetPanelProps {
   title: string;
   subtitle?: string;
   children: ReactNode;
-  /** Stays visible below the content and above the keyboard. */
+  /** Stays visible below the content and above the keyboard. In a short window it scrolls. */
   footer?: ReactNode;
   /** Pass false if `children` scroll by themselves, as a virtualised list does. */
   isScrollable?: boolean;
@@ -32,9 +36,20 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, isShort, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const contentStyle = [styles.content, { paddingHorizontal: gutter }];
+  const margin = isShort ? spacing.xs : spacing.xl;
+  const hasFixedFooter = !(isShort && isScrollable);
+
+  // A tap outside the field is how iOS users dismiss the keyboard, and must not discard their text.
+  function dismissKeyboardOrClose(): void {
+    if (KeyboardController.isVisible()) {
+      void KeyboardController.dismiss();
+    } else {
+      onClose();
+    }
+  }
 
   return (
     <KeyboardAvoidingView
@@ -42,7 +57,11 @@ export function SheetPanel({
       style={[
         styles.container,
         isTablet && styles.centred,
-        { paddingTop: insets.top + spacing.xl },
+        {
+          paddingTop: insets.top + margin,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       <FadeIn
@@ -51,7 +70,8 @@ export function SheetPanel({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          testID="sheet-backdrop"
+          onPress={dismissKeyboardOrClose}
           style={StyleSheet.absoluteFill}
         />
       </FadeIn>
@@ -59,7 +79,9 @@ export function SheetPanel({
         offsetY={spacing.xxl}
         style={[
           styles.panel,
-          isTablet ? styles.dialog : { paddingBottom: insets.bottom },
+          isTablet
+            ? [styles.dialog, { marginBottom: Math.max(margin, insets.bottom) }]
+            : { paddingBottom: insets.bottom },
           { backgroundColor: colors.surface },
         ]}
       >
@@ -73,16 +95,14 @@ export function SheetPanel({
           />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={contentStyle}
-          >
+          <SheetScrollView contentContainerStyle={contentStyle}>
             {children}
-          </ScrollView>
+            {!hasFixedFooter && footer}
+          </SheetScrollView>
         ) : (
           <View style={[contentStyle, styles.fixedContent]}>{children}</View>
         )}
-        {footer ? (
+        {footer && hasFixedFooter ? (
           <View style={[styles.footer, { padding: gutter }]}>{footer}</View>
         ) : null}
       </FadeIn>
@@ -100,7 +120,6 @@ const styles = StyleSheet.create({
   },
   dialog: {
     width: sizes.dialogWidth,
-    marginBottom: spacing.xl,
     borderRadius: radii.sheet,
   },
   header: {

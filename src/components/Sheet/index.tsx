@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { MODAL_ORIENTATIONS } from '../../platform/modalOrientations';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useIsSheetVisible } from './useIsSheetVisible';
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -10,6 +12,8 @@ export interface SheetControlProps {
 }
 
 interface SheetProps extends SheetControlProps, SheetPanelProps {
+  /** Waits for other sheets to close. For a prompt that opens without a press. */
+  isDeferred?: boolean;
   /** Called when the sheet has left the screen. Android does not call it. */
   onDismiss?: () => void;
 }
@@ -20,17 +24,19 @@ interface SheetProps extends SheetControlProps, SheetPanelProps {
  */
 export function Sheet({
   isOpen,
+  isDeferred = false,
   onDismiss,
   ...panelProps
 }: SheetProps): ReactElement {
+  const isVisible = useIsSheetVisible(isOpen, isDeferred);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      supportedOrientations={MODAL_ORIENTATIONS}
       aria-label={panelProps.title}
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={panelProps.onClose}
       onDismiss={onDismiss}
     >

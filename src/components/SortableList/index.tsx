@@ -56,7 +56,7 @@ export function SortableList<Item extends { id: string }>({
     <Sortable.Grid
       data={items}
       customHandle
-      hapticsEnabled
+
       dragActivationDelay={0}
       activeItemScale={1.02}
       enableActiveItemSnap={false}

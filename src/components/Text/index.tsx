@@ -6,6 +6,7 @@ import {
 
 import {
   type Colors,
+  MAX_FONT_SCALE,
   type TextVariant,
   type Tone,
   useFontStyle,
@@ -33,6 +34,7 @@ export function Text({
   const textColor = tone ? tones[tone].foreground : colors[color];
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[fontStyle, { color: textColor, textAlign: align }, style]}
       {...props}
     />

@@ -5,7 +5,13 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { sizes, spacing, useFontStyle, useTheme } from '../../theme';
+import {
+  MAX_FONT_SCALE,
+  sizes,
+  spacing,
+  useFontStyle,
+  useTheme,
+} from '../../theme';
 import { Field, type FieldProps } from '../Field';
 import { useControlStyle } from '../Field/useControlStyle';
 import { IconButton } from '../IconButton';
@@ -48,6 +54,7 @@ export function TextField({
         {Icon && <Icon size={sizes.icon} color={colors.text} />}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '../../store/toastStore';
@@ -30,7 +31,7 @@ export function ToastHost(): ReactElement | null {
   }
   const Icon = toast.kind === 'error' ? CircleAlert : CircleCheck;
   return (
-    <View
+    <KeyboardStickyView
       style={[
         styles.host,
         { bottom: insets.bottom + sizes.tabBarHeight + spacing.xl },
@@ -46,7 +47,7 @@ export function ToastHost(): ReactElement | null {
           {toast.message}
         </Text>
       </FadeIn>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

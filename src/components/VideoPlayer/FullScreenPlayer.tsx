@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MODAL_ORIENTATIONS } from '../../platform/modalOrientations';
 import { brandColors, radii, spacing, useTheme } from '../../theme';
 
 const HIDE_DELAY_MS = 3000;
@@ -54,7 +55,7 @@ export function FullScreenPlayer({
       visible
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      supportedOrientations={MODAL_ORIENTATIONS}
       onRequestClose={onClose}
     >
       <StatusBar hidden />

@@ -1,10 +1,10 @@
-import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { formatClock } from '../../utils/format';
+import { Scrubber } from '../Scrubber';
 import { Text } from '../Text';
 import type { Playback } from './usePlayback';
 
@@ -14,7 +14,6 @@ export function SeekBar({
   playback: Playback;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [draggedSec, setDraggedSec] = useState<number>();
   const shownSec = draggedSec ?? positionSec;
   const timeText = `${formatClock(shownSec)} / ${formatClock(durationSec)}`;
@@ -24,15 +23,13 @@ export function SeekBar({
       <Text variant="badge" color="onInverse" style={styles.time}>
         {timeText}
       </Text>
-      <Slider
-        aria-label={t('viewer.player.position')}
+      <Scrubber
+        isOnInverseSurface
+        label={t('viewer.player.position')}
         aria-valuetext={timeText}
         value={Math.min(shownSec, durationSec)}
         maximumValue={Math.max(durationSec, 1)}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.secondaryOnInverse}
-        thumbTintColor={colors.accent}
-        tapToSeek
+
         style={styles.slider}
         onSlidingStart={setDraggedSec}
         onValueChange={value =>
@@ -57,5 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   time: { minWidth: 2 * spacing.xxl + spacing.sm },
-  slider: { flex: 1, height: sizes.touchTarget },
+  slider: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimeWindow } from '../../services/api/schema';
 import { DateFormatter } from '../../utils/DateFormatter';
-import { Text } from '../Text';
+import { ErrorText } from '../ErrorText';
 import { TimestampField } from '../TimestampField';
 
 const INITIAL_WINDOW_DAYS = 2;
@@ -41,9 +41,7 @@ export function WindowFields({
         onChange={timestamp => onChange({ opensAt, closesAt: timestamp })}
       />
       {Date.parse(closesAt) <= Date.parse(opensAt) && (
-        <Text role="alert" variant="caption" tone="red">
-          {t('assessments.errors.closes_before_opening')}
-        </Text>
+        <ErrorText message={t('assessments.errors.closes_before_opening')} />
       )}
     </>
   );

@@ -28,3 +28,20 @@ it.each([
 
   expect(onConfirm).toHaveBeenCalledWith(expectedValue);
 });
+
+it('lets an iPhone present the picker in landscape', () => {
+  render(
+    <NativeDatePicker
+      isVisible
+      title="Due"
+      mode="time"
+      value="08:00"
+      onConfirm={jest.fn()}
+      onCancel={jest.fn()}
+    />,
+  );
+
+  expect(
+    screen.getByLabelText('Due').props.modalPropsIOS.supportedOrientations,
+  ).toContain('landscape');
+});

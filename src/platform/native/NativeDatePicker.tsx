@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
+import { MODAL_ORIENTATIONS } from '../modalOrientations';
 import type { DatePickerProps } from '../types';
 
 const VALUE_FORMATS = {
@@ -30,6 +31,7 @@ export function NativeDatePicker({
       date={date}
       locale={i18n.language}
       accessibilityLabel={title}
+      modalPropsIOS={{ supportedOrientations: MODAL_ORIENTATIONS }}
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
       onConfirm={selected => onConfirm(moment(selected).format(format))}

@@ -28,7 +28,7 @@ export function NativePdfFrame({
   return (
     <WebView
       ref={webView}
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ uri: `${directoryUri}/index.html` }}
       originWhitelist={['file://*']}
       // The page loads its scripts, fonts and image decoders from file URLs.

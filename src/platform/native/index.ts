@@ -1,4 +1,5 @@
 import KeepAwake from '@sayem314/react-native-keep-awake';
+import { Appearance } from 'react-native';
 import Config from 'react-native-config';
 
 import type { DevicePlatform } from '../types';
@@ -23,6 +24,7 @@ export function createNativePlatform(): DevicePlatform {
     storage: nativeFileStorage,
     links: nativeLinks,
     crashReporter: createCrashReporter(Config.SENTRY_DSN),
+    setColorScheme: Appearance.setColorScheme,
     DatePicker: NativeDatePicker,
     PdfFrame: NativePdfFrame,
     KeepAwake,

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { showErrorToast } from '../../store/toastStore';
+import { getHostname } from '../../utils/webUrl';
 import type { ActivityContentProps } from './types';
 
 export function LinkContent({
@@ -22,7 +23,7 @@ export function LinkContent({
     <ScreenScrollView isNarrow isRefreshable={false}>
       <EmptyState
         icon={Link}
-        title={linkUrl ? new URL(linkUrl).hostname : title}
+        title={linkUrl ? getHostname(linkUrl) : title}
         message={t(isOnline ? 'viewer.linkHint' : 'viewer.linkOffline')}
       >
         {linkUrl && (

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DrawingView } from '../../components/DrawingView';
+import { BottomInsetContext } from '../../components/Screen/BottomInsetContext';
 import { ZoomablePage } from '../../components/ZoomablePage';
 import { useLayout } from '../../hooks/useLayout';
 import { EMPTY_PAGE } from '../../services/whiteboard/board';
@@ -12,6 +13,7 @@ export function SnapshotContent({
   onComplete,
 }: ActivityContentProps): ReactElement {
   const { gutter } = useLayout();
+  const bottomInset = use(BottomInsetContext);
   const completeActivity = useEffectEvent(() => onComplete?.());
   useEffect(() => completeActivity(), []);
 
@@ -19,7 +21,7 @@ export function SnapshotContent({
     <View
       style={[
         styles.content,
-        { paddingHorizontal: gutter, paddingBottom: gutter },
+        { paddingHorizontal: gutter, paddingBottom: bottomInset + gutter },
       ]}
     >
       <ZoomablePage label={activity.title}>

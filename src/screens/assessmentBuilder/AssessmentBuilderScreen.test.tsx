@@ -107,3 +107,17 @@ it('is read-only for a colleague', async () => {
 
   expect(screen.queryByRole('button', { name: /ladder/ })).toBeNull();
 });
+
+it('defers the conflict prompt until the open question is closed', async () => {
+  await openBuilder();
+  server.setError('put', ROUTE, 409, 'stale_version');
+  await pressButton('Long answer');
+  await fillField('Question', 'Why?');
+  await screen.findByText('Not saved');
+
+  await pressDialogButton('Question 2', 'Done');
+
+  expect(
+    await screen.findByText('Changed on another device'),
+  ).toBeOnTheScreen();
+});

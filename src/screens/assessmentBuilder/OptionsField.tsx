@@ -54,6 +54,7 @@ export function OptionsField({
     >
       {options.map((option, index) => {
         const letter = getOptionLetter(index);
+        const isLast = index === options.length - 1;
         return (
           <View key={option.id} style={styles.row}>
             <CorrectOptionToggle
@@ -74,7 +75,8 @@ export function OptionsField({
                 label={t('assessmentBuilder.option', { letter })}
                 placeholder={t('assessmentBuilder.option', { letter })}
                 maxLength={300}
-                returnKeyType={index < options.length - 1 ? 'next' : 'done'}
+                returnKeyType={isLast ? 'done' : 'next'}
+                submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
                 value={option.text}
                 onChangeText={text => changeText(option.id, text)}
                 onSubmitEditing={() => inputs.current[index + 1]?.focus()}

@@ -2,17 +2,17 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen/ScreenFooter';
 import { Sheet } from '../../components/Sheet';
+import { useMenuSheet } from '../../components/Sheet/useMenuSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { QuestionOverview } from './QuestionOverview';
-import { SubmitButton } from './SubmitButton';
+import { SubmitDialog } from './SubmitDialog';
 import type { AttemptEditor } from './useAttemptEditor';
 
 const TABLET_BUTTON_WIDTH = 200;
@@ -30,19 +30,14 @@ export function AttemptFooter({
 }: AttemptFooterProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const insets = useSafeAreaInsets();
-  const overview = useDisclosure();
+  const overview = useMenuSheet();
+  const submitDialog = useDisclosure();
   const isLast = index === editor.attempt.questions.length - 1;
   const mainButtonStyle = isTablet ? styles.tabletButton : styles.fill;
 
   return (
     <ScreenFooter>
-      <View
-        style={[
-          styles.row,
-          { paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
-      >
+      <View style={styles.row}>
         <Button
           variant="secondary"
           label={t('common.back')}
@@ -59,8 +54,9 @@ export function AttemptFooter({
           />
         )}
         {(isLast || isTablet) && (
-          <SubmitButton
-            editor={editor}
+          <Button
+            label={t('assessments.submit.action')}
+            onPress={submitDialog.open}
             variant={isLast ? 'accent' : 'secondary'}
             style={isLast && mainButtonStyle}
           />
@@ -74,20 +70,31 @@ export function AttemptFooter({
         )}
       </View>
       <Sheet
-        isOpen={overview.isOpen}
-        onClose={overview.close}
+        {...overview.sheetProps}
         title={t('assessments.taking.overview')}
-        footer={<SubmitButton editor={editor} variant="accent" />}
+        footer={
+          <Button
+            variant="accent"
+            label={t('assessments.submit.action')}
+            onPress={() => overview.closeAndRun(submitDialog.open)}
+          />
+        }
       >
         <QuestionOverview
           attempt={editor.attempt}
           currentIndex={index}
           onSelect={selectedIndex => {
-            overview.close();
+            overview.sheetProps.onClose();
             onSelect(selectedIndex);
           }}
         />
       </Sheet>
+      {/* Not a child of the sheet: submitting unmounts both, and iOS would dismiss only the upper one. */}
+      <SubmitDialog
+        editor={editor}
+        isOpen={submitDialog.isOpen}
+        onClose={submitDialog.close}
+      />
     </ScreenFooter>
   );
 }

@@ -159,6 +159,16 @@ describe('an attempt', () => {
     expect(screen.getByText(/^1 question has no answer/)).toBeOnTheScreen();
   });
 
+  it('closes the overview before it asks to submit', async () => {
+    await openAttempt();
+    await pressButton('All questions');
+
+    await pressButton('Submit');
+
+    await screen.findByText('Submit your answers?');
+    expect(screen.queryByRole('heading', { name: 'All questions' })).toBeNull();
+  });
+
   it('submits every answer once it is back online', async () => {
     await openAttempt(ANSWERED_CHOICE);
     await setOnline(false);

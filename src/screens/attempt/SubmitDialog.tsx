@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import type { SheetControlProps } from '../../components/Sheet';
 import { isAnswered } from '../../utils/questions';
 import type { AttemptEditor } from './useAttemptEditor';
 
-interface SubmitButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface SubmitDialogProps extends SheetControlProps {
   editor: AttemptEditor;
 }
 
-export function SubmitButton({
+export function SubmitDialog({
   editor,
-  ...buttonProps
-}: SubmitButtonProps): ReactElement {
+  ...sheetProps
+}: SubmitDialogProps): ReactElement {
   const { t } = useTranslation();
-  const dialog = useDisclosure();
   const { questions, answers, flaggedQuestionIds } = editor.attempt;
   const unansweredCount = questions.filter(
     ({ id }) => !isAnswered(answers[id]),
@@ -30,21 +28,13 @@ export function SubmitButton({
     t('assessments.submit.final'),
   ];
   return (
-    <>
-      <Button
-        {...buttonProps}
-        label={t('assessments.submit.action')}
-        onPress={dialog.open}
-      />
-      <ConfirmDialog
-        isOpen={dialog.isOpen}
-        onClose={dialog.close}
-        title={t('assessments.submit.title')}
-        message={sentences.filter(Boolean).join(' ')}
-        cancelLabel={t('assessments.taking.stay')}
-        confirmLabel={t('assessments.submit.confirm')}
-        onConfirm={editor.submitAttempt}
-      />
-    </>
+    <ConfirmDialog
+      {...sheetProps}
+      title={t('assessments.submit.title')}
+      message={sentences.filter(Boolean).join(' ')}
+      cancelLabel={t('assessments.taking.stay')}
+      confirmLabel={t('assessments.submit.confirm')}
+      onConfirm={editor.submitAttempt}
+    />
   );
 }

@@ -3,15 +3,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '../../components/FormScrollView';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../theme/metrics';
-
-/** Room between the focused field and the keyboard, for the form's submit button. */
-const KEYBOARD_OFFSET = 140;
 
 interface AuthLayoutProps {
   hasBackButton?: boolean;
@@ -33,11 +30,7 @@ export function AuthLayout({
     <View style={styles.screen}>
       <HeaderGradient />
       <SafeAreaView style={styles.screen}>
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.column}
-        >
+        <FormScrollView contentContainerStyle={styles.column}>
           <View style={styles.header}>
             {hasBackButton && (
               <IconButton
@@ -50,7 +43,7 @@ export function AuthLayout({
           </View>
           <View style={styles.content}>{children}</View>
           <View style={styles.footer}>{footer}</View>
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       </SafeAreaView>
     </View>
   );

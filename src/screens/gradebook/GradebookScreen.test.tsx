@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildGradebook,
@@ -82,6 +82,23 @@ it('keeps unsaved feedback while another cell is open', async () => {
   await pressButton(/^Anaya Rao/);
 
   expect(await screen.findByDisplayValue('Good start.')).toBeVisible();
+});
+
+it('keeps feedback that is typed while a save is in flight', async () => {
+  await openGradebook(buildGradebook([{}]));
+  let sendResponse;
+  server.setResponse(
+    'put',
+    REVIEW_ROUTE,
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await pressButton('Save');
+  await fillField('Feedback', 'Good start.');
+
+  await act(async () => sendResponse(buildReview()));
+
+  await screen.findByRole('alert');
+  expect(screen.getByDisplayValue('Good start.')).toBeVisible();
 });
 
 it('cannot release before every long answer has points', async () => {

@@ -84,7 +84,6 @@ export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
       <AutosaveDialogs
         autosave={editor.autosave}
         hasUploads={editor.hasUploads}
-        hasOpenSheet={openActivity !== undefined}
       />
       {openActivity && (
         <ActivitySheet

@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { StackScreen } from '../../components/Screen';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { ApiError } from '../../services/api/ApiError';
-import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
@@ -87,7 +87,7 @@ export function FormScreen<Values extends FieldValues>({
       }
     >
       <FormProvider {...form}>{children}</FormProvider>
-      <UnsavedChangesDialog hasChanges={isDirty && !isSuccess} />
+      <LeaveDialog isEnabled={isDirty && !isSuccess} />
     </StackScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView, StackScreen } from '../../components/Screen';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../hooks/queries/useRosterImport';
 import type { LocalFile } from '../../platform/types';
 import type { ImportOptions } from '../../services/api/schema';
-import { UnsavedChangesDialog } from '../roster/UnsavedChangesDialog';
 import { CommitButton } from './CommitButton';
 import { ImportResult } from './ImportResult';
 import { PreviewList } from './PreviewList';
@@ -97,7 +97,7 @@ export function FileImport({
           )}
         </QueryBoundary>
       )}
-      <UnsavedChangesDialog hasChanges={options !== savedOptions} />
+      <LeaveDialog isEnabled={options !== savedOptions} />
     </StackScreen>
   );
 }

@@ -1,5 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { buildSignInResult } from '../../../test/builders/accounts';
 import { buildDueActivity } from '../../../test/builders/assignments';
@@ -13,6 +15,7 @@ import {
 } from '../../../test/render';
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
+import { usePreferencesStore } from '../../store/preferencesStore';
 
 function listCacheKeys() {
   return createAsyncStorage('cache-student-user').getAllKeys();
@@ -96,4 +99,23 @@ it('attaches only the user id and role to crash reports', async () => {
     id: 'teacher-user',
     role: 'teacher',
   });
+});
+
+it('rechecks the connection on a return from the background', async () => {
+  await renderApp();
+  const [, handleChange] = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.find(([event]) => event === 'change');
+
+  await act(async () => handleChange('active'));
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
+it("applies the chosen appearance to the system's views", async () => {
+  const { platform } = await renderApp();
+
+  await act(async () => usePreferencesStore.setState({ appearance: 'dark' }));
+
+  expect(platform.setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -43,21 +43,33 @@ export function GradingPanel({
   const located = findCell(gradebook, selection);
   const submissionId = selection?.submissionId ?? located?.cell.submissionId;
 
+  /** Keeps the draft if it was edited again while `savedDraft` was being sent. */
+  function clearSavedDraft(
+    id: string,
+    savedDraft: GradeDraft | undefined,
+  ): void {
+    setDrafts(latest =>
+      latest[id] === savedDraft ? { ...latest, [id]: undefined } : latest,
+    );
+  }
+
   function renderSubmission(
     current: CellSelection & { submissionId: string },
   ): ReactElement {
+    const draft = drafts[current.submissionId];
     const next = findNextToGrade(gradebook, current);
     return (
       <SubmissionGrader
         key={current.submissionId}
         submissionId={current.submissionId}
-        draft={drafts[current.submissionId] ?? {}}
-        onChange={draft =>
+        draft={draft ?? {}}
+        onChange={edited =>
           setDrafts(previous => ({
             ...previous,
-            [current.submissionId]: draft,
+            [current.submissionId]: edited,
           }))
         }
+        onSaved={() => clearSavedDraft(current.submissionId, draft)}
         onSelectAttempt={id => onSelect({ ...current, submissionId: id })}
         onNext={next && (() => onSelect(next))}
       />
@@ -84,7 +96,7 @@ export function GradingPanel({
       )}
       <LeaveDialog
         isEnabled={Object.values(drafts).some(Boolean)}
-        title={t('common.autosave.leaveTitle')}
+
         message={t('gradebook.leaveMessage')}
         stayLabel={t('gradebook.stay')}
       />

@@ -3,32 +3,26 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AnswerValue } from '../../../components/AnswerReview/AnswerValue';
 import { QuestionHeader } from '../../../components/AnswerReview/QuestionHeader';
 import { Badge } from '../../../components/Badge';
 import { ChoiceField } from '../../../components/ChoiceField';
+import { FormScrollView } from '../../../components/FormScrollView';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { StickyFooter } from '../../../components/StickyFooter';
 import { Text } from '../../../components/Text';
 import { useReview } from '../../../hooks/queries/useReviews';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { SubmissionReview } from '../../../services/api/schema';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { formatScore } from '../../../utils/scores';
 import { AnswerGraders } from './AnswerGraders';
 import { FeedbackField } from './FeedbackField';
 import { GradeActions } from './GradeActions';
 import type { GradeDraft } from './gradeDraft';
-
-/** Room between the focused field and the keyboard, for the footer and the recent comments. */
-const KEYBOARD_OFFSET = 3 * sizes.button;
 
 const skeleton = (
   <Skeleton>
@@ -41,8 +35,8 @@ const skeleton = (
 
 interface GraderProps {
   draft: GradeDraft;
-  /** Called with undefined once the draft is saved. */
-  onChange: (draft: GradeDraft | undefined) => void;
+  onChange: (draft: GradeDraft) => void;
+  onSaved: () => void;
   onSelectAttempt: (submissionId: string) => void;
   onNext: (() => void) | undefined;
 }
@@ -82,20 +76,15 @@ function GradeForm({
   review,
   draft,
   onChange,
+  onSaved,
   onSelectAttempt,
   onNext,
 }: GraderProps & { review: SubmissionReview }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
   const isGradable = review.status !== 'inProgress';
   return (
     <>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         {review.attempts.length > 1 && (
           <ChoiceField
             isLabelHidden
@@ -126,22 +115,16 @@ function GradeForm({
             </View>
           ))
         )}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
       {isGradable && (
-        <KeyboardStickyView
-          offset={{ opened: bottom }}
-          style={[
-            styles.footer,
-            { backgroundColor: colors.surface, borderColor: colors.border },
-          ]}
-        >
+        <StickyFooter>
           <GradeActions
             review={review}
             draft={draft}
-            onSaved={() => onChange(undefined)}
+            onSaved={onSaved}
             onNext={onNext}
           />
-        </KeyboardStickyView>
+        </StickyFooter>
       )}
     </>
   );

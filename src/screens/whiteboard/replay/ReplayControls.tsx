@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -8,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { Scrubber } from '../../../components/Scrubber';
 import { Text } from '../../../components/Text';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatClock } from '../../../utils/format';
 import type { Playback } from './usePlayback';
 
@@ -20,7 +20,6 @@ export function ReplayControls({
 }): ReactElement {
   const { t } = useTranslation();
   const { durationMs, positionMs, isPlaying, speed } = playback;
-  const { colors } = useTheme();
   const timeText = `${formatClock(positionMs / 1000)} / ${formatClock(durationMs / 1000)}`;
   const playLabel = t(
     positionMs < durationMs
@@ -30,16 +29,12 @@ export function ReplayControls({
 
   return (
     <Card style={styles.card}>
-      <Slider
-        aria-label={t('whiteboard.replay.position')}
+      <Scrubber
+        label={t('whiteboard.replay.position')}
         aria-valuetext={timeText}
         value={positionMs}
         maximumValue={durationMs}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.controlBorder}
-        thumbTintColor={colors.primary}
-        tapToSeek
-        style={styles.slider}
+
         onValueChange={playback.seekTo}
       />
       <View style={styles.row}>
@@ -66,6 +61,5 @@ export function ReplayControls({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.md, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  slider: { height: sizes.touchTarget },
   time: { flex: 1 },
 });
