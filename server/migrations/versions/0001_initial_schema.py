@@ -85,12 +85,16 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("text_body", sa.Text(), nullable=False),
         sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
     )
     op.create_index(
-        op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+        "ix_outgoing_mail_order",
+        "outgoing_mail",
+        [sa.literal_column("is_urgent DESC"), "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "source_changes",
@@ -1329,7 +1333,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_student_rollups_class_id"), table_name="student_rollups")
     op.drop_table("student_rollups")
     op.drop_table("source_changes")
-    op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_index("ix_outgoing_mail_order", table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("organisations")
     op.drop_index(

@@ -55,8 +55,10 @@ def mail_token(email_token: EmailToken) -> None:
     if email_token.user:
         email_token.language = email_token.user.language
     url = get_settings().build_public_url(f"/links/{token}")
+    # A link that its recipient has just requested must not wait for an import's invitations.
+    is_urgent = email_token.purpose is not EmailTokenPurpose.INVITATION
     with force_locale(email_token.language):
-        queue_mail([email_token.email], build_content(email_token, url))
+        queue_mail([email_token.email], build_content(email_token, url), is_urgent=is_urgent)
 
 
 def is_reset_of_unknown_address(email_token: EmailToken) -> bool:

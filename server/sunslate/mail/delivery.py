@@ -24,7 +24,7 @@ def select_next_due_mail() -> Select[OutgoingMail]:
     return (
         select(OutgoingMail)
         .where(OutgoingMail.next_attempt_at <= get_current_time())
-        .order_by(OutgoingMail.next_attempt_at)
+        .order_by(OutgoingMail.is_urgent.desc(), OutgoingMail.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )

@@ -28,14 +28,23 @@ class MailContent:
     footnote: str | None = None
 
 
-def queue_mail(recipients: Sequence[str], content: MailContent) -> None:
-    """Queue one message per recipient. Call it inside `force_locale` of their language."""
+def queue_mail(recipients: Sequence[str], content: MailContent, *, is_urgent: bool = False) -> None:
+    """Queue one message per recipient. Call it inside `force_locale` of their language.
+
+    An urgent message is sent before all others.
+    """
     text_body = render_template("mail/message.txt", content=content)
     html_body = render_template("mail/message.html", content=content, language=get_locale())
     # A line break in a user's text must not start another header.
     subject = " ".join(content.subject.split())
     db.session.add_all(
-        OutgoingMail(recipient=recipient, subject=subject, text_body=text_body, html_body=html_body)
+        OutgoingMail(
+            recipient=recipient,
+            subject=subject,
+            text_body=text_body,
+            html_body=html_body,
+            is_urgent=is_urgent,
+        )
         for recipient in recipients
     )
     run_after_commit(deliver_due_mail.delay)

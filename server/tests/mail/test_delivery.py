@@ -83,3 +83,12 @@ def test_refused_message_is_retried_after_the_others(smtp_server, clock):
     retry_unsent_mail()
 
     assert smtp_server.list_recipients() == ["b@school.example", "a@school.example"]
+
+
+def test_password_reset_is_sent_before_older_mail(database, sent_mail, anonymous_client, teacher):
+    queue_mail(["a@school.example"], MailContent("Welcome", []))
+    database.session.commit()
+
+    anonymous_client.post("/auth/forgot", json={"email": teacher.email})
+
+    assert [message.recipients for message in sent_mail] == [[teacher.email], ["a@school.example"]]
