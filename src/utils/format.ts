@@ -3,9 +3,12 @@ import moment from 'moment';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** Returns a dash for null, which means that there is no data. */
+/** "82%", or a dash for null, which means no data. A value below 100 is never rounded up to it. */
 export function formatPercent(percent: number | null): string {
-  return percent === null ? '–' : `${percent}%`;
+  if (percent === null) {
+    return '–';
+  }
+  return `${percent > 99 ? Math.floor(percent) : Math.round(percent)}%`;
 }
 
 export function formatFileSize(sizeBytes: number): string {

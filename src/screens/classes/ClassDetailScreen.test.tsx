@@ -5,7 +5,7 @@ import { renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';
 
 it.each([
-  [33.3, '33.3%'],
+  [33.3, '33%'],
   [null, '–'],
 ])(
   "shows a student's completion of %s as %s",

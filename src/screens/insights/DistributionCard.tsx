@@ -5,7 +5,7 @@ import { BarChart, type ChartCategory } from '../../components/Chart';
 import { Text } from '../../components/Text';
 import type { ClassReport } from '../../services/api/schema';
 import { getSubjectTone, useTheme } from '../../theme';
-import { formatPercent } from '../../utils/format';
+import { formatScorePercent } from '../../utils/scores';
 import { ReportCard } from '../reports/ReportCard';
 import { formatCount } from '../reports/reportFormats';
 import { AssessmentFilter } from './AssessmentFilter';
@@ -20,7 +20,7 @@ function buildBinCategories(binCount: number): ChartCategory[] {
       index === binCount - 1 ? 100 : lowest + binWidth - RESULT_PRECISION;
     return {
       axisLabel: `${lowest}+`,
-      description: `${formatPercent(lowest)} – ${formatPercent(highest)}`,
+      description: `${formatScorePercent(lowest)} – ${formatScorePercent(highest)}`,
     };
   });
 }

@@ -70,7 +70,7 @@ it('shows the score distribution of the selected assessment', async () => {
   await pressControl('radio', /^Ratios/);
 
   expect(
-    screen.getByRole('img', { name: /60% – 69.9%: Results 3/ }),
+    screen.getByRole('img', { name: /60.0% – 69.9%: Results 3/ }),
   ).toBeOnTheScreen();
 });
 
