@@ -40,6 +40,18 @@ it('names the students who have not started', async () => {
   expect(screen.getByText('Dev Kapoor')).toBeOnTheScreen();
 });
 
+it('counts the students in progress beside those who have not started', async () => {
+  await renderHome(
+    buildReadiness({
+      inProgress: [{ id: 'student-3', displayName: 'Isha Shah' }],
+    }),
+  );
+
+  expect(
+    await screen.findByText('1 has not started · 1 is in progress'),
+  ).toBeOnTheScreen();
+});
+
 it('confirms a sent reminder', async () => {
   server.setResponse('post', REMINDERS_ROUTE, { recipientCount: 1 });
   await renderHome();

@@ -14,10 +14,11 @@ import type {
   MembershipName,
 } from '../../services/api/schema';
 import { sizes, spacing, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/format';
 
 const MAX_AVATAR_COUNT = 3;
 
-/** Shows who has not started or, if all have, who has not finished. It opens both lists. */
+/** Counts the students who have not started and those in progress. It opens both lists. */
 export function UnfinishedStudents({
   readiness,
 }: {
@@ -26,16 +27,23 @@ export function UnfinishedStudents({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sheet = useDisclosure();
-  const group = readiness.notStarted.length > 0 ? 'notStarted' : 'inProgress';
+  const { notStarted, inProgress } = readiness;
 
   return (
     <>
       <Touchable onPress={sheet.open} style={styles.summary}>
-        {readiness[group].slice(0, MAX_AVATAR_COUNT).map(student => (
-          <Avatar key={student.id} name={student.displayName} />
-        ))}
+        {[...notStarted, ...inProgress]
+          .slice(0, MAX_AVATAR_COUNT)
+          .map(student => (
+            <Avatar key={student.id} name={student.displayName} />
+          ))}
         <Text variant="caption" color="secondaryText" style={styles.count}>
-          {t(`readiness.${group}Count`, { count: readiness[group].length })}
+          {joinDetails(
+            notStarted.length > 0 &&
+              t('readiness.notStartedCount', { count: notStarted.length }),
+            inProgress.length > 0 &&
+              t('readiness.inProgressCount', { count: inProgress.length }),
+          )}
         </Text>
         <ChevronRight size={sizes.icon} color={colors.secondaryText} />
       </Touchable>
@@ -45,14 +53,8 @@ export function UnfinishedStudents({
         title={t('readiness.unfinished')}
         subtitle={readiness.assignment.title}
       >
-        <StudentGroup
-          title={t('readiness.notStarted')}
-          students={readiness.notStarted}
-        />
-        <StudentGroup
-          title={t('readiness.inProgress')}
-          students={readiness.inProgress}
-        />
+        <StudentGroup title={t('readiness.notStarted')} students={notStarted} />
+        <StudentGroup title={t('readiness.inProgress')} students={inProgress} />
       </Sheet>
     </>
   );
