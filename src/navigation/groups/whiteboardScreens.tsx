@@ -3,7 +3,8 @@ import { WhiteboardReplayScreen } from '../../screens/whiteboard/replay/Whiteboa
 import { Stack } from './Stack';
 
 export type WhiteboardParamList = {
-  LiveWhiteboard: { classId: string };
+  /** With `hasStarted`, a class without a live session shows it as ended instead of waiting. */
+  LiveWhiteboard: { classId: string; hasStarted?: boolean };
   WhiteboardReplay: { sessionId: string; shouldAutoplay?: boolean };
 };
 

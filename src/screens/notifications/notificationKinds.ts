@@ -39,6 +39,9 @@ export function buildSubjectAction({
     case 'resultChanged':
       return CommonActions.navigate('Result', { submissionId: subjectId });
     case 'liveSession':
-      return CommonActions.navigate('LiveWhiteboard', { classId: subjectId });
+      return CommonActions.navigate('LiveWhiteboard', {
+        classId: subjectId,
+        hasStarted: true,
+      });
   }
 }

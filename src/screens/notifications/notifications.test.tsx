@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildClass } from '../../../test/builders/classes';
 import { buildPage } from '../../../test/builders/pages';
 import {
   pressButton,
@@ -10,14 +11,20 @@ import {
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
 
+const NOTIFICATION = {
+  id: 'notification-0',
+  kind: 'workAssigned',
+  subjectId: 'assignment-1',
+  subjectTitle: 'Fractions',
+  sourceName: 'Maths 8A',
+  createdAt: '2020-01-06T09:00:00Z',
+  readAt: null,
+};
+
 function setInbox(...readTimes: (string | null)[]) {
   const notifications = readTimes.map((readAt, index) => ({
+    ...NOTIFICATION,
     id: `notification-${index}`,
-    kind: 'workAssigned',
-    subjectId: 'assignment-1',
-    subjectTitle: 'Fractions',
-    sourceName: 'Maths 8A',
-    createdAt: '2020-01-06T09:00:00Z',
     readAt,
   }));
   server.setResponse('get', '/notifications', {
@@ -58,6 +65,26 @@ it('marks all notifications as read', async () => {
   expect(server.listRequests('post', '/notifications/read')).toMatchObject([
     { body: { notificationId: null } },
   ]);
+});
+
+it('shows that the session of an old live notification has ended', async () => {
+  const schoolClass = buildClass();
+  server.setResponse('get', '/notifications', {
+    ...buildPage([
+      { ...NOTIFICATION, kind: 'liveSession', subjectId: schoolClass.id },
+    ]),
+    unreadCount: 1,
+  });
+  server.setResponse('get', '/classes/{class_id}/whiteboard', {
+    schoolClass,
+    liveSession: null,
+    interruptedSession: null,
+  });
+  await renderScreen('student', 'Inbox');
+
+  await pressButton(/^Live class started/);
+
+  expect(await screen.findByText('Session ended')).toBeOnTheScreen();
 });
 
 it('turns the e-mail of one kind off', async () => {

@@ -8,8 +8,14 @@ import { TeacherWhiteboard } from './teacher/TeacherWhiteboard';
 export function LiveWhiteboardScreen({
   route,
 }: MainScreenProps<'LiveWhiteboard'>): ReactElement {
-  const { classId } = route.params;
-  const Whiteboard =
-    useMembership().role === 'teacher' ? TeacherWhiteboard : StudentWhiteboard;
-  return <Whiteboard key={classId} classId={classId} />;
+  const { classId, hasStarted = false } = route.params;
+  return useMembership().role === 'teacher' ? (
+    <TeacherWhiteboard key={classId} classId={classId} />
+  ) : (
+    <StudentWhiteboard
+      key={classId}
+      classId={classId}
+      hasStarted={hasStarted}
+    />
+  );
 }

@@ -9,15 +9,20 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
 import { usePlatform } from '../../../platform/context';
+import { OpenReviseButton } from '../../revise/OpenReviseButton';
 import { BoardMessage } from '../BoardMessage';
 import { PageSkeleton } from '../PageSkeleton';
 import { ViewerBoard } from './ViewerBoard';
 
+interface StudentWhiteboardProps {
+  classId: string;
+  hasStarted: boolean;
+}
+
 export function StudentWhiteboard({
   classId,
-}: {
-  classId: string;
-}): ReactElement {
+  hasStarted,
+}: StudentWhiteboardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { KeepAwake } = usePlatform();
@@ -41,17 +46,21 @@ export function StudentWhiteboard({
     <BoardMessage schoolClass={whiteboardQuery.data?.schoolClass}>
       <QueryBoundary query={whiteboardQuery} skeleton={<PageSkeleton />}>
         {() =>
-          watchedSessionId ? (
+          watchedSessionId || hasStarted ? (
             <EmptyState
               icon={CircleCheck}
               title={t('whiteboard.ended')}
               message={t('whiteboard.endedMessage')}
             >
-              <Button
-                variant="accent"
-                label={t('whiteboard.openPages')}
-                onPress={openReplay}
-              />
+              {watchedSessionId ? (
+                <Button
+                  variant="accent"
+                  label={t('whiteboard.openPages')}
+                  onPress={openReplay}
+                />
+              ) : (
+                <OpenReviseButton />
+              )}
             </EmptyState>
           ) : (
             <>
