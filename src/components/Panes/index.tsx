@@ -6,8 +6,9 @@ import { spacing } from '../../theme';
 
 interface PanesProps {
   start: ReactNode;
+  /** Without it, `start` takes the whole width. */
   end: ReactNode;
-  /** The share of the width that `start` takes on a tablet, from 0 to 1. */
+  /** The share of the width that `start` takes in a wide window, from 0 to 1. */
   startFraction?: number;
 }
 
@@ -17,13 +18,14 @@ export function Panes({
   end,
   startFraction = 0.5,
 }: PanesProps): ReactElement {
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
+  const isSplit = isTablet && Boolean(end);
+  // In portrait, an unequal split would leave one pane narrower than a phone.
+  const fraction = isWide ? startFraction : 0.5;
   return (
-    <View style={[styles.stack, isTablet && styles.row]}>
-      <View style={[styles.stack, isTablet && { flex: startFraction }]}>
-        {start}
-      </View>
-      <View style={[styles.stack, isTablet && { flex: 1 - startFraction }]}>
+    <View style={[styles.stack, isSplit && styles.row]}>
+      <View style={[styles.stack, isSplit && { flex: fraction }]}>{start}</View>
+      <View style={[styles.stack, isSplit && { flex: 1 - fraction }]}>
         {end}
       </View>
     </View>

@@ -15,7 +15,7 @@ import { QuestionOverview } from './QuestionOverview';
 import { SubmitDialog } from './SubmitDialog';
 import type { AttemptEditor } from './useAttemptEditor';
 
-const TABLET_BUTTON_WIDTH = 200;
+const WIDE_BUTTON_WIDTH = 200;
 
 interface AttemptFooterProps {
   editor: AttemptEditor;
@@ -29,11 +29,11 @@ export function AttemptFooter({
   onSelect,
 }: AttemptFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const overview = useMenuSheet();
   const submitDialog = useDisclosure();
   const isLast = index === editor.attempt.questions.length - 1;
-  const mainButtonStyle = isTablet ? styles.tabletButton : styles.fill;
+  const mainButtonStyle = isWide ? styles.wideButton : styles.fill;
 
   return (
     <ScreenFooter>
@@ -44,7 +44,7 @@ export function AttemptFooter({
           isDisabled={index === 0}
           onPress={() => onSelect(index - 1)}
         />
-        {isTablet ? (
+        {isWide ? (
           <View style={styles.fill} />
         ) : (
           <IconButton
@@ -53,7 +53,7 @@ export function AttemptFooter({
             onPress={overview.open}
           />
         )}
-        {(isLast || isTablet) && (
+        {(isLast || isWide) && (
           <Button
             label={t('assessments.submit.action')}
             onPress={submitDialog.open}
@@ -102,5 +102,5 @@ export function AttemptFooter({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  tabletButton: { minWidth: TABLET_BUTTON_WIDTH },
+  wideButton: { minWidth: WIDE_BUTTON_WIDTH },
 });

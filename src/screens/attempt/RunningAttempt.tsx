@@ -41,7 +41,7 @@ export function RunningAttempt({
 }: RunningAttemptProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const editor = useAttemptEditor(cachedAttempt);
   const { attempt } = editor;
   const { questions } = attempt;
@@ -85,14 +85,14 @@ export function RunningAttempt({
         offlineMessage={t('assessments.taking.offline')}
         bottomInset={0}
       >
-        <ScreenScrollView key={index} isRefreshable={false}>
+        <ScreenScrollView key={index} isNarrow={!isWide} isRefreshable={false}>
           <Panes
             startFraction={0.66}
             start={
               question && <QuestionView editor={editor} question={question} />
             }
             end={
-              isTablet && (
+              isWide && (
                 <Card>
                   <Text role="heading" variant="label">
                     {t('assessments.taking.overview')}

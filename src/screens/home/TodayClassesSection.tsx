@@ -28,7 +28,7 @@ function ScheduledClassItem({
 }: ScheduledClass): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const { schoolClass, studentCount, current } = overview;
   const detail =
     startTime ?? t('classes.studentCount', { count: studentCount });
@@ -38,7 +38,7 @@ function ScheduledClassItem({
     navigation.navigate('ClassDetail', { classId: schoolClass.id });
   }
 
-  return isTablet ? (
+  return isWide ? (
     <ClassCard overview={overview} badgeLabel={detail} onPress={openClass} />
   ) : (
     <ListRow
@@ -60,7 +60,7 @@ function TodayClasses({
   overviews: ClassOverview[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const weekday = useDateFormatter().parse().isoWeekday();
   const items = listClassesOnWeekday(overviews, weekday).map(scheduled => (
     <ScheduledClassItem
@@ -89,7 +89,7 @@ function TodayClasses({
       />
     );
   }
-  return isTablet ? (
+  return isWide ? (
     <Grid minColumnWidth={CLASS_CARD_MIN_WIDTH}>{items}</Grid>
   ) : (
     <ListCard>{items}</ListCard>
@@ -99,7 +99,7 @@ function TodayClasses({
 export function TodayClassesSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const classesQuery = useClasses();
 
   return (
@@ -116,7 +116,7 @@ export function TodayClassesSection(): ReactElement {
         isCompact
         query={classesQuery}
         skeleton={
-          isTablet ? (
+          isWide ? (
             <ClassGridSkeleton minColumnWidth={CLASS_CARD_MIN_WIDTH} />
           ) : (
             <ListSkeleton rowCount={3} />

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Panes } from '../../components/Panes';
-import { useLayout } from '../../hooks/useLayout';
 
 interface EditorPanesProps {
   details: ReactNode;
@@ -12,12 +11,5 @@ export function EditorPanes({
   details,
   activities,
 }: EditorPanesProps): ReactElement {
-  const { isWide } = useLayout();
-  return (
-    <Panes
-      startFraction={isWide ? 0.38 : 0.48}
-      start={details}
-      end={activities}
-    />
-  );
+  return <Panes startFraction={0.38} start={details} end={activities} />;
 }

@@ -27,7 +27,7 @@ export function LiveSessionCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { isTablet, gutter } = useLayout();
+  const { isWide } = useLayout();
   const dates = useDateFormatter();
   const isOwnSession = useMembership().id === session.teacherId;
   const { data: preview } = useLivePreview(session.id);
@@ -46,7 +46,7 @@ export function LiveSessionCard({
     }),
   );
   const returnLabel = t(
-    isTablet ? 'whiteboard.returnToBoard' : 'whiteboard.return',
+    isWide ? 'whiteboard.returnToBoard' : 'whiteboard.return',
   );
 
   return (
@@ -55,7 +55,10 @@ export function LiveSessionCard({
       aria-label={t('whiteboard.liveNow')}
       style={[
         styles.card,
-        { padding: gutter, backgroundColor: colors.inverseSurface },
+        {
+          padding: isWide ? spacing.xl : spacing.lg,
+          backgroundColor: colors.inverseSurface,
+        },
       ]}
     >
       <View style={styles.details}>
@@ -63,14 +66,14 @@ export function LiveSessionCard({
         <View>
           <Text
             role="heading"
-            variant={isTablet ? 'subtitle' : 'heading'}
+            variant={isWide ? 'subtitle' : 'heading'}
             color="onInverse"
             numberOfLines={2}
           >
             {session.schoolClass.name}
           </Text>
           <Text
-            variant={isTablet ? 'body' : 'caption'}
+            variant={isWide ? 'body' : 'caption'}
             color="secondaryOnInverse"
           >
             {isOwnSession
