@@ -2,6 +2,7 @@
 
 import tomllib
 from datetime import datetime, time, timedelta
+from io import BytesIO
 from pathlib import Path
 from random import Random
 from typing import Any
@@ -65,8 +66,9 @@ def create_plan(owner: Membership, lesson: dict[str, Any]) -> LessonPlan:
 
 
 def store_media_file(uploader: Membership, file_name: str) -> MediaFile:
-    with (MEDIA_DIRECTORY / file_name).open("rb") as stream:
-        return store_upload(uploader, FileStorage(stream, file_name))
+    # `store_upload` writes to its stream to erase a video's metadata.
+    stream = BytesIO((MEDIA_DIRECTORY / file_name).read_bytes())
+    return store_upload(uploader, FileStorage(stream, file_name))
 
 
 def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan]) -> None:
