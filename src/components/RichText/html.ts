@@ -10,6 +10,13 @@ export function wrapInHtmlElement(html: string): string {
     : `<html>${html}</html>`;
 }
 
+/** Splits `html` before each heading that follows a paragraph or a list. */
+export function splitIntoSections(html: string): string[] {
+  return html
+    .replace(/<\/?html>/g, '')
+    .split(/(?<=<\/(?:p|ul|ol)>)\s*(?=<h[1-3]>)/);
+}
+
 export function useHtmlStyle(): HtmlStyle {
   const { colors, tones } = useTheme();
   return useMemo(

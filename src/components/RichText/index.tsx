@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { EnrichedText } from 'react-native-enriched-html';
 
 import { showErrorToast } from '../../store/toastStore';
-import { useFontStyle, useTheme } from '../../theme';
-import { useHtmlStyle, wrapInHtmlElement } from './html';
+import { spacing, useFontStyle, useTheme } from '../../theme';
+import { splitIntoSections, useHtmlStyle, wrapInHtmlElement } from './html';
 
 interface RichTextProps {
   html: string;
@@ -15,13 +15,23 @@ export function RichText({ html }: RichTextProps): ReactElement {
   const fontStyle = useFontStyle('reading');
   const htmlStyle = useHtmlStyle();
   return (
-    <EnrichedText
-      selectable
-      style={{ ...fontStyle, color: colors.text }}
-      htmlStyle={htmlStyle}
-      onLinkPress={({ url }) => Linking.openURL(url).catch(showErrorToast)}
-    >
-      {wrapInHtmlElement(html)}
-    </EnrichedText>
+    <View style={styles.sections}>
+      {splitIntoSections(html).map((section, index) => (
+        <EnrichedText
+          key={index}
+          selectable
+          style={{ ...fontStyle, color: colors.text }}
+          htmlStyle={htmlStyle}
+          onLinkPress={({ url }) => Linking.openURL(url).catch(showErrorToast)}
+        >
+          {wrapInHtmlElement(section)}
+        </EnrichedText>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // `htmlStyle` cannot give a heading a margin.
+  sections: { gap: spacing.xl },
+});
