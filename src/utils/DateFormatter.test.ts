@@ -30,6 +30,16 @@ it.each([
   expect(kolkata.formatRelativeDay(timestamp)).toBe(expectedText);
 });
 
+it.each([
+  ['2026-12-27', 'Sun, 27 Dec'],
+  ['2026-06-01', '1 Jun 2026'],
+  ['2027-12-27', '27 Dec 2027'],
+])('prints the year of %s only if it is distant', (date, expectedText) => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T04:00:00Z') });
+
+  expect(kolkata.formatDate(date)).toBe(expectedText);
+});
+
 it('prints Hindi dates with Latin digits', () => {
   expect(
     new DateFormatter('Asia/Kolkata', 'hi').formatLongDate('2027-01-11'),

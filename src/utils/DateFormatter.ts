@@ -9,6 +9,9 @@ import type { Language } from '../services/api/schema';
 moment.updateLocale('hi', { postformat: (text: string) => text });
 moment.locale('en');
 
+/** A date this far from today is printed with its year. A term can span two calendar years. */
+const DISTANT_MONTH_COUNT = 6;
+
 /** Reads and prints dates in one time zone. A `value` is an ISO 8601 timestamp or date. */
 export class DateFormatter {
   constructor(
@@ -40,17 +43,16 @@ export class DateFormatter {
       .diff(this.parse().startOf('day'), 'days');
   }
 
-  /** "Monday, 11 January" */
+  /** "Monday, 11 January", or "11 January 2026" for a distant date. */
   formatLongDate(value?: string): string {
-    return this.parse(value).format('dddd, D MMMM');
+    const date = this.parse(value);
+    return date.format(this.isDistant(date) ? 'D MMMM YYYY' : 'dddd, D MMMM');
   }
 
-  /** "Mon, 11 Jan", or "11 Jan 2026" in another year. */
+  /** "Mon, 11 Jan", or "11 Jan 2026" for a distant date. */
   formatDate(value: string): string {
     const date = this.parse(value);
-    return date.format(
-      date.isSame(this.parse(), 'year') ? 'ddd, D MMM' : 'D MMM YYYY',
-    );
+    return date.format(this.isDistant(date) ? 'D MMM YYYY' : 'ddd, D MMM');
   }
 
   /** "Mon, 11 Jan, 23:59" */
@@ -73,5 +75,9 @@ export class DateFormatter {
   /** "4 minutes ago". A device clock that is behind the server's cannot put it in the future. */
   formatTimeAgo(value: string): string {
     return moment.min(this.parse(value), this.parse()).fromNow();
+  }
+
+  private isDistant(date: Moment): boolean {
+    return Math.abs(date.diff(this.parse(), 'months')) >= DISTANT_MONTH_COUNT;
   }
 }

@@ -28,12 +28,9 @@ function groupByDate(
 }
 
 function formatDateHeading(date: string, dates: DateFormatter): string {
-  if (dates.countDaysUntil(date) >= -1) {
-    return dates.formatRelativeDay(date);
-  }
-  return dates.parse(date).isSame(dates.parse(), 'year')
-    ? dates.formatLongDate(date)
-    : dates.formatDate(date);
+  return dates.countDaysUntil(date) >= -1
+    ? dates.formatRelativeDay(date)
+    : dates.formatLongDate(date);
 }
 
 export function ReviseFeed({
