@@ -9,16 +9,24 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Pass false where there is no room for the background and its padding. */
+  isFilled?: boolean;
 }
 
 export function Badge({
   label,
   tone = 'neutral',
   icon: Icon,
+  isFilled = true,
 }: BadgeProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: background }]}>
+    <View
+      style={[
+        styles.badge,
+        isFilled && [styles.filled, { backgroundColor: background }],
+      ]}
+    >
       {Icon && <Icon size={sizes.smallIcon} color={foreground} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
@@ -32,6 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+  },
+  filled: {
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -51,9 +51,8 @@ export function ChartFrame({
   const scales = createScales(width, categories.length, domain);
   const readings = categories.map(({ description }, index) => ({
     description,
-    entries: series.map(({ name, color, values }) => ({
-      name,
-      color,
+    entries: series.map(({ values, ...appearance }) => ({
+      ...appearance,
       valueText: formatValue(values[index] ?? null),
     })),
   }));

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Text } from '../Text';
-import type { ChartSeries } from './chartLayout';
+import type { SeriesAppearance } from './chartLayout';
 
-const MARKER_SIZE = 10;
+const MARKER_WIDTH = 18;
+const MARKER_HEIGHT = 4;
 
 export function ChartLegend({
   series,
 }: {
-  series: ChartSeries[];
+  series: SeriesAppearance[];
 }): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
-      {series.map(({ name, color }) => (
-        <LegendItem key={name} name={name} color={color} />
+      {series.map(appearance => (
+        <LegendItem key={appearance.name} {...appearance} />
       ))}
     </View>
   );
@@ -24,10 +26,22 @@ export function ChartLegend({
 export function LegendItem({
   name,
   color,
-}: Pick<ChartSeries, 'name' | 'color'>): ReactElement {
+  dashArray,
+}: SeriesAppearance): ReactElement {
   return (
     <View style={styles.item}>
-      <View style={[styles.marker, { backgroundColor: color }]} />
+      <Svg width={MARKER_WIDTH} height={MARKER_HEIGHT}>
+        <Line
+          x1={MARKER_HEIGHT / 2}
+          x2={MARKER_WIDTH - MARKER_HEIGHT / 2}
+          y1="50%"
+          y2="50%"
+          stroke={color}
+          strokeWidth={MARKER_HEIGHT}
+          strokeLinecap="round"
+          strokeDasharray={dashArray}
+        />
+      </Svg>
       <Text variant="caption" color="secondaryText">
         {name}
       </Text>
@@ -38,5 +52,4 @@ export function LegendItem({
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.pill },
 });

@@ -1,19 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
+import { Illustration } from '../EmptyState/Illustration';
 import { Text } from '../Text';
-import { CHART_HEIGHT } from './chartLayout';
+
+const ILLUSTRATION_HEIGHT = 80;
+
+interface ChartPlaceholderProps {
+  message: string;
+  icon?: LucideIcon;
+}
 
 /** Takes the place of a chart that has no data. */
 export function ChartPlaceholder({
   message,
-}: {
-  message: string;
-}): ReactElement {
-  const { colors } = useTheme();
+  icon = ChartColumn,
+}: ChartPlaceholderProps): ReactElement {
   return (
-    <View style={[styles.placeholder, { backgroundColor: colors.fill }]}>
+    <View style={styles.placeholder}>
+      <Illustration icon={icon} height={ILLUSTRATION_HEIGHT} />
       <Text variant="caption" color="secondaryText" align="center">
         {message}
       </Text>
@@ -24,9 +32,9 @@ export function ChartPlaceholder({
 const styles = StyleSheet.create({
   placeholder: {
     flexGrow: 1,
-    minHeight: CHART_HEIGHT / 2,
+    alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
-    borderRadius: radii.control,
+    gap: spacing.md,
+    padding: spacing.md,
   },
 });

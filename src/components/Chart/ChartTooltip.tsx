@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, shadows, spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
+import type { SeriesAppearance } from './chartLayout';
 import { LegendItem } from './ChartLegend';
 
 export interface ChartReading {
   description: string;
-  entries: { name: string; color: string; valueText: string }[];
+  entries: (SeriesAppearance & { valueText: string })[];
 }
 
 interface ChartTooltipProps {
@@ -37,9 +38,9 @@ export function ChartTooltip({
         ]}
       >
         <Text variant="smallLabel">{reading.description}</Text>
-        {reading.entries.map(({ name, color, valueText }) => (
-          <View key={name} style={styles.entry}>
-            <LegendItem name={name} color={color} />
+        {reading.entries.map(({ valueText, ...appearance }) => (
+          <View key={appearance.name} style={styles.entry}>
+            <LegendItem {...appearance} />
             <Text variant="smallLabel">{valueText}</Text>
           </View>
         ))}

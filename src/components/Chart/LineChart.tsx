@@ -63,7 +63,7 @@ interface SeriesLineProps {
 }
 
 function SeriesLine({
-  series: { values, color },
+  series: { values, color, dashArray },
   scales: { x, y },
   selectedIndex,
 }: SeriesLineProps): ReactElement {
@@ -82,6 +82,7 @@ function SeriesLine({
         fill="none"
         stroke={color}
         strokeWidth={LINE_WIDTH}
+        strokeDasharray={dashArray}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

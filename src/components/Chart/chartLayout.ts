@@ -15,9 +15,14 @@ export interface ChartCategory {
   description: string;
 }
 
-export interface ChartSeries {
+export interface SeriesAppearance {
   name: string;
   color: string;
+  /** An SVG dash pattern, which tells lines apart without colour and where they overlap. */
+  dashArray?: number[];
+}
+
+export interface ChartSeries extends SeriesAppearance {
   /** One value per category. Null means that there is no data. */
   values: (number | null)[];
 }

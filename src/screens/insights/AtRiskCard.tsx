@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,6 +42,7 @@ export function AtRiskCard({
       <ExpandableList
         collapsedCount={3}
         gap={0}
+        emptyIcon={Check}
         emptyMessage={t('insights.risk.empty')}
       >
         {atRiskStudents.map(standing => (

@@ -52,7 +52,6 @@ export function StudentReportScreen({
       }
       toolbar={
         <FilterBar>
-          <PeriodFilter period={period} onChange={setPeriod} />
           {data && (
             <FilterChip
               title={t('insights.class')}
@@ -66,6 +65,7 @@ export function StudentReportScreen({
               onChange={setClassId}
             />
           )}
+          <PeriodFilter period={period} onChange={setPeriod} />
         </FilterBar>
       }
     >

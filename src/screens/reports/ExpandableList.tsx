@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ interface ExpandableListProps {
   children: ReactElement[];
   collapsedCount: number;
   emptyMessage: string;
+  emptyIcon?: LucideIcon;
   /** Pass 0 for rows that have their own padding. */
   gap?: number;
 }
@@ -19,13 +21,14 @@ export function ExpandableList({
   children,
   collapsedCount,
   emptyMessage,
+  emptyIcon,
   gap = spacing.lg,
 }: ExpandableListProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (children.length === 0) {
-    return <ChartPlaceholder message={emptyMessage} />;
+    return <ChartPlaceholder icon={emptyIcon} message={emptyMessage} />;
   }
   return (
     <>

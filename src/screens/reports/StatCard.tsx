@@ -41,7 +41,11 @@ export function StatCard({
           value
         )}
         {change ? (
-          <ChangeBadge change={change} isLowerBetter={isLowerBetter} />
+          <ChangeBadge
+            change={change}
+            isLowerBetter={isLowerBetter}
+            isFilled={isWide}
+          />
         ) : null}
       </View>
     </Card>
@@ -51,11 +55,13 @@ export function StatCard({
 interface ChangeBadgeProps {
   change: number;
   isLowerBetter: boolean;
+  isFilled: boolean;
 }
 
 function ChangeBadge({
   change,
   isLowerBetter,
+  isFilled,
 }: ChangeBadgeProps): ReactElement {
   const { t } = useTranslation();
   const isIncrease = change > 0;
@@ -71,6 +77,7 @@ function ChangeBadge({
       <Badge
         icon={isIncrease ? ArrowUp : ArrowDown}
         label={amount}
+        isFilled={isFilled}
         tone={isIncrease === isLowerBetter ? 'red' : 'green'}
       />
     </View>

@@ -30,6 +30,7 @@ export function TrendCard({
     {
       name: t('reports.completion'),
       color: colors.chartAccent,
+      dashArray: [4, 6],
       values: trend.map(point => point.performance.completionPercent),
     },
   ];

@@ -8,7 +8,7 @@ import type {
   TrendInterval,
 } from '../../services/api/schema';
 import type { DateFormatter } from '../../utils/DateFormatter';
-import { formatScorePercent } from '../../utils/scores';
+import { formatPercent } from '../../utils/format';
 
 const NO_DATA = '–';
 
@@ -21,7 +21,7 @@ export function describeCompletion({ completionPercent }: Performance): string {
   return completionPercent === null
     ? ''
     : i18next.t('reports.percentDone', {
-        percent: formatScorePercent(completionPercent),
+        percent: formatPercent(completionPercent),
       });
 }
 
