@@ -38,6 +38,10 @@ export function renderInScrollView(content: ReactNode): ReactElement {
   return <ScreenScrollView>{content}</ScreenScrollView>;
 }
 
+export function renderInNarrowScrollView(content: ReactNode): ReactElement {
+  return <ScreenScrollView isNarrow>{content}</ScreenScrollView>;
+}
+
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
 });

@@ -1,4 +1,8 @@
 export { ScreenList } from './ScreenList';
-export { renderInScrollView, ScreenScrollView } from './ScreenScrollView';
+export {
+  renderInNarrowScrollView,
+  renderInScrollView,
+  ScreenScrollView,
+} from './ScreenScrollView';
 export { StackScreen } from './StackScreen';
 export { TabScreen } from './TabScreen';

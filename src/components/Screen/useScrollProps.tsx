@@ -21,7 +21,7 @@ export function useScrollProps({
   isRefreshable = true,
 }: ScrollOptions = {}): Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl'
+  'contentContainerStyle' | 'refreshControl' | 'tabIndex'
 > {
   const queryClient = useQueryClient();
   const { colors } = useTheme();
@@ -51,6 +51,8 @@ export function useScrollProps({
         tintColor={colors.secondaryText}
       />
     ) : undefined,
+    // A hardware keyboard can then scroll content that has no controls.
+    tabIndex: 0,
   };
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressCard } from '../../components/ProgressCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView } from '../../components/Screen';
+import { renderInNarrowScrollView } from '../../components/Screen';
 import { BottomInsetContext } from '../../components/Screen/BottomInsetContext';
 import { useStoredMedia } from '../../hooks/queries/useMediaFiles';
 import { useLayout } from '../../hooks/useLayout';
@@ -15,10 +15,6 @@ import { MediaFailure } from './MediaFailure';
 interface StoredMediaBoundaryProps {
   media: Media;
   children: (props: { uri: string; onError: () => void }) => ReactNode;
-}
-
-function renderFallback(fallback: ReactNode): ReactElement {
-  return <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>;
 }
 
 /** Fills the screen with a viewer of `media` once the file is on the device. */
@@ -33,14 +29,14 @@ export function StoredMediaBoundary({
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
-    return renderFallback(
+    return renderInNarrowScrollView(
       <MediaFailure kind={media.kind} onRetry={() => setHasFailed(false)} />,
     );
   }
   return (
     <QueryBoundary
       query={uriQuery}
-      renderFallback={renderFallback}
+      renderFallback={renderInNarrowScrollView}
       skeleton={
         <ProgressCard
           title={t('common.loading')}

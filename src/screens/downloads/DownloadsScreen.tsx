@@ -38,6 +38,7 @@ export function DownloadsScreen({
       }
     >
       <ScreenList
+        isNarrow
         isRefreshable={false}
         items={downloads}
         getKey={({ assignmentId }) => assignmentId}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
-  renderInScrollView,
+  renderInNarrowScrollView,
   ScreenList,
   StackScreen,
 } from '../../components/Screen';
@@ -17,9 +17,10 @@ export function DueActivitiesScreen(): ReactElement {
 
   return (
     <StackScreen title={t('home.dueSoon')}>
-      <QueryBoundary query={dueQuery} renderFallback={renderInScrollView}>
+      <QueryBoundary query={dueQuery} renderFallback={renderInNarrowScrollView}>
         {dueActivities => (
           <ScreenList
+            isNarrow
             items={dueActivities}
             pagination={dueQuery}
             getKey={getDueActivityKey}

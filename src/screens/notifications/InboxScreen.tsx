@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
+  renderInNarrowScrollView,
   ScreenList,
-  ScreenScrollView,
   StackScreen,
 } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
@@ -44,9 +44,7 @@ export function InboxScreen(): ReactElement {
     >
       <QueryBoundary
         query={notificationsQuery}
-        renderFallback={fallback => (
-          <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>
-        )}
+        renderFallback={renderInNarrowScrollView}
       >
         {notifications => (
           <ScreenList

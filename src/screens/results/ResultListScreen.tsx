@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
-  renderInScrollView,
+  renderInNarrowScrollView,
   ScreenList,
   StackScreen,
 } from '../../components/Screen';
@@ -16,7 +16,7 @@ export function ResultListScreen(): ReactElement {
   const query = useResults();
   return (
     <StackScreen title={t('assessments.results.title')}>
-      <QueryBoundary query={query} renderFallback={renderInScrollView}>
+      <QueryBoundary query={query} renderFallback={renderInNarrowScrollView}>
         {results => (
           <ScreenList
             isNarrow

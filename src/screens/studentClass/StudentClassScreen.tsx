@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
-  renderInScrollView,
+  renderInNarrowScrollView,
   ScreenList,
   StackScreen,
 } from '../../components/Screen';
@@ -69,10 +69,11 @@ export function StudentClassScreen({
     >
       <QueryBoundary
         query={assignmentsQuery}
-        renderFallback={renderInScrollView}
+        renderFallback={renderInNarrowScrollView}
       >
         {assignments => (
           <ScreenList
+            isNarrow
             items={assignments}
             pagination={assignmentsQuery}
             getKey={({ assignment }) => assignment.id}
