@@ -5,6 +5,8 @@ Do not pass `--preload`: psycopg blocks the process if it is imported before gev
 
 import gc
 
+import gevent
+
 from sunslate.app import create_app
 from sunslate.realtime.compression import disable_websocket_compression
 
@@ -15,3 +17,6 @@ app = disable_websocket_compression(create_app(async_mode="gevent"))
 # A full collection pauses every class, so exclude the imported modules and collect less often.
 gc.freeze()
 gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+# Engine.IO spawns a greenlet for each ping, and tracking records a stack for each greenlet.
+gevent.config.track_greenlet_tree = False

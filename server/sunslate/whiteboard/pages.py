@@ -6,11 +6,11 @@ from operator import itemgetter
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
 from sunslate.media.models import MediaFile
+from sunslate.realtime.service import emit_to_memberships
 from sunslate.transactions import run_after_commit
 from sunslate.whiteboard import protocol
 from sunslate.whiteboard.models import WhiteboardPage, WhiteboardSession
 from sunslate.whiteboard.operation_log import OperationLog
-from sunslate.whiteboard.rooms import emit_to_session
 
 
 def save_operations(session: WhiteboardSession) -> None:
@@ -25,7 +25,7 @@ def save_operations(session: WhiteboardSession) -> None:
         apply_operation(session, operation)
     session.saved_sequence = operations[-1].sequence
     notice = protocol.SaveNotice(session_id=session.id, sequence=session.saved_sequence)
-    emit_to_session("page:save", notice, session.id)
+    emit_to_memberships("page:save", notice, [session.teacher_id])
 
 
 def save_operations_through(session: WhiteboardSession, sequence: int) -> None:

@@ -52,9 +52,6 @@ export class BoardViewer extends BoardConnection<ViewerJoin> {
         draft: applyDraftBatch(draft, batch),
       })),
     );
-    this.addDeferredListener('page:save', ({ sequence }) =>
-      this.checkServerSequence(sequence),
-    );
     this.addDeferredListener('poll:change', poll => this.receivePoll(poll));
   }
 

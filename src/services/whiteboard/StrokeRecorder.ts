@@ -5,10 +5,16 @@ import type {
   StrokeStyle,
 } from '../api/schema';
 import { encodeSample } from './draft';
-import type { Sample } from './geometry';
+import { clampValue, type Sample } from './geometry';
 import { createStroke } from './strokes';
 
 export const BATCH_INTERVAL_MS = 33;
+
+const MAX_BATCH_INTERVAL_MS = 550;
+const PAUSE_PER_QUEUE_DELAY = 2;
+
+/** React Native has this monotonic clock, which its type declarations omit. */
+declare const performance: { now: () => number };
 
 interface Recording {
   style: StrokeStyle;
@@ -24,6 +30,9 @@ export class StrokeRecorder {
   private recording: Recording | null = null;
   private unsentBatch: DraftBatch | null = null;
   private isSending = false;
+  private intervalMs = BATCH_INTERVAL_MS;
+  private lastSendTimeMs = -Infinity;
+  private minRoundTripMs = Infinity;
 
   /** `sendBatch` must resolve when the batch is acknowledged or lost, and never reject. */
   constructor(
@@ -51,9 +60,10 @@ export class StrokeRecorder {
     void this.sendBatches();
   }
 
-  /** Returns the whole stroke, which makes its unsent samples unnecessary. */
+  /** Returns the whole stroke, which the caller sends in place of the last batch. */
   finishStroke(): Stroke | null {
     const { recording } = this;
+    this.lastSendTimeMs = performance.now();
     this.recording = null;
     this.unsentBatch = null;
     return (
@@ -74,13 +84,31 @@ export class StrokeRecorder {
     }
     this.isSending = true;
     while (this.unsentBatch) {
-      const batch = this.unsentBatch;
-      this.unsentBatch = null;
-      const interval = new Promise<void>(resolve =>
-        setTimeout(resolve, BATCH_INTERVAL_MS),
-      );
-      await Promise.all([this.sendBatch(batch), interval]);
+      const remainingMs =
+        this.lastSendTimeMs + this.intervalMs - performance.now();
+      await (remainingMs > 0
+        ? new Promise<void>(resolve => setTimeout(resolve, remainingMs))
+        : this.sendTimedBatch(this.unsentBatch));
     }
     this.isSending = false;
+  }
+
+  /**
+   * What a round trip takes beyond the fastest one was spent in a queue. Pausing for a multiple of
+   * that keeps the server's queue short, where sending at once would keep it full.
+   */
+  private async sendTimedBatch(batch: DraftBatch): Promise<void> {
+    const sendTimeMs = performance.now();
+    this.lastSendTimeMs = sendTimeMs;
+    this.unsentBatch = null;
+    await this.sendBatch(batch);
+    const roundTripMs = performance.now() - sendTimeMs;
+    this.minRoundTripMs = Math.min(this.minRoundTripMs, roundTripMs);
+    const pauseMs = PAUSE_PER_QUEUE_DELAY * (roundTripMs - this.minRoundTripMs);
+    this.intervalMs = clampValue(
+      roundTripMs + pauseMs,
+      BATCH_INTERVAL_MS,
+      MAX_BATCH_INTERVAL_MS,
+    );
   }
 }

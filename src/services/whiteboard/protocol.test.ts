@@ -251,6 +251,23 @@ describe('StrokeRecorder', () => {
     expect(sendBatch).toHaveBeenCalledTimes(1);
   });
 
+  it('pauses after an acknowledgement that was slower than the fastest', async () => {
+    const roundTripsMs = [0, 100];
+    const sendTimesMs: number[] = [];
+    const recorder = new StrokeRecorder(() => {
+      sendTimesMs.push(performance.now());
+      return new Promise(resolve => setTimeout(resolve, roundTripsMs.shift()));
+    });
+
+    recorder.startStroke(DRAFT_START, { x: 0, y: 0, pressure: 50 });
+    for (let x = 1; x <= 40; x += 1) {
+      await advanceTime(10);
+      recorder.addSample({ x, y: 0, pressure: 50 });
+    }
+
+    expect(sendTimesMs[2] - sendTimesMs[1]).toBe(300);
+  });
+
   it('sends the samples of one interval as one batch', async () => {
     const samples = [10, 14, 9].map(x => ({ x, y: 2 * x, pressure: 50 }));
     const batches = [];
