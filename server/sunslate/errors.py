@@ -6,6 +6,7 @@ from typing import cast
 from apiflask import APIFlask, HTTPError
 from flask.typing import ResponseReturnValue
 from psycopg.errors import UniqueViolation
+from redis import RedisError
 from sqlalchemy.exc import DataError, IntegrityError, OperationalError
 from werkzeug.exceptions import HTTPException
 
@@ -118,10 +119,15 @@ def register_error_handlers(app: APIFlask) -> None:
         app.logger.error("Database operation failed: %s", error.orig)
         return render_api_error(UnavailableError("unavailable", "The database is unavailable"))
 
+    def render_redis_error(error: RedisError) -> ResponseReturnValue:
+        app.logger.error("Redis operation failed: %s", error)
+        return render_api_error(UnavailableError("unavailable", "Redis is unavailable"))
+
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPError, render_validation_error)
     app.register_error_handler(HTTPException, render_http_exception)
     app.register_error_handler(DataError, render_data_error)
     app.register_error_handler(IntegrityError, render_integrity_error)
     app.register_error_handler(OperationalError, render_operational_error)
+    app.register_error_handler(RedisError, render_redis_error)
     app.register_error_handler(RecursionError, render_recursion_error)

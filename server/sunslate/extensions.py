@@ -43,9 +43,8 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
     limiter.init_app(app)
     mailer.init_app(app)
     Babel(app)
-    app.extensions["redis"] = Redis.from_url(
-        settings.redis_url, max_connections=MAX_REDIS_CONNECTIONS, **REDIS_TIMEOUTS
-    )
+    redis_options = {"max_connections": MAX_REDIS_CONNECTIONS, **REDIS_TIMEOUTS}
+    app.extensions["redis"] = Redis.from_url(settings.redis_url, **redis_options)
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs omit `transports`.
         app,
         async_mode=async_mode,
@@ -54,7 +53,7 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
         client_manager=RedisManager(
             settings.redis_url,
             channel=f"{settings.redis_key_prefix}:socketio",
-            redis_options={"max_connections": MAX_REDIS_CONNECTIONS},
+            redis_options=redis_options,
         ),
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.build_public_url(), *settings.additional_origins],

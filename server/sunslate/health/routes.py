@@ -1,9 +1,7 @@
 from apiflask import APIBlueprint
-from redis import RedisError
 from sqlalchemy import select
 
 from sunslate.auth.access import allow_anonymous
-from sunslate.errors import UnavailableError
 from sunslate.extensions import db, get_redis
 from sunslate.http import NO_CONTENT
 
@@ -16,10 +14,7 @@ blueprint = APIBlueprint("health", __name__)
 def check_health() -> str:
     """Answer 204 if PostgreSQL and Redis respond, and 503 otherwise."""
     db.session.execute(select(1))
-    try:
-        get_redis().ping()
-    except RedisError as error:
-        raise UnavailableError("unavailable", "Redis is unavailable") from error
+    get_redis().ping()
     return NO_CONTENT
 
 

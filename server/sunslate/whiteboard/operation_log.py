@@ -12,7 +12,17 @@ from sunslate.whiteboard.redis_keys import KEY_LIFETIME_SECONDS, build_session_k
 
 MAX_SESSION_BYTES = 20 * 1024 * 1024
 
-# A script, so that the checks and the write are atomic and take one round trip.
+# Scripts, so that the checks and the writes are atomic and take one round trip.
+OPEN_SCRIPT = """
+local state_key = KEYS[1]
+local saved_sequence, writer_id, lifetime_seconds = tonumber(ARGV[1]), ARGV[2], ARGV[3]
+
+local is_stale = tonumber(redis.call('HGET', state_key, 'sequence') or -1) < saved_sequence
+if is_stale then redis.call('HSET', state_key, 'sequence', saved_sequence) end
+if writer_id ~= '' then redis.call('HSET', state_key, 'writer_id', writer_id) end
+redis.call('EXPIRE', state_key, lifetime_seconds)
+return is_stale
+"""
 APPEND_SCRIPT = """
 local state_key, operations_key = KEYS[1], KEYS[2]
 local writer_id, sequence, operation = ARGV[1], tonumber(ARGV[2]), ARGV[3]
@@ -44,13 +54,14 @@ class OperationLog:
         self.operations_key = build_session_key(session_id, "operations")
 
     def open(self, saved_sequence: int, writer_id: UUID | None) -> bool:
-        """Admit `writer_id`. Return whether the log was missing and starts at `saved_sequence`."""
-        pipeline = self.redis.pipeline()
-        pipeline.hsetnx(self.state_key, "sequence", str(saved_sequence))
-        if writer_id:
-            pipeline.hset(self.state_key, "writer_id", str(writer_id))
-        pipeline.expire(self.state_key, KEY_LIFETIME_SECONDS)
-        return bool(pipeline.execute()[0])
+        """Admit `writer_id`. Return whether the log had to start again at `saved_sequence`.
+
+        It does if it is missing, or if Redis restarted from a snapshot older than the last save.
+        """
+        is_stale = self.redis.register_script(OPEN_SCRIPT)(
+            keys=[self.state_key], args=[saved_sequence, str(writer_id or ""), KEY_LIFETIME_SECONDS]
+        )
+        return bool(is_stale)
 
     def close(self) -> None:
         """Refuse operations until a writer opens the log again."""

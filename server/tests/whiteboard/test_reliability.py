@@ -1,6 +1,7 @@
 """After each failure, a student's page and the saved page equal the teacher's."""
 
 from sunslate.extensions import get_redis
+from sunslate.whiteboard.operation_log import OperationLog
 from sunslate.whiteboard.tasks import enqueue_live_session_tasks
 from tests.support.environment import delete_redis_keys
 
@@ -78,6 +79,16 @@ def test_loss_of_redis_data_loses_no_stroke(writer, student_device, environment)
     student_device.join()
 
     assert student_device.strokes == load_saved_strokes(writer) == writer.strokes
+
+
+def test_log_from_an_old_redis_snapshot_continues_after_the_last_save(writer, session):
+    state_key = OperationLog(session.id).state_key
+    snapshot = get_redis().dump(state_key)
+    draw_saved_and_unsaved_strokes(writer)
+    get_redis().restore(state_key, 0, snapshot, replace=True)
+
+    # The app has discarded the saved operation, so it could not send that one again.
+    assert writer.request_join()["sequence"] == 1
 
 
 def test_heartbeat_tells_an_idle_writer_that_redis_lost_its_data(writer, environment):
