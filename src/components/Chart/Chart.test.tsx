@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import fastCheck from 'fast-check';
 
-import { formatPercent } from '../../utils/format';
+import { formatScorePercent } from '../../utils/scores';
 import { BarChart, LineChart } from '.';
 import { selectLabelIndexes } from './chartLayout';
 
@@ -15,7 +15,7 @@ function buildChartProps(values: (number | null)[]) {
       description: `Week ${index + 1}`,
     })),
     series: { name: 'Score', color: 'black', values },
-    formatValue: formatPercent,
+    formatValue: formatScorePercent,
     formatTick: String,
     emptyMessage: 'No results',
   };

@@ -49,7 +49,7 @@ it("groups items under their date in the school's time zone", async () => {
   await renderRevise([buildItem('Fractions'), buildItem('Cells', science)]);
 
   expect(
-    await screen.findByRole('heading', { name: '6 Jan 2020' }),
+    await screen.findByRole('heading', { name: '6 January 2020' }),
   ).toBeOnTheScreen();
 });
 
