@@ -9,6 +9,9 @@ PLANNER_SETTINGS = {
     "jit": "off",
     # Grouping 50,000 students exceeds the default 4 MB, and would spill to disk.
     "work_mem": "32MB",
+    # The planner overestimates the number of groups, and would not parallelise the at-risk count.
+    "parallel_tuple_cost": "0.001",
+    "max_parallel_workers_per_gather": "3",
 }
 
 

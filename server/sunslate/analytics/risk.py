@@ -1,12 +1,10 @@
-"""A student is at risk with an average below 50%, or with less than 60% of due work complete.
-
-The rule compares sums of `StudentRollup` rows, so a student without data is never at risk.
-"""
+"""A student is at risk with an average below 50%, or with less than 60% of due work complete."""
 
 from itertools import compress
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, func, or_, select, true
 
 from sunslate.analytics.models import StudentRollup
 from sunslate.analytics.schemas import AtRiskCounts, RiskReason
@@ -17,25 +15,42 @@ from sunslate.extensions import db
 MIN_AVERAGE_PERMILLE = 500
 MIN_COMPLETION_PERCENT = 60
 
+# A margin is a row's distance above a threshold. A mean is below the threshold exactly when the sum
+# of its margins is negative, which needs no division and is never true without data.
+AVERAGE_MARGIN = (
+    StudentRollup.result_permille_sum - StudentRollup.result_count * MIN_AVERAGE_PERMILLE
+)
+COMPLETION_MARGIN = (
+    StudentRollup.completed_count * 100 - StudentRollup.required_count * MIN_COMPLETION_PERCENT
+)
+
+
+class CountsByPeriod(NamedTuple):
+    """Each has the id of every school or class that has data in that period."""
+
+    current: dict[UUID, int]
+    previous: dict[UUID, int]
+
 
 def is_work_due() -> ColumnElement[bool]:
     return StudentRollup.due_at <= get_current_time()
 
 
-def build_risk_conditions() -> dict[RiskReason, ColumnElement[bool]]:
-    """Return the aggregate condition of each reason, for a statement grouped by student."""
-    result_sum = func.sum(StudentRollup.result_permille_sum)
-    result_count = func.sum(StudentRollup.result_count)
-    completed_count = func.sum(StudentRollup.completed_count).filter(is_work_due())
-    required_count = func.sum(StudentRollup.required_count).filter(is_work_due())
+def build_risk_conditions(is_counted: ColumnElement[bool]) -> dict[RiskReason, ColumnElement[bool]]:
+    """Return each reason's condition on a student's rows that match `is_counted`.
+
+    The first is NULL if no row matches.
+    """
+    average_margin = func.sum(AVERAGE_MARGIN).filter(is_counted)
+    completion_margin = func.sum(COMPLETION_MARGIN).filter(is_counted, is_work_due())
     return {
-        RiskReason.LOW_AVERAGE: result_sum < result_count * MIN_AVERAGE_PERMILLE,
-        RiskReason.LOW_COMPLETION: completed_count * 100 < required_count * MIN_COMPLETION_PERCENT,
+        RiskReason.LOW_AVERAGE: average_margin < 0,
+        RiskReason.LOW_COMPLETION: func.coalesce(completion_margin, 0) < 0,
     }
 
 
 def find_risk_reasons(is_selected: ColumnElement[bool]) -> dict[UUID, list[RiskReason]]:
-    conditions = build_risk_conditions()
+    conditions = build_risk_conditions(true())
     rows = db.session.execute(
         select(StudentRollup.student_id, *conditions.values())
         .where(is_selected)
@@ -44,31 +59,42 @@ def find_risk_reasons(is_selected: ColumnElement[bool]) -> dict[UUID, list[RiskR
     return {student_id: list(compress(conditions, flags)) for student_id, *flags in rows}
 
 
-def count_at_risk(scope: ReportScope, group_by: SQLColumnExpression[UUID]) -> dict[UUID, int]:
-    """Count the students at risk within each school or class that has data."""
+def build_risk_flag(is_counted: ColumnElement[bool]) -> ColumnElement[int]:
+    """Return 1 for a student at risk, 0 for another, and NULL if no row matches `is_counted`."""
+    return cast(or_(*build_risk_conditions(is_counted).values()), Integer)
+
+
+def count_at_risk(scope: ReportScope, group_by: SQLColumnExpression[UUID]) -> CountsByPeriod:
+    """Count the students at risk within each school or class, for both periods in one scan."""
+    is_current = StudentRollup.start_date >= scope.period.start_date
     students = (
-        select(group_by.label("key"), or_(*build_risk_conditions().values()).label("is_at_risk"))
-        .where(scope.match_rollups(StudentRollup))
+        select(
+            group_by.label("key"),
+            build_risk_flag(is_current).label("current"),
+            build_risk_flag(~is_current).label("previous"),
+        )
+        .where(scope.with_previous.match_rollups(StudentRollup))
         .group_by(group_by, StudentRollup.student_id)
         .subquery()
     )
     rows = db.session.execute(
-        select(students.c.key, func.count().filter(students.c.is_at_risk)).group_by(students.c.key)
+        select(
+            students.c.key, func.sum(students.c.current), func.sum(students.c.previous)
+        ).group_by(students.c.key)
+    ).all()
+    return CountsByPeriod(
+        current={key: count for key, count, _ in rows if count is not None},
+        previous={key: count for key, _, count in rows if count is not None},
     )
-    return dict(rows.all())
 
 
 def build_at_risk_counts(scope: ReportScope) -> AtRiskCounts:
     """The total judges a student on all their work in `scope`; a class row, on that class's."""
     by_school = count_at_risk(scope, StudentRollup.school_id)
-    previous_by_school = count_at_risk(scope.previous, StudentRollup.school_id)
-    count = sum(by_school.values())
+    by_row = count_at_risk(scope, StudentRollup.class_id) if scope.is_single_school else by_school
+    count, previous_count = (sum(counts.values()) for counts in by_school)
     return AtRiskCounts(
-        count=count if by_school else None,
-        change=count - sum(previous_by_school.values())
-        if by_school and previous_by_school
-        else None,
-        counts_by_id=(
-            count_at_risk(scope, StudentRollup.class_id) if scope.is_single_school else by_school
-        ),
+        count=count if by_school.current else None,
+        change=count - previous_count if by_school.current and by_school.previous else None,
+        counts_by_id=by_row.current,
     )

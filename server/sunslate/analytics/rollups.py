@@ -8,7 +8,22 @@ from collections import defaultdict
 from collections.abc import Set
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, insert, or_, select, true, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    delete,
+    exists,
+    func,
+    insert,
+    literal,
+    or_,
+    select,
+    true,
+    tuple_,
+)
 
 from sunslate.analytics import rollup_queries
 from sunslate.analytics.models import (
@@ -87,14 +102,18 @@ def find_stale_assignment_ids(record_ids: dict[ChangeScope, set[UUID]]) -> set[U
 
 def replace_performance_rollups(assignment_ids: Set[UUID] | None) -> None:
     """Replace the rollups of `assignment_ids`, or of all assignments if it is None."""
-    is_selected = true() if assignment_ids is None else Assignment.id.in_(assignment_ids)
+    is_selected = match_ids(Assignment.id, assignment_ids)
     for model, source in (
         (StudentRollup, rollup_queries.select_student_rollups(is_selected)),
         (AssignmentRollup, rollup_queries.select_assignment_rollups(is_selected)),
         (AssessmentRollup, rollup_queries.select_assessment_rollups(is_selected)),
     ):
-        is_stale = true() if assignment_ids is None else model.assignment_id.in_(assignment_ids)
-        replace_rows(model, is_stale, source)
+        replace_rows(model, match_ids(model.assignment_id, assignment_ids), source)
+
+
+def match_ids(column: SQLColumnExpression[UUID], ids: Set[UUID] | None) -> ColumnElement[bool]:
+    """Bind `ids` as one array: there can be more than a statement's 65,535 parameters."""
+    return true() if ids is None else column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def replace_usage_days(event_ids: Set[UUID]) -> None:

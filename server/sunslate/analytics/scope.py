@@ -34,6 +34,10 @@ class ReportScope:
     def previous(self) -> "ReportScope":
         return replace(self, period=self.period.previous)
 
+    @property
+    def with_previous(self) -> "ReportScope":
+        return replace(self, period=Period(self.period.previous.start_date, self.period.end_date))
+
     def select_class_ids(self) -> Select[UUID]:
         return (
             select(Class.id)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import delete, func, select, update
 
@@ -74,6 +76,14 @@ def test_one_scan_applies_every_batch(assignment, monkeypatch):
     scan_source_changes()
 
     assert count_rows(SourceChange) == 0
+
+
+def test_refresh_accepts_more_assignments_than_a_statement_has_parameters(result):
+    assignment_ids = {result.assignment_id, *(uuid4() for _ in range(2**16))}
+
+    rollups.replace_performance_rollups(assignment_ids)
+
+    assert read_result_sum() == 700
 
 
 def test_work_that_affects_no_figure_records_no_change(assignment, student):

@@ -11,10 +11,10 @@ from tests.support.factories import create_class, create_membership
     ("path", "expected_count"),
     [
         ("performance", 12),
-        ("at-risk", 7),
+        ("at-risk", 6),
         ("usage", 6),
         ("teachers", 5),
-        ("classes/{class_id}", 17),
+        ("classes/{class_id}", 16),
         ("students/{student_id}", 14),
     ],
 )

@@ -62,11 +62,11 @@ export function TableRow<Row>({
               </View>
             ))
           : phone?.badge}
-        <View style={tableStyles.chevronColumn}>
-          {onPress && (
-            <ChevronRight size={sizes.icon} color={colors.secondaryText} />
-          )}
-        </View>
+        {onPress ? (
+          <ChevronRight size={sizes.icon} color={colors.secondaryText} />
+        ) : (
+          isTablet && <View style={tableStyles.chevronColumn} />
+        )}
       </View>
       {!isTablet && !phone && <CellStrip cells={cells} />}
     </>
