@@ -6,6 +6,9 @@ import { spacing, useTheme } from '../../theme';
 import { ListCardCell } from '../ListCard/ListCardCell';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
+/** With FlatList's default of 21, a long list keeps some 200 rows mounted. */
+const RENDERED_VIEWPORT_COUNT = 9;
+
 export interface ScreenListProps<Item> extends ScrollOptions {
   items: Item[];
   getKey: (item: Item) => string;
@@ -47,6 +50,7 @@ export function ScreenList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       automaticallyAdjustKeyboardInsets
+      windowSize={RENDERED_VIEWPORT_COUNT}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) =>
