@@ -1,10 +1,8 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -60,15 +58,7 @@ export function ActivityViewerScreen({
               assignmentId={assignmentId}
               assessmentId={activity.id}
               key={activityId}
-              actions={
-                nextActivity && (
-                  <IconButton
-                    icon={ArrowRight}
-                    label={t('viewer.next')}
-                    onPress={() => openActivity(nextActivity.id)}
-                  />
-                )
-              }
+              onNext={nextActivity && (() => openActivity(nextActivity.id))}
             />
           );
         }

@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -9,16 +13,30 @@ import type { AttemptStart } from '../../services/api/schema';
 import { StartPage } from './StartPage';
 
 interface AssessmentActivityProps extends AttemptStart {
-  actions: ReactNode;
+  /** Opens the assignment's next activity, if it has one. */
+  onNext: (() => void) | undefined;
 }
 
 /** The screen that a student gets on opening an assessment activity. */
 export function AssessmentActivity({
-  actions,
+  onNext,
   ...target
 }: AssessmentActivityProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useAssessmentOverview(target);
+  const skipAction = onNext && (
+    <IconButton icon={ArrowRight} label={t('viewer.next')} onPress={onNext} />
+  );
+  const leaveAction = (
+    <Button
+      variant="accent"
+      icon={onNext && ArrowRight}
+      label={t(onNext ? 'viewer.next' : 'viewer.finish')}
+      onPress={onNext ?? (() => navigation.goBack())}
+    />
+  );
+
   return (
     <QueryBoundary
       query={query}
@@ -26,14 +44,19 @@ export function AssessmentActivity({
       renderFallback={fallback => (
         <StackScreen
           title={t('common.activityTypes.assessment')}
-          actions={actions}
+          actions={skipAction}
         >
           <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>
         </StackScreen>
       )}
     >
       {overview => (
-        <StartPage target={target} overview={overview} actions={actions} />
+        <StartPage
+          target={target}
+          overview={overview}
+          skipAction={skipAction}
+          leaveAction={leaveAction}
+        />
       )}
     </QueryBoundary>
   );

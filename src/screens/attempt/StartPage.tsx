@@ -25,7 +25,10 @@ import { RulesSection } from './RulesSection';
 interface StartPageProps {
   target: AttemptStart;
   overview: AssessmentOverview;
-  actions: ReactNode;
+  /** Shown in the header while an attempt can start or continue. */
+  skipAction: ReactNode;
+  /** The main action when no attempt can. */
+  leaveAction: ReactElement;
 }
 
 /** Says why an attempt cannot start, or that closing time would cut it short. */
@@ -75,7 +78,8 @@ function AvailabilityNotice({
 export function StartPage({
   target,
   overview,
-  actions,
+  skipAction,
+  leaveAction,
 }: StartPageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -90,30 +94,31 @@ export function StartPage({
         running && key === buildAttemptEntryKey(running.id, 'submit'),
     ),
   );
+  const canAttempt = running
+    ? !isSubmitPending
+    : overview.availability === 'open';
   const hasAttempts = overview.attempts.length > 0;
 
   function openAttempt({ id }: SubmissionSummary): void {
     navigation.navigate('Attempt', { submissionId: id });
   }
 
-  const mainAction = running ? (
+  const attemptAction = running ? (
     <Button
       variant="accent"
       label={t('assessments.start.resume')}
       onPress={() => openAttempt(running)}
     />
   ) : (
-    overview.availability === 'open' && (
-      <Button
-        variant="accent"
-        label={t(
-          hasAttempts ? 'assessments.start.again' : 'assessments.start.action',
-        )}
-        isDisabled={!isOnline}
-        isBusy={start.isPending}
-        onPress={() => start.mutate(undefined, { onSuccess: openAttempt })}
-      />
-    )
+    <Button
+      variant="accent"
+      label={t(
+        hasAttempts ? 'assessments.start.again' : 'assessments.start.action',
+      )}
+      isDisabled={!isOnline}
+      isBusy={start.isPending}
+      onPress={() => start.mutate(undefined, { onSuccess: openAttempt })}
+    />
   );
 
   return (
@@ -123,15 +128,17 @@ export function StartPage({
         overview.schoolClass.name,
         t('common.activityTypes.assessment'),
       )}
-      actions={actions}
+      actions={canAttempt && skipAction}
       toolbar={<ErrorBanner error={start.error} />}
-      mainAction={!isSubmitPending && mainAction}
+      mainAction={canAttempt ? attemptAction : leaveAction}
     >
       <ScreenScrollView isNarrow>
         {!running && <AvailabilityNotice overview={overview} />}
         <AssessmentFacts overview={overview} />
         {hasAttempts && <AttemptsSection overview={overview} />}
-        <RulesSection overview={overview} />
+        {(canAttempt || overview.availability === 'notOpen') && (
+          <RulesSection overview={overview} />
+        )}
       </ScreenScrollView>
     </StackScreen>
   );
