@@ -35,3 +35,17 @@ it('says "Not allowed" for the class of another teacher', async () => {
 
   expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
 });
+
+it('omits Before class until a plan is assigned', async () => {
+  server.setResponse('get', '/classes/{class_id}/completion', {
+    schoolClass: buildClass(),
+    completionPercent: null,
+    assignments: [],
+    students: [],
+  });
+
+  await renderScreen('teacher', 'ClassDetail', { classId: 'class-1' });
+
+  await screen.findByText('Nothing assigned yet');
+  expect(screen.queryByText('Before class')).toBeNull();
+});

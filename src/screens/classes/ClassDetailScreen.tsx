@@ -47,7 +47,9 @@ export function ClassDetailScreen({
             <Panes
               start={
                 <>
-                  <ReadinessSection schoolClass={completion.schoolClass} />
+                  {completion.assignments.length > 0 && (
+                    <ReadinessSection schoolClass={completion.schoolClass} />
+                  )}
                   <AssignmentsSection completion={completion} />
                   <PastSessionsSection classId={completion.schoolClass.id} />
                 </>

@@ -49,6 +49,14 @@ it.each<[Partial<GradebookCell>, string]>([
   ).toBeVisible();
 });
 
+it('offers to assign a plan when the class has no assessment', async () => {
+  await openGradebook({ ...buildGradebook([]), columns: [] });
+
+  expect(
+    await screen.findByRole('button', { name: 'Assign a plan' }),
+  ).toBeVisible();
+});
+
 it('saves the points and a recent comment', async () => {
   await openGradebook();
   await pressControl('radio', '1');

@@ -131,7 +131,14 @@ function LoadedGradebook({
                 ? 'gradebook.noAssessmentsMessage'
                 : 'gradebook.noStudentsMessage',
             )}
-          />
+          >
+            {columns.length === 0 && (
+              <Button
+                label={t('classes.detail.assignPlan')}
+                onPress={() => navigation.navigate('ChoosePlan', { classId })}
+              />
+            )}
+          </EmptyState>
         </ScreenScrollView>
       )}
     </StackScreen>
