@@ -10,9 +10,19 @@ interface TimeZoneOption {
   offset: string;
 }
 
+/** Android and iOS can still report these zones by their former names. */
+const RENAMED_TIME_ZONES: Partial<Record<string, string>> = {
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Europe/Kiev': 'Europe/Kyiv',
+};
+
 /** A device can report a bare offset, such as GMT+05:30, which is not a zone. */
 export function getDeviceTimeZone(): string {
-  return moment.tz.zone(getTimeZone())?.name ?? 'UTC';
+  const name = moment.tz.zone(getTimeZone())?.name ?? 'UTC';
+  return RENAMED_TIME_ZONES[name] ?? name;
 }
 
 function describeTimeZone(name: string): TimeZoneOption {
