@@ -19,7 +19,7 @@ export function TabBar({
   const { isTablet } = useLayout();
   const surfaceStyle = [
     styles.surface,
-    { backgroundColor: colors.surface, borderColor: colors.border },
+    { backgroundColor: colors.floatingSurface, borderColor: colors.border },
   ];
 
   const tabs = state.routes.map((route, index) => {
@@ -36,7 +36,11 @@ export function TabBar({
         <View
           style={[
             styles.indicator,
-            { backgroundColor: focused ? colors.primary : colors.surface },
+            {
+              backgroundColor: focused
+                ? colors.primary
+                : colors.floatingSurface,
+            },
           ]}
         >
           {tabBarIcon?.({

@@ -22,6 +22,9 @@ export const lightColors = {
   fill: '#F3F1EA',
   border: '#E9E7DF',
   controlBorder: '#D3D0C4',
+  /** A checkbox, radio button or switch that is off. Its contrast with `surface` is over 3:1. */
+  unchecked: '#8E8C84',
+  floatingSurface: '#FFFFFF',
   text: '#1A1A2E',
   secondaryText: '#5F6072',
   primary: '#1A1A2E',
@@ -46,6 +49,9 @@ export const darkColors: Colors = {
   fill: '#2A2A34',
   border: '#2E2E39',
   controlBorder: '#464655',
+  unchecked: '#77788A',
+  // A shadow is invisible here, so a lighter colour separates it from the cards below.
+  floatingSurface: '#30303C',
   text: '#F5F5F7',
   secondaryText: '#A9AAB8',
   primary: '#FFD700',

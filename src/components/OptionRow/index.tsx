@@ -26,7 +26,7 @@ export function OptionRow({
         rowProps.role === 'radio' && styles.radio,
         isSelected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
-          : { borderColor: colors.controlBorder },
+          : { borderColor: colors.unchecked },
       ]}
     >
       {isSelected && (

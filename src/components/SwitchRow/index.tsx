@@ -23,7 +23,7 @@ export function SwitchRow({
       style={[
         styles.track,
         isOn && styles.trackOn,
-        { backgroundColor: isOn ? colors.primary : colors.controlBorder },
+        { backgroundColor: isOn ? colors.primary : colors.unchecked },
       ]}
     >
       <View

@@ -126,7 +126,7 @@ function CorrectOptionToggle({
           props.role === 'radio' && styles.round,
           isSelected
             ? { backgroundColor: selectedColor, borderColor: selectedColor }
-            : { borderColor: colors.controlBorder },
+            : { borderColor: colors.unchecked },
         ]}
       >
         {isSelected && (
