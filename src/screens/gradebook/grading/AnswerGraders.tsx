@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import type {
   SubmissionReview,
 } from '../../../services/api/schema';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { formatScore, sumPoints } from '../../../utils/scores';
+import { formatScore, getScoreTone, sumPoints } from '../../../utils/scores';
 import { AnswerGrader } from './AnswerGrader';
 import { getGrade, getPoints, type GradeDraft } from './gradeDraft';
 
@@ -33,13 +33,16 @@ export function AnswerGraders({
   onChange,
 }: AnswerGradersProps): ReactElement {
   const { t } = useTranslation();
-  const { foreground, background } = useTheme().tones.green;
   const [isExpanded, setIsExpanded] = useState(
     !review.items.some(needsTeacher),
   );
   const autoGraded = review.items.filter(
     ({ question }) => question.type !== 'long',
   );
+  const score = sumPoints(autoGraded.map(item => getPoints(item, draft) ?? 0));
+  const maxScore = sumPoints(autoGraded.map(item => item.question.points));
+  const tone = getScoreTone(maxScore > 0 ? (100 * score) / maxScore : null);
+  const { foreground, background } = useTheme().tones[tone];
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <>
@@ -49,15 +52,12 @@ export function AnswerGraders({
           onPress={() => setIsExpanded(!isExpanded)}
           style={[styles.summary, { backgroundColor: background }]}
         >
-          <CircleCheck size={sizes.icon} color={foreground} />
-          <Text variant="label" tone="green" style={styles.summaryText}>
+          <ListChecks size={sizes.icon} color={foreground} />
+          <Text variant="label" tone={tone} style={styles.summaryText}>
             {t('gradebook.autoGraded', { count: autoGraded.length })}
           </Text>
-          <Text variant="label" tone="green">
-            {formatScore(
-              sumPoints(autoGraded.map(item => getPoints(item, draft) ?? 0)),
-              sumPoints(autoGraded.map(item => item.question.points)),
-            )}
+          <Text variant="label" tone={tone}>
+            {formatScore(score, maxScore)}
           </Text>
           <Chevron size={sizes.icon} color={foreground} />
         </Touchable>
