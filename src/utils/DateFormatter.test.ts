@@ -41,7 +41,15 @@ it.each([
 });
 
 it('prints Hindi dates with Latin digits', () => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T04:00:00Z') });
+
   expect(
     new DateFormatter('Asia/Kolkata', 'hi').formatLongDate('2027-01-11'),
   ).toBe('सोमवार, 11 जनवरी');
+});
+
+it('spells Thursday in Hindi with a short u', () => {
+  expect(
+    new DateFormatter('Asia/Kolkata', 'hi').parse('2027-01-14').format('dddd'),
+  ).toBe('गुरुवार');
 });

@@ -5,8 +5,11 @@ import moment, { type Moment } from 'moment-timezone';
 
 import type { Language } from '../services/api/schema';
 
-// Moment's Hindi locale prints Devanagari digits; every other number in the app is in Latin digits.
-moment.updateLocale('hi', { postformat: (text: string) => text });
+// Moment's own `postformat` prints Devanagari digits; every other number in the app is in Latin digits.
+// Its locale also misspells Thursday.
+moment.updateLocale('hi', {
+  postformat: (text: string) => text.replace('गुरू', 'गुरु'),
+});
 moment.locale('en');
 
 /** A date this far from today is printed with its year. A term can span two calendar years. */
