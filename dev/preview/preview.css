@@ -9,3 +9,8 @@ body,
 #root {
   display: flex;
 }
+
+/* Yoga does not shrink a view by default. */
+svg {
+  flex-shrink: 0;
+}

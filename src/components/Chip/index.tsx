@@ -13,6 +13,7 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  maxWidth?: number;
 }
 
 export function Chip({
@@ -22,6 +23,7 @@ export function Chip({
   isSelected = false,
   icon: Icon,
   trailingIcon: TrailingIcon,
+  maxWidth,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const textColor = isSelected ? 'onPrimary' : 'text';
@@ -35,6 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        { maxWidth },
         isSelected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   },
   fullScreen: { flexGrow: 1 },
   text: { maxWidth: 340, gap: spacing.sm },
-  actions: { gap: spacing.sm },
+  actions: { minWidth: 160, gap: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { StickyFooter } from '../StickyFooter';
 
@@ -11,12 +12,13 @@ export function ScreenFooter({
   children: ReactNode;
 }): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
+  const { gutter } = useLayout();
   return (
     <StickyFooter
       style={{
         paddingBottom: bottom + spacing.md,
-        paddingLeft: left + spacing.lg,
-        paddingRight: right + spacing.lg,
+        paddingLeft: left + gutter,
+        paddingRight: right + gutter,
       }}
     >
       {children}

@@ -39,6 +39,8 @@ export function TabScreen({
         role="heading"
         variant="title"
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >
         {title}

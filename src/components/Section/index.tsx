@@ -19,7 +19,12 @@ export function Section({
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}

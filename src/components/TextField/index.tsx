@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
+    paddingRight: spacing.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

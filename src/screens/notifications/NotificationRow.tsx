@@ -34,7 +34,7 @@ export function NotificationRow({
     <ListRow
       leading={<Tile {...APPEARANCE_BY_KIND[kind]} />}
       title={t(`notifications.messages.${kind}`, { title: subjectTitle })}
-      subtitle={joinDetails(sourceName, dates.formatTimeAgo(createdAt))}
+      subtitle={joinDetails(dates.formatTimeAgo(createdAt), sourceName)}
       trailing={
         !readAt && <Badge tone="amber" label={t('notifications.unread')} />
       }

@@ -6,6 +6,8 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 const NO_FILTER = '';
+/** Leaves the next filter in view on a phone. */
+const MAX_CHIP_WIDTH = 220;
 
 interface FilterChipProps<Value extends string> {
   title: string;
@@ -31,6 +33,7 @@ export function FilterChip<Value extends string>({
       <Chip
         label={selectedOption?.label ?? allLabel ?? title}
         trailingIcon={ChevronDown}
+        maxWidth={MAX_CHIP_WIDTH}
         onPress={sheet.open}
       />
       <OptionSheet<Value | typeof NO_FILTER>

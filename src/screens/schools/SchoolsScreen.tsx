@@ -37,12 +37,7 @@ export function SchoolsScreen(): ReactElement {
       title={t('common.tabs.Schools')}
       overline={organisation.name}
       actions={
-        <Button
-          variant="accent"
-          icon={Plus}
-          label={t('schools.add')}
-          onPress={sheet.open}
-        />
+        <Button icon={Plus} label={t('schools.add')} onPress={sheet.open} />
       }
     >
       <ScreenScrollView>
