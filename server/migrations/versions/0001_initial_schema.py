@@ -393,48 +393,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("unenrolled_at IS NULL"),
     )
     op.create_table(
-        "lesson_plans",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("school_id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("grade", sa.Text(), nullable=False),
-        sa.Column("objectives", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "draft", "published", "archived", name="planstatus", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_in_library", sa.Boolean(), server_default=sa.text("false"), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("last_save_id", sa.Uuid(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "status = 'draft' OR title <> ''", name=op.f("ck_lesson_plans_published_has_title")
-        ),
-        sa.CheckConstraint(
-            "status = 'published' OR NOT is_in_library",
-            name=op.f("ck_lesson_plans_library_is_published"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["memberships.id"], name=op.f("fk_lesson_plans_owner_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["school_id"], ["schools.id"], name=op.f("fk_lesson_plans_school_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_plans")),
-    )
-    op.create_index(
-        op.f("ix_lesson_plans_owner_id_updated_at"),
-        "lesson_plans",
-        ["owner_id", "updated_at"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_lesson_plans_school_id"), "lesson_plans", ["school_id"], unique=False)
-    op.create_table(
         "media_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -602,55 +560,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "assignments",
+        "lesson_plans",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("class_id", sa.Uuid(), nullable=False),
-        sa.Column("start_date", sa.Date(), nullable=False),
-        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_assignments_class_id")),
-        sa.ForeignKeyConstraint(
-            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_assignments_plan_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_assignments")),
-        sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
-    )
-    op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
-    op.create_index(
-        "ix_assignments_unannounced",
-        "assignments",
-        ["start_date"],
-        unique=False,
-        postgresql_where=sa.text("announced_at IS NULL"),
-    )
-    op.create_table(
-        "plan_shares",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("from_id", sa.Uuid(), nullable=False),
-        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=False),
+        sa.Column("objectives", sa.Text(), nullable=False),
         sa.Column(
-            "permission",
-            sa.Enum("view", "copy", name="sharepermission", native_enum=False, length=32),
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="planstatus", native_enum=False, length=32
+            ),
             nullable=False,
         ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["from_id"], ["memberships.id"], name=op.f("fk_plan_shares_from_id")
+        sa.Column("is_in_library", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_save_id", sa.Uuid(), nullable=True),
+        sa.Column("creation_event_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'draft' OR title <> ''", name=op.f("ck_lesson_plans_published_has_title")
+        ),
+        sa.CheckConstraint(
+            "status = 'published' OR NOT is_in_library",
+            name=op.f("ck_lesson_plans_library_is_published"),
         ),
         sa.ForeignKeyConstraint(
-            ["plan_id"],
-            ["lesson_plans.id"],
-            name=op.f("fk_plan_shares_plan_id"),
-            ondelete="CASCADE",
+            ["creation_event_id"],
+            ["usage_events.id"],
+            name=op.f("fk_lesson_plans_creation_event_id"),
+            ondelete="SET NULL",
         ),
-        sa.ForeignKeyConstraint(["to_id"], ["memberships.id"], name=op.f("fk_plan_shares_to_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_shares")),
-        sa.UniqueConstraint("plan_id", "to_id", name=op.f("uq_plan_shares_plan_id_to_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["memberships.id"], name=op.f("fk_lesson_plans_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_lesson_plans_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_plans")),
+        sa.UniqueConstraint("creation_event_id", name=op.f("uq_lesson_plans_creation_event_id")),
     )
-    op.create_index(op.f("ix_plan_shares_to_id"), "plan_shares", ["to_id"], unique=False)
+    op.create_index(
+        op.f("ix_lesson_plans_owner_id_updated_at"),
+        "lesson_plans",
+        ["owner_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_lesson_plans_school_id"), "lesson_plans", ["school_id"], unique=False)
     op.create_table(
         "questions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -742,6 +700,117 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum("home", "class", name="activityphase", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "video",
+                "preread",
+                "image",
+                "link",
+                "snapshot",
+                "assessment",
+                name="activitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("snapshot_id", sa.Uuid(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(type = 'assessment') = (assessment_id IS NOT NULL)",
+            name=op.f("ck_activities_assessment_matches_type"),
+        ),
+        sa.CheckConstraint(
+            "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
+        ),
+        sa.CheckConstraint("assessment_id = id", name=op.f("ck_activities_assessment_shares_id")),
+        sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_activities_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["snapshot_id"], ["snapshots.id"], name=op.f("fk_activities_snapshot_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.UniqueConstraint("assessment_id", name=op.f("uq_activities_assessment_id")),
+    )
+    op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
+    op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_activities_snapshot_id"), "activities", ["snapshot_id"], unique=False)
+    op.create_table(
+        "assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_assignments_class_id")),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_assignments_plan_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assignments")),
+        sa.UniqueConstraint("plan_id", "class_id", name=op.f("uq_assignments_plan_id_class_id")),
+    )
+    op.create_index(op.f("ix_assignments_class_id"), "assignments", ["class_id"], unique=False)
+    op.create_index(
+        "ix_assignments_unannounced",
+        "assignments",
+        ["start_date"],
+        unique=False,
+        postgresql_where=sa.text("announced_at IS NULL"),
+    )
+    op.create_table(
+        "plan_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "permission",
+            sa.Enum("view", "copy", name="sharepermission", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["memberships.id"], name=op.f("fk_plan_shares_from_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"],
+            ["lesson_plans.id"],
+            name=op.f("fk_plan_shares_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["to_id"], ["memberships.id"], name=op.f("fk_plan_shares_to_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_shares")),
+        sa.UniqueConstraint("plan_id", "to_id", name=op.f("uq_plan_shares_plan_id_to_id")),
+    )
+    op.create_index(op.f("ix_plan_shares_to_id"), "plan_shares", ["to_id"], unique=False)
+    op.create_table(
         "whiteboard_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
@@ -806,66 +875,42 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'live'"),
     )
     op.create_table(
-        "activities",
+        "activity_progress",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("order", sa.Integer(), nullable=False),
-        sa.Column(
-            "phase",
-            sa.Enum("home", "class", name="activityphase", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "video",
-                "preread",
-                "image",
-                "link",
-                "snapshot",
-                "assessment",
-                name="activitytype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("media_id", sa.Uuid(), nullable=True),
-        sa.Column("body", sa.Text(), nullable=True),
-        sa.Column("link_url", sa.Text(), nullable=True),
-        sa.Column("snapshot_id", sa.Uuid(), nullable=True),
-        sa.Column("assessment_id", sa.Uuid(), nullable=True),
-        sa.Column("duration_sec", sa.Integer(), nullable=True),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("played_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("position_sec", sa.Integer(), nullable=False),
         sa.CheckConstraint(
-            "(type = 'assessment') = (assessment_id IS NOT NULL)",
-            name=op.f("ck_activities_assessment_matches_type"),
+            "(percent = 100) = (completed_at IS NOT NULL)",
+            name=op.f("ck_activity_progress_complete_at_100"),
         ),
         sa.CheckConstraint(
-            "published_at IS NULL OR title <> ''", name=op.f("ck_activities_published_has_title")
-        ),
-        sa.CheckConstraint("assessment_id = id", name=op.f("ck_activities_assessment_shares_id")),
-        sa.CheckConstraint("duration_sec > 0", name=op.f("ck_activities_duration_is_positive")),
-        sa.ForeignKeyConstraint(
-            ["assessment_id"], ["assessments.id"], name=op.f("fk_activities_assessment_id")
+            "percent BETWEEN 0 AND 100", name=op.f("ck_activity_progress_percent_in_range")
         ),
         sa.ForeignKeyConstraint(
-            ["media_id"], ["media_files.id"], name=op.f("fk_activities_media_id")
+            ["activity_id"], ["activities.id"], name=op.f("fk_activity_progress_activity_id")
         ),
         sa.ForeignKeyConstraint(
-            ["plan_id"], ["lesson_plans.id"], name=op.f("fk_activities_plan_id"), ondelete="CASCADE"
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_activity_progress_assignment_id")
         ),
         sa.ForeignKeyConstraint(
-            ["snapshot_id"], ["snapshots.id"], name=op.f("fk_activities_snapshot_id")
+            ["student_id"], ["memberships.id"], name=op.f("fk_activity_progress_student_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
-        sa.UniqueConstraint("assessment_id", name=op.f("uq_activities_assessment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_progress")),
+        sa.UniqueConstraint(
+            "assignment_id",
+            "student_id",
+            "activity_id",
+            name=op.f("uq_activity_progress_assignment_id_student_id_activity_id"),
+        ),
     )
-    op.create_index(op.f("ix_activities_media_id"), "activities", ["media_id"], unique=False)
-    op.create_index(op.f("ix_activities_plan_id"), "activities", ["plan_id"], unique=False)
-    op.create_index(op.f("ix_activities_snapshot_id"), "activities", ["snapshot_id"], unique=False)
+    op.create_index(
+        op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
+    )
     op.create_table(
         "assessment_overrides",
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
@@ -1098,43 +1143,6 @@ def upgrade() -> None:
         op.f("ix_whiteboard_pages_image_id"), "whiteboard_pages", ["image_id"], unique=False
     )
     op.create_table(
-        "activity_progress",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("assignment_id", sa.Uuid(), nullable=False),
-        sa.Column("activity_id", sa.Uuid(), nullable=False),
-        sa.Column("student_id", sa.Uuid(), nullable=False),
-        sa.Column("percent", sa.Integer(), nullable=False),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("played_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("position_sec", sa.Integer(), nullable=False),
-        sa.CheckConstraint(
-            "(percent = 100) = (completed_at IS NOT NULL)",
-            name=op.f("ck_activity_progress_complete_at_100"),
-        ),
-        sa.CheckConstraint(
-            "percent BETWEEN 0 AND 100", name=op.f("ck_activity_progress_percent_in_range")
-        ),
-        sa.ForeignKeyConstraint(
-            ["activity_id"], ["activities.id"], name=op.f("fk_activity_progress_activity_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["assignment_id"], ["assignments.id"], name=op.f("fk_activity_progress_assignment_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["student_id"], ["memberships.id"], name=op.f("fk_activity_progress_student_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_progress")),
-        sa.UniqueConstraint(
-            "assignment_id",
-            "student_id",
-            "activity_id",
-            name=op.f("uq_activity_progress_assignment_id_student_id_activity_id"),
-        ),
-    )
-    op.create_index(
-        op.f("ix_activity_progress_activity_id"), "activity_progress", ["activity_id"], unique=False
-    )
-    op.create_table(
         "answers",
         sa.Column("submission_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -1212,8 +1220,6 @@ def downgrade() -> None:
     op.drop_table("poll_answers")
     op.drop_index(op.f("ix_answers_question_id"), table_name="answers")
     op.drop_table("answers")
-    op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
-    op.drop_table("activity_progress")
     op.drop_index(op.f("ix_whiteboard_pages_image_id"), table_name="whiteboard_pages")
     op.drop_table("whiteboard_pages")
     op.drop_index(
@@ -1238,10 +1244,8 @@ def downgrade() -> None:
     op.drop_table("assessment_windows")
     op.drop_index(op.f("ix_assessment_overrides_assessment_id"), table_name="assessment_overrides")
     op.drop_table("assessment_overrides")
-    op.drop_index(op.f("ix_activities_snapshot_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_media_id"), table_name="activities")
-    op.drop_table("activities")
+    op.drop_index(op.f("ix_activity_progress_activity_id"), table_name="activity_progress")
+    op.drop_table("activity_progress")
     op.drop_index(
         "uq_whiteboard_sessions_live_class",
         table_name="whiteboard_sessions",
@@ -1253,14 +1257,6 @@ def downgrade() -> None:
         op.f("ix_whiteboard_sessions_class_id_started_at"), table_name="whiteboard_sessions"
     )
     op.drop_table("whiteboard_sessions")
-    op.drop_index(op.f("ix_socket_connections_membership_id"), table_name="socket_connections")
-    op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
-    op.drop_table("socket_connections")
-    op.drop_index(op.f("ix_snapshots_image_id"), table_name="snapshots")
-    op.drop_table("snapshots")
-    op.drop_index(op.f("ix_questions_image_id"), table_name="questions")
-    op.drop_index(op.f("ix_questions_assessment_id"), table_name="questions")
-    op.drop_table("questions")
     op.drop_index(op.f("ix_plan_shares_to_id"), table_name="plan_shares")
     op.drop_table("plan_shares")
     op.drop_index(
@@ -1270,6 +1266,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_assignments_class_id"), table_name="assignments")
     op.drop_table("assignments")
+    op.drop_index(op.f("ix_activities_snapshot_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_plan_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_media_id"), table_name="activities")
+    op.drop_table("activities")
+    op.drop_index(op.f("ix_socket_connections_membership_id"), table_name="socket_connections")
+    op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_snapshots_image_id"), table_name="snapshots")
+    op.drop_table("snapshots")
+    op.drop_index(op.f("ix_questions_image_id"), table_name="questions")
+    op.drop_index(op.f("ix_questions_assessment_id"), table_name="questions")
+    op.drop_table("questions")
+    op.drop_index(op.f("ix_lesson_plans_school_id"), table_name="lesson_plans")
+    op.drop_index(op.f("ix_lesson_plans_owner_id_updated_at"), table_name="lesson_plans")
+    op.drop_table("lesson_plans")
     op.drop_index(op.f("ix_usage_events_membership_id_at"), table_name="usage_events")
     op.drop_table("usage_events")
     op.drop_index(op.f("ix_timetable_slots_class_id"), table_name="timetable_slots")
@@ -1278,9 +1289,6 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("notification_preferences")
     op.drop_table("media_files")
-    op.drop_index(op.f("ix_lesson_plans_school_id"), table_name="lesson_plans")
-    op.drop_index(op.f("ix_lesson_plans_owner_id_updated_at"), table_name="lesson_plans")
-    op.drop_table("lesson_plans")
     op.drop_index(
         "uq_enrolments_current",
         table_name="enrolments",

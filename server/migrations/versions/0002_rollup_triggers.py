@@ -44,8 +44,15 @@ SOURCES = [
         "{row}.published_at IS NOT NULL",
     ),
     Source("schools", "school", "id", ["timezone"], operations=("update",)),
-    # Usage events are never updated, and their rollups outlive them.
-    Source("usage_events", "usageEvent", "id", [], "{row}.role = 'teacher'", ("insert",)),
+    # The rollups of usage events outlive them.
+    Source(
+        "usage_events",
+        "usageEvent",
+        "id",
+        ["grade", "subject"],
+        "{row}.role = 'teacher'",
+        ("insert", "update"),
+    ),
 ]
 
 # The arguments are the scope and the id column. OLD is NULL for an insert, and NEW for a delete.

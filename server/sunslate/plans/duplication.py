@@ -24,7 +24,9 @@ def duplicate_plan(teacher: Membership, original: LessonPlan, title: str) -> Les
         all_activities=[copy_activity(activity) for activity in activities],
     )
     db.session.add(plan)
-    record_usage_event(teacher, UsageEventKind.PLAN_CREATED, grade=plan.grade, subject=plan.subject)
+    plan.creation_event = record_usage_event(
+        teacher, UsageEventKind.PLAN_CREATED, grade=plan.grade, subject=plan.subject
+    )
     db.session.flush()
     return plan
 

@@ -11,6 +11,7 @@ from sunslate.drawings.models import Snapshot
 from sunslate.media.models import MediaFile
 from sunslate.orm import Record
 from sunslate.schools.models import Membership, School
+from sunslate.usage.models import UsageEvent
 
 
 class PlanStatus(StrEnum):
@@ -117,10 +118,14 @@ class LessonPlan(Record):
     is_in_library: Mapped[bool] = mapped_column(default=False, server_default=false())
     version: Mapped[int] = mapped_column(default=1)
     last_save_id: Mapped[UUID | None]
+    creation_event_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("usage_events.id", ondelete="SET NULL"), unique=True
+    )
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     owner: Mapped[Membership] = relationship()
     school: Mapped[School] = relationship()
+    creation_event: Mapped[UsageEvent | None] = relationship()
     shares: Mapped[list[PlanShare]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )

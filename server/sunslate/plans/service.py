@@ -14,7 +14,7 @@ from sunslate.plans.schemas import PlanDeletion, PlanPublication, PlanSave
 from sunslate.schools.access import require_role
 from sunslate.schools.models import Membership, Role
 from sunslate.usage.models import UsageEventKind
-from sunslate.usage.service import record_usage_event
+from sunslate.usage.service import record_usage_event, set_event_labels
 from sunslate.versions import require_current_version
 
 
@@ -30,9 +30,9 @@ def save_plan(owner: Membership, plan_id: UUID, save: PlanSave) -> LessonPlan:
 def create_plan(owner: Membership, plan_id: UUID, save: PlanSave) -> LessonPlan:
     require_role(owner, Role.TEACHER)
     plan = LessonPlan(id=plan_id, school_id=owner.school_id, owner_id=owner.id)
+    plan.creation_event = record_usage_event(owner, UsageEventKind.PLAN_CREATED)
     db.session.add(plan)
     apply_save(owner, plan, save)
-    record_usage_event(owner, UsageEventKind.PLAN_CREATED, grade=plan.grade, subject=plan.subject)
     return plan
 
 
@@ -43,6 +43,9 @@ def apply_save(owner: Membership, plan: LessonPlan, save: PlanSave) -> None:
         plan.title = save.title
         plan.subject = match_label(save.subject, labels.subjects)
         plan.grade = match_label(save.grade, labels.grades)
+        # The first autosave usually precedes the grade and subject, by which usage is filtered.
+        if plan.creation_event:
+            set_event_labels(plan.creation_event, plan.grade, plan.subject)
         plan.objectives = save.objectives
         plan.version = save.version + 1
         plan.last_save_id = save.save_id

@@ -12,17 +12,18 @@ def record_usage_event(
     *,
     grade: str | None = None,
     subject: str | None = None,
-) -> None:
-    db.session.add(
-        UsageEvent(
-            school_id=membership.school_id,
-            membership_id=membership.id,
-            role=membership.role,
-            kind=kind,
-            grade=grade or None,
-            subject=subject or None,
-        )
+) -> UsageEvent:
+    event = UsageEvent(
+        school_id=membership.school_id, membership_id=membership.id, role=membership.role, kind=kind
     )
+    set_event_labels(event, grade, subject)
+    db.session.add(event)
+    return event
+
+
+def set_event_labels(event: UsageEvent, grade: str | None, subject: str | None) -> None:
+    event.grade = grade or None
+    event.subject = subject or None
 
 
 def record_daily_sign_in(membership: Membership) -> None:

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -7,6 +8,7 @@ from sunslate.usage.models import UsageEventKind
 from tests.analytics.reports import read_report
 from tests.support.analytics_factories import create_usage_event
 from tests.support.factories import create_membership
+from tests.support.requests import build_plan_save
 
 NEW_YEAR = {"startDate": "2026-01-01", "endDate": "2026-01-02"}
 
@@ -121,3 +123,13 @@ def test_change_compares_with_the_previous_period(manager_client, teacher):
         create_usage_event(teacher, UsageEventKind.ASSESSMENT_GRADED, days_ago)
 
     assert read_report(manager_client, "usage", dayCount=7)["changes"]["assessmentsGraded"] == -1
+
+
+def test_plan_counts_under_a_subject_entered_after_its_first_save(manager_client, teacher_client):
+    path = f"/plans/{uuid4()}"
+    teacher_client.put(path, json=build_plan_save(subject=""))
+    read_report(manager_client, "usage")
+
+    teacher_client.put(path, json=build_plan_save(version=1, subject="Maths"))
+
+    assert read_report(manager_client, "usage", subject="Maths")["totals"]["plansCreated"] == 1
