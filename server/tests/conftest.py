@@ -13,6 +13,10 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_addoption(parser):
+    parser.addoption("--example-count", type=int, default=4, help="generated requests per route")
+
+
 @pytest.fixture
 def clock(time_machine):
     """The server's clock, with `shift(timedelta)` and `move_to(timestamp)`."""

@@ -1,7 +1,6 @@
 """Tries every route as every role of the same school, a sister school and another organisation."""
 
-from importlib import import_module
-from pathlib import Path
+from copy import deepcopy
 
 import pytest
 
@@ -11,25 +10,16 @@ from tests.access.scenario import (
     ALL_ACTORS,
     Actor,
     Relation,
-    Scenario,
     Target,
     is_in_school,
 )
 from tests.support.client import create_client, format_openapi_path
-from tests.support.factories import create_class, create_membership, create_school
-
-for case_file in sorted((Path(__file__).parent / "cases").glob("*.py")):
-    import_module(f"tests.access.cases.{case_file.stem}")
+from tests.support.factories import create_membership, create_school
 
 
 def parametrize_cases(*targets):
     cases = [case for case in ACCESS_CASES if case.target in targets]
     return pytest.mark.parametrize("case", cases, ids=lambda case: case.route)
-
-
-@pytest.fixture
-def scenario(school, teacher, student):
-    return Scenario(school, create_class(school, [teacher], [student]), teacher, student)
 
 
 @pytest.fixture
@@ -48,8 +38,12 @@ def clients(scenario):
     return {actor: create_client(membership) for actor, membership in memberships.items()}
 
 
+def build_request(case, scenario):
+    return {"method": case.route.split()[0], **case.build_request(scenario)}
+
+
 def send_request(client, case, scenario):
-    return client.open(method=case.route.split()[0], **case.build_request(scenario))
+    return client.open(**build_request(case, scenario))
 
 
 def get_outcome(response):
@@ -75,9 +69,17 @@ def test_access_table_has_every_route(app):
 
 @parametrize_cases(Target.RECORD, Target.OWN_DATA)
 def test_route_admits_only_allowed_actors(case, scenario, clients):
+    # A refused request changes nothing, so those can share one set of records.
+    request = build_request(case, scenario)
     outcomes = {
+        actor: get_outcome(client.open(**deepcopy(request)))
+        for actor, client in clients.items()
+        if actor not in case.allowed
+    }
+    outcomes |= {
         actor: get_outcome(send_request(client, case, scenario))
         for actor, client in clients.items()
+        if actor in case.allowed
     }
 
     assert outcomes == {actor: get_expected_outcome(case, actor) for actor in clients}

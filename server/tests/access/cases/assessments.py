@@ -14,6 +14,7 @@ from tests.support.assessment_requests import (
 )
 from tests.support.factories import create_assignment, create_plan, save_record
 
+ANSWER = {"value": ["a"], "revision": 1}
 ASSIGNED_ROUTE = "/assignments/{assignment_id}/assessments/{assessment_id}"
 SCORING_ROUTE = "/assessments/{assessment_id}/questions/{question_id}/scoring"
 
@@ -33,6 +34,17 @@ def define_submission_access(method, suffix, allowed, body=None):
         return {"path": f"/submissions/{submit_new_assessment(scenario).id}{suffix}", "json": body}
 
 
+def define_answer_access(method, suffix, allowed, answer, **fields):
+    @define_access(f"{method} /submissions/{{submission_id}}{suffix}", Target.RECORD, allowed)
+    def build_request(scenario):
+        submission = submit_new_assessment(scenario, status=SubmissionStatus.GRADED)
+        answers = [{"questionId": str(submission.answers[0].question_id), **answer}]
+        return {
+            "path": f"/submissions/{submission.id}{suffix}",
+            "json": {"answers": answers, **fields},
+        }
+
+
 def define_scoring_access(method, suffix):
     @define_access(f"{method} {SCORING_ROUTE}{suffix}", Target.RECORD, CLASS_TEACHER)
     def build_request(scenario):
@@ -42,15 +54,13 @@ def define_scoring_access(method, suffix):
 
 
 define_submission_access("GET", "", CLASS_STUDENT)
-define_submission_access("PUT", "/answers", CLASS_STUDENT, {})
-define_submission_access("POST", "/submit", CLASS_STUDENT, {})
 define_submission_access("GET", "/result", CLASS_STUDENT)
 define_submission_access("GET", "/review", CLASS_TEACHER)
-define_submission_access(
-    "PUT", "/review", CLASS_TEACHER, {"version": 1, "feedback": "", "answers": []}
-)
 define_submission_access("POST", "/seen", CLASS_TEACHER, {"version": 1})
 define_submission_access("POST", "/release", CLASS_TEACHER, {"version": 1})
+define_answer_access("PUT", "/answers", CLASS_STUDENT, ANSWER)
+define_answer_access("POST", "/submit", CLASS_STUDENT, ANSWER)
+define_answer_access("PUT", "/review", CLASS_TEACHER, {"points": 1}, version=1, feedback="")
 define_scoring_access("POST", "/preview")
 define_scoring_access("PUT", "")
 
