@@ -24,7 +24,7 @@ from sunslate.plans.access import get_attachable_media
 from sunslate.plans.models import LessonPlan
 from sunslate.plans.service import require_unarchived_plan
 from sunslate.schools.models import Membership
-from sunslate.submissions.answer_keys import find_last_reveal_time
+from sunslate.submissions.answer_keys import find_last_reveal_times
 from sunslate.submissions.models import Submission
 from sunslate.submissions.rules import extend_deadlines
 from sunslate.versions import require_current_version
@@ -47,11 +47,12 @@ def list_plan_assessments(plan: LessonPlan) -> list[PlanAssessment]:
     """List the assessments that students get when `plan` is assigned."""
     assessments = db.session.scalars(
         select_published_assessments(plan).options(selectinload(Assessment.questions))
-    )
+    ).all()
+    reveal_times = find_last_reveal_times(assessments)
     return [
         PlanAssessment(
             **dict(AssessmentSettings.model_validate(assessment)),
-            has_revealed_answers=find_last_reveal_time(assessment) is not None,
+            has_revealed_answers=reveal_times[assessment.id] is not None,
         )
         for assessment in assessments
     ]

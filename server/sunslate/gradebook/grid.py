@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, SQLColumnExpression, func, or_, select
@@ -18,14 +19,16 @@ from sunslate.assignments.assessment_windows import (
 from sunslate.assignments.models import NEWEST_FIRST, Assignment
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
-from sunslate.gradebook.cells import build_cell, calculate_average, find_result
+from sunslate.gradebook.cells import AttemptRow, build_cell, calculate_average
 from sunslate.gradebook.schemas import Gradebook, GradebookColumn, GradebookRow
+from sunslate.percentages import calculate_percentage
 from sunslate.plans.models import Activity, LessonPlan
 from sunslate.schools.models import Membership
 from sunslate.submissions.models import Submission, SubmissionStatus
 
-# A student id and an assessment id. A class has at most one assignment of an assessment.
-CellKey = tuple[UUID, UUID]
+Value = TypeVar("Value")
+# Keyed by student id, then by assessment id. A class has at most one assignment of an assessment.
+Grid = defaultdict[UUID, dict[UUID, Value]]
 
 
 def build_gradebook(school_class: Class) -> Gradebook:
@@ -35,19 +38,23 @@ def build_gradebook(school_class: Class) -> Gradebook:
     rows = []
     for student, enrolled_at in list_all_students(school_class):
         is_enrolled = enrolled_at is not None
-        keys = [(student.id, column.assessment_id) for column in columns]
-        if not is_enrolled and not any(attempts[key] for key in keys):
+        student_attempts, student_overrides = attempts[student.id], overrides[student.id]
+        if not is_enrolled and not student_attempts:
             continue
         cells = [
-            build_cell(column, attempts[key], overrides.get(key), enrolled_at)
-            for column, key in zip(columns, keys, strict=True)
+            build_cell(
+                column,
+                student_attempts.get(column.assessment_id, []),
+                student_overrides.get(column.assessment_id),
+                enrolled_at,
+            )
+            for column in columns
         ]
-        results = [result for key in keys if (result := find_result(attempts[key]))]
         rows.append(
             GradebookRow(
                 student=student,
                 is_enrolled=is_enrolled,
-                average_percent=calculate_average(results),
+                average_percent=calculate_average(cells),
                 cells=cells,
             )
         )
@@ -102,20 +109,33 @@ def list_all_students(school_class: Class) -> Sequence[tuple[Membership, datetim
     ).all()
 
 
-def group_attempts(school_class: Class) -> defaultdict[CellKey, list[Submission]]:
-    attempts = defaultdict(list)
-    for submission in db.session.scalars(
-        select(Submission)
+def group_attempts(school_class: Class) -> Grid[list[AttemptRow]]:
+    rows = db.session.execute(
+        select(
+            Submission.student_id,
+            Submission.assessment_id,
+            Submission.id,
+            Submission.status,
+            Submission.total_score,
+            Submission.max_score,
+            Submission.is_late,
+            Submission.has_unseen_answers,
+        )
         .join(Submission.assignment)
         .where(Assignment.class_id == school_class.id)
         .order_by(Submission.attempt)
-    ):
-        attempts[submission.student_id, submission.assessment_id].append(submission)
+    ).all()
+    attempts: Grid[list[AttemptRow]] = defaultdict(dict)
+    for student_id, assessment_id, submission_id, status, score, max_score, *flags in rows:
+        attempt = AttemptRow(submission_id, status, calculate_percentage(score, max_score), *flags)
+        attempts[student_id].setdefault(assessment_id, []).append(attempt)
     return attempts
 
 
-def find_overrides(school_class: Class) -> dict[CellKey, AssessmentOverride]:
-    overrides = db.session.scalars(
+def find_overrides(school_class: Class) -> Grid[AssessmentOverride]:
+    overrides: Grid[AssessmentOverride] = defaultdict(dict)
+    for override in db.session.scalars(
         select(AssessmentOverride).join(Assignment).where(Assignment.class_id == school_class.id)
-    )
-    return {(override.student_id, override.assessment_id): override for override in overrides}
+    ):
+        overrides[override.student_id][override.assessment_id] = override
+    return overrides

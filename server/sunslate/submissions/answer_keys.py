@@ -1,8 +1,10 @@
 """When students may see an assessment's answer key."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import exists, func, select, union_all
+from sqlalchemy import func, select, union_all
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.assessment_models import AssessmentOverride
@@ -13,23 +15,24 @@ from sunslate.extensions import db
 from sunslate.submissions.models import GRACE_PERIOD, Submission, SubmissionStatus
 
 
-def calculate_reveal_time(assessment: Assessment) -> datetime | None:
-    """Return when the last student of any class can no longer answer, or None for never."""
-    if not assessment.show_answers:
-        return None
-    class_deadlines = select(func.greatest(Assignment.due_at, CLASS_CLOSES_AT).label("deadline"))
+def calculate_reveal_times(assessments: Sequence[Assessment]) -> dict[UUID, datetime]:
+    """Return, for those that show answers, when no student of any class can answer any more."""
+    ids = [assessment.id for assessment in assessments if assessment.show_answers]
+    if not ids:
+        return {}
+    class_deadlines = select(Assessment.id, func.greatest(Assignment.due_at, CLASS_CLOSES_AT))
     deadlines = union_all(
-        join_assigned_assessments(class_deadlines).where(Assessment.id == assessment.id),
-        select(AssessmentOverride.closes_at).where(
-            AssessmentOverride.assessment_id == assessment.id
+        join_assigned_assessments(class_deadlines).where(Assessment.id.in_(ids)),
+        select(AssessmentOverride.assessment_id, AssessmentOverride.closes_at).where(
+            AssessmentOverride.assessment_id.in_(ids)
         ),
-        select(Submission.deadline_at).where(
-            Submission.assessment_id == assessment.id,
-            Submission.status == SubmissionStatus.IN_PROGRESS,
+        select(Submission.assessment_id, Submission.deadline_at).where(
+            Submission.assessment_id.in_(ids), Submission.status == SubmissionStatus.IN_PROGRESS
         ),
     ).subquery()
-    last_deadline: datetime | None = db.session.scalar(select(func.max(deadlines.c.deadline)))
-    return last_deadline + GRACE_PERIOD if last_deadline else None
+    assessment_id, deadline = deadlines.columns
+    rows = db.session.execute(select(assessment_id, func.max(deadline)).group_by(assessment_id))
+    return {key: last_deadline + GRACE_PERIOD for key, last_deadline in rows}
 
 
 def record_reveal(assessment: Assessment, reveal_time: datetime) -> None:
@@ -37,16 +40,16 @@ def record_reveal(assessment: Assessment, reveal_time: datetime) -> None:
     assessment.answers_revealed_at = reveal_time
 
 
-def find_last_reveal_time(assessment: Assessment) -> datetime | None:
-    """Return when the answer key last became visible to any student, or None if it never did."""
-    reveal_time = calculate_reveal_time(assessment)
-    if reveal_time and reveal_time <= get_current_time() and has_released_result(assessment):
-        return reveal_time
-    return assessment.answers_revealed_at
-
-
-def has_released_result(assessment: Assessment) -> bool:
-    is_released = exists().where(
-        Submission.assessment_id == assessment.id, Submission.status == SubmissionStatus.RELEASED
-    )
-    return db.session.scalars(select(is_released)).one()
+def find_last_reveal_times(assessments: Sequence[Assessment]) -> dict[UUID, datetime | None]:
+    """Return when each answer key last became visible to any student, or None if it never did."""
+    last_times = {assessment.id: assessment.answers_revealed_at for assessment in assessments}
+    reveal_times = calculate_reveal_times(assessments)
+    if due_ids := [key for key, time in reveal_times.items() if time <= get_current_time()]:
+        released_ids = db.session.scalars(
+            select(Submission.assessment_id)
+            .where(Submission.assessment_id.in_(due_ids))
+            .where(Submission.status == SubmissionStatus.RELEASED)
+            .distinct()
+        )
+        last_times.update({key: reveal_times[key] for key in released_ids})
+    return last_times

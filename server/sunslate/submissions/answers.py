@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, update
 
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
-from sunslate.submissions.answer_keys import find_last_reveal_time
+from sunslate.submissions.answer_keys import find_last_reveal_times
 from sunslate.submissions.ending import end_attempt_if_expired, end_attempts
 from sunslate.submissions.models import (
     GRACE_PERIOD,
@@ -103,7 +103,7 @@ def requires_acceptance(submission: Submission) -> bool:
     """Return whether a new answer counts only if the teacher accepts it."""
     if submission.is_confirmed or submission.status is SubmissionStatus.RELEASED:
         return True
-    reveal_time = find_last_reveal_time(submission.assessment)
+    reveal_time = find_last_reveal_times([submission.assessment])[submission.assessment_id]
     return reveal_time is not None and reveal_time > submission.started_at
 
 

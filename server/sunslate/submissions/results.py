@@ -17,7 +17,7 @@ from sunslate.notifications.service import notify_memberships
 from sunslate.schemas import PageQuery
 from sunslate.schools.models import Membership
 from sunslate.submissions.access import is_result_of
-from sunslate.submissions.answer_keys import calculate_reveal_time, record_reveal
+from sunslate.submissions.answer_keys import calculate_reveal_times, record_reveal
 from sunslate.submissions.models import Answer, Submission, SubmissionStatus
 from sunslate.submissions.schemas import GradedAnswer, Result, ResultPage, ResultSummary
 
@@ -43,7 +43,7 @@ def list_results(student: Membership, query: PageQuery) -> ResultPage:
 def build_result(submission: Submission) -> Result:
     if submission.status is not SubmissionStatus.RELEASED:
         raise ForbiddenError(f"Submission {submission.id} is not released", "result_not_released")
-    reveal_time = calculate_reveal_time(submission.assessment)
+    reveal_time = calculate_reveal_times([submission.assessment]).get(submission.assessment_id)
     is_revealed = reveal_time is not None and reveal_time <= get_current_time()
     if reveal_time and is_revealed:
         record_reveal(submission.assessment, reveal_time)
