@@ -27,8 +27,8 @@ from tests.support.whiteboard import create_ended_session, create_live_session, 
 EXPECTED_COUNTS = {
     Role.GROUP_MANAGER: {
         "/analytics/assignments/{assignment_id}/assessments/{assessment_id}/questions": 6,
-        "/analytics/at-risk": 6,
-        "/analytics/classes/{class_id}": 18,
+        "/analytics/at-risk": 5,
+        "/analytics/classes/{class_id}": 17,
         "/analytics/filters": 6,
         "/analytics/performance": 9,
         "/analytics/students/{student_id}": 15,
@@ -37,7 +37,7 @@ EXPECTED_COUNTS = {
         "/schools": 3,
     },
     Role.SCHOOL_MANAGER: {
-        "/analytics/at-risk": 7,
+        "/analytics/at-risk": 6,
         "/analytics/performance": 12,
         "/schools/{school_id}/classes": 5,
         "/schools/{school_id}/classes/{class_id}": 6,
