@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
+
+/** The part of the previous tab that stays in view. */
+const SCROLL_MARGIN = 96;
 
 interface ChipTabsProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -18,8 +21,21 @@ export function ChipTabs<Value extends string>({
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
   const { gutter } = useLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetByValue, setOffsetByValue] = useState<
+    Partial<Record<Value, number>>
+  >({});
+  const selectedOffset = offsetByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SCROLL_MARGIN),
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -28,13 +44,22 @@ export function ChipTabs<Value extends string>({
       contentContainerStyle={[styles.tabs, { paddingHorizontal: gutter }]}
     >
       {options.map(option => (
-        <Chip
+        <View
           key={option.value}
-          role="tab"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetByValue(offsets => ({
+              ...offsets,
+              [option.value]: layout.x,
+            }))
+          }
+        >
+          <Chip
+            role="tab"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );
