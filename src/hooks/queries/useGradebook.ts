@@ -19,7 +19,7 @@ import type {
 import { showErrorToast } from '../../store/toastStore';
 import { useApi } from '../useSession';
 
-const LIVE_REFETCH_INTERVAL_MS = 15_000;
+export const LIVE_REFETCH_INTERVAL_MS = 15_000;
 
 export const gradebookKeys = {
   all: ['gradebook'] as const,

@@ -17,6 +17,7 @@ import {
   setWindowSize,
   TABLET_WINDOW,
 } from '../../../test/window';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../hooks/queries/useGradebook';
 import type { GradebookCell } from '../../services/api/schema';
 
 const REVIEW_ROUTE = '/submissions/{submission_id}/review';
@@ -54,6 +55,23 @@ it('offers to assign a plan when the class has no assessment', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Assign a plan' }),
+  ).toBeVisible();
+});
+
+it('opens a submission that arrives after the first load', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await openGradebook(buildGradebook([{ state: 'inProgress' }]));
+  await screen.findByText('Choose a result');
+  server.setResponse(
+    'get',
+    '/classes/{class_id}/gradebook',
+    buildGradebook([{ state: 'submitted' }]),
+  );
+
+  await act(() => jest.advanceTimersByTimeAsync(LIVE_REFETCH_INTERVAL_MS));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Anaya Rao' }),
   ).toBeVisible();
 });
 

@@ -61,9 +61,14 @@ function LoadedGradebook({
   const { gutter, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isSplit = useWindowDimensions().width >= MIN_SPLIT_WINDOW_WIDTH;
-  const [selection, setSelection] = useState(() =>
-    findNextToGrade(gradebook, { assessmentId: initialAssessmentId }),
-  );
+  const [selection, setSelection] = useState<CellSelection>();
+  // The first render can have a cached gradebook, without the latest submissions.
+  const firstToGrade =
+    !selection &&
+    findNextToGrade(gradebook, { assessmentId: initialAssessmentId });
+  if (firstToGrade) {
+    setSelection(firstToGrade);
+  }
   const { schoolClass, rows, columns } = gradebook;
   const classId = schoolClass.id;
   const hasCells = rows.length > 0 && columns.length > 0;
