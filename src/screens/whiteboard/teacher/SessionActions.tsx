@@ -10,27 +10,24 @@ import { useStore } from 'zustand';
 
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import { Sheet } from '../../../components/Sheet';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
 import { spacing } from '../../../theme';
-import { NewPollSheet } from '../polls/NewPollSheet';
 import { useBoardLayout } from '../useBoardLayout';
-import { PresenceNames } from './PresenceNames';
-import { SaveToPlanSheet } from './SaveToPlanSheet';
+import type { SessionSheetName } from './SessionSheets';
+
+interface SessionActionsProps {
+  writer: BoardWriter;
+  onOpenSheet: (name: SessionSheetName) => void;
+}
 
 export function SessionActions({
   writer,
-}: {
-  writer: BoardWriter;
-}): ReactElement {
+  onOpenSheet,
+}: SessionActionsProps): ReactElement {
   const { t } = useTranslation();
   const { hasButtonLabels, isSideways } = useBoardLayout();
   const presence = useStore(writer.store, state => state.presence);
   const isLocked = useStore(writer.store, state => state.board.isScrollLocked);
-  const presenceSheet = useDisclosure();
-  const pollSheet = useDisclosure();
-  const saveSheet = useDisclosure();
   const Action = hasButtonLabels ? Chip : IconButton;
 
   return (
@@ -43,7 +40,7 @@ export function SessionActions({
               ? t('whiteboard.presence.count', { ...presence })
               : t('whiteboard.presence.title')
           }
-          onPress={presenceSheet.open}
+          onPress={() => onOpenSheet('presence')}
         />
       </View>
       <Action
@@ -60,32 +57,12 @@ export function SessionActions({
       <Action
         icon={Vote}
         label={t('whiteboard.poll.title')}
-        onPress={pollSheet.open}
+        onPress={() => onOpenSheet('poll')}
       />
       <Action
         icon={BookmarkPlus}
         label={t('whiteboard.save.action')}
-        onPress={saveSheet.open}
-      />
-      {saveSheet.isOpen && (
-        <SaveToPlanSheet writer={writer} onClose={saveSheet.close} />
-      )}
-      <Sheet
-        isOpen={presenceSheet.isOpen}
-        onClose={presenceSheet.close}
-        title={t('whiteboard.presence.title')}
-        subtitle={
-          presence
-            ? t('whiteboard.presence.connectedCount', { ...presence })
-            : undefined
-        }
-      >
-        <PresenceNames sessionId={writer.session.id} />
-      </Sheet>
-      <NewPollSheet
-        isOpen={pollSheet.isOpen}
-        onClose={pollSheet.close}
-        writer={writer}
+        onPress={() => onOpenSheet('save')}
       />
     </View>
   );

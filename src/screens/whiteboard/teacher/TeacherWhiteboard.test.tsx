@@ -26,6 +26,11 @@ import {
   buildRefusal,
   serveOperationLog,
 } from '../../../../test/whiteboardServer';
+import {
+  LANDSCAPE_PHONE_WINDOW,
+  PHONE_WINDOW,
+  setWindowSize,
+} from '../../../../test/window';
 import * as strokePaths from '../../../components/DrawingView/strokePath';
 import type { ClassWhiteboard, Stroke } from '../../../services/api/schema';
 
@@ -69,6 +74,16 @@ async function startSession(
   await openWhiteboard({}, platform);
   await layOutPage();
 }
+
+it('keeps a sheet open when the phone rotates', async () => {
+  setWindowSize(PHONE_WINDOW);
+  await startSession();
+  await pressButton('Quick poll');
+
+  await act(async () => setWindowSize(LANDSCAPE_PHONE_WINDOW));
+
+  expect(screen.getByText('Yes or no')).toBeOnTheScreen();
+});
 
 describe('tools', () => {
   it("sends a stylus's stroke with normalised points and its pressure", async () => {

@@ -15,6 +15,7 @@ import type { PageSelectorProps } from '../PageThumbnail';
 import { TeacherPollCard } from '../polls/TeacherPollCard';
 import { ImageSheet } from './ImageSheet';
 import { SessionActions } from './SessionActions';
+import { type SessionSheetName, SessionSheets } from './SessionSheets';
 import { Toolbar } from './Toolbar';
 import { ToolOptionsBar } from './ToolOptionsBar';
 import {
@@ -36,6 +37,7 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
   const [settings, setSettings] = useState(DEFAULT_TOOL_SETTINGS);
   const optionsBar = useDisclosure();
   const imageSheet = useDisclosure();
+  const [openSheetName, setOpenSheetName] = useState<SessionSheetName>();
 
   const settingsProps: ToolSettingsProps = {
     settings,
@@ -76,7 +78,9 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
     <BoardFrame
       connection={writer}
       reconnectingMessage={t('whiteboard.reconnectingWriter')}
-      actions={<SessionActions writer={writer} />}
+      actions={
+        <SessionActions writer={writer} onOpenSheet={setOpenSheetName} />
+      }
       mainAction={
         <Button
           variant="destructive"
@@ -122,6 +126,11 @@ export function WriterBoard({ writer, onEnd }: WriterBoardProps): ReactElement {
         {...settingsProps}
         writer={writer}
         onPointerDown={optionsBar.close}
+      />
+      <SessionSheets
+        writer={writer}
+        openSheetName={openSheetName}
+        onClose={() => setOpenSheetName(undefined)}
       />
       {imageSheet.isOpen && (
         <ImageSheet
