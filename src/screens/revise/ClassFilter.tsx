@@ -13,12 +13,13 @@ interface ClassFilterProps {
   onChange: (classId: string | undefined) => void;
 }
 
-/** Returns the subject, or the name and term if another of `classes` has the same subject. */
+/** Returns the subject, or the name and term if it is empty or another of `classes` has it too. */
 function getClassLabel(
   { id, subject, name, term }: ClassSummary,
   classes: ClassSummary[],
 ): string {
-  return classes.some(other => other.id !== id && other.subject === subject)
+  return subject === '' ||
+    classes.some(other => other.id !== id && other.subject === subject)
     ? joinDetails(name, term)
     : subject;
 }
@@ -26,9 +27,12 @@ function getClassLabel(
 export function ClassFilter({
   classId,
   onChange,
-}: ClassFilterProps): ReactElement {
+}: ClassFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const { data: classes = [] } = useReviseClasses();
+  if (classes.length === 0) {
+    return null;
+  }
   return (
     <ChipTabs
       options={[

@@ -53,6 +53,12 @@ it("groups items under their date in the school's time zone", async () => {
   ).toBeOnTheScreen();
 });
 
+it("labels the filter of a class without a subject with the class's name", async () => {
+  await renderRevise([], [buildClass({ name: '8B', subject: '', term: '' })]);
+
+  expect(await screen.findByRole('tab', { name: '8B' })).toBeOnTheScreen();
+});
+
 it('opens an activity', async () => {
   server.setResponse(
     'get',
