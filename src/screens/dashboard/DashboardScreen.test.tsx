@@ -79,6 +79,18 @@ it('retries a failed at-risk count', async () => {
   expect(await screen.findByText('96')).toBeOnTheScreen();
 });
 
+it("pads a percentage's change to one decimal", async () => {
+  server.setResponse(
+    'get',
+    '/analytics/performance',
+    buildDashboard([], buildSummary({ completionChange: 5 })),
+  );
+
+  await renderTab('viewer', 'Dashboard');
+
+  expect(await screen.findByText('5.0')).toBeOnTheScreen();
+});
+
 it('says in which direction a figure changed', async () => {
   server.setResponse(
     'get',

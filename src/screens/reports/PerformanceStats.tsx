@@ -6,6 +6,10 @@ import { formatScorePercent } from '../../utils/scores';
 import { StatCard } from './StatCard';
 import { StatGrid } from './StatGrid';
 
+function formatPercentagePoints(amount: number): string {
+  return amount.toFixed(1);
+}
+
 interface PerformanceStatsProps {
   summary: PerformanceSummary;
   /** The two cards that follow the average and the completion. */
@@ -23,11 +27,13 @@ export function PerformanceStats({
         label={t('reports.averageScore')}
         value={formatScorePercent(summary.performance.averagePercent)}
         change={summary.averageChange}
+        formatChange={formatPercentagePoints}
       />
       <StatCard
         label={t('reports.completionRate')}
         value={formatScorePercent(summary.performance.completionPercent)}
         change={summary.completionChange}
+        formatChange={formatPercentagePoints}
       />
       {children}
     </StatGrid>

@@ -20,6 +20,7 @@ interface StatCardProps {
   /** The difference from the previous period. */
   change?: number | null;
   isLowerBetter?: boolean;
+  formatChange?: (amount: number) => string;
 }
 
 export function StatCard({
@@ -27,6 +28,7 @@ export function StatCard({
   value,
   change,
   isLowerBetter = false,
+  formatChange = formatCount,
 }: StatCardProps): ReactElement {
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   return (
@@ -43,6 +45,7 @@ export function StatCard({
         {change ? (
           <ChangeBadge
             change={change}
+            amount={formatChange(Math.abs(change))}
             isLowerBetter={isLowerBetter}
             isFilled={isWide}
           />
@@ -54,18 +57,19 @@ export function StatCard({
 
 interface ChangeBadgeProps {
   change: number;
+  amount: string;
   isLowerBetter: boolean;
   isFilled: boolean;
 }
 
 function ChangeBadge({
   change,
+  amount,
   isLowerBetter,
   isFilled,
 }: ChangeBadgeProps): ReactElement {
   const { t } = useTranslation();
   const isIncrease = change > 0;
-  const amount = formatCount(Math.abs(change));
   return (
     <View
       accessible
