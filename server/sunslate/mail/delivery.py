@@ -4,13 +4,15 @@ import logging
 from datetime import timedelta
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 
+from flask import current_app
 from flask_mail import Connection, Message
 from sqlalchemy import Select, select
 
 from sunslate.clock import get_current_time
 from sunslate.config import get_settings
-from sunslate.extensions import db, mailer
+from sunslate.extensions import db
 from sunslate.jobs import register_task
+from sunslate.mail.connection import VerifiedConnection
 from sunslate.mail.models import OutgoingMail
 from sunslate.transactions import commit_transaction
 
@@ -35,7 +37,7 @@ def deliver_due_mail() -> None:
     if db.session.scalar(select_next_due_mail()) is None:
         return
     try:
-        with mailer.connect() as connection:
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
             while mail := db.session.scalar(select_next_due_mail()):
                 deliver_mail(connection, mail)
                 commit_transaction()
