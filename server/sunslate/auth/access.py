@@ -1,11 +1,12 @@
 """Bearer-token authentication. A view requires a session unless it has `allow_anonymous`."""
 
 from collections.abc import Callable
+from functools import cache
 from typing import Any, TypeVar, cast
 
 from flask import Flask, Request, current_app, request
 from flask_login import LoginManager, current_user
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from sunslate.auth.models import AuthSession
 from sunslate.auth.tokens import hash_token
@@ -38,13 +39,17 @@ def find_request_session(incoming_request: Request) -> AuthSession | None:
     return find_session(authorization.token)
 
 
-def find_session(token: str) -> AuthSession | None:
-    return db.session.scalar(
-        select(AuthSession).where(
-            AuthSession.token_hash == hash_token(token),
-            AuthSession.expires_at > get_current_time(),
-        )
+@cache
+def select_session() -> Select[AuthSession]:
+    """Build the statement only once, since every request runs it."""
+    return select(AuthSession).where(
+        AuthSession.token_hash == bindparam("token_hash"), AuthSession.expires_at > bindparam("now")
     )
+
+
+def find_session(token: str) -> AuthSession | None:
+    parameters = {"token_hash": hash_token(token), "now": get_current_time()}
+    return db.session.scalar(select_session(), parameters)
 
 
 def require_session() -> None:

@@ -3,11 +3,12 @@
 A record outside the membership's schools is 404. One inside them that it may not use is 403.
 """
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, literal, or_, select
 from sqlalchemy.orm import joinedload
 
 from sunslate.auth.access import get_current_session
@@ -21,20 +22,23 @@ Model = TypeVar("Model")
 MEMBERSHIP_HEADER = "X-Membership-Id"
 
 
+@cache
+def select_session_memberships() -> Select[Membership]:
+    """Build the statement only once, since every request runs it."""
+    belongs_to_session = or_(
+        Membership.user_id == bindparam("user_id"), Membership.id == bindparam("membership_id")
+    )
+    return (
+        select(Membership)
+        .where(belongs_to_session, Membership.status == MembershipStatus.ACTIVE)
+        .options(joinedload(Membership.organisation), joinedload(Membership.school))
+        .order_by(Membership.created_at, Membership.id)
+    )
+
+
 def list_session_memberships(session: AuthSession) -> list[Membership]:
-    belongs_to_session = (
-        Membership.user_id == session.user_id
-        if session.user_id
-        else Membership.id == session.membership_id
-    )
-    return list(
-        db.session.scalars(
-            select(Membership)
-            .where(belongs_to_session, Membership.status == MembershipStatus.ACTIVE)
-            .options(joinedload(Membership.organisation), joinedload(Membership.school))
-            .order_by(Membership.created_at, Membership.id)
-        )
-    )
+    parameters = {"user_id": session.user_id, "membership_id": session.membership_id}
+    return list(db.session.scalars(select_session_memberships(), parameters))
 
 
 def get_session_membership(session: AuthSession, membership_id: str | None) -> Membership:

@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import Update, bindparam, update
 
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
@@ -38,23 +39,36 @@ def submit_attempt(submission: Submission, save: AttemptSave) -> None:
         end_attempts([submission])
 
 
-def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
-    """Write `saves` without reading anything first: an exam sends hundreds of them a second."""
-    statement = (
+@cache
+def build_answer_update() -> Update:
+    return (
         update(Answer)
         .where(
-            Answer.submission_id == submission.id,
+            Answer.submission_id == bindparam("saved_submission_id"),
             Answer.question_id == bindparam("saved_question_id"),
             Answer.revision < bindparam("saved_revision"),
         )
         .values(
             value=bindparam("saved_value"),
             revision=bindparam("saved_revision"),
-            received_at=get_current_time(),
+            received_at=bindparam("now"),
         )
     )
-    parameters = [{f"saved_{name}": value for name, value in save} for save in saves]
-    db.session.connection().execute(statement, parameters)
+
+
+def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
+    """Write `saves` with a cached statement and no read: an exam sends hundreds a second."""
+    parameters = [
+        {
+            "saved_submission_id": submission.id,
+            "saved_question_id": save.question_id,
+            "saved_revision": save.revision,
+            "saved_value": save.value,
+            "now": get_current_time(),
+        }
+        for save in saves
+    ]
+    db.session.connection().execute(build_answer_update(), parameters)
 
 
 def amend_ended_attempt(submission: Submission, saves: Sequence[AnswerSave]) -> None:

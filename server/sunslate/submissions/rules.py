@@ -1,9 +1,10 @@
 """When a student may start an attempt, and when it ends."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, Executable, bindparam, func, or_, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.assessment_models import AssessmentOverride
@@ -23,7 +24,9 @@ from sunslate.submissions.models import Submission, SubmissionStatus
 from sunslate.submissions.schemas import AttemptChange, AttemptRules, Availability
 
 
-def load_attempt_rules(student_id: UUID, assignment_id: UUID, assessment_id: UUID) -> AttemptRules:
+@cache
+def select_attempt_rules() -> Executable:
+    """Build the statement only once, since a whole school runs it at the start of an exam."""
     extra_attempts = func.coalesce(AssessmentOverride.extra_attempts, 0)
     is_withdrawn = or_(Activity.removed_at.is_not(None), Class.archived_at.is_not(None))
     statement = select(
@@ -33,11 +36,19 @@ def load_attempt_rules(student_id: UUID, assignment_id: UUID, assessment_id: UUI
         (Assessment.attempts_allowed + extra_attempts).label("attempts_allowed"),
         is_withdrawn.label("is_withdrawn"),
     )
-    row = db.session.execute(
+    return (
         join_assigned_assessments(statement)
         .join(Assignment.school_class)
-        .outerjoin(AssessmentOverride, is_override_of(student_id))
-        .where(Assignment.id == assignment_id, Assessment.id == assessment_id)
+        .outerjoin(AssessmentOverride, is_override_of(bindparam("student_id")))
+        .where(Assignment.id == bindparam("assignment_id"))
+        .where(Assessment.id == bindparam("assessment_id"))
+    )
+
+
+def load_attempt_rules(student_id: UUID, assignment_id: UUID, assessment_id: UUID) -> AttemptRules:
+    row = db.session.execute(
+        select_attempt_rules(),
+        {"student_id": student_id, "assignment_id": assignment_id, "assessment_id": assessment_id},
     ).one()
     return AttemptRules.model_validate(row)
 
