@@ -5,8 +5,8 @@ import { goOffline, goOnline } from './support/network';
 import {
   drawStroke,
   endSession,
-  getBoard,
   getStrokes,
+  getWhiteboard,
   joinSession,
   startSession,
 } from './support/whiteboard';
@@ -90,7 +90,7 @@ test('a pinch zooms the page and draws nothing', async ({
 }) => {
   const page = await openDevice(school.teacher);
   await startSession(page);
-  const fitted = (await getBoard(page).boundingBox())!;
+  const fitted = (await getWhiteboard(page).boundingBox())!;
   const devTools = await page.context().newCDPSession(page);
   const touchAt = (
     type: 'touchStart' | 'touchMove' | 'touchEnd',
@@ -115,7 +115,7 @@ test('a pinch zooms the page and draws nothing', async ({
   await expect(
     page.getByRole('button', { name: 'Show the whole page' }),
   ).toBeVisible();
-  expect((await getBoard(page).boundingBox())!.width).toBeGreaterThan(
+  expect((await getWhiteboard(page).boundingBox())!.width).toBeGreaterThan(
     1.5 * fitted.width,
   );
   await expect(getStrokes(page)).toHaveCount(0);

@@ -1,5 +1,5 @@
 import type { JoinRequest } from '../src/services/api/schema';
-import type { Operation } from '../src/services/whiteboard/board';
+import type { Operation } from '../src/services/whiteboard/operations';
 import { socketServer } from './socketServer';
 
 const OPERATION_EVENTS = [

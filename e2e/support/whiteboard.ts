@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getBoard(page: Page) {
+export function getWhiteboard(page: Page) {
   return page.getByRole('img', { name: 'Whiteboard' });
 }
 
 export function getStrokes(page: Page) {
-  return getBoard(page).getByTestId('stroke');
+  return getWhiteboard(page).getByTestId('stroke');
 }
 
 export async function startSession(teacherPage: Page) {
@@ -20,7 +20,7 @@ export async function startSession(teacherPage: Page) {
 
 export async function joinSession(studentPage: Page) {
   await studentPage.getByRole('button', { name: 'Join class' }).click();
-  await expect(getBoard(studentPage)).toBeVisible();
+  await expect(getWhiteboard(studentPage)).toBeVisible();
   await expect(studentPage.getByText('Connecting…')).toBeHidden();
 }
 
@@ -36,7 +36,7 @@ export async function endSession(teacherPage: Page, title: string) {
 
 /** Draws a horizontal line at `heightFraction` of the page, and leaves the pointer down. */
 export async function beginStroke(page: Page, heightFraction = 0.5) {
-  const { x, y, width, height } = (await getBoard(page).boundingBox())!;
+  const { x, y, width, height } = (await getWhiteboard(page).boundingBox())!;
   await page.mouse.move(x + 0.2 * width, y + heightFraction * height);
   await page.mouse.down();
   await page.mouse.move(x + 0.8 * width, y + heightFraction * height, {

@@ -9,7 +9,7 @@ import type {
   LogPosition,
   SocketRefusal,
 } from './api/schema';
-import type { Operation } from './whiteboard/board';
+import type { Operation } from './whiteboard/operations';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 

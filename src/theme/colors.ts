@@ -8,7 +8,7 @@ export interface ToneColors {
 
 /** The same in both themes. */
 export const brandColors = {
-  ink: '#1A1A2E',
+  navy: '#1A1A2E',
   gold: '#FFD700',
   white: '#FFFFFF',
   live: '#D92D35',

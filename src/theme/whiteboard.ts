@@ -8,7 +8,7 @@ export const pageColors = {
 };
 
 export const penColors = [
-  { name: 'black', value: brandColors.ink },
+  { name: 'black', value: brandColors.navy },
   { name: 'blue', value: '#4338CA' },
   { name: 'red', value: brandColors.live },
   { name: 'green', value: '#15703F' },
@@ -26,12 +26,10 @@ export const HIGHLIGHTER_OPACITY = 0.45;
 /** Poppins has both Latin and Devanagari, so a text wraps alike in every reader's language. */
 export const pageFont = { family: 'Poppins-Medium', lineHeightScale: 1.4 };
 
-export const boardSizes = {
+export const whiteboardSizes = {
   swatch: 26,
   thumbnailWidth: 128,
   pollWidth: 280,
-  /** Below this window height, the controls move to the sides of the page. */
-  sidewaysMaxHeight: 500,
   /** From this window width, the header's buttons have labels. */
   labelledMinWidth: 1080,
 };

@@ -16,7 +16,7 @@ export const WEB_URL_INPUT_PROPS = {
   maxLength: 2000,
 } as const;
 
-/** Parses an http or https URL as people type it, with or without its scheme. */
+/** Parses an http or https URL as users type it, with or without its scheme. */
 export const webUrlSchema = z
   .string()
   .trim()

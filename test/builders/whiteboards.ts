@@ -1,12 +1,12 @@
 import type {
   PollDetail,
-  SavedBoard,
+  SavedWhiteboard,
   Stroke,
   StrokeAddition,
   WhiteboardPageDetail,
   WhiteboardSummary,
 } from '../../src/services/api/schema';
-import { EMPTY_PAGE } from '../../src/services/whiteboard/board';
+import { EMPTY_PAGE } from '../../src/services/whiteboard/operations';
 import { buildClass } from './classes';
 
 /** A horizontal line across the middle of the page. */
@@ -79,9 +79,9 @@ export function buildWhiteboard(
   };
 }
 
-export function buildSavedBoard(
-  overrides: Partial<SavedBoard> = {},
-): SavedBoard {
+export function buildSavedWhiteboard(
+  overrides: Partial<SavedWhiteboard> = {},
+): SavedWhiteboard {
   return {
     session: buildWhiteboard(),
     polls: [],

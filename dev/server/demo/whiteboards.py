@@ -22,7 +22,7 @@ from sunslate.whiteboard.models import (
     WhiteboardStatus,
 )
 
-BOARD = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))
+WHITEBOARD = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))
 COLORS = {
     "black": "#1A1A2E",
     "blue": "#4338CA",
@@ -45,13 +45,13 @@ def create_whiteboard_session(random: Random, demo_class: DemoClass) -> None:
     session = WhiteboardSession(
         school_class=school_class,
         teacher=demo_class.teacher,
-        title=BOARD["title"],
+        title=WHITEBOARD["title"],
         status=WhiteboardStatus.ENDED,
         started_at=datetime.combine(yesterday, period.start_time, ZoneInfo(timezone)),
         ended_at=datetime.combine(yesterday, period.end_time, ZoneInfo(timezone)),
     )
     db.session.add(session)
-    for index, page in enumerate(BOARD["pages"]):
+    for index, page in enumerate(WHITEBOARD["pages"]):
         strokes = build_strokes(page["items"])
         session.pages.append(WhiteboardPage(index=index, strokes=strokes, has_content=True))
         if "poll" in page:

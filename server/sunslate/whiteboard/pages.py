@@ -1,4 +1,4 @@
-"""Merges operations into pages. src/services/whiteboard/board.ts applies the same rules."""
+"""Merges operations into pages. src/services/whiteboard/operations.ts applies the same rules."""
 
 from functools import partial
 from operator import itemgetter

@@ -94,8 +94,8 @@ def describe_session(reader: Membership, session: WhiteboardSession) -> schemas.
     )
 
 
-def describe_board(reader: Membership, session: WhiteboardSession) -> schemas.SavedBoard:
-    return schemas.SavedBoard(
+def describe_whiteboard(reader: Membership, session: WhiteboardSession) -> schemas.SavedWhiteboard:
+    return schemas.SavedWhiteboard(
         **dict(describe_session(reader, session)),
         sequence=session.saved_sequence,
         is_scroll_locked=session.is_scroll_locked,
@@ -103,6 +103,6 @@ def describe_board(reader: Membership, session: WhiteboardSession) -> schemas.Sa
     )
 
 
-def describe_writable_board(session: WhiteboardSession) -> schemas.WritableBoard:
-    board = describe_board(session.teacher, session)
-    return schemas.WritableBoard(writer_id=session.writer_id, board=board)
+def describe_writable_whiteboard(session: WhiteboardSession) -> schemas.WritableWhiteboard:
+    whiteboard = describe_whiteboard(session.teacher, session)
+    return schemas.WritableWhiteboard(writer_id=session.writer_id, whiteboard=whiteboard)

@@ -22,7 +22,7 @@ class Participant:
 
     def require_writer_id(self) -> UUID:
         if self.writer_id is None:
-            raise ForbiddenError("Only the session's writer can change the board")
+            raise ForbiddenError("Only the session's writer can change the whiteboard")
         return self.writer_id
 
 

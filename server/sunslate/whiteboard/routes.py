@@ -20,11 +20,11 @@ def read_class_whiteboard(class_id: UUID) -> schemas.ClassWhiteboard:
 
 
 @blueprint.post("/classes/<uuid:class_id>/whiteboard-sessions")
-@blueprint.output(schemas.WritableBoard, status_code=201)
-def start_session(class_id: UUID) -> schemas.WritableBoard:
+@blueprint.output(schemas.WritableWhiteboard, status_code=201)
+def start_session(class_id: UUID) -> schemas.WritableWhiteboard:
     teacher = get_current_membership()
     session = service.start_session(teacher, get_taught_class(teacher, class_id))
-    return queries.describe_writable_board(session)
+    return queries.describe_writable_whiteboard(session)
 
 
 @blueprint.get("/live-whiteboard-sessions")
@@ -52,11 +52,11 @@ def read_session(session_id: UUID) -> schemas.WhiteboardDetail:
     return queries.describe_session(reader, access.get_readable_session(reader, session_id))
 
 
-@blueprint.get("/whiteboard-sessions/<uuid:session_id>/board")
-@blueprint.output(schemas.SavedBoard)
-def read_board(session_id: UUID) -> schemas.SavedBoard:
+@blueprint.get("/whiteboard-sessions/<uuid:session_id>/content")
+@blueprint.output(schemas.SavedWhiteboard)
+def read_whiteboard(session_id: UUID) -> schemas.SavedWhiteboard:
     reader = get_current_membership()
-    return queries.describe_board(reader, access.get_readable_session(reader, session_id))
+    return queries.describe_whiteboard(reader, access.get_readable_session(reader, session_id))
 
 
 @blueprint.get("/whiteboard-sessions/<uuid:session_id>/pages/<int:page_index>")
@@ -74,14 +74,14 @@ def read_presence(session_id: UUID) -> schemas.PresenceList:
 
 @blueprint.post("/whiteboard-sessions/<uuid:session_id>/resume")
 @blueprint.input(schemas.WhiteboardResumption, arg_name="resumption")
-@blueprint.output(schemas.WritableBoard)
+@blueprint.output(schemas.WritableWhiteboard)
 def resume_session(
     session_id: UUID, resumption: schemas.WhiteboardResumption
-) -> schemas.WritableBoard:
+) -> schemas.WritableWhiteboard:
     """Continue a session that timed out, or move a live one to this device."""
     session = access.lock_own_session(get_current_membership(), session_id)
     service.resume_session(session, resumption.writer_id)
-    return queries.describe_writable_board(session)
+    return queries.describe_writable_whiteboard(session)
 
 
 @blueprint.post("/whiteboard-sessions/<uuid:session_id>/end")

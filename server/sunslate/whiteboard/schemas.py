@@ -87,7 +87,7 @@ class WhiteboardDetail(ResponseModel):
     own_votes: dict[str, int]
 
 
-class SavedBoard(WhiteboardDetail):
+class SavedWhiteboard(WhiteboardDetail):
     """The state of a session after its operations up to `sequence`."""
 
     sequence: int
@@ -95,9 +95,9 @@ class SavedBoard(WhiteboardDetail):
     pages: list[WhiteboardPageDetail]
 
 
-class WritableBoard(ResponseModel):
+class WritableWhiteboard(ResponseModel):
     writer_id: UUID
-    board: SavedBoard
+    whiteboard: SavedWhiteboard
 
 
 class ClassWhiteboard(ResponseModel):

@@ -81,7 +81,7 @@ EXPECTED_COUNTS = {
         "/submissions/{submission_id}/result": 9,
         "/whiteboard-sessions": 4,
         "/whiteboard-sessions/{session_id}": 7,
-        "/whiteboard-sessions/{session_id}/board": 7,
+        "/whiteboard-sessions/{session_id}/content": 7,
         "/whiteboard-sessions/{session_id}/pages/{page_index}": 4,
     },
 }

@@ -21,8 +21,8 @@ class Device:
         self.socket = self.connect_socket(self.token, **options)
         self.join()
 
-    def load_board(self):
-        return self.client.get(f"{self.path}/board").json
+    def load_whiteboard(self):
+        return self.client.get(f"{self.path}/content").json
 
 
 class WriterDevice(Device):
@@ -60,10 +60,10 @@ class StudentDevice(Device):
     """Tracks the first page: the saved strokes, then the replayed ones, then the live ones."""
 
     def join(self):
-        board = self.load_board()
-        request = {"sessionId": self.session_id, "sequence": board["sequence"]}
+        whiteboard = self.load_whiteboard()
+        request = {"sessionId": self.session_id, "sequence": whiteboard["sequence"]}
         operations = self.socket.request("session:join", request)["operations"]
-        self.strokes = board["pages"][0]["strokes"] + list_added_strokes(operations)
+        self.strokes = whiteboard["pages"][0]["strokes"] + list_added_strokes(operations)
 
     def receive_stroke(self):
         self.strokes += self.socket.wait_for_event("stroke:add")["strokes"]

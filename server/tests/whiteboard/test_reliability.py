@@ -14,7 +14,7 @@ def draw_saved_and_unsaved_strokes(writer):
 
 def load_saved_strokes(writer):
     enqueue_live_session_tasks()
-    return writer.load_board()["pages"][0]["strokes"]
+    return writer.load_whiteboard()["pages"][0]["strokes"]
 
 
 def test_late_joiner_gets_saved_unsaved_and_live_strokes(writer, absent_device):

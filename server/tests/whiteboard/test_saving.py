@@ -4,11 +4,11 @@ from tests.support.factories import create_media_file
 from tests.support.whiteboard import IMAGE_FRAME, build_addition, build_image_change
 
 
-def save_board(writer, *operations):
+def save_whiteboard(writer, *operations):
     for sequence, operation in enumerate(operations, start=1):
         assert writer.send_operation({**operation, "sequence": sequence}) == {}
     enqueue_live_session_tasks()
-    return writer.load_board()
+    return writer.load_whiteboard()
 
 
 def build_removal(stroke_id):
@@ -20,45 +20,47 @@ def list_stroke_ids(page):
 
 
 def test_save_announces_its_sequence_number(writer):
-    save_board(writer, build_addition(1), build_addition(2))
+    save_whiteboard(writer, build_addition(1), build_addition(2))
 
     assert writer.socket.wait_for_event("page:save")["sequence"] == 2
 
 
 def test_removed_stroke_is_not_saved(writer):
-    board = save_board(writer, build_addition(1), build_addition(2), build_removal("stroke-1"))
+    whiteboard = save_whiteboard(
+        writer, build_addition(1), build_addition(2), build_removal("stroke-1")
+    )
 
-    assert list_stroke_ids(board["pages"][0]) == ["stroke-2"]
+    assert list_stroke_ids(whiteboard["pages"][0]) == ["stroke-2"]
 
 
 def test_restored_stroke_returns_to_its_index(writer):
     first, second = build_addition(1), build_addition(2)
 
-    board = save_board(writer, first, second, build_removal("stroke-1"), first)
+    whiteboard = save_whiteboard(writer, first, second, build_removal("stroke-1"), first)
 
-    assert list_stroke_ids(board["pages"][0]) == ["stroke-1", "stroke-2"]
+    assert list_stroke_ids(whiteboard["pages"][0]) == ["stroke-1", "stroke-2"]
 
 
 def test_added_page_becomes_current_and_has_its_own_strokes(writer):
-    board = save_board(writer, {"type": "page:add", "pageIndex": 1}, build_addition(2, 1))
+    whiteboard = save_whiteboard(writer, {"type": "page:add", "pageIndex": 1}, build_addition(2, 1))
 
-    assert board["session"]["currentPage"] == 1
-    assert [list_stroke_ids(page) for page in board["pages"]] == [[], ["stroke-2"]]
+    assert whiteboard["session"]["currentPage"] == 1
+    assert [list_stroke_ids(page) for page in whiteboard["pages"]] == [[], ["stroke-2"]]
 
 
 def test_scroll_lock_is_saved(writer):
-    assert not save_board(writer, {"type": "lock:scroll", "isLocked": False})["isScrollLocked"]
+    assert not save_whiteboard(writer, {"type": "lock:scroll", "isLocked": False})["isScrollLocked"]
 
 
 def test_image_is_saved_with_its_frame(writer, teacher):
     image = create_media_file(teacher, kind=MediaKind.IMAGE)
 
-    [page] = save_board(writer, build_image_change(image))["pages"]
+    [page] = save_whiteboard(writer, build_image_change(image))["pages"]
 
     assert (page["imageUrl"], page["imageFrame"]) == (image.url, IMAGE_FRAME)
 
 
 def test_text_with_a_nul_character_does_not_block_the_save(writer):
-    board = save_board(writer, build_addition(1, tool="text", text="a\0b", pressures=[]))
+    whiteboard = save_whiteboard(writer, build_addition(1, tool="text", text="a\0b", pressures=[]))
 
-    assert board["sequence"] == 1
+    assert whiteboard["sequence"] == 1

@@ -55,7 +55,7 @@ def test_start_reaches_a_student_who_has_not_joined(
 ):
     socket = connect_socket(create_session_token(student.user))
 
-    session = start_session(teacher_client, school_class).json["board"]["session"]
+    session = start_session(teacher_client, school_class).json["whiteboard"]["session"]
 
     assert socket.wait_for_event("session:status") == {"sessionId": session["id"]}
 
@@ -65,7 +65,7 @@ def test_session_takes_the_title_of_the_current_plan(teacher, teacher_client, sc
 
     response = start_session(teacher_client, school_class)
 
-    assert response.json["board"]["session"]["title"] == "Fractions"
+    assert response.json["whiteboard"]["session"]["title"] == "Fractions"
 
 
 def test_co_teacher_cannot_start_a_second_session(school, school_class, session):
@@ -83,7 +83,7 @@ def test_end_saves_the_last_strokes_and_tells_the_students(writer, student_devic
     end_session(writer)
 
     assert student_device.socket.wait_for_event("session:end") == {"sessionId": writer.session_id}
-    assert student_device.load_board()["pages"][0]["strokes"] == writer.strokes
+    assert student_device.load_whiteboard()["pages"][0]["strokes"] == writer.strokes
 
 
 def test_end_is_refused_while_operations_are_unsent(writer):
@@ -111,7 +111,7 @@ def test_session_survives_a_disconnection_under_two_minutes(writer, clock):
 
     enqueue_live_session_tasks()
 
-    assert writer.load_board()["session"]["status"] == "live"
+    assert writer.load_whiteboard()["session"]["status"] == "live"
 
 
 def test_heartbeat_postpones_the_timeout(writer, session):
@@ -121,15 +121,15 @@ def test_heartbeat_postpones_the_timeout(writer, session):
     writer.socket.request("session:heartbeat", {})
     enqueue_live_session_tasks()
 
-    assert writer.load_board()["session"]["status"] == "live"
+    assert writer.load_whiteboard()["session"]["status"] == "live"
 
 
 def test_timeout_saves_the_pages_and_ends_the_session(timed_out_writer, student_device):
     student_device.socket.wait_for_event("session:end")
-    board = student_device.load_board()
+    whiteboard = student_device.load_whiteboard()
 
-    assert board["session"]["status"] == "ended"
-    assert board["pages"][0]["strokes"] == timed_out_writer.strokes
+    assert whiteboard["session"]["status"] == "ended"
+    assert whiteboard["pages"][0]["strokes"] == timed_out_writer.strokes
 
 
 def test_timed_out_session_is_offered_to_its_teacher(timed_out_writer, school_class):
@@ -154,7 +154,7 @@ def test_second_device_gets_the_unsaved_strokes(writer):
 
     response = writer.client.post(f"{writer.path}/resume", json={})
 
-    assert response.json["board"]["pages"][0]["strokes"] == writer.strokes
+    assert response.json["whiteboard"]["pages"][0]["strokes"] == writer.strokes
 
 
 def test_replaced_writer_cannot_draw(writer):

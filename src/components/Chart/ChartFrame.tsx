@@ -3,13 +3,13 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
 import { ChartAxes } from './ChartAxes';
 import {
   CHART_HEIGHT,
   type ChartProps,
   type ChartScales,
   type ChartSeries,
-  clampNumber,
   createScales,
   type Domain,
   listValues,
@@ -59,7 +59,7 @@ export function ChartFrame({
 
   function getTouchedIndex({ nativeEvent }: GestureResponderEvent): number {
     const index = Math.round(scales.x.invert(nativeEvent.locationX));
-    return clampNumber(index, 0, categories.length - 1);
+    return clampValue(index, 0, categories.length - 1);
   }
 
   function toggleSelection(event: GestureResponderEvent): void {

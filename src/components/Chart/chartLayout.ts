@@ -72,10 +72,6 @@ export function createScales(
   };
 }
 
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(value, max));
-}
-
 /** Returns evenly spaced indexes, ending at the last, that are at least `minDistance` apart. */
 export function selectLabelIndexes(
   categoryCount: number,

@@ -11,6 +11,10 @@ interface FormSheetProps extends SheetControlProps {
   subtitle?: string;
   mutation: Pick<UseMutationResult, 'error' | 'isPending'>;
   onSubmit: () => void;
+  /** The default is "Save". */
+  submitLabel?: string;
+  isSubmitDisabled?: boolean;
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -18,6 +22,8 @@ interface FormSheetProps extends SheetControlProps {
 export function FormSheet({
   mutation,
   onSubmit,
+  submitLabel,
+  isSubmitDisabled,
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +32,8 @@ export function FormSheet({
       <ErrorBanner error={mutation.error} />
       <Button
         variant="accent"
-        label={t('common.save')}
+        label={submitLabel ?? t('common.save')}
+        isDisabled={isSubmitDisabled}
         isBusy={mutation.isPending}
         onPress={onSubmit}
       />

@@ -10,7 +10,7 @@ interface LogoProps {
 export function Logo({ size }: LogoProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
-      <Rect width={96} height={96} rx={24} fill={brandColors.ink} />
+      <Rect width={96} height={96} rx={24} fill={brandColors.navy} />
       <Path d="M30 58a18 18 0 0 1 36 0z" fill={brandColors.gold} />
       <G strokeWidth={5} strokeLinecap="round">
         <Path

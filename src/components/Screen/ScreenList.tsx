@@ -1,7 +1,7 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
+import { fetchNextPage, type Pagination } from '../../hooks/queries/pagination';
 import { spacing, useTheme } from '../../theme';
 import { ListCardCell } from '../ListCard/ListCardCell';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
@@ -18,10 +18,7 @@ export interface ScreenListProps<Item> extends ScrollOptions {
   /** Pass false for rows that draw their own cards. */
   isCard?: boolean;
   /** An infinite query, whose next page is fetched near the end of the list. */
-  pagination?: Pick<
-    UseInfiniteQueryResult,
-    'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'
-  >;
+  pagination?: Pagination;
 }
 
 /** A virtualised list that looks like one card and fills the screen. */
@@ -37,12 +34,6 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const scrollProps = useScrollProps(scrollOptions);
-
-  function fetchNextPage(): void {
-    if (pagination?.hasNextPage) {
-      void pagination.fetchNextPage({ cancelRefetch: false });
-    }
-  }
 
   return (
     <FlatList
@@ -73,7 +64,7 @@ export function ScreenList<Item>({
           />
         ) : null
       }
-      onEndReached={fetchNextPage}
+      onEndReached={() => fetchNextPage(pagination)}
     />
   );
 }

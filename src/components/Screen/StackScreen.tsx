@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { TitleBlock } from '../TitleBlock';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
+import { renderInScrollView } from './ScreenScrollView';
 
 interface StackScreenProps {
   title: string;
@@ -68,5 +69,14 @@ export function StackScreen({
       </ScreenFrame>
       {hasFooter && <ScreenFooter>{mainAction}</ScreenFooter>}
     </>
+  );
+}
+
+/** Returns the `renderFallback` of a `QueryBoundary` whose content is a whole screen. */
+export function createScreenFallback(
+  title: string,
+): (content: ReactNode) => ReactElement {
+  return content => (
+    <StackScreen title={title}>{renderInScrollView(content)}</StackScreen>
   );
 }

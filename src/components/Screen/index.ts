@@ -4,5 +4,5 @@ export {
   renderInScrollView,
   ScreenScrollView,
 } from './ScreenScrollView';
-export { StackScreen } from './StackScreen';
+export { createScreenFallback, StackScreen } from './StackScreen';
 export { TabScreen } from './TabScreen';

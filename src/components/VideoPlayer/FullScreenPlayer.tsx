@@ -85,7 +85,7 @@ export function FullScreenPlayer({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: brandColors.ink },
+  screen: { flex: 1, backgroundColor: brandColors.navy },
   controls: {
     position: 'absolute',
     margin: spacing.md,

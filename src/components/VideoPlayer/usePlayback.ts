@@ -2,6 +2,8 @@ import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import type { ReactVideoProps, VideoRef } from 'react-native-video';
 
+import { clampValue } from '../../utils/clampValue';
+
 const RATES = [1, 1.25, 1.5, 2, 0.75];
 
 export interface PlaybackListeners {
@@ -85,7 +87,7 @@ export function usePlayback(
     togglePlaying: status === 'playing' ? pausePlayback : startPlayback,
     seekTo: targetSec => {
       if (durationSec > 0) {
-        seekTo(Math.min(Math.max(targetSec, 0), durationSec));
+        seekTo(clampValue(targetSec, 0, durationSec));
       }
     },
     cycleRate: () => setRate(RATES[RATES.indexOf(rate) + 1] ?? 1),

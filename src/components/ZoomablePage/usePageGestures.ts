@@ -10,11 +10,11 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
-  clampValue,
   PAGE_HEIGHT,
   PAGE_WIDTH,
   type Point,
 } from '../../services/whiteboard/geometry';
+import { clampValue } from '../../utils/clampValue';
 import {
   convertToPagePoint,
   panViewport,

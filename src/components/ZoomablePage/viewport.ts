@@ -1,10 +1,10 @@
 import {
-  clampValue,
   PAGE_ASPECT_RATIO,
   PAGE_HEIGHT,
   PAGE_WIDTH,
   type Point,
 } from '../../services/whiteboard/geometry';
+import { clampValue } from '../../utils/clampValue';
 
 const MAX_ZOOM = 5;
 

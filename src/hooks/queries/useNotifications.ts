@@ -48,7 +48,7 @@ export function useUnreadCount(): number {
 
 export function useLiveNotifications(): void {
   const queryClient = useQueryClient();
-  // A notification announces a lesson, a result or a share, which open screens must show too.
+  // A notification announces an assignment, a result or a share, which open screens must show too.
   useSocketEvent(
     'notification:new',
     () => void queryClient.invalidateQueries(),

@@ -5,26 +5,26 @@ import type {
   PollDetail,
   PollKind,
 } from '../../services/api/schema';
-import type { BoardConnection } from '../../services/whiteboard/BoardConnection';
-import type { BoardWriter } from '../../services/whiteboard/BoardWriter';
+import type { WhiteboardConnection } from '../../services/whiteboard/WhiteboardConnection';
+import type { WhiteboardWriter } from '../../services/whiteboard/WhiteboardWriter';
 import { useApi } from '../useSession';
 
 export function useOpenPoll(
-  writer: BoardWriter,
+  writer: WhiteboardWriter,
 ): UseMutationResult<PollDetail, Error, PollKind> {
   const api = useApi();
   return useMutation({
     mutationFn: kind =>
       api.post('/whiteboard-sessions/{session_id}/polls', {
         path: { session_id: writer.session.id },
-        body: { kind, pageIndex: writer.getBoard().currentPage },
+        body: { kind, pageIndex: writer.getWhiteboard().currentPage },
       }),
     onSuccess: poll => writer.receivePoll(poll),
   });
 }
 
 export function useChangePoll(
-  connection: BoardConnection,
+  connection: WhiteboardConnection,
   pollId: string,
 ): UseMutationResult<PollDetail, Error, PollChange> {
   const api = useApi();
@@ -36,7 +36,7 @@ export function useChangePoll(
 }
 
 export function useVote(
-  connection: BoardConnection,
+  connection: WhiteboardConnection,
   pollId: string,
 ): UseMutationResult<PollDetail, Error, number> {
   const api = useApi();

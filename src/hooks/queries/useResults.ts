@@ -7,7 +7,6 @@ import {
 
 import type { Result, ResultSummary } from '../../services/api/schema';
 import { useApi } from '../useSession';
-import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
 
 const resultKeys = {
@@ -18,19 +17,13 @@ const resultKeys = {
 
 export function useResults(): UseInfiniteQueryResult<ResultSummary[]> {
   const api = useApi();
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey: resultKeys.list(),
     queryFn: ({ pageParam }) =>
       api.get('/results', { query: { offset: pageParam } }),
     ...offsetPagination,
     select: flattenPages<ResultSummary>,
   });
-  useSocketEvent('notification:new', ({ kind }) => {
-    if (kind === 'resultReleased' || kind === 'resultChanged') {
-      void query.refetch();
-    }
-  });
-  return query;
 }
 
 export function useResult(submissionId: string): UseQueryResult<Result> {

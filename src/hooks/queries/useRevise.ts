@@ -20,7 +20,7 @@ interface ReviseFilters {
   search: string;
 }
 
-export const reviseKeys = {
+const reviseKeys = {
   all: ['revise'] as const,
   classes: () => [...reviseKeys.all, 'classes'] as const,
   items: (filters: ReviseFilters) =>

@@ -10,12 +10,12 @@ import type {
   SnapshotDetail,
   WhiteboardPageDetail,
 } from '../../services/api/schema';
-import { BoardWriter } from '../../services/whiteboard/BoardWriter';
+import { WhiteboardWriter } from '../../services/whiteboard/WhiteboardWriter';
 import { useApi } from '../useSession';
 import { cachePlan } from './usePlans';
 
 export function useSaveToPlan(
-  writer: BoardWriter,
+  writer: WhiteboardWriter,
 ): UseMutationResult<PlanDetail, Error, Omit<PlanPagesAddition, 'sequence'>> {
   const api = useApi();
   const queryClient = useQueryClient();

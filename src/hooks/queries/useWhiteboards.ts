@@ -29,7 +29,7 @@ const ENDED_PAGE_STALE_TIME_MS = 60 * 60_000;
 /** A stored answer to "what is live now?" would be wrong more often than right. */
 const uncachedOptions = { persister: undefined, staleTime: 0, gcTime: 0 };
 
-export const whiteboardKeys = {
+const whiteboardKeys = {
   all: ['whiteboards'] as const,
   preview: (sessionId: string) =>
     [...whiteboardKeys.all, 'preview', sessionId] as const,

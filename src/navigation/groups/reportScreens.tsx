@@ -1,8 +1,8 @@
+import type { Period } from '../../components/Report/periods';
 import type { DashboardFilters } from '../../screens/dashboard/filters';
 import { SchoolReportScreen } from '../../screens/dashboard/SchoolReportScreen';
 import { ClassReportScreen } from '../../screens/insights/ClassReportScreen';
 import { StudentReportScreen } from '../../screens/insights/StudentReportScreen';
-import type { Period } from '../../screens/reports/periods';
 import { Stack } from './Stack';
 
 export type ReportParamList = {

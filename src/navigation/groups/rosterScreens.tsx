@@ -9,7 +9,7 @@ import { Stack } from './Stack';
 export type RosterParamList = {
   RosterDetail: RosterSelection;
   RosterImport: undefined;
-  /** With `role` it adds a person, whose role starts as that. */
+  /** With `role` it adds a member, whose role starts as that. */
   MemberEditor: { membershipId: string } | { role: Role };
   /** Without parameters it creates a class. */
   ClassEditor: { classId: string } | undefined;

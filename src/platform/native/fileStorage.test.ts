@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { nativeFileStorage } from './fileStorage';
@@ -30,11 +31,11 @@ function startDownload(signal = new AbortController().signal) {
   return { task, download };
 }
 
-it('excludes a download from iCloud backups', async () => {
+it('excludes a download from backups only on iOS', async () => {
   await startDownload().download;
 
-  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith(
-    '/my documents/opened/1.mp4',
+  expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
+    Platform.select({ ios: [['/my documents/opened/1.mp4']], android: [] }),
   );
 });
 

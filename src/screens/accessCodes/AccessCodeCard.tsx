@@ -10,7 +10,7 @@ import { radii, spacing } from '../../theme/metrics';
 
 export const QR_CODE_SIZE = 184;
 
-/** The card on screen, which a student's tablet can scan without a printout. */
+/** The access code on screen, which a student's tablet can scan without a printout. */
 export function AccessCodeCard({
   accessCode,
 }: {

@@ -20,7 +20,7 @@ const skeleton = (
   </Skeleton>
 );
 
-/** Shows, prints and reissues one student's card. Render it only while it is open. */
+/** Shows, prints and reissues one student's access code. Render it only while it is open. */
 export function AccessCodeSheet({
   studentId,
   onClose,

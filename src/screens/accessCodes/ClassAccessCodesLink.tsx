@@ -9,7 +9,7 @@ import { Tile } from '../../components/Tile';
 import { useAccessCodeHolders } from '../../hooks/queries/useAccessCodes';
 import type { AccountParamList } from '../../navigation/groups/accountScreens';
 
-/** The teacher's way to a class's cards. Renders nothing unless a student has one. */
+/** The teacher's way to a class's access codes. Renders nothing unless a student has one. */
 export function ClassAccessCodesLink({
   classId,
   className,

@@ -14,7 +14,7 @@ interface PrintAccessCodesButtonProps {
   variant?: ButtonVariant;
 }
 
-/** Renders nothing unless a student of the class has a card. */
+/** Renders nothing unless a student of the class has an access code. */
 export function PrintAccessCodesButton({
   classId,
   variant = 'secondary',

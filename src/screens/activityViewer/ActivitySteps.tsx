@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { SegmentBar } from '../../components/SegmentBar';
 import type { StudentAssignment } from '../../services/api/schema';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { isActivityComplete } from '../../utils/activityProgress';
 
 interface ActivityStepsProps {
@@ -34,14 +35,10 @@ export function ActivitySteps({
 
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.segments}>
-        {activities.map(({ id }) => (
-          <View
-            key={id}
-            style={[styles.segment, { backgroundColor: getSegmentColor(id) }]}
-          />
-        ))}
-      </View>
+      <SegmentBar
+        segmentColors={activities.map(({ id }) => getSegmentColor(id))}
+        style={styles.segments}
+      />
       {isActivityComplete(assignment, activityId) ? (
         <Badge tone="green" icon={Check} label={t('viewer.completed')} />
       ) : (
@@ -57,6 +54,5 @@ export function ActivitySteps({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  segments: { flex: 1, flexDirection: 'row', gap: spacing.xs / 2 },
-  segment: { flex: 1, height: 6, borderRadius: radii.pill },
+  segments: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { DrawingView } from '../../components/DrawingView';
 import { BottomInsetContext } from '../../components/Screen/BottomInsetContext';
 import { ZoomablePage } from '../../components/ZoomablePage';
 import { useLayout } from '../../hooks/useLayout';
-import { EMPTY_PAGE } from '../../services/whiteboard/board';
+import { EMPTY_PAGE } from '../../services/whiteboard/operations';
 import type { ActivityContentProps } from './types';
 
 export function SnapshotContent({

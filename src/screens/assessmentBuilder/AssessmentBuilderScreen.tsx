@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback, StackScreen } from '../../components/Screen';
 import { useAssessment } from '../../hooks/queries/useAssessments';
 import { useMembership } from '../../hooks/useSession';
 import type { MainScreenProps } from '../../navigation/types';
@@ -18,10 +18,8 @@ export function AssessmentBuilderScreen({
   return (
     <QueryBoundary
       query={useAssessment(route.params.assessmentId)}
-      renderFallback={fallback => (
-        <StackScreen title={t('common.activityTypes.assessment')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
+      renderFallback={createScreenFallback(
+        t('common.activityTypes.assessment'),
       )}
     >
       {assessment =>

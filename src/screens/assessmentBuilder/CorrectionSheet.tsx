@@ -54,7 +54,7 @@ export function CorrectionSheet({
     });
   }
 
-  const footer = preview.data ? (
+  const action = preview.data ? (
     <>
       <Banner
         tone="amber"
@@ -92,9 +92,13 @@ export function CorrectionSheet({
       onClose={onClose}
       title={t('assessmentBuilder.correction.title')}
       subtitle={question.prompt}
-      footer={footer}
+      footer={
+        <>
+          <ErrorBanner error={preview.error ?? save.error} />
+          {action}
+        </>
+      }
     >
-      <ErrorBanner error={preview.error ?? save.error} />
       {isChoiceType(draft.type) && (
         <Field
           label={t('assessments.correctAnswer', { count: correct.length })}

@@ -9,7 +9,7 @@ import {
   type QuestionDraft,
 } from './assessmentDraft';
 
-export type QuestionErrors = Partial<Record<'prompt' | 'answerKey', string>>;
+type QuestionErrors = Partial<Record<'prompt' | 'answerKey', string>>;
 
 function findAnswerKeyError({
   type,

@@ -17,7 +17,7 @@ import { usePlanAssessments } from '../../hooks/queries/useAssessments';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PlanAssessment, TimeWindow } from '../../services/api/schema';
 import { spacing } from '../../theme';
-import { describeRules } from '../gradebook/describeRules';
+import { describeRules } from '../../utils/describeRules';
 
 interface AssessmentWindowCardProps {
   assessment: PlanAssessment;

@@ -3,9 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useAssignPlan } from '../../hooks/queries/useAssigning';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PlanSummary, TimeWindow } from '../../services/api/schema';
@@ -66,22 +64,14 @@ export function AssignPlanSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t('assign.title')}
       subtitle={plan.title}
-      footer={
-        <>
-          <ErrorBanner error={assignment.error} />
-          <Button
-            variant="accent"
-            label={t('assign.submit')}
-            isBusy={assignment.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      mutation={assignment}
+      submitLabel={t('assign.submit')}
+      onSubmit={submitForm}
     >
       <ClassChecklist control={form.control} planId={plan.id} />
       <FormProvider {...form}>
@@ -92,6 +82,6 @@ export function AssignPlanSheet({
         windows={assessmentWindows}
         onChange={setAssessmentWindows}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { NewPlanButton } from '../../components/NewPlanButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
   renderInScrollView,
@@ -19,7 +20,6 @@ import type { MainScreenProps } from '../../navigation/types';
 import type { AssignablePlan } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { NewPlanButton } from '../plans/NewPlanButton';
 import { AssignPlanSheet } from './AssignPlanSheet';
 
 export function ChoosePlanScreen({

@@ -16,6 +16,7 @@ import { usePlanAssignments } from '../../hooks/queries/useAssigning';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassOverview } from '../../services/api/schema';
+import { toggleItem } from '../../utils/toggleItem';
 import type { AssignmentForm } from './assignmentForm';
 
 interface ClassChecklistProps {
@@ -33,14 +34,6 @@ export function ClassChecklist({
   const { data: assignments = [] } = usePlanAssignments(planId);
   const { field, fieldState } = useController({ control, name: 'classIds' });
   const selectedIds = field.value;
-
-  function toggleClass(classId: string): void {
-    field.onChange(
-      selectedIds.includes(classId)
-        ? selectedIds.filter(id => id !== classId)
-        : [...selectedIds, classId],
-    );
-  }
 
   function renderRow({
     schoolClass,
@@ -72,7 +65,7 @@ export function ClassChecklist({
         title={schoolClass.name}
         subtitle={t('classes.studentCount', { count: studentCount })}
         isSelected={isSelected}
-        onPress={() => toggleClass(schoolClass.id)}
+        onPress={() => field.onChange(toggleItem(selectedIds, schoolClass.id))}
       />
     );
   }

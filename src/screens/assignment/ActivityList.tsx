@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import type { ActivitySummary, Progress } from '../../services/api/schema';
 import { findProgress } from '../../utils/activityProgress';
-import { describeActivity } from './describeActivity';
+import { describeActivity } from '../../utils/describeActivity';
 
 export interface ActivityListProps {
   activities: ActivitySummary[];

@@ -29,7 +29,7 @@ export function AssignmentProgressCard({
         <Text color="secondaryText">
           {t(
             requiredCount === 0
-              ? 'study.noHomeworkMessage'
+              ? 'study.noHomeActivitiesMessage'
               : 'study.notRequired',
           )}
         </Text>

@@ -62,7 +62,7 @@ export function AssignmentScreen({
               activities={assignment.activities}
               progress={assignment.progress}
               summary={
-                <Section title={t('classes.homework')}>
+                <Section title={t('classes.homeActivities')}>
                   <AssignmentProgressCard assignment={assignment} />
                   <AssignmentDownloadCard assignment={assignment} />
                 </Section>

@@ -15,13 +15,13 @@ export function ActivitiesSection({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('classes.homework')}>
+    <Section title={t('classes.homeActivities')}>
       {activities.length === 0 ? (
         <EmptyState
           isCompact
           icon={House}
-          title={t('classes.report.noHomework')}
-          message={t('classes.report.noHomeworkMessage')}
+          title={t('classes.report.noHomeActivities')}
+          message={t('classes.report.noHomeActivitiesMessage')}
         />
       ) : (
         <ListCard>

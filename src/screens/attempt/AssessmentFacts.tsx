@@ -3,28 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Columns } from '../../components/Columns';
-import { Text } from '../../components/Text';
+import { Statistic } from '../../components/Statistic';
 import type { AssessmentOverview } from '../../services/api/schema';
 import { radii, spacing, useTheme } from '../../theme';
-
-function Fact({
-  value,
-  label,
-}: {
-  value: number | string;
-  label: string;
-}): ReactElement {
-  return (
-    <View accessible>
-      <Text variant="title" color="onInverse" align="center">
-        {value}
-      </Text>
-      <Text variant="caption" color="secondaryOnInverse" align="center">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function AssessmentFacts({
   overview: { questionCount, maxScore, timeLimitMin },
@@ -36,16 +17,19 @@ export function AssessmentFacts({
   return (
     <View style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
       <Columns>
-        <Fact
+        <Statistic
+          isOnInverseSurface
           value={questionCount}
           label={t('assessments.facts.questions', { count: questionCount })}
         />
-        <Fact
+        <Statistic
+          isOnInverseSurface
           value={maxScore}
           label={t('assessments.facts.points', { count: maxScore })}
         />
         {timeLimitMin !== null && (
-          <Fact
+          <Statistic
+            isOnInverseSurface
             value={timeLimitMin}
             label={t('assessments.facts.minutes', { count: timeLimitMin })}
           />

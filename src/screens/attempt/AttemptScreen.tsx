@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { attemptKeys, useAttempt } from '../../hooks/queries/useAttempts';
 import type { MainScreenProps } from '../../navigation/types';
@@ -53,10 +53,8 @@ export function AttemptScreen({
     <QueryBoundary
       query={useAttempt(route.params.submissionId)}
       skeleton={skeleton}
-      renderFallback={fallback => (
-        <StackScreen title={t('common.activityTypes.assessment')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
+      renderFallback={createScreenFallback(
+        t('common.activityTypes.assessment'),
       )}
     >
       {attempt => <LoadedAttempt key={attempt.id} attempt={attempt} />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import { Section } from '../../components/Section';
 import { useHasPendingAnswers } from '../../hooks/queries/useAttempts';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -14,7 +15,6 @@ import type {
   SubmissionSummary,
 } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
-import { ScoreBadge } from '../results/ScoreBadge';
 
 interface AttemptRowProps {
   attempt: SubmissionSummary;

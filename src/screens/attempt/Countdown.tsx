@@ -5,17 +5,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { brandColors, radii, sizes, spacing, useTheme } from '../../theme';
+import { formatClock } from '../../utils/format';
 
 const WARNING_SECONDS = 60;
-
-/** "07:42", or "1:07:42" from an hour up. */
-function formatCountdown(totalSeconds: number): string {
-  const hours = Math.floor(totalSeconds / 3600);
-  const parts = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60].map(
-    part => String(part).padStart(2, '0'),
-  );
-  return (hours > 0 ? [hours, ...parts] : parts).join(':');
-}
 
 export function Countdown({
   remainingSeconds,
@@ -24,7 +16,7 @@ export function Countdown({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const time = formatCountdown(remainingSeconds);
+  const time = formatClock(remainingSeconds).padStart('mm:ss'.length, '0');
   const isEnding = remainingSeconds <= WARNING_SECONDS;
 
   useEffect(() => {

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import { AuthLayout } from '../../components/AuthLayout';
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { FormTextField } from '../../components/FormTextField';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useAccessCodeSignIn } from '../../hooks/queries/useSignIn';
 import { translateIssue } from '../../utils/validation';
-import { AuthHeading } from './AuthHeading';
-import { AuthLayout } from './AuthLayout';
-import { SubmitButton } from './SubmitButton';
 
 const CODE_LENGTH = 12;
 
@@ -26,7 +26,7 @@ const accessCodeSchema = z.object({
 });
 
 interface AccessCodeSignInScreenProps {
-  /** The code of a scanned card, which is submitted at once. */
+  /** The code of a scanned link, which is submitted at once. */
   scannedCode?: string;
 }
 

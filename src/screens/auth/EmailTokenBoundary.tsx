@@ -2,6 +2,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthLayout } from '../../components/AuthLayout';
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useEmailToken } from '../../hooks/queries/useSignIn';
@@ -9,8 +11,6 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { hasErrorCode } from '../../services/api/ApiError';
 import type { EmailTokenDetail } from '../../services/api/schema';
 import { sizes } from '../../theme/metrics';
-import { AuthHeading } from './AuthHeading';
-import { AuthLayout } from './AuthLayout';
 
 interface EmailTokenBoundaryProps {
   token: string;

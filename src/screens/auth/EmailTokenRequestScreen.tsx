@@ -7,16 +7,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { AuthLayout } from '../../components/AuthLayout';
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useRequestEmailToken } from '../../hooks/queries/useSignIn';
 import type { AuthScreenProps } from '../../navigation/AuthStack';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { EMAIL_INPUT_PROPS } from '../../utils/accountFields';
 import { emailSchema } from '../../utils/validation';
-import { AuthHeading } from './AuthHeading';
-import { AuthLayout } from './AuthLayout';
-import { SubmitButton } from './SubmitButton';
 
 const ICONS_BY_PURPOSE = {
   signUp: UserRoundPlus,

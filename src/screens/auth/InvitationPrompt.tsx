@@ -2,9 +2,9 @@ import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useAcceptInvitations } from '../../hooks/queries/useAccount';
-import { AuthHeading } from './AuthHeading';
-import { SubmitButton } from './SubmitButton';
 
 interface InvitationPromptProps {
   membershipId: string;

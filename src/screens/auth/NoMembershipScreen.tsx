@@ -3,14 +3,14 @@ import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthLayout } from '../../components/AuthLayout';
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useAcceptInvitations } from '../../hooks/queries/useAccount';
 import { useSession } from '../../hooks/useSession';
 import type { AuthScreenProps } from '../../navigation/AuthStack';
-import { AuthHeading } from './AuthHeading';
-import { AuthLayout } from './AuthLayout';
 
 export function NoMembershipScreen({
   navigation,

@@ -8,7 +8,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { FormTextField } from '../../components/FormTextField';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useRedeemEmailToken } from '../../hooks/queries/useSignIn';
 import type { EmailTokenDetail } from '../../services/api/schema';
 import {
@@ -18,8 +20,6 @@ import {
   newPasswordSchema,
   PASSWORD_INPUT_PROPS,
 } from '../../utils/accountFields';
-import { AuthHeading } from './AuthHeading';
-import { SubmitButton } from './SubmitButton';
 
 const VARIANTS = {
   signUp: { icon: UserRoundPlus, needsName: true, isNewPassword: true },

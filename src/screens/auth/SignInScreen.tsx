@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { AuthLayout } from '../../components/AuthLayout';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Logo } from '../../components/Logo';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import {
@@ -23,9 +25,7 @@ import {
   PASSWORD_INPUT_PROPS,
 } from '../../utils/accountFields';
 import { emailSchema } from '../../utils/validation';
-import { AuthLayout } from './AuthLayout';
 import { LanguageToggle } from './LanguageToggle';
-import { SubmitButton } from './SubmitButton';
 
 const signInSchema = z.object({
   email: emailSchema,

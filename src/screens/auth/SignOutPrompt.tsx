@@ -4,14 +4,14 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useSession } from '../../hooks/useSession';
 import { useSyncEntries } from '../../hooks/useSyncQueue';
 import type { DeepLink } from '../../navigation/deepLinks';
 import { navigateWhenReady } from '../../store/navigationStore';
-import { AuthHeading } from './AuthHeading';
-import { SubmitButton } from './SubmitButton';
 
 interface SignOutPromptProps {
   /** Opened again after the sign-out. */
@@ -26,7 +26,7 @@ export function SignOutPrompt({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account, membership, services } = useSession();
-  const hasUnsentWork = useSyncEntries(entries => entries.length > 0);
+  const hasPendingEntries = useSyncEntries(entries => entries.length > 0);
   const signOut = useMutation({
     mutationFn: () => services.signOut(),
     onSettled: () => navigateWhenReady('DeepLink', link),
@@ -40,8 +40,8 @@ export function SignOutPrompt({
         title={t('auth.switchUser.title', { name })}
         message={message}
       />
-      {hasUnsentWork && (
-        <Banner tone="amber" message={t('settings.signOutUnsentMessage')} />
+      {hasPendingEntries && (
+        <Banner tone="amber" message={t('settings.signOutPendingMessage')} />
       )}
       <SubmitButton
         label={t('auth.switchUser.confirm')}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthLayout } from '../../components/AuthLayout';
 import { Button } from '../../components/Button';
 import { useSession } from '../../hooks/useSession';
 import type { DeepLink } from '../../navigation/deepLinks';
-import { AuthLayout } from './AuthLayout';
 import { EmailTokenBoundary } from './EmailTokenBoundary';
 import { InvitationPrompt } from './InvitationPrompt';
 import { SignOutPrompt } from './SignOutPrompt';
@@ -14,7 +14,7 @@ interface SignedInLinkScreenProps {
   route: { params: DeepLink };
 }
 
-/** Opens a mailed link or a scanned card over a session, which ends only if its user agrees. */
+/** Opens a mailed link or a scanned access code over a session, which ends only if its user agrees. */
 export function SignedInLinkScreen({
   route,
 }: SignedInLinkScreenProps): ReactElement {

@@ -7,7 +7,7 @@ import { AccessCodeSignInScreen } from './AccessCodeSignInScreen';
 import { EmailTokenBoundary } from './EmailTokenBoundary';
 import { RedemptionForm } from './RedemptionForm';
 
-/** Opens a mailed link or a scanned card while nobody is signed in. */
+/** Opens a mailed link or a scanned access code while nobody is signed in. */
 export function SignedOutLinkScreen({
   navigation,
   route,

@@ -103,7 +103,7 @@ describe('while signed in', () => {
     expect(await screen.findByText('Hello, Anaya')).toBeOnTheScreen();
   });
 
-  it("opens another person's invitation after signing out", async () => {
+  it("opens another user's invitation after signing out", async () => {
     setEmailToken({
       ...INVITATION,
       email: 'nisha@school.example',
@@ -118,7 +118,7 @@ describe('while signed in', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps the session when its user declines a scanned card', async () => {
+  it('keeps the session when its user declines a scanned access code', async () => {
     await openLink(CARD_LINK, 'teacher');
 
     await pressButton('Stay signed in');

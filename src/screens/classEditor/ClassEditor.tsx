@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormScreen } from '../../components/FormScreen';
 import { Panes } from '../../components/Panes';
 import { ScreenScrollView } from '../../components/Screen';
 import { useSaveClass } from '../../hooks/queries/useRosterClasses';
 import type { RosterClassDetail } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
-import { FormScreen } from '../roster/FormScreen';
 import { ClassDetailsCard } from './ClassDetailsCard';
 import {
   buildClassForm,

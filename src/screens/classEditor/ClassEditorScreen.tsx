@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { useRosterClass } from '../../hooks/queries/useRosterClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { ClassEditor } from './ClassEditor';
@@ -22,11 +22,7 @@ function ExistingClassEditor({ classId }: { classId: string }): ReactElement {
   return (
     <QueryBoundary
       query={useRosterClass(classId)}
-      renderFallback={fallback => (
-        <StackScreen title={t('classEditor.editClass')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
-      )}
+      renderFallback={createScreenFallback(t('classEditor.editClass'))}
     >
       {detail => <ClassEditor detail={detail} />}
     </QueryBoundary>

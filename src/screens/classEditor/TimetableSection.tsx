@@ -5,7 +5,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { RowSection } from '../roster/RowSection';
+import { RowSection } from '../../components/RowSection';
 import type { ClassForm } from './classForm';
 import { PeriodRow } from './PeriodRow';
 import { formatPeriodTimes, getPeriodKey, type Period } from './periods';

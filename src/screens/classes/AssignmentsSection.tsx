@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { CompletionMeter } from '../../components/CompletionMeter';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -14,7 +15,6 @@ import { Tile } from '../../components/Tile';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassCompletion } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
-import { CompletionMeter } from './CompletionMeter';
 
 const PAGE_SIZE = 6;
 

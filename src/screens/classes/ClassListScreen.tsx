@@ -3,6 +3,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClassCard } from '../../components/ClassCard';
+import { ClassGridSkeleton } from '../../components/ClassCard/ClassGridSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { Grid } from '../../components/Grid';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -10,8 +12,6 @@ import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { useMembership } from '../../hooks/useSession';
 import type { ClassOverview } from '../../services/api/schema';
-import { ClassCard } from './ClassCard';
-import { ClassGridSkeleton } from './ClassGridSkeleton';
 
 const MIN_COLUMN_WIDTH = 260;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
+import { CompletionMeter } from '../../components/CompletionMeter';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -14,7 +15,6 @@ import type {
 } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { formatPercent } from '../../utils/format';
-import { CompletionMeter } from './CompletionMeter';
 import { StudentSheet } from './StudentSheet';
 
 interface StudentsSectionProps {
@@ -34,7 +34,7 @@ export function StudentsSection({
   const overallBadge = completion.completionPercent !== null && (
     <Badge
       tone={tone}
-      label={t('classes.homeworkDone', {
+      label={t('classes.completionPercent', {
         percent: formatPercent(completion.completionPercent),
       })}
     />

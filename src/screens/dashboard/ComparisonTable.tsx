@@ -6,19 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ClassTile } from '../../components/ClassTile';
 import { EmptyState } from '../../components/EmptyState';
-import { Tile } from '../../components/Tile';
-import type { Comparison, ComparisonRow } from '../../services/api/schema';
-import { joinDetails } from '../../utils/format';
-import { describeCompletion, formatCount } from '../reports/reportFormats';
-import { ScoreBadge } from '../reports/ScoreBadge';
-import { buildPerformanceColumns } from '../reports/table/performanceColumns';
-import { ReportTable } from '../reports/table/ReportTable';
-import { SORT_BY_NAME, sortRows } from '../reports/table/sorting';
+import {
+  describeCompletion,
+  formatCount,
+} from '../../components/Report/reportFormats';
+import { buildPerformanceColumns } from '../../components/Report/table/performanceColumns';
+import { ReportTable } from '../../components/Report/table/ReportTable';
+import { SORT_BY_NAME, sortRows } from '../../components/Report/table/sorting';
 import type {
   RowSummary,
   TableColumn,
   TableSort,
-} from '../reports/table/types';
+} from '../../components/Report/table/types';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { Tile } from '../../components/Tile';
+import type { Comparison, ComparisonRow } from '../../services/api/schema';
+import { joinDetails } from '../../utils/format';
 import type { DashboardFilters } from './filters';
 
 /** The share of a row's students at risk above which its count is red. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterChip } from '../../components/FilterChip';
+import { PeriodFilter } from '../../components/Report/PeriodFilter';
 import { useFilterOptions } from '../../hooks/queries/useReports';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { SchoolSummary } from '../../services/api/schema';
-import { FilterChip } from '../reports/FilterChip';
-import { PeriodFilter } from '../reports/PeriodFilter';
 import type { DashboardFilters } from './filters';
 
 interface DashboardFilterChipsProps {

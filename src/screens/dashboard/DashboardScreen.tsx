@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { SORT_BY_NAME } from '../../components/Report/table/sorting';
 import { TabScreen } from '../../components/Screen';
 import { useMembership } from '../../hooks/useSession';
-import { DEFAULT_PERIOD } from '../reports/periods';
-import { SORT_BY_NAME } from '../reports/table/sorting';
 import { DashboardFilterChips } from './DashboardFilterChips';
 import { DashboardToolbar } from './DashboardToolbar';
 import { PerformanceExportButton, UsageExportButton } from './exportButtons';

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipTabs } from '../../components/ChipTabs';
+import { FilterBar } from '../../components/FilterBar';
 import { spacing } from '../../theme';
-import { FilterBar } from '../reports/FilterBar';
 
 interface DashboardToolbarProps<Tab extends string> {
   tabs: { value: Tab; label: string }[];

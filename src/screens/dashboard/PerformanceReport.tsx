@@ -2,6 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardPair } from '../../components/Report/CardPair';
+import { ExpandableList } from '../../components/Report/ExpandableList';
+import { LabelledMeter } from '../../components/Report/Meter';
+import { PerformanceStats } from '../../components/Report/PerformanceStats';
+import { ReportBoundary } from '../../components/Report/ReportBoundary';
+import { ReportCard } from '../../components/Report/ReportCard';
+import { formatCount } from '../../components/Report/reportFormats';
+import { StatCard } from '../../components/Report/StatCard';
+import { TrendCard } from '../../components/Report/TrendCard';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TextLink } from '../../components/TextLink';
 import {
@@ -14,15 +23,6 @@ import type {
   SubjectPerformance,
 } from '../../services/api/schema';
 import { getSubjectTone, sizes, spacing } from '../../theme';
-import { CardPair } from '../reports/CardPair';
-import { ExpandableList } from '../reports/ExpandableList';
-import { LabelledMeter } from '../reports/Meter';
-import { PerformanceStats } from '../reports/PerformanceStats';
-import { ReportBoundary } from '../reports/ReportBoundary';
-import { ReportCard } from '../reports/ReportCard';
-import { formatCount } from '../reports/reportFormats';
-import { StatCard } from '../reports/StatCard';
-import { TrendCard } from '../reports/TrendCard';
 import { ComparisonTable } from './ComparisonTable';
 import { buildDashboardQuery, type DashboardFilters } from './filters';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterBar } from '../../components/FilterBar';
 import { StackScreen } from '../../components/Screen';
 import type { MainScreenProps } from '../../navigation/types';
-import { FilterBar } from '../reports/FilterBar';
 import { DashboardFilterChips } from './DashboardFilterChips';
 import { PerformanceExportButton } from './exportButtons';
 import { PerformanceReport } from './PerformanceReport';

@@ -2,17 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '../../components/Chart';
+import { FilterChip } from '../../components/FilterChip';
+import { CardPair } from '../../components/Report/CardPair';
+import { ReportCard } from '../../components/Report/ReportCard';
+import {
+  buildTrendCategories,
+  formatCount,
+} from '../../components/Report/reportFormats';
+import { StatCard } from '../../components/Report/StatCard';
+import { StatGrid } from '../../components/Report/StatGrid';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { UsageSummary } from '../../services/api/schema';
 import { type Tone, useTheme } from '../../theme';
-import { CardPair } from '../reports/CardPair';
-import { FilterChip } from '../reports/FilterChip';
-import { ReportCard } from '../reports/ReportCard';
-import { buildTrendCategories, formatCount } from '../reports/reportFormats';
-import { StatCard } from '../reports/StatCard';
-import { StatGrid } from '../reports/StatGrid';
 import { USAGE_METRICS, type UsageMetric } from './usageMetrics';
 
 const TONES_BY_METRIC: Record<UsageMetric, Tone> = {

@@ -5,6 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { ReportBoundary } from '../../components/Report/ReportBoundary';
+import { formatCount } from '../../components/Report/reportFormats';
+import { ReportTable } from '../../components/Report/table/ReportTable';
+import type { RowSummary } from '../../components/Report/table/types';
 import {
   useTeacherUsage,
   useUsageSummary,
@@ -14,10 +18,6 @@ import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useMembership } from '../../hooks/useSession';
 import type { TeacherUsage } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
-import { ReportBoundary } from '../reports/ReportBoundary';
-import { formatCount } from '../reports/reportFormats';
-import { ReportTable } from '../reports/table/ReportTable';
-import type { RowSummary } from '../reports/table/types';
 import { buildDashboardQuery, type DashboardFilters } from './filters';
 import { UsageCharts } from './UsageCharts';
 import { USAGE_METRICS, type UsageSort } from './usageMetrics';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '../../components/Report/ExportButton';
 import {
   usePerformanceDashboard,
   useUsageSummary,
 } from '../../hooks/queries/useReports';
-import { ExportButton } from '../reports/ExportButton';
 import { buildDashboardQuery, type DashboardFilters } from './filters';
 import type { UsageSort } from './usageMetrics';
 import { useScopeName } from './useScopeName';

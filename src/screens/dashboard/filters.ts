@@ -1,5 +1,5 @@
+import type { Period } from '../../components/Report/periods';
 import type { DashboardQuery } from '../../services/api/schema';
-import type { Period } from '../reports/periods';
 
 export interface DashboardFilters {
   schoolId?: string;

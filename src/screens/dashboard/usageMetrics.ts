@@ -1,5 +1,5 @@
+import type { TableSort } from '../../components/Report/table/types';
 import type { UsageCounts } from '../../services/api/schema';
-import type { TableSort } from '../reports/table/types';
 
 export type UsageMetric = keyof UsageCounts;
 export type UsageSort = TableSort<UsageMetric>;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useGradebook } from '../../hooks/queries/useGradebook';
 import type { Gradebook } from '../../services/api/schema';
@@ -21,11 +21,7 @@ export function GradebookBoundary({
     <QueryBoundary
       query={useGradebook(classId)}
       skeleton={<ListSkeleton rowCount={8} />}
-      renderFallback={fallback => (
-        <StackScreen title={t('gradebook.title')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
-      )}
+      renderFallback={createScreenFallback(t('gradebook.title'))}
     >
       {children}
     </QueryBoundary>

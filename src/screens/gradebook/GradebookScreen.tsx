@@ -1,55 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
-import { useExportGradebook } from '../../hooks/queries/useGradebook';
 import { useLayout } from '../../hooks/useLayout';
 import type { MainScreenProps } from '../../navigation/types';
-import type { ClassSummary, Gradebook } from '../../services/api/schema';
+import type { Gradebook } from '../../services/api/schema';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { GradebookBoundary } from './GradebookBoundary';
+import { GradebookExportButton } from './GradebookExportButton';
 import { GradingPanel } from './grading/GradingPanel';
 import { GradeGrid } from './grid/GradeGrid';
 import { ReleaseButton } from './ReleaseButton';
 import { type CellSelection, findNextToGrade } from './selection';
 
 const PANEL_WIDTH = 400;
-/** A narrower window opens a submission as a screen of its own. */
-const MIN_SPLIT_WINDOW_WIDTH = 960;
 
 interface LoadedGradebookProps {
   gradebook: Gradebook;
   initialAssessmentId: string | undefined;
-}
-
-function ExportButton({
-  schoolClass,
-}: {
-  schoolClass: ClassSummary;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { isTablet } = useLayout();
-  const { mutate, isPending } = useExportGradebook(schoolClass.id);
-  const props = {
-    icon: Share,
-    label: t('gradebook.export'),
-    onPress: () => mutate(`${t('gradebook.title')} ${schoolClass.name}.csv`),
-  };
-  return isTablet ? (
-    <Button {...props} variant="secondary" isBusy={isPending} />
-  ) : (
-    <IconButton {...props} isDisabled={isPending} />
-  );
 }
 
 function LoadedGradebook({
@@ -58,9 +34,8 @@ function LoadedGradebook({
 }: LoadedGradebookProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { gutter, isTablet } = useLayout();
+  const { gutter, isTablet, isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const isSplit = useWindowDimensions().width >= MIN_SPLIT_WINDOW_WIDTH;
   const [selection, setSelection] = useState<CellSelection>();
   // The first render can have a cached gradebook, without the latest submissions.
   const firstToGrade =
@@ -79,10 +54,10 @@ function LoadedGradebook({
 
   const openCell = useCallback(
     (cell: CellSelection) =>
-      isSplit
+      isWide
         ? setSelection(cell)
         : navigation.navigate('Grading', { classId, ...cell }),
-    [isSplit, navigation, classId],
+    [isWide, navigation, classId],
   );
 
   return (
@@ -94,7 +69,7 @@ function LoadedGradebook({
           count: rows.filter(row => row.isEnrolled).length,
         }),
       )}
-      actions={hasCells && <ExportButton schoolClass={schoolClass} />}
+      actions={hasCells && <GradebookExportButton schoolClass={schoolClass} />}
       mainAction={hasUnreleased && <ReleaseButton gradebook={gradebook} />}
     >
       {hasCells ? (
@@ -110,14 +85,14 @@ function LoadedGradebook({
           <GradeGrid
             gradebook={gradebook}
             initialAssessmentId={initialAssessmentId}
-            selection={isSplit ? selection : undefined}
+            selection={isWide ? selection : undefined}
             onSelect={openCell}
           />
           {/* Hidden and not unmounted, so that rotating the tablet keeps unsaved grades. */}
-          <Card style={[styles.panel, !isSplit && styles.hidden]}>
+          <Card style={[styles.panel, !isWide && styles.hidden]}>
             <GradingPanel
               gradebook={gradebook}
-              selection={isSplit ? selection : undefined}
+              selection={isWide ? selection : undefined}
               onSelect={setSelection}
             />
           </Card>

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassTile } from '../../components/ClassTile';
+import { CompletionMeter } from '../../components/CompletionMeter';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { getSubjectTone } from '../../theme';
-import { CompletionMeter } from '../classes/CompletionMeter';
 
 /** The latest assignment of each of the student's classes. */
 export function CurrentAssignmentsSection(): ReactElement {

@@ -8,8 +8,8 @@ import {
   StackScreen,
 } from '../../components/Screen';
 import { useDueActivities } from '../../hooks/queries/useAssignments';
-import { CaughtUpState } from './CaughtUpState';
 import { DueActivityRow, getDueActivityKey } from './DueActivityRow';
+import { NothingDueState } from './NothingDueState';
 
 export function DueActivitiesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function DueActivitiesScreen(): ReactElement {
             renderRow={dueActivity => (
               <DueActivityRow dueActivity={dueActivity} />
             )}
-            emptyState={<CaughtUpState />}
+            emptyState={<NothingDueState />}
           />
         )}
       </QueryBoundary>

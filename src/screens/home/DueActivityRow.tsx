@@ -6,8 +6,8 @@ import { DueBadge } from '../../components/DueBadge';
 import { ListRow } from '../../components/ListRow';
 import type { DueActivity } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
+import { describeActivity } from '../../utils/describeActivity';
 import { joinDetails } from '../../utils/format';
-import { describeActivity } from '../assignment/describeActivity';
 
 export function getDueActivityKey({
   assignment,

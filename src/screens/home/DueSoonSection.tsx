@@ -9,8 +9,8 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { TextLink } from '../../components/TextLink';
 import { useDueActivities } from '../../hooks/queries/useAssignments';
 import { useLayout } from '../../hooks/useLayout';
-import { CaughtUpState } from './CaughtUpState';
 import { DueActivityRow, getDueActivityKey } from './DueActivityRow';
+import { NothingDueState } from './NothingDueState';
 
 export function DueSoonSection(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function DueSoonSection(): ReactElement {
     >
       {dueActivities =>
         dueActivities.length === 0 ? (
-          <CaughtUpState />
+          <NothingDueState />
         ) : (
           <Section
             title={t('home.dueSoon')}

@@ -59,7 +59,7 @@ it('lists the rest of the due activities under See all', async () => {
   expect(await screen.findByText('Fourth')).toBeOnTheScreen();
 });
 
-it("counts work done offline in the lesson's completion", async () => {
+it("counts work done offline in the assignment's completion", async () => {
   const current = { assignment: buildAssignment(), completionPercent: 0 };
   server.setResponse('get', '/classes', {
     items: [buildClassOverview({ current })],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NewPlanButton } from '../../components/NewPlanButton';
 import { NotificationBell } from '../../components/NotificationBell';
 import { Panes } from '../../components/Panes';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
@@ -9,7 +10,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName, joinDetails } from '../../utils/format';
 import { GradingQueueSection } from '../gradebook/GradingQueueSection';
-import { NewPlanButton } from '../plans/NewPlanButton';
 import { RecentPlansSection } from '../plans/RecentPlansSection';
 import { NextClassReadiness } from '../readiness/NextClassReadiness';
 import { LiveSessionsSection } from '../whiteboard/LiveSessionsSection';

@@ -4,6 +4,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CLASS_CARD_MIN_WIDTH, ClassCard } from '../../components/ClassCard';
+import { ClassGridSkeleton } from '../../components/ClassCard/ClassGridSkeleton';
 import { ClassTile } from '../../components/ClassTile';
 import { EmptyState } from '../../components/EmptyState';
 import { Grid } from '../../components/Grid';
@@ -18,8 +20,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { ClassOverview } from '../../services/api/schema';
 import { formatPercent, joinDetails } from '../../utils/format';
-import { CLASS_CARD_MIN_WIDTH, ClassCard } from '../classes/ClassCard';
-import { ClassGridSkeleton } from '../classes/ClassGridSkeleton';
 import { listClassesOnWeekday, type ScheduledClass } from './timetable';
 
 function ScheduledClassItem({
@@ -47,7 +47,7 @@ function ScheduledClassItem({
       subtitle={joinDetails(
         detail,
         percent !== null &&
-          t('classes.homeworkDone', { percent: formatPercent(percent) }),
+          t('classes.completionPercent', { percent: formatPercent(percent) }),
       )}
       onPress={openClass}
     />

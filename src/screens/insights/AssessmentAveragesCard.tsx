@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableList } from '../../components/Report/ExpandableList';
+import { ExportButton } from '../../components/Report/ExportButton';
+import { LabelledMeter } from '../../components/Report/Meter';
+import type { Period } from '../../components/Report/periods';
+import { ReportCard } from '../../components/Report/ReportCard';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassReport } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { ExpandableList } from '../reports/ExpandableList';
-import { ExportButton } from '../reports/ExportButton';
-import { LabelledMeter } from '../reports/Meter';
-import type { Period } from '../reports/periods';
-import { ReportCard } from '../reports/ReportCard';
 
 interface AssessmentAveragesCardProps {
   report: ClassReport;

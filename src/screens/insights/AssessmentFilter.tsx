@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FilterChip } from '../../components/FilterChip';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { AssessmentAverage } from '../../services/api/schema';
-import { FilterChip } from '../reports/FilterChip';
 
 interface AssessmentFilterProps {
   assessments: AssessmentAverage[];

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { ExpandableList } from '../../components/Report/ExpandableList';
+import { ReportCard } from '../../components/Report/ReportCard';
 import { Text } from '../../components/Text';
 import type { ClassStudentStanding } from '../../services/api/schema';
-import { ExpandableList } from '../reports/ExpandableList';
-import { ReportCard } from '../reports/ReportCard';
 import { describeRisk } from './riskDescription';
 
 interface AtRiskCardProps {

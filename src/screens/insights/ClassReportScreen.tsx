@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterBar } from '../../components/FilterBar';
+import { PeriodFilter } from '../../components/Report/PeriodFilter';
+import { DEFAULT_PERIOD } from '../../components/Report/periods';
 import { StackScreen } from '../../components/Screen';
 import { useClassReport } from '../../hooks/queries/useReports';
 import { useMembership } from '../../hooks/useSession';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
-import { FilterBar } from '../reports/FilterBar';
-import { PeriodFilter } from '../reports/PeriodFilter';
-import { DEFAULT_PERIOD } from '../reports/periods';
 import { ClassExportButton, ClassReportBody } from './ClassReportBody';
 
 export function ClassReportScreen({

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart, type ChartCategory } from '../../components/Chart';
+import { ReportCard } from '../../components/Report/ReportCard';
+import { formatCount } from '../../components/Report/reportFormats';
 import { Text } from '../../components/Text';
 import type { ClassReport } from '../../services/api/schema';
 import { getSubjectTone, useTheme } from '../../theme';
 import { formatScorePercent } from '../../utils/scores';
-import { ReportCard } from '../reports/ReportCard';
-import { formatCount } from '../reports/reportFormats';
 import { AssessmentFilter } from './AssessmentFilter';
 
 const RESULT_PRECISION = 0.1;

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { FilterBar } from '../../components/FilterBar';
+import { FilterChip } from '../../components/FilterChip';
+import { PeriodFilter } from '../../components/Report/PeriodFilter';
+import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useClasses } from '../../hooks/queries/useClasses';
-import { FilterBar } from '../reports/FilterBar';
-import { FilterChip } from '../reports/FilterChip';
-import { PeriodFilter } from '../reports/PeriodFilter';
-import { DEFAULT_PERIOD } from '../reports/periods';
-import { ReportBoundary } from '../reports/ReportBoundary';
 import { ClassExportButton, ClassReportBody } from './ClassReportBody';
 
 export function InsightsScreen(): ReactElement {

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CHART_HEIGHT } from '../../components/Chart';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { ExpandableList } from '../../components/Report/ExpandableList';
+import { ExportButton } from '../../components/Report/ExportButton';
+import { LabelledMeter } from '../../components/Report/Meter';
+import { ReportCard } from '../../components/Report/ReportCard';
+import { describeWrongAnswer } from '../../components/Report/reportFormats';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useQuestionAccuracy } from '../../hooks/queries/useReports';
 import type { AssessmentAverage } from '../../services/api/schema';
 import { getScoreTone } from '../../utils/scores';
-import { ExpandableList } from '../reports/ExpandableList';
-import { ExportButton } from '../reports/ExportButton';
-import { LabelledMeter } from '../reports/Meter';
-import { ReportCard } from '../reports/ReportCard';
-import { describeWrongAnswer } from '../reports/reportFormats';
 import { AssessmentFilter } from './AssessmentFilter';
 
 /** Starts with the newest of `assessments`. Renders nothing if there is none. */

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClassTile } from '../../components/ClassTile';
 import { ListRow } from '../../components/ListRow';
+import { describeCompletion } from '../../components/Report/reportFormats';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { StudentAssignmentRow } from '../../services/api/schema';
 import { radii, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { formatScorePercent } from '../../utils/scores';
-import { describeCompletion } from '../reports/reportFormats';
-import { ScoreBadge } from '../reports/ScoreBadge';
 
 /** One assignment of a student, with their results in it. */
 export function StudentAssignmentItem({

@@ -6,22 +6,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterBar } from '../../components/FilterBar';
+import { FilterChip } from '../../components/FilterChip';
+import { ExportButton } from '../../components/Report/ExportButton';
+import { PerformanceStats } from '../../components/Report/PerformanceStats';
+import { PeriodFilter } from '../../components/Report/PeriodFilter';
+import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { ReportBoundary } from '../../components/Report/ReportBoundary';
+import { formatCount } from '../../components/Report/reportFormats';
+import { StatCard } from '../../components/Report/StatCard';
+import { TrendCard } from '../../components/Report/TrendCard';
 import { ScreenList, StackScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useStudentReport } from '../../hooks/queries/useReports';
 import type { MainScreenProps } from '../../navigation/types';
 import type { StudentReport } from '../../services/api/schema';
 import { spacing } from '../../theme';
-import { ExportButton } from '../reports/ExportButton';
-import { FilterBar } from '../reports/FilterBar';
-import { FilterChip } from '../reports/FilterChip';
-import { PerformanceStats } from '../reports/PerformanceStats';
-import { PeriodFilter } from '../reports/PeriodFilter';
-import { DEFAULT_PERIOD } from '../reports/periods';
-import { ReportBoundary } from '../reports/ReportBoundary';
-import { formatCount } from '../reports/reportFormats';
-import { StatCard } from '../reports/StatCard';
-import { TrendCard } from '../reports/TrendCard';
 import { describeRisk } from './riskDescription';
 import { StudentAssignmentItem } from './StudentAssignmentItem';
 
@@ -45,7 +45,7 @@ export function StudentReportScreen({
             route="/analytics/students/{student_id}/assignments.csv"
             options={{ path: { student_id: studentId }, query }}
             scopeName={data.standing.student.displayName}
-            tableName={t('insights.lessons')}
+            tableName={t('insights.assignments')}
             period={data.summary.period}
           />
         )
@@ -80,8 +80,8 @@ export function StudentReportScreen({
               <EmptyState
                 isCompact
                 icon={CalendarSearch}
-                title={t('insights.noLessons')}
-                message={t('insights.noLessonsMessage')}
+                title={t('insights.noAssignments')}
+                message={t('insights.noAssignmentsMessage')}
               />
             }
           />
@@ -116,7 +116,7 @@ function StudentOverview({ report }: { report: StudentReport }): ReactElement {
         />
       </PerformanceStats>
       <TrendCard summary={summary} />
-      <Section title={t('insights.lessons')} />
+      <Section title={t('insights.assignments')} />
     </View>
   );
 }

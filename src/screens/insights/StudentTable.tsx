@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
+import {
+  describeCompletion,
+  formatCount,
+} from '../../components/Report/reportFormats';
+import { buildPerformanceColumns } from '../../components/Report/table/performanceColumns';
+import { ReportTable } from '../../components/Report/table/ReportTable';
+import { SORT_BY_NAME, sortRows } from '../../components/Report/table/sorting';
+import type {
+  TableColumn,
+  TableSort,
+} from '../../components/Report/table/types';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import type { ClassStudentStanding } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
-import { describeCompletion, formatCount } from '../reports/reportFormats';
-import { ScoreBadge } from '../reports/ScoreBadge';
-import { buildPerformanceColumns } from '../reports/table/performanceColumns';
-import { ReportTable } from '../reports/table/ReportTable';
-import { SORT_BY_NAME, sortRows } from '../reports/table/sorting';
-import type { TableColumn, TableSort } from '../reports/table/types';
 
 interface StudentTableProps {
   students: ClassStudentStanding[];

@@ -5,12 +5,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { FormTextField } from '../../components/FormTextField';
 import { ListCard } from '../../components/ListCard';
 import { OptionRow } from '../../components/OptionRow';
 import { Tile } from '../../components/Tile';
 import { NAME_INPUT_PROPS } from '../../utils/accountFields';
-import { AuthHeading } from '../auth/AuthHeading';
 import type { OnboardingStepProps } from './onboardingForm';
 
 export function GroupStep({

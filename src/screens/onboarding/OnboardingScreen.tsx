@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AuthLayout } from '../../components/AuthLayout';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useCreateOrganisation } from '../../hooks/queries/useSchools';
-import { AuthLayout } from '../auth/AuthLayout';
-import { SubmitButton } from '../auth/SubmitButton';
 import { getDeviceTimeZone } from '../schools/timeZones';
 import { GroupStep } from './GroupStep';
 import { buildOrganisationCreation, onboardingSchema } from './onboardingForm';

@@ -2,9 +2,9 @@ import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { FormTextField } from '../../components/FormTextField';
 import { NAME_INPUT_PROPS } from '../../utils/accountFields';
-import { AuthHeading } from '../auth/AuthHeading';
 import type { OnboardingStepProps } from './onboardingForm';
 
 export function SchoolNameStep({

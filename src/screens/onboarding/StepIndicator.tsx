@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SegmentBar } from '../../components/SegmentBar';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 
 interface StepIndicatorProps {
   stepIndex: number;
@@ -25,26 +26,15 @@ export function StepIndicator({
           total: stepCount,
         })}
       </Text>
-      <View style={styles.segments}>
-        {Array.from({ length: stepCount }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.segment,
-              {
-                backgroundColor:
-                  index <= stepIndex ? colors.primary : colors.surface,
-              },
-            ]}
-          />
-        ))}
-      </View>
+      <SegmentBar
+        segmentColors={Array.from({ length: stepCount }, (_, index) =>
+          index <= stepIndex ? colors.primary : colors.surface,
+        )}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   indicator: { flex: 1, gap: spacing.xs },
-  segments: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: spacing.sm, borderRadius: radii.pill },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AuthHeading } from '../auth/AuthHeading';
+import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
 import { TimeZoneField } from '../schools/TimeZoneField';
 import type { OnboardingStepProps } from './onboardingForm';
 

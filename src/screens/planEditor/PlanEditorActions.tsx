@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AdaptiveButton } from '../../components/AdaptiveButton';
 import { Button, type ButtonProps } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { useLayout } from '../../hooks/useLayout';
 import type { PlanDetail } from '../../services/api/schema';
 import { showErrorToast } from '../../store/toastStore';
@@ -73,13 +73,13 @@ export function PlanEditorActions({
 
   return (
     <View style={styles.row}>
-      {secondaryActions.map(action =>
-        isWide ? (
-          <Button key={action.label} variant="secondary" {...action} />
-        ) : (
-          <IconButton key={action.label} {...action} />
-        ),
-      )}
+      {secondaryActions.map(action => (
+        <AdaptiveButton
+          key={action.label}
+          isLabelVisible={isWide}
+          {...action}
+        />
+      ))}
       <Button
         variant="accent"
         style={!isTablet && styles.mainAction}

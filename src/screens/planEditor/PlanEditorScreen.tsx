@@ -4,7 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { Card } from '../../components/Card';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import {
   ListSkeleton,
   Skeleton,
@@ -48,11 +48,7 @@ export function PlanEditorScreen({
     <QueryBoundary
       query={{ ...planQuery, data: planQuery.data ?? localPlan }}
       skeleton={<PlanEditorSkeleton />}
-      renderFallback={fallback => (
-        <StackScreen title={t('planEditor.screenTitle')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
-      )}
+      renderFallback={createScreenFallback(t('planEditor.screenTitle'))}
     >
       {plan =>
         plan && !isPlanEditable(plan) ? (

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { usePublishPlan } from '../../hooks/queries/usePlans';
 import type { PlanDetail } from '../../services/api/schema';
@@ -37,24 +35,16 @@ export function PublishSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t(
         isDraft ? 'planEditor.publishTitle' : 'planEditor.publishChanges',
       )}
       subtitle={plan.title}
-      footer={
-        <>
-          <ErrorBanner error={publication.error} />
-          <Button
-            variant="accent"
-            label={t('planEditor.publish')}
-            isBusy={publication.isPending}
-            onPress={publishPlan}
-          />
-        </>
-      }
+      mutation={publication}
+      submitLabel={t('planEditor.publish')}
+      onSubmit={publishPlan}
     >
       <Text color="secondaryText">
         {t(
@@ -64,6 +54,6 @@ export function PublishSheet({
         )}
       </Text>
       <LibrarySwitch isOn={isInLibrary} onChange={setIsInLibrary} />
-    </Sheet>
+    </FormSheet>
   );
 }

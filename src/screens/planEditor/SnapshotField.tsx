@@ -6,14 +6,14 @@ import { DrawingPreview } from '../../components/DrawingView/DrawingPreview';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Field } from '../../components/Field';
 import { Grid } from '../../components/Grid';
+import { PageThumbnail } from '../../components/PageThumbnail';
 import { useCreateSnapshot } from '../../hooks/queries/useSnapshots';
 import { useWhiteboardPages } from '../../hooks/queries/useWhiteboards';
 import type {
   SnapshotDetail,
   WhiteboardSummary,
 } from '../../services/api/schema';
-import { boardSizes } from '../../theme/whiteboard';
-import { PageThumbnail } from '../whiteboard/PageThumbnail';
+import { whiteboardSizes } from '../../theme/whiteboard';
 import { PastSessionList } from '../whiteboard/replay/PastSessionList';
 import type { ActivityFieldProps } from './types';
 
@@ -75,7 +75,7 @@ function PageChoice({ session, onChoose }: PageChoiceProps): ReactElement {
   const creation = useCreateSnapshot();
   return (
     <>
-      <Grid minColumnWidth={boardSizes.thumbnailWidth}>
+      <Grid minColumnWidth={whiteboardSizes.thumbnailWidth}>
         {pageQueries.map(({ data: page }, index) => (
           <PageThumbnail
             key={index}

@@ -7,8 +7,8 @@ import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { PlanBadge } from '../../components/PlanBadge';
 import type { PlanDetail } from '../../services/api/schema';
-import { PlanBadge } from '../plans/PlanBadge';
 
 /** Says why `plan` is shown read-only. */
 export function PlanAccessNotice({ plan }: { plan: PlanDetail }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { usePlan } from '../../hooks/queries/usePlans';
 import type { PlanDetail } from '../../services/api/schema';
 
@@ -21,11 +21,7 @@ export function PlanBoundary({
   return (
     <QueryBoundary
       query={planQuery}
-      renderFallback={fallback => (
-        <StackScreen title={t('plans.preview.open')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
-      )}
+      renderFallback={createScreenFallback(t('plans.preview.open'))}
     >
       {children}
     </QueryBoundary>

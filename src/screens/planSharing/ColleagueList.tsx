@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { fetchNextPage } from '../../hooks/queries/pagination';
 import { useColleagues } from '../../hooks/queries/usePlanShares';
 import type {
   Colleague,
@@ -76,11 +77,7 @@ export function ColleagueList({
               )}
             />
           }
-          onEndReached={() => {
-            if (colleaguesQuery.hasNextPage) {
-              void colleaguesQuery.fetchNextPage({ cancelRefetch: false });
-            }
-          }}
+          onEndReached={() => fetchNextPage(colleaguesQuery)}
         />
       )}
     </QueryBoundary>

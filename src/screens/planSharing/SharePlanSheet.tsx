@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormSheet } from '../../components/FormSheet';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
 import {
   usePlanShares,
   useUpdateSharing,
@@ -59,24 +57,16 @@ export function SharePlanSheet({
     ) : null;
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       isScrollable={false}
       onClose={onClose}
       title={t('plans.sharing.title')}
       subtitle={plan.title}
-      footer={
-        <>
-          <ErrorBanner error={update.error} />
-          <Button
-            variant="accent"
-            label={t(isShared ? 'common.save' : 'plans.sharing.share')}
-            isDisabled={changes.length === 0 && isInLibrary === undefined}
-            isBusy={update.isPending}
-            onPress={saveChanges}
-          />
-        </>
-      }
+      mutation={update}
+      submitLabel={t(isShared ? 'common.save' : 'plans.sharing.share')}
+      isSubmitDisabled={changes.length === 0 && isInLibrary === undefined}
+      onSubmit={saveChanges}
     >
       <SearchField label={t('plans.sharing.search')} {...fieldProps} />
       <QueryBoundary isCompact query={sharesQuery}>
@@ -90,6 +80,6 @@ export function SharePlanSheet({
           />
         )}
       </QueryBoundary>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipTabs } from '../../components/ChipTabs';
 import { IconButton } from '../../components/IconButton';
+import { NewPlanButton } from '../../components/NewPlanButton';
 import { TabScreen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useLayout } from '../../hooks/useLayout';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { PlanScope } from '../../services/api/schema';
 import { spacing } from '../../theme';
-import { NewPlanButton } from './NewPlanButton';
 import { PlanList } from './PlanList';
 import { UnsavedPlans } from './UnsavedPlans';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
+import { PlanBadge } from '../../components/PlanBadge';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,7 +13,6 @@ import type { PlanSummary } from '../../services/api/schema';
 import { getSubjectTone, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { isPlanEditable } from './isPlanEditable';
-import { PlanBadge } from './PlanBadge';
 
 interface PlanRowProps {
   plan: PlanSummary;

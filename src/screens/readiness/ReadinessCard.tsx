@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
+import { describeWrongAnswer } from '../../components/Report/reportFormats';
 import { Text } from '../../components/Text';
 import { useSendReminder } from '../../hooks/queries/useReadiness';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -18,7 +19,6 @@ import type {
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { radii, spacing, type Tone, useTheme } from '../../theme';
 import { formatPercent } from '../../utils/format';
-import { describeWrongAnswer } from '../reports/reportFormats';
 import { UnfinishedStudents } from './UnfinishedStudents';
 
 interface ReadinessCardProps {
@@ -53,7 +53,7 @@ export function ReadinessCard({
         </Text>
       </View>
       <ProgressBar
-        label={t('classes.homework')}
+        label={t('classes.homeActivities')}
         percent={(100 * finishedCount) / studentCount}
         tone={tone}
       />

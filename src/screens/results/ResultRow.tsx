@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityTile } from '../../components/ActivityTile';
 import { ListRow } from '../../components/ListRow';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import type { ResultSummary } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { formatScore } from '../../utils/scores';
-import { ScoreBadge } from './ScoreBadge';
 
 export function ResultRow({ result }: { result: ResultSummary }): ReactElement {
   const { t } = useTranslation();

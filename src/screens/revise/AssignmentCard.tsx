@@ -7,8 +7,8 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import type { ClassSummary, ReviseAssignment } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
+import { describeActivity } from '../../utils/describeActivity';
 import { joinDetails } from '../../utils/format';
-import { describeActivity } from '../assignment/describeActivity';
 
 interface AssignmentCardProps {
   schoolClass: ClassSummary;

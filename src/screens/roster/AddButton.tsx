@@ -10,7 +10,7 @@ import type { RosterTab } from './tabs';
 const NEW_MEMBER_ROLES: Partial<Record<RosterTab, Role>> = {
   teachers: 'teacher',
   students: 'student',
-  staff: 'viewer',
+  otherRoles: 'viewer',
   invited: 'teacher',
 };
 
@@ -33,7 +33,7 @@ export function AddButton({
     <Button
       variant={variant}
       icon={Plus}
-      label={label ?? t(role ? 'roster.addPerson' : 'classEditor.newClass')}
+      label={label ?? t(role ? 'roster.addMember' : 'classEditor.newClass')}
       onPress={() =>
         role
           ? navigation.navigate('MemberEditor', { role })

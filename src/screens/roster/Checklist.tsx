@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { HintCard } from '../../components/HintCard';
 import { OptionRow } from '../../components/OptionRow';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
@@ -9,7 +10,6 @@ import { TextLink } from '../../components/TextLink';
 import { useSearch } from '../../hooks/useSearch';
 import { sizes } from '../../theme';
 import type { SearchFields } from '../../utils/SearchIndex';
-import { HintCard } from './HintCard';
 import { NoMatchesState } from './NoMatchesState';
 import type { RowContent } from './rowContent';
 

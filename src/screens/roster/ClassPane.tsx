@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HintCard } from '../../components/HintCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RowSection } from '../../components/RowSection';
 import { renderInScrollView, ScreenList } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useRosterClass } from '../../hooks/queries/useRosterClasses';
@@ -14,10 +16,8 @@ import { spacing } from '../../theme';
 import { PeriodRow } from '../classEditor/PeriodRow';
 import { getPeriodKey, groupSlots } from '../classEditor/periods';
 import { ClassSummaryCard } from './ClassSummaryCard';
-import { HintCard } from './HintCard';
 import { isStudent, isTeacher } from './memberFilters';
 import { MemberRow } from './MemberRow';
-import { RowSection } from './RowSection';
 import type { SelectionProps } from './selection';
 
 interface ClassPaneProps extends Pick<SelectionProps, 'onSelect'> {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { ScreenScrollView } from '../../components/Screen';
 import { useSaveMember } from '../../hooks/queries/useMembers';
 import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
@@ -14,7 +15,6 @@ import type {
   Role,
 } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
-import { FormScreen } from './FormScreen';
 import { calculateIdChanges } from './formValues';
 import { MemberFields } from './MemberFields';
 import { canJoinClasses } from './memberFilters';
@@ -67,7 +67,7 @@ export function MemberEditor({
       classes: calculateIdChanges(previousClasses, values.classes),
     });
     const addedMessage = t(
-      email ? 'roster.form.invited' : 'roster.form.addedWithCard',
+      email ? 'roster.form.invited' : 'roster.form.addedWithAccessCode',
       { name },
     );
     showToast(detail ? t('roster.form.saved') : addedMessage);
@@ -75,7 +75,7 @@ export function MemberEditor({
 
   return (
     <FormScreen
-      title={t(detail ? 'roster.editPerson' : 'roster.addPerson')}
+      title={t(detail ? 'roster.editMember' : 'roster.addMember')}
       form={form}
       fieldsByErrorCode={{
         member_email_taken: 'email',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { useMember } from '../../hooks/queries/useMembers';
 import type { MainScreenProps } from '../../navigation/types';
 import { MemberEditor } from './MemberEditor';
@@ -26,11 +26,7 @@ function ExistingMemberEditor({
   return (
     <QueryBoundary
       query={useMember(membershipId)}
-      renderFallback={fallback => (
-        <StackScreen title={t('roster.editPerson')}>
-          {renderInScrollView(fallback)}
-        </StackScreen>
-      )}
+      renderFallback={createScreenFallback(t('roster.editMember'))}
     >
       {detail => (
         <MemberEditor initialRole={detail.member.role} detail={detail} />

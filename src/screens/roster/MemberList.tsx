@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView } from '../../components/Screen';
 import { useMembers } from '../../hooks/queries/useMembers';
-import { isInvited, isOtherStaff, isStudent, isTeacher } from './memberFilters';
+import { hasOtherRole, isInvited, isStudent, isTeacher } from './memberFilters';
 import { MemberRow } from './MemberRow';
 import { ResendAllButton } from './ResendAllButton';
 import { getMemberSearchFields } from './rowContent';
@@ -16,7 +16,7 @@ import type { MemberTab } from './tabs';
 const FILTERS_BY_TAB = {
   teachers: isTeacher,
   students: isStudent,
-  staff: isOtherStaff,
+  otherRoles: hasOtherRole,
   invited: isInvited,
 };
 
@@ -42,7 +42,7 @@ export function MemberList({
           renderRow={member => (
             <MemberRow
               member={member}
-              showsRole={isInvitedTab || tab === 'staff'}
+              showsRole={isInvitedTab || tab === 'otherRoles'}
               onSelect={onSelect}
             />
           )}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RowSection } from '../../components/RowSection';
 import { ScreenScrollView } from '../../components/Screen';
 import { useMember } from '../../hooks/queries/useMembers';
 import { canJoinClasses } from './memberFilters';
 import { MemberSummaryCard } from './MemberSummaryCard';
 import { describeClass } from './rowContent';
-import { RowSection } from './RowSection';
 import type { SelectionProps } from './selection';
 import { SignInSection } from './SignInSection';
 

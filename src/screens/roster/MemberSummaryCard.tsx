@@ -66,7 +66,7 @@ export function MemberSummaryCard({
       <Button
         variant="accent"
         icon={Pencil}
-        label={t('roster.editPerson')}
+        label={t('roster.editMember')}
         onPress={() =>
           navigation.navigate('MemberEditor', { membershipId: id })
         }

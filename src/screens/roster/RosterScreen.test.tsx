@@ -125,7 +125,7 @@ describe('member', () => {
   });
 });
 
-describe('add-person form', () => {
+describe('member form', () => {
   beforeEach(async () => {
     await renderScreen('schoolManager', 'MemberEditor', { role: 'student' });
     await fillField('Full name', 'Kabir Shah');

@@ -7,11 +7,11 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary, type QueryState } from '../../components/QueryBoundary';
+import { RowSection } from '../../components/RowSection';
 import { Sheet } from '../../components/Sheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { joinDetails } from '../../utils/format';
 import { Checklist, type ChecklistProps } from './Checklist';
-import { RowSection } from './RowSection';
 
 /** The section is not virtualised, so further items appear only in the sheet. */
 const MAX_ROW_COUNT = 60;

@@ -30,10 +30,10 @@ export function SetupGuide({
       onPress: () => navigation.navigate('ClassEditor'),
     },
     {
-      title: t('roster.setup.people'),
+      title: t('roster.setup.members'),
       subtitle: memberCount
-        ? t('roster.personCount', { count: memberCount })
-        : t('roster.setup.peopleHint'),
+        ? t('roster.memberCount', { count: memberCount })
+        : t('roster.setup.membersHint'),
       isDone: memberCount > 0,
       onPress: () => navigation.navigate('RosterImport'),
     },

@@ -18,7 +18,7 @@ export function SignInSection({
   detail: MemberDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const cardSheet = useDisclosure();
+  const accessCodeSheet = useDisclosure();
   const { member, hasUser, hasAccessCode } = detail;
   return (
     <Section title={t('roster.member.signIn')}>
@@ -38,12 +38,15 @@ export function SignInSection({
             leading={<Tile icon={QrCode} tone="indigo" />}
             title={t('accessCodes.card')}
             subtitle={t('roster.member.accessCodeHint')}
-            onPress={cardSheet.open}
+            onPress={accessCodeSheet.open}
           />
         )}
       </ListCard>
-      {cardSheet.isOpen && (
-        <AccessCodeSheet studentId={member.id} onClose={cardSheet.close} />
+      {accessCodeSheet.isOpen && (
+        <AccessCodeSheet
+          studentId={member.id}
+          onClose={accessCodeSheet.close}
+        />
       )}
     </Section>
   );

@@ -12,7 +12,7 @@ export function canJoinClasses({ role }: { role: Role }): boolean {
   return role === 'teacher' || role === 'student';
 }
 
-export function isOtherStaff(member: MemberSummary): boolean {
+export function hasOtherRole(member: MemberSummary): boolean {
   return !canJoinClasses(member);
 }
 

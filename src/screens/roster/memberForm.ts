@@ -5,7 +5,7 @@ import { emailSchema, translateIssue } from '../../utils/validation';
 import { labelSchema } from './formValues';
 import { ALL_ROLES } from './useGrantableRoles';
 
-/** The rules of both the add-person form and a corrected import row. */
+/** The rules of both the member form and a corrected import row. */
 export const memberFormSchema = z
   .object({
     displayName: z

@@ -2,7 +2,7 @@ export const ROSTER_TABS = [
   'classes',
   'teachers',
   'students',
-  'staff',
+  'otherRoles',
   'invited',
   'archived',
 ] as const;

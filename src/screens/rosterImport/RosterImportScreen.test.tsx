@@ -146,7 +146,7 @@ describe('row correction', () => {
     ]);
   });
 
-  it('applies the rules of the add-person form', async () => {
+  it('applies the rules of the member form', async () => {
     await fillField('E-mail', '');
     await pressButton('Apply');
 

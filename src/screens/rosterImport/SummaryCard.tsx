@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
+import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import type { ImportSummary } from '../../services/api/schema';
 
@@ -21,7 +21,7 @@ export function SummaryCard({
   } = summary;
   const figures = [
     {
-      key: 'newPeople',
+      key: 'newMembers',
       count: invitationCount + accessCodeCount,
       tone: 'green',
     },
@@ -33,17 +33,12 @@ export function SummaryCard({
     <Card>
       <Columns>
         {figures.map(({ key, count, tone }) => (
-          <View key={key} accessible>
-            <Text
-              variant="title"
-              tone={count > 0 ? tone : 'neutral'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {count}
-            </Text>
-            <Text variant="smallLabel">{t(`rosterImport.summary.${key}`)}</Text>
-          </View>
+          <Statistic
+            key={key}
+            value={count}
+            label={t(`rosterImport.summary.${key}`)}
+            tone={count > 0 ? tone : 'neutral'}
+          />
         ))}
       </Columns>
       <Text variant="caption" color="secondaryText">

@@ -4,7 +4,7 @@ import type {
   RosterField,
 } from '../../services/api/schema';
 
-export const ROSTER_FIELDS: RosterField[] = [
+const ROSTER_FIELDS: RosterField[] = [
   'name',
   'firstName',
   'lastName',
@@ -14,7 +14,7 @@ export const ROSTER_FIELDS: RosterField[] = [
   'externalId',
 ];
 
-export type ColumnMapping = Record<string, number | null>;
+type ColumnMapping = Record<string, number | null>;
 
 /** Returns the column index of every field, which is null for a field that is not read. */
 export function getColumnMapping(columns: ImportColumn[]): ColumnMapping {

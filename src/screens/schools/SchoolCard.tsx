@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { Statistic } from '../../components/Statistic';
 import { Tile } from '../../components/Tile';
 import { TitleBlock } from '../../components/TitleBlock';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -55,12 +55,11 @@ export function SchoolCard({
       </View>
       <Columns>
         {COUNT_NAMES.map(countName => (
-          <View key={countName} accessible>
-            <Text variant="subtitle">{school[countName]}</Text>
-            <Text variant="caption" color="secondaryText">
-              {t(`schools.${countName}`, { count: school[countName] })}
-            </Text>
-          </View>
+          <Statistic
+            key={countName}
+            value={school[countName]}
+            label={t(`schools.${countName}`, { count: school[countName] })}
+          />
         ))}
       </Columns>
       <Button

@@ -20,7 +20,7 @@ it('switches the language to Hindi', async () => {
   ).toBeOnTheScreen();
 });
 
-it('warns before signing out with unsent work', async () => {
+it('warns before signing out with pending entries', async () => {
   await renderTab('student', 'Settings');
   await setOnline(false);
   await pressControl('radio', 'English');

@@ -12,7 +12,7 @@ import { useSyncEntries } from '../../hooks/useSyncQueue';
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const { services } = useSession();
-  const hasUnsentWork = useSyncEntries(entries => entries.length > 0);
+  const hasPendingEntries = useSyncEntries(entries => entries.length > 0);
   const dialog = useDisclosure();
 
   return (
@@ -30,8 +30,8 @@ export function SignOutRow(): ReactElement {
         isDestructive
         title={t('settings.signOutTitle')}
         message={t(
-          hasUnsentWork
-            ? 'settings.signOutUnsentMessage'
+          hasPendingEntries
+            ? 'settings.signOutPendingMessage'
             : 'settings.signOutMessage',
         )}
         confirmLabel={t('settings.signOut')}

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Badge } from '../../components/Badge';
-import { BoardConnection } from '../../services/whiteboard/BoardConnection';
+import { WhiteboardConnection } from '../../services/whiteboard/WhiteboardConnection';
 import { spacing } from '../../theme';
 
 interface ConnectionBadgeProps {
-  connection: BoardConnection;
+  connection: WhiteboardConnection;
   reconnectingMessage: string;
 }
 

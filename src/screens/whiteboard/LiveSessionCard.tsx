@@ -46,7 +46,7 @@ export function LiveSessionCard({
     }),
   );
   const returnLabel = t(
-    isWide ? 'whiteboard.returnToBoard' : 'whiteboard.return',
+    isWide ? 'whiteboard.returnToWhiteboard' : 'whiteboard.return',
   );
 
   return (

@@ -6,15 +6,18 @@ import { StyleSheet } from 'react-native';
 
 import { Grid } from '../../components/Grid';
 import { IconButton } from '../../components/IconButton';
+import {
+  type PageSelectorProps,
+  PageThumbnail,
+} from '../../components/PageThumbnail';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { sizes } from '../../theme';
-import { boardSizes } from '../../theme/whiteboard';
-import { type PageSelectorProps, PageThumbnail } from './PageThumbnail';
+import { whiteboardSizes } from '../../theme/whiteboard';
 import { ToolPanel } from './ToolPanel';
-import { useBoardLayout } from './useBoardLayout';
+import { useWhiteboardLayout } from './useWhiteboardLayout';
 
 interface PageNavigatorProps extends PageSelectorProps {
   /** Further buttons of the panel. */
@@ -28,7 +31,7 @@ export function PageNavigator({
   children,
 }: PageNavigatorProps): ReactElement {
   const { t } = useTranslation();
-  const { isSideways } = useBoardLayout();
+  const { isPhoneLandscape } = useWhiteboardLayout();
   const sheet = useDisclosure();
 
   function selectFromSheet(index: number): void {
@@ -46,7 +49,7 @@ export function PageNavigator({
       style={styles.counter}
     >
       <Text
-        variant={isSideways ? 'smallLabel' : 'label'}
+        variant={isPhoneLandscape ? 'smallLabel' : 'label'}
       >{`${pageIndex + 1} / ${pages.length}`}</Text>
     </Touchable>
   );
@@ -60,7 +63,7 @@ export function PageNavigator({
         isDisabled={pageIndex === 0}
         onPress={() => onSelectPage(pageIndex - 1)}
       />
-      {!isSideways && counter}
+      {!isPhoneLandscape && counter}
       <IconButton
         variant="plain"
         icon={ChevronRight}
@@ -68,14 +71,14 @@ export function PageNavigator({
         isDisabled={pageIndex === pages.length - 1}
         onPress={() => onSelectPage(pageIndex + 1)}
       />
-      {isSideways && counter}
+      {isPhoneLandscape && counter}
       {children}
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('whiteboard.pages.title')}
       >
-        <Grid minColumnWidth={boardSizes.thumbnailWidth}>
+        <Grid minColumnWidth={whiteboardSizes.thumbnailWidth}>
           {pages.map((page, index) => (
             <PageThumbnail
               key={index}

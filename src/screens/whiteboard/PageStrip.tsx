@@ -1,8 +1,11 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { boardSizes } from '../../theme/whiteboard';
-import { type PageSelectorProps, PageThumbnail } from './PageThumbnail';
+import {
+  type PageSelectorProps,
+  PageThumbnail,
+} from '../../components/PageThumbnail';
+import { whiteboardSizes } from '../../theme/whiteboard';
 
 /** A row of thumbnails that keeps the selected one in view. */
 export function PageStrip({
@@ -14,7 +17,7 @@ export function PageStrip({
 
   function scrollToSelection(): void {
     list.current?.scrollToOffset({
-      offset: Math.max(0, pageIndex - 1) * boardSizes.thumbnailWidth,
+      offset: Math.max(0, pageIndex - 1) * whiteboardSizes.thumbnailWidth,
     });
   }
 
@@ -32,8 +35,8 @@ export function PageStrip({
       onContentSizeChange={scrollToSelection}
       getItemLayout={(_pages, index) => ({
         index,
-        length: boardSizes.thumbnailWidth,
-        offset: index * boardSizes.thumbnailWidth,
+        length: whiteboardSizes.thumbnailWidth,
+        offset: index * whiteboardSizes.thumbnailWidth,
       })}
       renderItem={({ index }) => (
         <View style={styles.item}>
@@ -54,5 +57,5 @@ export function PageStrip({
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, justifyContent: 'center' },
-  item: { width: boardSizes.thumbnailWidth },
+  item: { width: whiteboardSizes.thumbnailWidth },
 });

@@ -17,7 +17,7 @@ import {
 describe('viewport', () => {
   const container = { width: 800, height: 500 };
 
-  it('centres the page in an upright container', () => {
+  it('centres the page in a portrait container', () => {
     expect(
       convertToPagePoint(
         FITTED_VIEWPORT,

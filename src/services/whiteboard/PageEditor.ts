@@ -1,5 +1,5 @@
 import type { Drawing, Stroke } from '../api/schema';
-import { type Board, getPage } from './board';
+import { getPage, type Whiteboard } from './operations';
 import { type Edit, listPageEdits } from './pageEdits';
 
 const MAX_UNDO_STEP_COUNT = 200;
@@ -14,12 +14,12 @@ export class PageEditor {
   private readonly historyByPageIndex = new Map<number, PageHistory>();
 
   constructor(
-    private readonly getBoard: () => Board,
+    private readonly getWhiteboard: () => Whiteboard,
     private readonly submitEdit: (edit: Edit) => void,
   ) {}
 
   getCurrentPage(): Drawing {
-    return getPage(this.getBoard());
+    return getPage(this.getWhiteboard());
   }
 
   canUndo(): boolean {
@@ -43,7 +43,7 @@ export class PageEditor {
   /** Applies `changes` as part of the latest undo step. */
   amendPage(changes: Partial<Drawing>): void {
     const page = this.getCurrentPage();
-    const edits = listPageEdits(this.getBoard().currentPage, page, {
+    const edits = listPageEdits(this.getWhiteboard().currentPage, page, {
       ...page,
       ...changes,
     });
@@ -73,7 +73,7 @@ export class PageEditor {
   }
 
   private getHistory(): PageHistory {
-    const pageIndex = this.getBoard().currentPage;
+    const pageIndex = this.getWhiteboard().currentPage;
     const history = this.historyByPageIndex.get(pageIndex) ?? {
       past: [],
       future: [],

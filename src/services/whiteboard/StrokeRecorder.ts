@@ -1,3 +1,4 @@
+import { clampValue } from '../../utils/clampValue';
 import type {
   DraftBatch,
   DraftStart,
@@ -5,7 +6,7 @@ import type {
   StrokeStyle,
 } from '../api/schema';
 import { encodeSample } from './draft';
-import { clampValue, type Sample } from './geometry';
+import { type Sample } from './geometry';
 import { createStroke } from './strokes';
 
 export const BATCH_INTERVAL_MS = 33;
@@ -28,7 +29,7 @@ interface Recording {
  */
 export class StrokeRecorder {
   private recording: Recording | null = null;
-  private unsentBatch: DraftBatch | null = null;
+  private pendingBatch: DraftBatch | null = null;
   private isSending = false;
   private intervalMs = BATCH_INTERVAL_MS;
   private lastSendTimeMs = -Infinity;
@@ -45,7 +46,7 @@ export class StrokeRecorder {
       samples: [],
       startTimeMs: Date.now(),
     };
-    this.unsentBatch = { start, deltas: [] };
+    this.pendingBatch = { start, deltas: [] };
     this.addSample(sample);
   }
 
@@ -54,8 +55,8 @@ export class StrokeRecorder {
       return;
     }
     const { samples } = this.recording;
-    this.unsentBatch ??= { deltas: [] };
-    this.unsentBatch.deltas.push(...encodeSample(sample, samples.at(-1)));
+    this.pendingBatch ??= { deltas: [] };
+    this.pendingBatch.deltas.push(...encodeSample(sample, samples.at(-1)));
     samples.push(sample);
     void this.sendBatches();
   }
@@ -65,7 +66,7 @@ export class StrokeRecorder {
     const { recording } = this;
     this.lastSendTimeMs = performance.now();
     this.recording = null;
-    this.unsentBatch = null;
+    this.pendingBatch = null;
     return (
       recording &&
       createStroke(recording.style, recording.samples, recording.startTimeMs)
@@ -74,7 +75,7 @@ export class StrokeRecorder {
 
   cancelStroke(): void {
     this.recording = null;
-    this.unsentBatch = { deltas: [] };
+    this.pendingBatch = { deltas: [] };
     void this.sendBatches();
   }
 
@@ -83,12 +84,12 @@ export class StrokeRecorder {
       return;
     }
     this.isSending = true;
-    while (this.unsentBatch) {
+    while (this.pendingBatch) {
       const remainingMs =
         this.lastSendTimeMs + this.intervalMs - performance.now();
       await (remainingMs > 0
         ? new Promise<void>(resolve => setTimeout(resolve, remainingMs))
-        : this.sendTimedBatch(this.unsentBatch));
+        : this.sendTimedBatch(this.pendingBatch));
     }
     this.isSending = false;
   }
@@ -100,7 +101,7 @@ export class StrokeRecorder {
   private async sendTimedBatch(batch: DraftBatch): Promise<void> {
     const sendTimeMs = performance.now();
     this.lastSendTimeMs = sendTimeMs;
-    this.unsentBatch = null;
+    this.pendingBatch = null;
     await this.sendBatch(batch);
     const roundTripMs = performance.now() - sendTimeMs;
     this.minRoundTripMs = Math.min(this.minRoundTripMs, roundTripMs);

@@ -1,17 +1,20 @@
 import { buildMedia } from '../../../test/builders/plans';
 import { buildStroke } from '../../../test/builders/whiteboards';
-import { applyOperation, EMPTY_BOARD, EMPTY_PAGE } from './board';
 import { isStrokeTouched } from './hitTesting';
+import { applyOperation, EMPTY_PAGE, EMPTY_WHITEBOARD } from './operations';
 import { PageEditor } from './PageEditor';
 import { type Edit, listPageEdits } from './pageEdits';
 import { createTextStroke } from './strokes';
 
 function createEditor() {
-  let board = EMPTY_BOARD;
+  let whiteboard = EMPTY_WHITEBOARD;
   const submitEdit = (edit: Edit) => {
-    board = applyOperation(board, { ...edit, sequence: board.sequence + 1 });
+    whiteboard = applyOperation(whiteboard, {
+      ...edit,
+      sequence: whiteboard.sequence + 1,
+    });
   };
-  return { editor: new PageEditor(() => board, submitEdit), submitEdit };
+  return { editor: new PageEditor(() => whiteboard, submitEdit), submitEdit };
 }
 
 describe('PageEditor', () => {

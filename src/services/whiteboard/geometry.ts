@@ -1,3 +1,5 @@
+import { clampValue } from '../../utils/clampValue';
+
 /** Page units: a page is 1600 by 1000 on every device. Saved coordinates are fractions of that. */
 export const PAGE_WIDTH = 1600;
 export const PAGE_HEIGHT = 1000;
@@ -15,12 +17,7 @@ export interface Sample extends Point {
   pressure: number;
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
-export function roundFraction(fraction: number): number {
+function roundFraction(fraction: number): number {
   return (
     Math.round(clampValue(fraction, 0, 1) * FRACTION_STEP_COUNT) /
     FRACTION_STEP_COUNT

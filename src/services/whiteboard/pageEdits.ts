@@ -1,5 +1,5 @@
 import type { Drawing, Stroke } from '../api/schema';
-import type { Operation } from './board';
+import type { Operation } from './operations';
 
 const MAX_ADDED_STROKE_COUNT = 20;
 const MAX_REMOVED_STROKE_COUNT = 1000;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
   buildAddition,
   buildPoll,
-  buildSavedBoard,
+  buildSavedWhiteboard,
   buildStroke,
   buildWhiteboard,
   buildWhiteboardPage,
@@ -13,12 +13,12 @@ import {
   buildRefusal,
   serveOperationLog,
 } from '../../../test/whiteboardServer';
-import { getPage } from './board';
-import type { BoardConnection } from './BoardConnection';
-import { BoardViewer } from './BoardViewer';
-import { BoardWriter } from './BoardWriter';
 import { applyDraftBatch } from './draft';
+import { getPage } from './operations';
 import { BATCH_INTERVAL_MS, StrokeRecorder } from './StrokeRecorder';
+import type { WhiteboardConnection } from './WhiteboardConnection';
+import { WhiteboardViewer } from './WhiteboardViewer';
+import { WhiteboardWriter } from './WhiteboardWriter';
 
 const RECOVERY_TIME_MS = 40_000;
 const DRAFT_START = {
@@ -32,7 +32,7 @@ function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-async function openConnection<Connection extends BoardConnection>(
+async function openConnection<Connection extends WhiteboardConnection>(
   connection: Connection,
 ) {
   connection.open();
@@ -42,25 +42,25 @@ async function openConnection<Connection extends BoardConnection>(
 
 function openWriter() {
   return openConnection(
-    new BoardWriter(createClientSocket().connect(), {
+    new WhiteboardWriter(createClientSocket().connect(), {
       writerId: 'writer-1',
-      board: buildSavedBoard(),
+      whiteboard: buildSavedWhiteboard(),
     }),
   );
 }
 
-function openViewer(fetchBoard = async () => buildSavedBoard()) {
+function openViewer(fetchWhiteboard = async () => buildSavedWhiteboard()) {
   return openConnection(
-    new BoardViewer(
+    new WhiteboardViewer(
       createClientSocket().connect(),
       buildWhiteboard(),
-      fetchBoard,
+      fetchWhiteboard,
     ),
   );
 }
 
-function listStrokeIds(connection: BoardConnection) {
-  return getPage(connection.store.getState().board).strokes.map(
+function listStrokeIds(connection: WhiteboardConnection) {
+  return getPage(connection.store.getState().whiteboard).strokes.map(
     stroke => stroke.id,
   );
 }
@@ -76,7 +76,7 @@ beforeEach(() => {
   log = serveOperationLog();
 });
 
-describe('BoardWriter', () => {
+describe('WhiteboardWriter', () => {
   it('delivers strokes drawn during a disconnection', async () => {
     const writer = await openWriter();
     socketServer.setReachable(false);
@@ -162,8 +162,8 @@ describe('BoardWriter', () => {
   });
 });
 
-describe('BoardViewer', () => {
-  const boardWithOneStroke = buildSavedBoard({
+describe('WhiteboardViewer', () => {
+  const whiteboardWithOneStroke = buildSavedWhiteboard({
     sequence: 1,
     pages: [buildWhiteboardPage(0, [buildStroke(1)])],
   });
@@ -171,7 +171,7 @@ describe('BoardViewer', () => {
   it('applies the replayed operations to the saved pages', async () => {
     log.operations = [buildAddition(1), buildAddition(2)];
 
-    const viewer = await openViewer(async () => boardWithOneStroke);
+    const viewer = await openViewer(async () => whiteboardWithOneStroke);
 
     expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
   });
@@ -182,8 +182,8 @@ describe('BoardViewer', () => {
     const viewer = await openViewer(
       jest
         .fn()
-        .mockResolvedValueOnce(buildSavedBoard())
-        .mockResolvedValue(boardWithOneStroke),
+        .mockResolvedValueOnce(buildSavedWhiteboard())
+        .mockResolvedValue(whiteboardWithOneStroke),
     );
 
     expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);

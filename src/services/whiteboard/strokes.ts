@@ -1,9 +1,9 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { pageFont } from '../../theme/whiteboard';
+import { clampValue } from '../../utils/clampValue';
 import type { Stroke, StrokeStyle } from '../api/schema';
 import {
-  clampValue,
   normalisePoints,
   PAGE_HEIGHT,
   PAGE_WIDTH,

@@ -52,9 +52,9 @@ def build_read_request(scenario):
     return {"path": build_session_path(scenario)}
 
 
-@define_access("GET /whiteboard-sessions/{session_id}/board", Target.RECORD, CLASS_MEMBERS)
-def build_board_request(scenario):
-    return {"path": build_session_path(scenario, "/board")}
+@define_access("GET /whiteboard-sessions/{session_id}/content", Target.RECORD, CLASS_MEMBERS)
+def build_whiteboard_request(scenario):
+    return {"path": build_session_path(scenario, "/content")}
 
 
 @define_access(

@@ -12,8 +12,8 @@ import { useSaveOverride } from '../../../hooks/queries/useGradebook';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { OverrideSave } from '../../../services/api/schema';
 import { showToast } from '../../../store/toastStore';
+import { describeRules } from '../../../utils/describeRules';
 import { joinDetails } from '../../../utils/format';
-import { describeRules } from '../describeRules';
 import type { LocatedCell } from '../selection';
 
 const MAX_EXTRA_TIME_MIN = 600;

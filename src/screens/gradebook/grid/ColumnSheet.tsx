@@ -11,7 +11,7 @@ import { WindowFields } from '../../../components/WindowFields';
 import { useSaveWindow } from '../../../hooks/queries/useGradebook';
 import { useMembership } from '../../../hooks/useSession';
 import type { GradebookColumn } from '../../../services/api/schema';
-import { describeRules } from '../describeRules';
+import { describeRules } from '../../../utils/describeRules';
 
 interface ColumnSheetProps {
   column: GradebookColumn;

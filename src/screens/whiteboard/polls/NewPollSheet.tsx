@@ -12,7 +12,7 @@ import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { Tile } from '../../../components/Tile';
 import { useOpenPoll } from '../../../hooks/queries/usePolls';
 import type { PollKind } from '../../../services/api/schema';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import type { Tone } from '../../../theme';
 
 const POLL_KINDS: { kind: PollKind; icon: LucideIcon; tone: Tone }[] = [
@@ -22,7 +22,7 @@ const POLL_KINDS: { kind: PollKind; icon: LucideIcon; tone: Tone }[] = [
 ];
 
 interface NewPollSheetProps extends SheetControlProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
 }
 
 export function NewPollSheet({

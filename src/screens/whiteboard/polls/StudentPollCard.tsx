@@ -8,13 +8,13 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useVote } from '../../../hooks/queries/usePolls';
 import type { PollDetail } from '../../../services/api/schema';
-import { BoardConnection } from '../../../services/whiteboard/BoardConnection';
+import { WhiteboardConnection } from '../../../services/whiteboard/WhiteboardConnection';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 import { PollCard } from './PollCard';
 import { listPollOptions } from './pollOptions';
 
 interface StudentPollCardProps {
-  connection: BoardConnection;
+  connection: WhiteboardConnection;
   poll: PollDetail;
 }
 

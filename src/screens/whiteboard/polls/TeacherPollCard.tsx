@@ -8,11 +8,11 @@ import { Chip } from '../../../components/Chip';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useChangePoll } from '../../../hooks/queries/usePolls';
 import type { PollDetail } from '../../../services/api/schema';
-import { BoardConnection } from '../../../services/whiteboard/BoardConnection';
+import { WhiteboardConnection } from '../../../services/whiteboard/WhiteboardConnection';
 import { PollCard } from './PollCard';
 
 interface TeacherPollCardProps {
-  connection: BoardConnection;
+  connection: WhiteboardConnection;
   poll: PollDetail;
 }
 

@@ -7,9 +7,9 @@ import { DrawingView } from '../../../components/DrawingView';
 import { ZoomablePage } from '../../../components/ZoomablePage';
 import { useLayout } from '../../../hooks/useLayout';
 import type { Drawing } from '../../../services/api/schema';
-import { EMPTY_PAGE } from '../../../services/whiteboard/board';
+import { EMPTY_PAGE } from '../../../services/whiteboard/operations';
 import { spacing } from '../../../theme';
-import { useBoardLayout } from '../useBoardLayout';
+import { useWhiteboardLayout } from '../useWhiteboardLayout';
 import { ReplayControls } from './ReplayControls';
 import { buildTimeline, getReplayFrame } from './timeline';
 import { usePlayback } from './usePlayback';
@@ -31,7 +31,7 @@ export function PagePlayer({
 }: PagePlayerProps): ReactElement {
   const { t } = useTranslation();
   const { gutter } = useLayout();
-  const { isUpright } = useBoardLayout();
+  const { isPortrait } = useWhiteboardLayout();
   const insets = useSafeAreaInsets();
   const timeline = useMemo(() => buildTimeline(page.strokes), [page.strokes]);
   const playback = usePlayback(timeline, shouldAutoplay);
@@ -48,7 +48,7 @@ export function PagePlayer({
     <View
       style={[
         styles.player,
-        !isUpright && styles.horizontal,
+        !isPortrait && styles.horizontal,
         {
           paddingHorizontal: gutter,
           paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -70,7 +70,7 @@ export function PagePlayer({
         )}
       </ZoomablePage>
       <ScrollView
-        style={isUpright ? styles.paneBelow : styles.paneBeside}
+        style={isPortrait ? styles.paneBelow : styles.paneBeside}
         contentContainerStyle={styles.paneContent}
       >
         {timeline.durationMs > 0 && <ReplayControls playback={playback} />}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Grid } from '../../../components/Grid';
+import { PageThumbnail } from '../../../components/PageThumbnail';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { ScreenScrollView } from '../../../components/Screen';
 import { useWhiteboardPages } from '../../../hooks/queries/useWhiteboards';
 import type { WhiteboardDetail } from '../../../services/api/schema';
 import { PageSkeleton } from '../PageSkeleton';
-import { PageThumbnail } from '../PageThumbnail';
 import { PollCard } from '../polls/PollCard';
 import { PagePlayer } from './PagePlayer';
 

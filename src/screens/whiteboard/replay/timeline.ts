@@ -1,5 +1,5 @@
 import type { Stroke } from '../../../services/api/schema';
-import { clampValue } from '../../../services/whiteboard/geometry';
+import { clampValue } from '../../../utils/clampValue';
 
 /** A longer pause between two strokes is shortened to this. */
 const MAX_PAUSE_MS = 400;
@@ -15,7 +15,7 @@ export interface Timeline {
   durationMs: number;
 }
 
-export interface ReplayFrame {
+interface ReplayFrame {
   finishedCount: number;
   /** The part of the next stroke that has been drawn so far. */
   partialStroke: Stroke | null;

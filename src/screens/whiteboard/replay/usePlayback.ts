@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { clampValue } from '../../../services/whiteboard/geometry';
+import { clampValue } from '../../../utils/clampValue';
 import type { Timeline } from './timeline';
 
 const FRAME_INTERVAL_MS = 33;

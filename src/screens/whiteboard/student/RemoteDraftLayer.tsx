@@ -9,9 +9,9 @@ import { useStore } from 'zustand';
 
 import { DraftLayer } from '../../../components/DrawingView/DraftLayer';
 import type { StrokeStyle } from '../../../services/api/schema';
-import { BoardViewer } from '../../../services/whiteboard/BoardViewer';
 import type { Sample } from '../../../services/whiteboard/geometry';
 import { BATCH_INTERVAL_MS } from '../../../services/whiteboard/StrokeRecorder';
+import { WhiteboardViewer } from '../../../services/whiteboard/WhiteboardViewer';
 
 const REVEAL_TIMING = {
   duration: 1.5 * BATCH_INTERVAL_MS,
@@ -19,7 +19,7 @@ const REVEAL_TIMING = {
 };
 
 interface RemoteDraftLayerProps {
-  viewer: BoardViewer;
+  viewer: WhiteboardViewer;
   pageIndex: number;
 }
 
@@ -35,7 +35,7 @@ export function RemoteDraftLayer({
 }
 
 interface RevealedDraftProps {
-  viewer: BoardViewer;
+  viewer: WhiteboardViewer;
   style: StrokeStyle;
 }
 

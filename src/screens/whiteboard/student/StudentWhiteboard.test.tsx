@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAddition,
   buildPoll,
-  buildSavedBoard,
+  buildSavedWhiteboard,
   buildStroke,
   buildTextStroke,
   buildWhiteboard,
@@ -20,13 +20,13 @@ import { socketServer } from '../../../../test/socketServer';
 import { countStrokes, layOutPage } from '../../../../test/whiteboardPage';
 import { serveOperationLog } from '../../../../test/whiteboardServer';
 import type {
-  SavedBoard,
+  SavedWhiteboard,
   WhiteboardSummary,
 } from '../../../services/api/schema';
 
 const session = buildWhiteboard();
 
-const boardOnSecondPage = {
+const whiteboardOnSecondPage = {
   session: buildWhiteboard({ currentPage: 1 }),
   pages: [buildWhiteboardPage(0), buildWhiteboardPage(1)],
 };
@@ -53,20 +53,20 @@ function announceLiveSession(liveSession: WhiteboardSummary | null) {
 
 async function openWhiteboard(
   liveSession: WhiteboardSummary | null,
-  board?: Partial<SavedBoard>,
+  whiteboard?: Partial<SavedWhiteboard>,
 ) {
   serveOperationLog();
   setLiveSession(liveSession);
   server.setResponse(
     'get',
-    '/whiteboard-sessions/{session_id}/board',
-    buildSavedBoard(board),
+    '/whiteboard-sessions/{session_id}/content',
+    buildSavedWhiteboard(whiteboard),
   );
   await renderScreen('student', 'LiveWhiteboard', { classId: session.classId });
 }
 
-async function joinSession(board?: Partial<SavedBoard>) {
-  await openWhiteboard(session, board);
+async function joinSession(whiteboard?: Partial<SavedWhiteboard>) {
+  await openWhiteboard(session, whiteboard);
   await layOutPage();
 }
 
@@ -82,7 +82,7 @@ describe('live session', () => {
     ).toBeOnTheScreen();
   });
 
-  it('waits for the teacher, then opens the board', async () => {
+  it('waits for the teacher, then opens the whiteboard', async () => {
     await openWhiteboard(null);
     await screen.findByText('Waiting for teacher…');
 
@@ -105,7 +105,7 @@ describe('live session', () => {
   });
 
   it('shows Reconnecting while the socket is down', async () => {
-    await joinSession(boardOnSecondPage);
+    await joinSession(whiteboardOnSecondPage);
     await screen.findByText(/Page 2 of 2/);
 
     act(() => socketServer.setReachable(false));
@@ -122,7 +122,7 @@ describe('live session', () => {
   });
 
   it('has no page controls while scrolling is locked', async () => {
-    await joinSession(boardOnSecondPage);
+    await joinSession(whiteboardOnSecondPage);
 
     await screen.findByText(/Page 2 of 2/);
 
@@ -130,7 +130,7 @@ describe('live session', () => {
   });
 
   it('returns from an earlier page with Back to live', async () => {
-    await joinSession({ ...boardOnSecondPage, isScrollLocked: false });
+    await joinSession({ ...whiteboardOnSecondPage, isScrollLocked: false });
     await pressButton('Previous page');
 
     await pressButton('Back to live');
@@ -141,7 +141,7 @@ describe('live session', () => {
   });
 
   it("returns to the teacher's page when scrolling becomes locked", async () => {
-    await joinSession({ ...boardOnSecondPage, isScrollLocked: false });
+    await joinSession({ ...whiteboardOnSecondPage, isScrollLocked: false });
     await pressButton('Previous page');
 
     await emitEvent('lock:scroll', {

@@ -10,9 +10,9 @@ import { QueryBoundary } from '../../../components/QueryBoundary';
 import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
 import { usePlatform } from '../../../platform/context';
 import { OpenReviseButton } from '../../revise/OpenReviseButton';
-import { BoardMessage } from '../BoardMessage';
 import { PageSkeleton } from '../PageSkeleton';
-import { ViewerBoard } from './ViewerBoard';
+import { WhiteboardMessage } from '../WhiteboardMessage';
+import { ReadOnlyWhiteboard } from './ReadOnlyWhiteboard';
 
 interface StudentWhiteboardProps {
   classId: string;
@@ -34,7 +34,7 @@ export function StudentWhiteboard({
     if (liveSession.id !== watchedSessionId) {
       setWatchedSessionId(liveSession.id);
     }
-    return <ViewerBoard key={liveSession.id} session={liveSession} />;
+    return <ReadOnlyWhiteboard key={liveSession.id} session={liveSession} />;
   }
 
   const openReplay = (): void =>
@@ -43,7 +43,7 @@ export function StudentWhiteboard({
     );
 
   return (
-    <BoardMessage schoolClass={whiteboardQuery.data?.schoolClass}>
+    <WhiteboardMessage schoolClass={whiteboardQuery.data?.schoolClass}>
       <QueryBoundary query={whiteboardQuery} skeleton={<PageSkeleton />}>
         {() =>
           watchedSessionId || hasStarted ? (
@@ -74,6 +74,6 @@ export function StudentWhiteboard({
           )
         }
       </QueryBoundary>
-    </BoardMessage>
+    </WhiteboardMessage>
   );
 }

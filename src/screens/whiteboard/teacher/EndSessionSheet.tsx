@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Columns } from '../../../components/Columns';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Sheet, type SheetControlProps } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { type SheetControlProps } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import type { useEndSession } from '../../../hooks/queries/useBoardWriter';
+import type { useEndSession } from '../../../hooks/queries/useWhiteboardWriter';
 import type { WhiteboardSummary } from '../../../services/api/schema';
 
 const MAX_TITLE_LENGTH = 200;
@@ -24,25 +21,17 @@ export function EndSessionSheet({
 }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
   const [title, setTitle] = useState(session.title);
-  const footer = (
-    <Columns>
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={sheetProps.onClose}
-      />
-      <Button
-        variant="destructive"
-        label={t('whiteboard.end.action')}
-        isBusy={ending.isPending}
-        onPress={() => ending.mutate(title)}
-      />
-    </Columns>
-  );
-
   return (
-    <Sheet {...sheetProps} title={t('whiteboard.end.title')} footer={footer}>
-      <Text color="secondaryText">{t('whiteboard.end.message')}</Text>
+    <ConfirmDialog
+      {...sheetProps}
+      isDestructive
+      title={t('whiteboard.end.title')}
+      message={t('whiteboard.end.message')}
+      confirmLabel={t('whiteboard.end.action')}
+      isBusy={ending.isPending}
+      error={ending.error}
+      onConfirm={() => ending.mutate(title)}
+    >
       <TextField
         label={t('whiteboard.end.nameLabel')}
         placeholder={t('whiteboard.title')}
@@ -50,7 +39,6 @@ export function EndSessionSheet({
         value={title}
         onChangeText={setTitle}
       />
-      <ErrorBanner error={ending.error} />
-    </Sheet>
+    </ConfirmDialog>
   );
 }

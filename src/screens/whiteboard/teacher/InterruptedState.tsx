@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import type { BoardOpener } from './types';
+import type { WhiteboardOpener } from './types';
 
 interface InterruptedStateProps {
-  opener: BoardOpener;
+  opener: WhiteboardOpener;
   onContinue: () => void;
   isContinuing?: boolean;
 }
@@ -37,7 +37,7 @@ export function InterruptedState({
           variant="secondary"
           label={t('whiteboard.startNew')}
           isBusy={opener.isOpening}
-          onPress={() => opener.openBoard(null)}
+          onPress={() => opener.openWhiteboard(null)}
         />
       </EmptyState>
     </>

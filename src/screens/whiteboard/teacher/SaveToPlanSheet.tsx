@@ -1,25 +1,24 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormSheet } from '../../../components/FormSheet';
 import { Grid } from '../../../components/Grid';
+import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSaveToPlan } from '../../../hooks/queries/useSnapshots';
 import type { PlanDetail } from '../../../services/api/schema';
-import { hasContent } from '../../../services/whiteboard/board';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { hasContent } from '../../../services/whiteboard/operations';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { showToast } from '../../../store/toastStore';
-import { boardSizes } from '../../../theme/whiteboard';
+import { whiteboardSizes } from '../../../theme/whiteboard';
 import { toggleItem } from '../../../utils/toggleItem';
-import { PageThumbnail } from '../PageThumbnail';
 import { PlanChoice } from './PlanChoice';
 
 const MAX_NAME_LENGTH = 180;
 
 interface SaveToPlanSheetProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
   onClose: () => void;
 }
 
@@ -28,11 +27,13 @@ export function SaveToPlanSheet({
   onClose,
 }: SaveToPlanSheetProps): ReactElement {
   const { t } = useTranslation();
-  const board = writer.getBoard();
-  const [selectedIndexes, setSelectedIndexes] = useState([board.currentPage]);
+  const whiteboard = writer.getWhiteboard();
+  const [selectedIndexes, setSelectedIndexes] = useState([
+    whiteboard.currentPage,
+  ]);
   const [planId, setPlanId] = useState<string | null>();
   const saving = useSaveToPlan(writer);
-  const contentIndexes = board.pages.flatMap((page, index) =>
+  const contentIndexes = whiteboard.pages.flatMap((page, index) =>
     hasContent(page) ? [index] : [],
   );
   const name =
@@ -64,32 +65,25 @@ export function SaveToPlanSheet({
     );
   }
 
-  const footer = (
-    <>
-      <ErrorBanner error={saving.error} />
-      <Button
-        variant="accent"
-        label={t('whiteboard.save.confirm', { count: pages.length })}
-        isDisabled={pages.length === 0 || planId === undefined}
-        isBusy={saving.isPending}
-        onPress={() =>
-          saving.mutate(
-            { planId: planId ?? null, pages },
-            { onSuccess: reportSuccess },
-          )
-        }
-      />
-    </>
-  );
-
   return (
-    <Sheet {...sheetProps} footer={footer}>
-      <Grid minColumnWidth={boardSizes.thumbnailWidth}>
+    <FormSheet
+      {...sheetProps}
+      mutation={saving}
+      submitLabel={t('whiteboard.save.confirm', { count: pages.length })}
+      isSubmitDisabled={pages.length === 0 || planId === undefined}
+      onSubmit={() =>
+        saving.mutate(
+          { planId: planId ?? null, pages },
+          { onSuccess: reportSuccess },
+        )
+      }
+    >
+      <Grid minColumnWidth={whiteboardSizes.thumbnailWidth}>
         {contentIndexes.map(index => (
           <PageThumbnail
             key={index}
             role="checkbox"
-            page={board.pages[index]}
+            page={whiteboard.pages[index]}
             index={index}
             isSelected={selectedIndexes.includes(index)}
             onPress={() =>
@@ -99,6 +93,6 @@ export function SaveToPlanSheet({
         ))}
       </Grid>
       <PlanChoice planId={planId} onChange={setPlanId} />
-    </Sheet>
+    </FormSheet>
   );
 }

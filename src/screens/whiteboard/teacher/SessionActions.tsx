@@ -10,13 +10,13 @@ import { useStore } from 'zustand';
 
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { spacing } from '../../../theme';
-import { useBoardLayout } from '../useBoardLayout';
+import { useWhiteboardLayout } from '../useWhiteboardLayout';
 import type { SessionSheetName } from './SessionSheets';
 
 interface SessionActionsProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
   onOpenSheet: (name: SessionSheetName) => void;
 }
 
@@ -25,16 +25,19 @@ export function SessionActions({
   onOpenSheet,
 }: SessionActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { hasButtonLabels, isSideways } = useBoardLayout();
+  const { hasButtonLabels, isPhoneLandscape } = useWhiteboardLayout();
   const presence = useStore(writer.store, state => state.presence);
-  const isLocked = useStore(writer.store, state => state.board.isScrollLocked);
+  const isLocked = useStore(
+    writer.store,
+    state => state.whiteboard.isScrollLocked,
+  );
   const Action = hasButtonLabels ? Chip : IconButton;
 
   return (
     <View style={styles.actions}>
-      <View style={[styles.presence, isSideways && styles.presenceRow]}>
+      <View style={[styles.presence, isPhoneLandscape && styles.presenceRow]}>
         <Chip
-          icon={isSideways ? undefined : Users}
+          icon={isPhoneLandscape ? undefined : Users}
           label={
             presence
               ? t('whiteboard.presence.count', { ...presence })

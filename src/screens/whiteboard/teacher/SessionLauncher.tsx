@@ -10,18 +10,18 @@ import { QueryBoundary } from '../../../components/QueryBoundary';
 import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
 import { useMembership } from '../../../hooks/useSession';
 import type { ClassWhiteboard } from '../../../services/api/schema';
-import { BoardMessage } from '../BoardMessage';
 import { PageSkeleton } from '../PageSkeleton';
-import { ViewerBoard } from '../student/ViewerBoard';
+import { ReadOnlyWhiteboard } from '../student/ReadOnlyWhiteboard';
+import { WhiteboardMessage } from '../WhiteboardMessage';
 import { InterruptedState } from './InterruptedState';
-import type { BoardOpener } from './types';
+import type { WhiteboardOpener } from './types';
 
 interface SessionLauncherProps {
   classId: string;
-  opener: BoardOpener;
+  opener: WhiteboardOpener;
 }
 
-/** Opens the board at once, unless a colleague is live or the last session was interrupted. */
+/** Opens the whiteboard at once, unless a colleague is live or the last session was interrupted. */
 export function SessionLauncher({
   classId,
   opener,
@@ -38,7 +38,7 @@ export function SessionLauncher({
   const isLoaded = whiteboard !== undefined;
   const openWithoutAsking = useEffectEvent(() => {
     if (!colleagueSession && !whiteboard?.interruptedSession) {
-      opener.openBoard(liveSession);
+      opener.openWhiteboard(liveSession);
     }
   });
   useEffect(() => {
@@ -72,7 +72,7 @@ export function SessionLauncher({
       return (
         <InterruptedState
           opener={opener}
-          onContinue={() => opener.openBoard(interruptedSession)}
+          onContinue={() => opener.openWhiteboard(interruptedSession)}
         />
       );
     }
@@ -87,9 +87,11 @@ export function SessionLauncher({
           <Button
             variant="accent"
             label={t(
-              liveSession ? 'whiteboard.returnToBoard' : 'whiteboard.start',
+              liveSession
+                ? 'whiteboard.returnToWhiteboard'
+                : 'whiteboard.start',
             )}
-            onPress={() => opener.openBoard(liveSession)}
+            onPress={() => opener.openWhiteboard(liveSession)}
           />
         </EmptyState>
       </>
@@ -97,13 +99,18 @@ export function SessionLauncher({
   }
 
   if (colleagueSession && isWatching) {
-    return <ViewerBoard key={colleagueSession.id} session={colleagueSession} />;
+    return (
+      <ReadOnlyWhiteboard
+        key={colleagueSession.id}
+        session={colleagueSession}
+      />
+    );
   }
   return (
-    <BoardMessage schoolClass={whiteboard?.schoolClass}>
+    <WhiteboardMessage schoolClass={whiteboard?.schoolClass}>
       <QueryBoundary query={whiteboardQuery} skeleton={<PageSkeleton />}>
         {renderChoice}
       </QueryBoundary>
-    </BoardMessage>
+    </WhiteboardMessage>
   );
 }

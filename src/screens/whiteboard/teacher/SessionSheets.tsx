@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Sheet } from '../../../components/Sheet';
-import type { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import type { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { NewPollSheet } from '../polls/NewPollSheet';
 import { PresenceNames } from './PresenceNames';
 import { SaveToPlanSheet } from './SaveToPlanSheet';
@@ -11,7 +11,7 @@ import { SaveToPlanSheet } from './SaveToPlanSheet';
 export type SessionSheetName = 'presence' | 'poll' | 'save';
 
 interface SessionSheetsProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
   openSheetName: SessionSheetName | undefined;
   onClose: () => void;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { boardSizes } from '../../../theme/whiteboard';
+import { whiteboardSizes } from '../../../theme/whiteboard';
 
 interface SwatchProps {
   label: string;
@@ -17,7 +17,7 @@ interface SwatchProps {
 export function Swatch({
   label,
   color,
-  diameter = boardSizes.swatch,
+  diameter = whiteboardSizes.swatch,
   isSelected,
   onPress,
 }: SwatchProps): ReactElement {
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   target: { width: sizes.touchTarget, height: sizes.touchTarget },
   ring: {
-    width: boardSizes.swatch + spacing.sm,
+    width: whiteboardSizes.swatch + spacing.sm,
     aspectRatio: 1,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -2,7 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   buildPoll,
-  buildSavedBoard,
+  buildSavedWhiteboard,
   buildStroke,
   buildWhiteboard,
   buildWhiteboardPage,
@@ -66,10 +66,12 @@ async function startSession(
   platform = createFakePlatform(),
 ) {
   log = serveOperationLog();
-  const board = buildSavedBoard({ pages: [buildWhiteboardPage(0, strokes)] });
+  const whiteboard = buildSavedWhiteboard({
+    pages: [buildWhiteboardPage(0, strokes)],
+  });
   server.setResponse('post', '/classes/{class_id}/whiteboard-sessions', {
     writerId: 'writer-1',
-    board,
+    whiteboard,
   });
   await openWhiteboard({}, platform);
   await layOutPage();
@@ -257,7 +259,7 @@ describe('session', () => {
     expect(await screen.findByText('Leave the whiteboard?')).toBeOnTheScreen();
   });
 
-  it('delivers unsent strokes when a timed-out board is continued', async () => {
+  it('delivers pending strokes when a timed-out whiteboard is continued', async () => {
     await startSession();
     act(() => socketServer.setReachable(false));
     await dragPointer(VERTICAL_DRAG);
@@ -270,7 +272,7 @@ describe('session', () => {
       '/whiteboard-sessions/{session_id}/resume',
       () => {
         log = serveOperationLog();
-        return { writerId: 'writer-1', board: buildSavedBoard() };
+        return { writerId: 'writer-1', whiteboard: buildSavedWhiteboard() };
       },
     );
 

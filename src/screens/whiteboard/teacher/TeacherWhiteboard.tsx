@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { useOpenWriter } from '../../../hooks/queries/useBoardWriter';
+import { useOpenWriter } from '../../../hooks/queries/useWhiteboardWriter';
 import { useSession } from '../../../hooks/useSession';
-import { getOpenConnection } from '../../../services/whiteboard/BoardConnection';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { getOpenConnection } from '../../../services/whiteboard/WhiteboardConnection';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { SessionLauncher } from './SessionLauncher';
-import type { BoardOpener } from './types';
+import type { WhiteboardOpener } from './types';
 import { WriterSession } from './WriterSession';
 
 /** A writer outlives this screen, so that the session stays live while the teacher is elsewhere. */
@@ -17,14 +17,15 @@ export function TeacherWhiteboard({
   const { socket } = useSession().services;
   const [writer, setWriter] = useState(() => {
     const connection = getOpenConnection(socket);
-    return connection instanceof BoardWriter &&
+    return connection instanceof WhiteboardWriter &&
       connection.session.classId === classId
       ? connection
       : null;
   });
   const opening = useOpenWriter(classId);
-  const opener: BoardOpener = {
-    openBoard: session => opening.mutate(session, { onSuccess: setWriter }),
+  const opener: WhiteboardOpener = {
+    openWhiteboard: session =>
+      opening.mutate(session, { onSuccess: setWriter }),
     isOpening: opening.isPending,
     error: opening.error,
   };

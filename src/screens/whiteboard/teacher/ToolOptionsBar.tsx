@@ -13,7 +13,7 @@ import { IconButton } from '../../../components/IconButton';
 import type { StrokeShape } from '../../../services/api/schema';
 import { spacing, useTheme } from '../../../theme';
 import { ToolPanel } from '../ToolPanel';
-import { useBoardLayout } from '../useBoardLayout';
+import { useWhiteboardLayout } from '../useWhiteboardLayout';
 import { ColorSwatches } from './ColorSwatches';
 import { Swatch } from './Swatch';
 import {
@@ -42,8 +42,8 @@ export function ToolOptionsBar({
 }: ToolSettingsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isSideways } = useBoardLayout();
-  const PenOnlySwitch = isSideways ? IconButton : Chip;
+  const { isPhoneLandscape } = useWhiteboardLayout();
+  const PenOnlySwitch = isPhoneLandscape ? IconButton : Chip;
 
   return (
     <View style={styles.bar}>
@@ -61,7 +61,7 @@ export function ToolOptionsBar({
           ))}
         </ToolPanel>
       )}
-      {isSideways && (
+      {isPhoneLandscape && (
         <ToolPanel>
           <ColorSwatches
             settings={settings}

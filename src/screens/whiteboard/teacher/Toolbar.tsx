@@ -19,10 +19,10 @@ import {
   EMPTY_PAGE,
   getPage,
   hasContent,
-} from '../../../services/whiteboard/board';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+} from '../../../services/whiteboard/operations';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { ToolPanel } from '../ToolPanel';
-import { useBoardLayout } from '../useBoardLayout';
+import { useWhiteboardLayout } from '../useWhiteboardLayout';
 import { ColorSwatches } from './ColorSwatches';
 import type { Tool, ToolSettingsProps } from './toolSettings';
 
@@ -36,7 +36,7 @@ const TOOLS: { tool: Tool; icon: LucideIcon }[] = [
 ];
 
 interface ToolbarProps extends ToolSettingsProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
   optionsBar: Disclosure;
   onSelectTool: (tool: Tool) => void;
 }
@@ -48,9 +48,9 @@ export function Toolbar({
   ...settingsProps
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { isSideways } = useBoardLayout();
+  const { isPhoneLandscape } = useWhiteboardLayout();
   const { editor } = writer;
-  const page = useStore(writer.store, state => getPage(state.board));
+  const page = useStore(writer.store, state => getPage(state.whiteboard));
 
   return (
     <>
@@ -72,7 +72,7 @@ export function Toolbar({
           onPress={optionsBar.isOpen ? optionsBar.close : optionsBar.open}
         />
       </ToolPanel>
-      {!isSideways && (
+      {!isPhoneLandscape && (
         <ToolPanel>
           <ColorSwatches {...settingsProps} />
         </ToolPanel>

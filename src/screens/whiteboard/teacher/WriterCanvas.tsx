@@ -10,9 +10,9 @@ import { DrawingView } from '../../../components/DrawingView';
 import { DraftLayer } from '../../../components/DrawingView/DraftLayer';
 import { ZoomablePage } from '../../../components/ZoomablePage';
 import type { PagePointer } from '../../../components/ZoomablePage/usePageGestures';
-import { getPage } from '../../../services/whiteboard/board';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
 import type { Point, Sample } from '../../../services/whiteboard/geometry';
+import { getPage } from '../../../services/whiteboard/operations';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { showToast } from '../../../store/toastStore';
 import { spacing } from '../../../theme';
 import { useEraserInput } from './input/useEraserInput';
@@ -24,7 +24,7 @@ import { TextSheet } from './TextSheet';
 import { getStrokeStyle, type ToolSettingsProps } from './toolSettings';
 
 interface WriterCanvasProps extends ToolSettingsProps {
-  writer: BoardWriter;
+  writer: WhiteboardWriter;
   onPointerDown: () => void;
 }
 
@@ -38,7 +38,7 @@ export function WriterCanvas({
   const { t } = useTranslation();
   const { editor } = writer;
   const { tool, isPenOnly } = settings;
-  const page = useStore(writer.store, state => getPage(state.board));
+  const page = useStore(writer.store, state => getPage(state.whiteboard));
   const style = useMemo(() => getStrokeStyle(settings), [settings]);
   const draftSamples = useSharedValue<Sample[]>([]);
   const [textPosition, setTextPosition] = useState<Point>();

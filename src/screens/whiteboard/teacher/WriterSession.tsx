@@ -11,24 +11,24 @@ import { LeaveDialog } from '../../../components/LeaveDialog';
 import {
   useContinueSession,
   useEndSession,
-} from '../../../hooks/queries/useBoardWriter';
+} from '../../../hooks/queries/useWhiteboardWriter';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { BoardWriter } from '../../../services/whiteboard/BoardWriter';
+import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { showToast } from '../../../store/toastStore';
-import { BoardMessage } from '../BoardMessage';
+import { WhiteboardMessage } from '../WhiteboardMessage';
+import { EditableWhiteboard } from './EditableWhiteboard';
 import { EndSessionSheet } from './EndSessionSheet';
 import { InterruptedState } from './InterruptedState';
-import type { BoardOpener } from './types';
-import { WriterBoard } from './WriterBoard';
+import type { WhiteboardOpener } from './types';
 
 interface WriterSessionProps {
-  writer: BoardWriter;
-  opener: BoardOpener;
+  writer: WhiteboardWriter;
+  opener: WhiteboardOpener;
   onDiscard: () => void;
 }
 
-/** The board, or the reason why this device can no longer draw on it. */
+/** The whiteboard, or the reason why this device can no longer draw on it. */
 export function WriterSession({
   writer,
   opener,
@@ -52,19 +52,19 @@ export function WriterSession({
   // The socket reports the teacher's own ending before the request's response arrives.
   if (status === 'ended' && !ending.isPending && !ending.isSuccess) {
     return (
-      <BoardMessage schoolClass={writer.session.schoolClass}>
+      <WhiteboardMessage schoolClass={writer.session.schoolClass}>
         <ErrorBanner error={continuation.error} />
         <InterruptedState
           opener={opener}
           isContinuing={continuation.isPending}
           onContinue={continuation.mutate}
         />
-      </BoardMessage>
+      </WhiteboardMessage>
     );
   }
   if (status === 'failed') {
     return (
-      <BoardMessage schoolClass={writer.session.schoolClass}>
+      <WhiteboardMessage schoolClass={writer.session.schoolClass}>
         <EmptyState
           icon={TabletSmartphone}
           title={t('whiteboard.stopped')}
@@ -76,12 +76,12 @@ export function WriterSession({
             onPress={onDiscard}
           />
         </EmptyState>
-      </BoardMessage>
+      </WhiteboardMessage>
     );
   }
   return (
     <>
-      <WriterBoard writer={writer} onEnd={endSheet.open} />
+      <EditableWhiteboard writer={writer} onEnd={endSheet.open} />
       <EndSessionSheet
         isOpen={endSheet.isOpen}
         onClose={endSheet.close}

@@ -1,8 +1,8 @@
 import type { WhiteboardSummary } from '../../../services/api/schema';
 
-export interface BoardOpener {
+export interface WhiteboardOpener {
   /** Moves `session` to this device, or starts a new one if it is null. */
-  openBoard: (session: WhiteboardSummary | null) => void;
+  openWhiteboard: (session: WhiteboardSummary | null) => void;
   isOpening: boolean;
   error: unknown;
 }

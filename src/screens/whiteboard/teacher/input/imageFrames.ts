@@ -1,11 +1,11 @@
 import type { Size } from '../../../../components/ZoomablePage/viewport';
 import type { ImageFrame } from '../../../../services/api/schema';
 import {
-  clampValue,
   PAGE_HEIGHT,
   PAGE_WIDTH,
   type Point,
 } from '../../../../services/whiteboard/geometry';
+import { clampValue } from '../../../../utils/clampValue';
 
 const INSERTED_SIZE = 0.7;
 const MIN_SIZE = 0.1;

@@ -13,7 +13,7 @@ import {
 import { PageEditor } from '../../../../services/whiteboard/PageEditor';
 import { moveFrame, resizeFrame } from './imageFrames';
 
-/** In page units. On an upright phone, twice this is a touch target. */
+/** In page units. On a portrait phone, twice this is a touch target. */
 const HANDLE_RADIUS = 100;
 
 interface ImageDrag {

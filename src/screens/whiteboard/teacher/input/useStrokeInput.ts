@@ -7,9 +7,9 @@ import type {
   PointerHandlers,
 } from '../../../../components/ZoomablePage/usePageGestures';
 import type { Drawing, StrokeStyle } from '../../../../services/api/schema';
-import { BoardWriter } from '../../../../services/whiteboard/BoardWriter';
 import type { Sample } from '../../../../services/whiteboard/geometry';
 import { DEFAULT_PRESSURE } from '../../../../services/whiteboard/strokes';
+import { WhiteboardWriter } from '../../../../services/whiteboard/WhiteboardWriter';
 
 /** A longer line continues as a new stroke, which bounds the cost of redrawing the draft. */
 const MAX_SAMPLE_COUNT = 1000;
@@ -18,7 +18,7 @@ const SLOW_FINGER_PRESSURE = 62;
 const FAST_FINGER_PRESSURE = 35;
 const PRESSURE_SMOOTHING = 0.25;
 
-/** A finger has no pressure, so its line gets thinner as it gets faster, as ink does. */
+/** A finger has no pressure, so its line gets thinner as it gets faster. */
 function createSample(
   { x, y, isStylus, force }: PagePointer,
   previous: Sample | undefined,
@@ -45,7 +45,7 @@ function createSample(
 
 /** Input of the pen, the highlighter and the shapes. It draws into `samples` on the UI thread. */
 export function useStrokeInput(
-  writer: BoardWriter,
+  writer: WhiteboardWriter,
   page: Drawing,
   style: StrokeStyle,
   samples: SharedValue<Sample[]>,
@@ -64,7 +64,7 @@ export function useStrokeInput(
 
   const startStroke = (sample: Sample): void =>
     writer.recorder.startStroke(
-      { pageIndex: writer.getBoard().currentPage, style },
+      { pageIndex: writer.getWhiteboard().currentPage, style },
       sample,
     );
   const addSample = (sample: Sample): void => writer.recorder.addSample(sample);

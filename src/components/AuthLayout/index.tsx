@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../../theme/metrics';
+import { FormScrollView } from '../FormScrollView';
+import { HeaderGradient } from '../HeaderGradient';
+import { IconButton } from '../IconButton';
+
+interface AuthLayoutProps {
+  hasBackButton?: boolean;
+  /** Shown at the top, after the back button. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthLayout({
+  hasBackButton = false,
+  header,
+  footer,
+  children,
+}: AuthLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.screen}>
+      <HeaderGradient />
+      <SafeAreaView style={styles.screen}>
+        <FormScrollView contentContainerStyle={styles.column}>
+          <View style={styles.header}>
+            {hasBackButton && (
+              <IconButton
+                icon={ArrowLeft}
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            )}
+            {header}
+          </View>
+          <View style={styles.content}>{children}</View>
+          <View style={styles.footer}>{footer}</View>
+        </FormScrollView>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 460,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  footer: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

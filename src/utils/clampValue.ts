@@ -1,0 +1,4 @@
+export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
