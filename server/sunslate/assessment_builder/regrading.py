@@ -11,7 +11,11 @@ from sunslate.extensions import db
 from sunslate.notifications.models import NotificationKind
 from sunslate.submissions.models import Submission
 from sunslate.submissions.results import notify_students
-from sunslate.submissions.scoring import score_submission, select_for_scoring
+from sunslate.submissions.scoring import (
+    score_answer,
+    select_for_scoring,
+    update_totals,
+)
 
 
 def preview_correction(
@@ -37,7 +41,8 @@ def regrade_question(
     assessment: Assessment, question_id: UUID, scoring: QuestionScoring
 ) -> list[Submission]:
     """Apply `scoring`, and return the submissions whose score it changed."""
-    apply_scoring(get_question(assessment, question_id), scoring)
+    question = get_question(assessment, question_id)
+    apply_scoring(question, scoring)
     require_complete_assessment(assessment)
     changed = []
     # Attempts in progress are locked too, so that none ends under the previous answer key.
@@ -46,7 +51,9 @@ def regrade_question(
         if submission.is_in_progress:
             continue
         previous_score = submission.total_score, submission.max_score
-        score_submission(submission)
+        [answer] = [answer for answer in submission.answers if answer.question_id == question_id]
+        score_answer(question, answer)
+        update_totals(submission)
         if (submission.total_score, submission.max_score) != previous_score:
             changed.append(submission)
     return changed

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import selectinload
 
 from sunslate.assessments.grading import grade_answer
-from sunslate.assessments.models import Assessment
+from sunslate.assessments.models import Assessment, Question
 from sunslate.submissions.models import Answer, Submission, SubmissionStatus
 
 
@@ -26,10 +26,19 @@ def select_for_scoring(*conditions: ColumnElement[bool]) -> Select[Submission]:
 def score_submission(submission: Submission) -> None:
     """Grade an ended attempt by the current answer key, keeping the points that a teacher set."""
     for question, answer in submission.list_question_answers():
-        if answer.is_manually_graded and answer.points is not None:
-            answer.points = min(answer.points, question.points)
-        else:
-            answer.points = grade_answer(question, answer.counted_value)
+        score_answer(question, answer)
+    update_totals(submission)
+
+
+def score_answer(question: Question, answer: Answer) -> None:
+    if answer.is_manually_graded and answer.points is not None:
+        answer.points = min(answer.points, question.points)
+    else:
+        answer.points = grade_answer(question, answer.counted_value)
+
+
+def update_totals(submission: Submission) -> None:
+    """Set the scores and the status of `submission` from the points of its answers."""
 
     manual_answers = [answer for answer in submission.answers if answer.is_manually_graded]
     submission.total_score = sum_points(submission.answers)

@@ -54,7 +54,7 @@ def load_directory(school: School) -> Directory:
         .where(is_roster_member(school))
         .order_by(Membership.created_at, Membership.id)
     ).all()
-    class_codes = find_class_codes(school, members)
+    class_codes = find_class_codes(school, [member.id for member in members])
     directory = Directory()
     for member in members:
         identity = Identity(

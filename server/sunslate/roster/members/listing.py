@@ -2,7 +2,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Uuid, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from sunslate.access_codes.models import AccessCode
 from sunslate.accounts.models import EmailToken
@@ -27,15 +28,15 @@ MEMBER_ORDER = (func.lower(Membership.display_name), Membership.id)
 
 
 def list_members(school: School, query: MemberPageQuery) -> MemberPage:
-    statement = select(Membership).where(is_roster_member(school)).order_by(*MEMBER_ORDER)
-    rows = db.session.scalars(query.limit_statement(statement)).all()
+    # Columns, because building a thousand ORM objects takes longer than the query.
+    columns = [getattr(Membership, name) for name in MemberSummary.model_fields]
+    statement = select(*columns).where(is_roster_member(school)).order_by(*MEMBER_ORDER)
+    rows = db.session.execute(query.limit_statement(statement)).all()
     members, next_offset = query.split_rows(rows)
-    class_codes = find_class_codes(school, members)
+    class_codes = find_class_codes(school, [member.id for member in members])
     return MemberPage(
         items=[
-            MemberListItem(
-                **dict(MemberSummary.model_validate(member)), class_codes=class_codes[member.id]
-            )
+            MemberListItem(**member._asdict(), class_codes=class_codes[member.id])
             for member in members
         ],
         next_offset=next_offset,
@@ -43,19 +44,19 @@ def list_members(school: School, query: MemberPageQuery) -> MemberPage:
     )
 
 
-def find_class_codes(school: School, members: Sequence[Membership]) -> dict[UUID, list[str]]:
-    """Return the codes of the active classes of each of `members`, keyed by membership id."""
+def find_class_codes(school: School, membership_ids: list[UUID]) -> dict[UUID, Sequence[str]]:
+    """Return the codes of the active classes of each of `membership_ids`."""
     rows = db.session.execute(
-        select(CLASS_MEMBERS.c.membership_id, Class.code)
+        select(
+            CLASS_MEMBERS.c.membership_id,
+            func.array_agg(aggregate_order_by(Class.code, *CLASS_ORDER)),
+        )
         .join(Class, Class.id == CLASS_MEMBERS.c.class_id)
-        .where(CLASS_MEMBERS.c.membership_id.in_([member.id for member in members]))
+        .where(CLASS_MEMBERS.c.membership_id == any_(literal(membership_ids, ARRAY(Uuid))))
         .where(is_active_class(school))
-        .order_by(*CLASS_ORDER)
+        .group_by(CLASS_MEMBERS.c.membership_id)
     )
-    class_codes = defaultdict(list)
-    for membership_id, code in rows:
-        class_codes[membership_id].append(code)
-    return class_codes
+    return defaultdict(list, rows.all())
 
 
 def build_member_detail(manager: Membership, school: School, member: Membership) -> MemberDetail:
