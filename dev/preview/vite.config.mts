@@ -22,6 +22,8 @@ const workletsPlugin: Plugin = {
         filename,
         configFile: false,
         sourceMaps: true,
+        // Vite's dependency scan passes sources that still have their types and JSX.
+        parserOpts: { plugins: ['typescript', 'jsx'] },
         plugins: ['react-native-worklets/plugin'],
       });
       return { code: result?.code ?? code, map: result?.map };
