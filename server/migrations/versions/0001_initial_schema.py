@@ -102,6 +102,7 @@ def upgrade() -> None:
         sa.Column(
             "scope",
             sa.Enum(
+                "assessment",
                 "assignment",
                 "class",
                 "plan",

@@ -43,6 +43,9 @@ SOURCES = [
         ["phase", "published_at", "removed_at"],
         "{row}.published_at IS NOT NULL",
     ),
+    Source("assessments", "assessment", "id", ["closes_at"], operations=("update",)),
+    Source("assessment_windows", "assignment", "assignment_id", ["closes_at"]),
+    Source("assessment_overrides", "assignment", "assignment_id", ["closes_at"]),
     Source("schools", "school", "id", ["timezone"], operations=("update",)),
     # The rollups of usage events outlive them.
     Source(

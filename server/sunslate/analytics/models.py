@@ -18,6 +18,7 @@ DISTRIBUTION_BIN_COUNT = 10
 
 
 class ChangeScope(StrEnum):
+    ASSESSMENT = "assessment"
     ASSIGNMENT = "assignment"
     CLASS = "class"
     PLAN = "plan"

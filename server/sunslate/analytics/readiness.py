@@ -10,9 +10,9 @@ from sunslate.analytics.results import select_highest_attempts
 from sunslate.analytics.schemas import AssignmentReadiness, ClassReadinessSummary, QuestionAccuracy
 from sunslate.assignments.access import has_assignment_started
 from sunslate.assignments.completion import (
+    IS_ACTIVITY_REQUIRED_OF_ENROLMENT,
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
-    IS_REQUIRED_OF_ENROLMENT,
 )
 from sunslate.assignments.models import NEWEST_FIRST, ActivityProgress, Assignment
 from sunslate.classes.models import Class, Enrolment
@@ -78,7 +78,7 @@ def group_students_by_progress(assignment: Assignment) -> StudentsByProgress:
         )
         .select_from(Assignment)
         .join(Activity, IS_REQUIRED_ACTIVITY)
-        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
+        .join(Enrolment, IS_ACTIVITY_REQUIRED_OF_ENROLMENT)
         .join(Membership, Membership.id == Enrolment.student_id)
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(Assignment.id == assignment.id)

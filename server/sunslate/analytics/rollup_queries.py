@@ -9,9 +9,9 @@ from sunslate.analytics.models import ANY_LABEL, DISTRIBUTION_BIN_COUNT, Student
 from sunslate.analytics.results import PERMILLE, select_results
 from sunslate.analytics.totals import build_sum_columns
 from sunslate.assignments.completion import (
+    IS_ACTIVITY_REQUIRED_OF_ENROLMENT,
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
-    IS_REQUIRED_OF_ENROLMENT,
 )
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.classes.models import Class, Enrolment
@@ -37,7 +37,7 @@ def select_student_work(is_selected_assignment: ColumnElement[bool]) -> Subquery
         )
         .select_from(Assignment)
         .join(Activity, IS_REQUIRED_ACTIVITY)
-        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
+        .join(Enrolment, IS_ACTIVITY_REQUIRED_OF_ENROLMENT)
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(is_selected_assignment)
     )

@@ -39,6 +39,7 @@ from sunslate.analytics.rollup_queries import USAGE_EVENT_DAY, RollupQuery
 from sunslate.assignments.models import Assignment
 from sunslate.extensions import db
 from sunslate.orm import Base
+from sunslate.plans.models import Activity
 from sunslate.schools.models import School
 from sunslate.usage.models import UsageEvent
 
@@ -92,7 +93,11 @@ def dequeue_changes() -> dict[ChangeScope, set[UUID]]:
 
 
 def find_stale_assignment_ids(record_ids: dict[ChangeScope, set[UUID]]) -> set[UUID]:
+    assessment_plan_ids = select(Activity.plan_id).where(
+        Activity.assessment_id.in_(record_ids[ChangeScope.ASSESSMENT])
+    )
     is_affected = or_(
+        Assignment.plan_id.in_(assessment_plan_ids),
         Assignment.class_id.in_(record_ids[ChangeScope.CLASS]),
         Assignment.plan_id.in_(record_ids[ChangeScope.PLAN]),
     )

@@ -1,10 +1,18 @@
 """Completion is the share of the required home activities that are complete."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from sunslate.assessments.models import Assessment
+from sunslate.assignments.assessment_models import AssessmentOverride, AssessmentWindow
+from sunslate.assignments.assessment_windows import (
+    IS_CLASS_WINDOW,
+    STUDENT_CLOSES_AT,
+    is_override_of,
+)
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.classes.models import Enrolment
 from sunslate.extensions import db
@@ -25,6 +33,21 @@ IS_REQUIRED_OF_ENROLMENT = and_(
     Enrolment.unenrolled_at.is_(None),
 )
 
+# Nor is an assessment that had already closed for them. They could not have taken it.
+IS_ACTIVITY_OPEN_AT_ENROLMENT = or_(
+    Activity.assessment_id.is_(None),
+    # No window closes before its assignment starts, so most rows skip the subquery.
+    Enrolment.enrolled_at < Assignment.start_date - timedelta(days=1),
+    select(Assessment.id)
+    .outerjoin(AssessmentWindow, IS_CLASS_WINDOW)
+    .outerjoin(AssessmentOverride, is_override_of(Enrolment.student_id))
+    .where(Assessment.id == Activity.assessment_id, Enrolment.enrolled_at <= STUDENT_CLOSES_AT)
+    .correlate(Activity, Assignment, Enrolment)
+    .exists(),
+)
+
+IS_ACTIVITY_REQUIRED_OF_ENROLMENT = and_(IS_REQUIRED_OF_ENROLMENT, IS_ACTIVITY_OPEN_AT_ENROLMENT)
+
 IS_PROGRESS_OF_ENROLMENT = and_(
     ActivityProgress.assignment_id == Assignment.id,
     ActivityProgress.activity_id == Activity.id,
@@ -43,7 +66,7 @@ def calculate_completion(
         select(group_by, func.count(ActivityProgress.completed_at), func.count())
         .select_from(Assignment)
         .join(Activity, IS_REQUIRED_ACTIVITY)
-        .join(Enrolment, IS_REQUIRED_OF_ENROLMENT)
+        .join(Enrolment, IS_ACTIVITY_REQUIRED_OF_ENROLMENT)
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(*conditions)
         .group_by(group_by)

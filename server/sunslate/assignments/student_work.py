@@ -12,6 +12,7 @@ from sunslate.assignments.assessment_windows import (
     is_override_of,
 )
 from sunslate.assignments.completion import (
+    IS_ACTIVITY_OPEN_AT_ENROLMENT,
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
     IS_REQUIRED_OF_ENROLMENT,
@@ -95,7 +96,10 @@ def list_class_assignments(
     statement = (
         select(Assignment, func.count(ActivityProgress.completed_at), func.count(Activity.id))
         .outerjoin(Enrolment, is_required_of_student(student))
-        .outerjoin(Activity, and_(IS_REQUIRED_ACTIVITY, Enrolment.id.is_not(None)))
+        .outerjoin(
+            Activity,
+            and_(IS_REQUIRED_ACTIVITY, Enrolment.id.is_not(None), IS_ACTIVITY_OPEN_AT_ENROLMENT),
+        )
         .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
         .where(Assignment.class_id == school_class.id, is_assigned_to_student(student))
         .options(selectinload(Assignment.plan))
