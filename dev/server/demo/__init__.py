@@ -2,7 +2,7 @@
 
 from random import Random
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.server.demo.accounts import vary_accounts
 from dev.server.demo.assessments import create_assessments
@@ -30,4 +30,6 @@ def load_demo_data_once() -> None:
     create_whiteboard_session(random, demo_classes[0])
     create_history(random, demo_classes)
     rebuild_rollups()
+    # Without statistics for the loaded rows, PostgreSQL picks slow join orders.
+    db.session.execute(text("ANALYZE"))
     db.session.commit()
