@@ -1,7 +1,8 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
-export interface StoredDraft<Draft = unknown, Saved = unknown> {
+/** What `Autosave` stores. */
+export interface StoredDraft<Draft, Saved> {
   draft: Draft;
   /** The record that `draft` is based on, or null before its first save. */
   saved: Saved | null;
@@ -9,7 +10,7 @@ export interface StoredDraft<Draft = unknown, Saved = unknown> {
   saveId: string;
 }
 
-type DraftsByKey = Partial<Record<string, StoredDraft>>;
+type DraftsByKey = Partial<Record<string, object>>;
 
 /** Keeps the edits that the server has not acknowledged, so that they survive a restart. */
 export class DraftStore {
@@ -23,12 +24,12 @@ export class DraftStore {
     this.restored = this.restoreDrafts().catch(onError);
   }
 
-  async readDraft(key: string): Promise<StoredDraft | undefined> {
+  async readDraft(key: string): Promise<object | undefined> {
     await this.restored;
     return this.store.getState()[key];
   }
 
-  writeDraft(key: string, draft: StoredDraft): void {
+  writeDraft(key: string, draft: object): void {
     this.store.setState({ [key]: draft });
     this.storage.setItem(key, JSON.stringify(draft)).catch(this.onError);
   }
@@ -42,7 +43,7 @@ export class DraftStore {
     const stored = await this.storage.getMany(await this.storage.getAllKeys());
     for (const [key, json] of Object.entries(stored)) {
       if (json) {
-        this.store.setState({ [key]: JSON.parse(json) as StoredDraft });
+        this.store.setState({ [key]: JSON.parse(json) as object });
       }
     }
   }
