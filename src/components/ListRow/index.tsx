@@ -14,11 +14,14 @@ export interface ListRowProps extends Pick<
   title: string;
   titleTone?: Tone;
   subtitle?: string;
+  /** A decoration before the text. Large text takes its space. */
   leading?: ReactNode;
   /** Shown after the text or, with large text, below it. */
   trailing?: ReactNode;
   /** Content under the subtitle, such as a progress bar. */
   children?: ReactNode;
+  /** The state of a checkbox, radio button or switch. It replaces the chevron. */
+  indicator?: ReactNode;
   /** A button beside the pressable area. It replaces the chevron. */
   action?: ReactNode;
   onPress?: () => void;
@@ -32,9 +35,10 @@ export function ListRow({
   leading,
   trailing,
   children,
+  indicator,
   action,
   onPress,
-  hasChevron = !action,
+  hasChevron = !indicator && !action,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
@@ -42,7 +46,7 @@ export function ListRow({
   const maxLineCount = hasLargeText ? 4 : 2;
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <Text variant="label" tone={titleTone} numberOfLines={maxLineCount}>
           {title}
@@ -72,6 +76,7 @@ export function ListRow({
           {...touchableProps}
         >
           {content}
+          {indicator}
           {hasChevron && (
             <ChevronRight size={sizes.icon} color={colors.secondaryText} />
           )}

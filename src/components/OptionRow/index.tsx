@@ -39,12 +39,7 @@ export function OptionRow({
     </View>
   );
   return (
-    <ListRow
-      {...rowProps}
-      aria-checked={isSelected}
-      hasChevron={false}
-      trailing={indicator}
-    />
+    <ListRow {...rowProps} aria-checked={isSelected} indicator={indicator} />
   );
 }
 

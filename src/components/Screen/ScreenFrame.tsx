@@ -7,9 +7,12 @@ import { spacing } from '../../theme';
 import { SyncBanner } from '../SyncBanner';
 import { BottomInsetContext } from './BottomInsetContext';
 
+/** Leaves room for two icon buttons in a window of 360 dp. */
+const MIN_LARGE_TEXT_HEADER_WIDTH = 210;
+
 interface ScreenFrameProps {
   header: ReactNode;
-  /** Shown after `header` or, on a phone with large text, below it. */
+  /** Shown after `header` or, if large text leaves no room, below it. */
   actions?: ReactNode;
   toolbar: ReactNode;
   offlineMessage?: string;
@@ -26,9 +29,8 @@ export function ScreenFrame({
   bottomInset,
   children,
 }: ScreenFrameProps): ReactElement {
-  const { gutter, isTablet, isShort, hasLargeText } = useLayout();
+  const { gutter, isShort, hasLargeText } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
-  const hasActionRow = Boolean(actions) && hasLargeText && !isTablet;
   return (
     <View
       style={[
@@ -39,13 +41,17 @@ export function ScreenFrame({
       <View
         style={[styles.top, { padding: gutter }, isShort && styles.shortTop]}
       >
-        <View style={styles.header}>
-          {header}
-          {!hasActionRow && actions}
+        <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
+          <View
+            style={[
+              styles.row,
+              hasLargeText ? styles.largeTextHeader : styles.header,
+            ]}
+          >
+            {header}
+          </View>
+          {actions}
         </View>
-        {hasActionRow && (
-          <View style={[styles.header, styles.actionRow]}>{actions}</View>
-        )}
         <SyncBanner offlineMessage={offlineMessage} />
         {toolbar}
       </View>
@@ -62,6 +68,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actionRow: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: { flexWrap: 'wrap' },
+  header: { flex: 1 },
+  largeTextHeader: { flexGrow: 1, flexBasis: MIN_LARGE_TEXT_HEADER_WIDTH },
 });

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 
 interface SectionProps {
   title: string;
-  /** Shown at the end of the title's line, such as a count or a `TextLink`. */
+  /** A count or a `TextLink`, shown after the title or, if it is too wide, below it. */
   trailing?: ReactNode;
   children?: ReactNode;
 }
@@ -36,6 +36,12 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
 });

@@ -39,8 +39,7 @@ export function SwitchRow({
       {...rowProps}
       role="switch"
       aria-checked={isOn}
-      hasChevron={false}
-      trailing={indicator}
+      indicator={indicator}
       onPress={() => onChange(!isOn)}
     />
   );
