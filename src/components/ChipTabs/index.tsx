@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
 import { Chip } from '../Chip';
+import { FilterBar } from '../FilterBar';
 
 /** The part of the previous tab that stays in view. */
 const SCROLL_MARGIN = 96;
@@ -14,13 +13,12 @@ interface ChipTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** A row of filter tabs. It scrolls to the screen's edges, past the gutter of its parent. */
+/** A `FilterBar` of tabs that keeps the selected one in view. */
 export function ChipTabs<Value extends string>({
   options,
   value,
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
-  const { gutter } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetByValue, setOffsetByValue] = useState<
     Partial<Record<Value, number>>
@@ -34,15 +32,7 @@ export function ChipTabs<Value extends string>({
   }, [selectedOffset]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, { marginHorizontal: -gutter }]}
-      contentContainerStyle={[styles.tabs, { paddingHorizontal: gutter }]}
-    >
+    <FilterBar ref={scrollViewRef} role="tablist">
       {options.map(option => (
         <View
           key={option.value}
@@ -61,11 +51,6 @@ export function ChipTabs<Value extends string>({
           />
         </View>
       ))}
-    </ScrollView>
+    </FilterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  tabs: { gap: spacing.sm },
-});

@@ -1,24 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 
-/** A row of chips for a screen's toolbar. It scrolls to the screen's edges. */
-export function FilterBar({ children }: { children: ReactNode }): ReactElement {
+interface FilterBarProps {
+  ref?: Ref<ScrollView>;
+  role?: 'tablist';
+  children: ReactNode;
+}
+
+/** A row of chips. It scrolls to the screen's edges, past the gutter of its parent. */
+export function FilterBar(props: FilterBarProps): ReactElement {
   const { gutter } = useLayout();
   return (
     <ScrollView
+      {...props}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -gutter }}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scrollView, { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: gutter }]}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   chips: { flexGrow: 1, gap: spacing.sm },
 });

@@ -7,15 +7,21 @@ import { Sheet, type SheetControlProps } from '../Sheet';
 /** Fills the tallest sheet. */
 const INITIAL_ROW_COUNT = 24;
 
-interface OptionSheetProps<Value extends string> extends SheetControlProps {
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface OptionSheetProps<Value> extends SheetControlProps {
   title: string;
-  options: { value: Value; label: string; description?: string }[];
+  options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
 /** Picks one of `options` and closes. */
-export function OptionSheet<Value extends string>({
+export function OptionSheet<Value>({
   options,
   value,
   onChange,
@@ -26,7 +32,7 @@ export function OptionSheet<Value extends string>({
       <FlatList
         role="radiogroup"
         data={options}
-        keyExtractor={option => option.value}
+        keyExtractor={option => String(option.value)}
         initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item: option }) => (

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useDisclosure } from '../../hooks/useDisclosure';
 import type { FieldProps } from '../Field';
-import { OptionSheet } from '../OptionSheet';
+import type { Option } from '../OptionSheet';
 import { PickerField } from '../PickerField';
-
-const EMPTY_VALUE = '';
+import { Select } from '../Select';
 
 interface SelectFieldProps<Value extends string> extends FieldProps {
-  options: { value: Value; label: string }[];
+  options: Option<Value>[];
   /** The label of the option that stands for null. */
   emptyLabel: string;
   value: Value | null;
@@ -23,23 +21,15 @@ export function SelectField<Value extends string>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
-  const sheet = useDisclosure();
-  const selectedOption = options.find(option => option.value === value);
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        valueText={selectedOption?.label ?? emptyLabel}
-        onPress={sheet.open}
-      />
-      <OptionSheet<Value | typeof EMPTY_VALUE>
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={fieldProps.label}
-        options={[{ value: EMPTY_VALUE, label: emptyLabel }, ...options]}
-        value={value ?? EMPTY_VALUE}
-        onChange={selectedValue => onChange(selectedValue || null)}
-      />
-    </>
+    <Select
+      title={fieldProps.label}
+      options={[{ value: null, label: emptyLabel }, ...options]}
+      value={value}
+      onChange={onChange}
+      renderTrigger={(label, openSheet) => (
+        <PickerField {...fieldProps} valueText={label} onPress={openSheet} />
+      )}
+    />
   );
 }
