@@ -14,6 +14,7 @@ from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
 from socketio import RedisManager
 
+from sunslate import socket_json
 from sunslate.config import REDIS_TIMEOUTS, Settings
 from sunslate.orm import Base
 
@@ -57,6 +58,7 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
         ),
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.build_public_url(), *settings.additional_origins],
+        json=socket_json,
         ping_interval=SOCKET_PING_SECONDS,
         ping_timeout=SOCKET_PING_SECONDS,
         transports=["websocket"],

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 
-from flask import Response, current_app, make_response
+from flask import Response, current_app, g, make_response
 from sqlalchemy.exc import DBAPIError
 
 from sunslate.extensions import db
@@ -18,12 +18,14 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
     A callback that is registered several times runs once.
     """
-    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+    g.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
 def commit_transaction() -> None:
-    callbacks = db.session.info.pop(CALLBACKS_KEY, [])
-    db.session.commit()
+    callbacks = g.pop(CALLBACKS_KEY, [])
+    # A stroke's event runs no SQL, so it does not pay for creating a session.
+    if db.session.registry.has():
+        db.session.commit()
     for callback in dict.fromkeys(callbacks):
         try:
             callback()

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
+import orjson
 from pydantic import BaseModel
 
 from sunslate.errors import ConflictError, ForbiddenError
@@ -55,7 +56,8 @@ def emit_to_session(
     event: str, payload: BaseModel, session_id: UUID, *, skip_sid: str | None = None
 ) -> None:
     """Send `event` to the session's room after the commit."""
-    data = payload.model_dump(mode="json", exclude_unset=True)
+    # Socket.IO would search a dict for bytes and encode it, both for the room and for Redis.
+    data = orjson.Fragment(payload.model_dump_json(exclude_unset=True))
     room = build_session_room(session_id)
     run_after_commit(partial(socketio.server.emit, event, data, to=room, skip_sid=skip_sid))
 
