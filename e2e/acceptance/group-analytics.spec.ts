@@ -49,7 +49,7 @@ test('a viewer sees no edit control from the dashboard down to a student', async
   await page.getByRole('button', { name: /^Maths 8A/ }).click();
   await expect(page.getByText('Who needs help')).toBeVisible();
   await expectOnlyReadOnlyControls(page);
-  await page.getByRole('button', { name: /^Isha Shah,/ }).click();
+  await page.getByRole('button', { name: /^Isha Shah At risk/ }).click();
   await expect(page.getByText('Lessons and results')).toBeVisible();
   await expectOnlyReadOnlyControls(page);
 });

@@ -18,7 +18,6 @@ import type {
   TableColumn,
   TableSort,
 } from '../../components/Report/table/types';
-import { ScoreBadge } from '../../components/ScoreBadge';
 import { Tile } from '../../components/Tile';
 import type { Comparison, ComparisonRow } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
@@ -98,7 +97,7 @@ export function ComparisonTable({
           describeCompletion(performance),
           atRiskCount > 0 && t('dashboard.atRiskCount', { count: atRiskCount }),
         ),
-        badge: <ScoreBadge percent={performance.averagePercent} />,
+        averagePercent: performance.averagePercent,
       },
       onPress: () =>
         schoolClass

@@ -15,7 +15,6 @@ import type {
   TableColumn,
   TableSort,
 } from '../../components/Report/table/types';
-import { ScoreBadge } from '../../components/ScoreBadge';
 import type { ClassStudentStanding } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
 
@@ -66,7 +65,7 @@ export function StudentTable({
         subtitleTone: riskReasons.length > 0 ? 'red' : undefined,
         phone: {
           details: describeCompletion(performance),
-          badge: <ScoreBadge percent={performance.averagePercent} />,
+          averagePercent: performance.averagePercent,
         },
         onPress: () => onOpenStudent(student.id),
       })}

@@ -1,10 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
 import { radii, sizes, spacing, type Tone, useTheme } from '../../../theme';
+import { joinDetails } from '../../../utils/format';
+import { formatScorePercent } from '../../../utils/scores';
 import { Columns } from '../../Columns';
+import { ScoreBadge } from '../../ScoreBadge';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { tableStyles } from './tableStyles';
@@ -22,6 +26,7 @@ interface Cell {
   text: string;
 }
 
+/** A pressable row is named by its content, so that voice control matches its visible text. */
 export function TableRow<Row>({
   row,
   summary,
@@ -30,17 +35,10 @@ export function TableRow<Row>({
   const { colors } = useTheme();
   const { isTablet } = useLayout();
   const { name, subtitle, subtitleTone, leading, phone, onPress } = summary;
-  const cells = columns.map(column => ({
-    ...column,
-    text: column.formatValue(column.getValue(row)),
-  }));
-  const label = [
-    name,
-    subtitle,
-    ...cells.map(cell => `${cell.label} ${cell.text}`),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const cells = columns.map(column => {
+    const text = column.formatValue(column.getValue(row));
+    return { ...column, text, description: `${column.label} ${text}` };
+  });
 
   const content = (
     <>
@@ -56,12 +54,17 @@ export function TableRow<Row>({
           </View>
         </View>
         {isTablet
-          ? cells.map(({ key, widthWeight, renderCell, text }) => (
-              <View key={key} style={[tableStyles.cell, { flex: widthWeight }]}>
+          ? cells.map(({ key, widthWeight, renderCell, text, description }) => (
+              <View
+                key={key}
+                role="group"
+                aria-label={description}
+                style={[tableStyles.cell, { flex: widthWeight }]}
+              >
                 {renderCell ? renderCell(row) : <Text>{text}</Text>}
               </View>
             ))
-          : phone?.badge}
+          : phone && <AverageBadge percent={phone.averagePercent} />}
         {onPress ? (
           <ChevronRight size={sizes.icon} color={colors.secondaryText} />
         ) : (
@@ -73,12 +76,33 @@ export function TableRow<Row>({
   );
 
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={label} style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails(
+        name,
+        subtitle,
+        ...cells.map(cell => cell.description),
+      )}
+      style={styles.row}
+    >
       {content}
+    </View>
+  );
+}
+
+function AverageBadge({ percent }: { percent: number | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="group"
+      aria-label={`${t('reports.averageScore')} ${formatScorePercent(percent)}`}
+    >
+      <ScoreBadge percent={percent} />
     </View>
   );
 }

@@ -28,6 +28,6 @@ export interface RowSummary {
   subtitle?: string;
   subtitleTone?: Tone;
   /** Replaces the columns on a phone. Without it, they are listed below the name. */
-  phone?: { details: string; badge: ReactNode };
+  phone?: { details: string; averagePercent: number | null };
   onPress?: () => void;
 }
