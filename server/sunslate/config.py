@@ -8,6 +8,8 @@ from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+from sunslate import json_codec
+
 MAX_REQUEST_BYTES = 1024 * 1024
 # An unreachable host must not occupy a request's thread for the libraries' default timeouts.
 DATABASE_TIMEOUTS = {"connect_timeout": 10, "tcp_user_timeout": 10_000}
@@ -49,6 +51,8 @@ class Settings(BaseSettings):
             "SQLALCHEMY_ENGINE_OPTIONS": {
                 "connect_args": DATABASE_TIMEOUTS,
                 "pool_pre_ping": True,
+                "json_serializer": json_codec.dumps,
+                "json_deserializer": json_codec.loads,
                 # Parameters include password hashes and answers, which must not be logged.
                 "hide_parameters": True,
             },

@@ -14,14 +14,16 @@ from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
 from socketio import RedisManager
 
-from sunslate import socket_json
+from sunslate import json_codec
 from sunslate.config import REDIS_TIMEOUTS, Settings
 from sunslate.orm import Base
 
 AsyncMode = Literal["threading", "gevent"]
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-SOCKET_PING_SECONDS = 5
+# A ping and its answer cost as much as several relayed events, on every socket.
+SOCKET_PING_INTERVAL_SECONDS = 10
+SOCKET_PING_TIMEOUT_SECONDS = 5
 # Each drawing teacher holds a connection, and redis-py's default limit of 100 raises when exceeded.
 MAX_REDIS_CONNECTIONS = 1000
 
@@ -58,9 +60,9 @@ def init_extensions(app: Flask, settings: Settings, async_mode: AsyncMode) -> No
         ),
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.build_public_url(), *settings.additional_origins],
-        json=socket_json,
-        ping_interval=SOCKET_PING_SECONDS,
-        ping_timeout=SOCKET_PING_SECONDS,
+        json=json_codec,
+        ping_interval=SOCKET_PING_INTERVAL_SECONDS,
+        ping_timeout=SOCKET_PING_TIMEOUT_SECONDS,
         transports=["websocket"],
     )
 

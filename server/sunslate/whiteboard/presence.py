@@ -18,7 +18,7 @@ from sunslate.whiteboard.redis_keys import KEY_LIFETIME_SECONDS, build_session_k
 from sunslate.whiteboard.rooms import Participant
 from sunslate.whiteboard.schemas import PresenceList
 
-PRESENCE_TIMEOUT_SECONDS = 45
+PRESENCE_TIMEOUT_SECONDS = 75
 
 
 def build_presence_entry(participant: Participant) -> str:

@@ -21,22 +21,18 @@ TASK_EXPIRY_SECONDS = 60
 def enqueue_live_session_tasks() -> None:
     statement = select(WhiteboardSession.id).filter_by(status=WhiteboardStatus.LIVE)
     for session_id in db.session.scalars(statement):
-        for task in (save_session_pages, check_session_presence):
-            task.apply_async((session_id,), expires=TASK_EXPIRY_SECONDS)
+        maintain_live_session.apply_async((session_id,), expires=TASK_EXPIRY_SECONDS)
 
 
 @register_task
-def save_session_pages(session_id: UUID) -> None:
+def maintain_live_session(session_id: UUID) -> None:
     if session := lock_live_session(session_id):
         save_operations(session)
+        check_presence(session)
 
 
-@register_task
-def check_session_presence(session_id: UUID) -> None:
-    """End the session if its writer's last heartbeat is older than `TEACHER_TIMEOUT`."""
-    session = lock_live_session(session_id)
-    if session is None:
-        return
+def check_presence(session: WhiteboardSession) -> None:
+    """End `session` if its writer's last heartbeat is older than `TEACHER_TIMEOUT`."""
     presence.update_teacher_seen_at(session)
     if get_current_time() - session.teacher_seen_at > TEACHER_TIMEOUT:
         end_session(session, has_timed_out=True)

@@ -12,7 +12,7 @@ import { createStroke } from './strokes';
 export const BATCH_INTERVAL_MS = 33;
 
 const MAX_BATCH_INTERVAL_MS = 550;
-const PAUSE_PER_QUEUE_DELAY = 2;
+const INTERVAL_DECAY_FACTOR = 0.8;
 
 /** React Native has this monotonic clock, which its type declarations omit. */
 declare const performance: { now: () => number };
@@ -95,8 +95,8 @@ export class StrokeRecorder {
   }
 
   /**
-   * What a round trip takes beyond the fastest one was spent in a queue. Pausing for a multiple of
-   * that keeps the server's queue short, where sending at once would keep it full.
+   * What a round trip takes beyond the fastest one was spent in a queue. The interval grows by that
+   * delay and decays gradually, so one fast acknowledgement does not refill a busy server's queue.
    */
   private async sendTimedBatch(batch: DraftBatch): Promise<void> {
     const sendTimeMs = performance.now();
@@ -105,9 +105,9 @@ export class StrokeRecorder {
     await this.sendBatch(batch);
     const roundTripMs = performance.now() - sendTimeMs;
     this.minRoundTripMs = Math.min(this.minRoundTripMs, roundTripMs);
-    const pauseMs = PAUSE_PER_QUEUE_DELAY * (roundTripMs - this.minRoundTripMs);
+    const queueDelayMs = roundTripMs - this.minRoundTripMs;
     this.intervalMs = clampValue(
-      roundTripMs + pauseMs,
+      Math.round(INTERVAL_DECAY_FACTOR * this.intervalMs + queueDelayMs),
       BATCH_INTERVAL_MS,
       MAX_BATCH_INTERVAL_MS,
     );

@@ -35,7 +35,7 @@ export class WhiteboardViewer extends WhiteboardConnection<ViewerJoin> {
   readonly draftStore = createStore<{ draft: Draft | null }>(() => ({
     draft: null,
   }));
-  protected readonly heartbeatIntervalMs = 30_000;
+  protected readonly heartbeatIntervalMs = 60_000;
 
   constructor(
     socket: Socket,

@@ -1,4 +1,4 @@
-"""Socket.IO's `json` module. orjson encodes a stroke's coordinates several times faster."""
+"""The `json` module of Socket.IO and SQLAlchemy. The standard one is slow on strokes' floats."""
 
 import orjson
 
