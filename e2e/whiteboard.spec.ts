@@ -37,6 +37,26 @@ test('strokes drawn while both devices are offline reach the student', async ({
   expect(await listPaths(studentPage)).toEqual(await listPaths(teacherPage));
 });
 
+test('a stroke drawn offline reaches the student after the app restarts', async ({
+  school,
+  openDevice,
+}) => {
+  const teacherPage = await openDevice(school.teacher);
+  await startSession(teacherPage);
+  await goOffline(teacherPage);
+  await expect(teacherPage.getByText('Reconnecting…')).toBeVisible();
+  await drawStroke(teacherPage);
+  await expect(getStrokes(teacherPage)).toHaveCount(1);
+
+  await teacherPage.reload();
+  await goOnline(teacherPage);
+  await teacherPage.getByRole('button', { name: /^Return/ }).click();
+
+  const studentPage = await openDevice(school.student);
+  await joinSession(studentPage);
+  await expect(getStrokes(studentPage)).toHaveCount(1);
+});
+
 test('every page of an opened session can be browsed after an offline restart', async ({
   school,
   openDevice,

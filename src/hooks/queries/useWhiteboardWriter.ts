@@ -7,22 +7,26 @@ import type {
 import { WhiteboardWriter } from '../../services/whiteboard/WhiteboardWriter';
 import { useApi, useSession } from '../useSession';
 
-/** Moves the session that is passed to this device, or starts a new one if that is null. */
+/** Moves the session whose id is passed to this device, or starts a new one if that is null. */
 export function useOpenWriter(
   classId: string,
-): UseMutationResult<WhiteboardWriter, Error, WhiteboardSummary | null> {
-  const { api, socket } = useSession().services;
+): UseMutationResult<WhiteboardWriter, Error, string | null> {
+  const { api, socket, operationBackup } = useSession().services;
   return useMutation({
-    mutationFn: async session => {
-      const whiteboard = await (session
+    mutationFn: async sessionId => {
+      const whiteboard = await (sessionId
         ? api.post('/whiteboard-sessions/{session_id}/resume', {
-            path: { session_id: session.id },
+            path: { session_id: sessionId },
             body: {},
           })
         : api.post('/classes/{class_id}/whiteboard-sessions', {
             path: { class_id: classId },
           }));
+      if (!sessionId) {
+        await operationBackup.discardOperations(classId);
+      }
       const writer = new WhiteboardWriter(socket, whiteboard);
+      await operationBackup.attachWriter(writer);
       writer.open();
       return writer;
     },
@@ -48,13 +52,17 @@ export function useContinueSession(
 export function useEndSession(
   writer: WhiteboardWriter,
 ): UseMutationResult<WhiteboardSummary, Error, string> {
-  const api = useApi();
+  const { api, operationBackup } = useSession().services;
+  const { id: sessionId, classId } = writer.session;
   return useMutation({
     mutationFn: async title =>
       api.post('/whiteboard-sessions/{session_id}/end', {
-        path: { session_id: writer.session.id },
+        path: { session_id: sessionId },
         body: { title, sequence: await writer.flushOperations() },
       }),
-    onSuccess: () => writer.close(),
+    onSuccess: () => {
+      writer.close();
+      return operationBackup.discardOperations(classId, sessionId);
+    },
   });
 }

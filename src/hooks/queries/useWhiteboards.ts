@@ -17,7 +17,7 @@ import type {
   WhiteboardPageDetail,
   WhiteboardSummary,
 } from '../../services/api/schema';
-import { useApi } from '../useSession';
+import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
 
@@ -36,6 +36,8 @@ const whiteboardKeys = {
   live: () => [...whiteboardKeys.all, 'live'] as const,
   ofClass: (classId: string) =>
     [...whiteboardKeys.all, 'class', classId] as const,
+  backup: (classId: string) =>
+    [...whiteboardKeys.all, 'backup', classId] as const,
   past: (classId: string | undefined) =>
     [...whiteboardKeys.all, 'past', classId] as const,
   detail: (sessionId: string) =>
@@ -83,6 +85,18 @@ export function useClassWhiteboard(
       api.get('/classes/{class_id}/whiteboard', {
         path: { class_id: classId },
       }),
+  });
+}
+
+/** Finds a session of `classId` whose unsaved operations are stored on this device. */
+export function useBackedUpSessionId(
+  classId: string,
+): UseQueryResult<string | null> {
+  const { operationBackup } = useSession().services;
+  return useQuery({
+    queryKey: whiteboardKeys.backup(classId),
+    queryFn: () => operationBackup.findSessionId(classId),
+    ...uncachedOptions,
   });
 }
 

@@ -20,6 +20,7 @@ import { createOrderedStorage } from '../orderedStorage';
 import { createSocket, openSocket } from '../socket';
 import { DraftStore } from '../sync/DraftStore';
 import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
+import { OperationBackup } from '../whiteboard/OperationBackup';
 
 interface SessionIdentity {
   token: string;
@@ -36,6 +37,7 @@ export class SessionServices {
   readonly queryClient: QueryClient;
   readonly syncQueue: SyncQueue;
   readonly drafts: DraftStore;
+  readonly operationBackup: OperationBackup;
   readonly socket: Socket;
   readonly downloads: DownloadManager;
   readonly mediaCache: MediaCache;
@@ -64,6 +66,10 @@ export class SessionServices {
       createOrderedStorage(`drafts-${membershipId}`),
       showErrorToast,
     );
+    this.operationBackup = new OperationBackup(
+      createOrderedStorage(`operations-${membershipId}`),
+      showErrorToast,
+    );
     this.files = new AccountFiles(platform.storage, accountId);
     this.downloads = new DownloadManager(
       this.files,
@@ -81,6 +87,7 @@ export class SessionServices {
     void this.renewSession();
     const stopFunctions = [
       this.syncQueue.start(),
+      this.operationBackup.start(),
       focusManager.subscribe(
         isFocused => isFocused && void this.renewSession(),
       ),
@@ -104,7 +111,7 @@ export class SessionServices {
     }
   }
 
-  /** Works offline. Drafts and the sync queue stay on the device for this user's next sign-in. */
+  /** Works offline. Unsent work stays on the device for this user's next sign-in. */
   async signOut(): Promise<void> {
     this.isSignedOut = true;
     try {

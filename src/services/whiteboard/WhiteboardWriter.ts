@@ -1,4 +1,5 @@
 import type { Socket } from 'socket.io-client';
+import { createStore } from 'zustand/vanilla';
 
 import type { DraftBatch, JoinResult, WritableWhiteboard } from '../api/schema';
 import { sendSocketRequest } from '../socketRequests';
@@ -24,8 +25,10 @@ export class WhiteboardWriter extends WhiteboardConnection {
     () => this.getWhiteboard(),
     edit => this.submitEdit(edit),
   );
+  readonly unsavedStore = createStore<{ operations: Operation[] }>(() => ({
+    operations: [],
+  }));
   protected readonly heartbeatIntervalMs = 5_000;
-  private unsavedOperations: Operation[] = [];
 
   constructor(socket: Socket, { writerId, whiteboard }: WritableWhiteboard) {
     super(socket, whiteboard.session, createWhiteboard(whiteboard));
@@ -39,7 +42,9 @@ export class WhiteboardWriter extends WhiteboardConnection {
   submitEdit(edit: Edit): void {
     const whiteboard = this.getWhiteboard();
     const operation = { ...edit, sequence: whiteboard.sequence + 1 };
-    this.unsavedOperations.push(operation);
+    this.unsavedStore.setState(({ operations }) => ({
+      operations: [...operations, operation],
+    }));
     if (this.isLive()) {
       this.sendOperation(operation);
     }
@@ -71,7 +76,9 @@ export class WhiteboardWriter extends WhiteboardConnection {
     });
     this.addListener('page:save', ({ sessionId, sequence }) => {
       if (sessionId === this.session.id) {
-        this.unsavedOperations = this.listOperationsAfter(sequence);
+        this.unsavedStore.setState({
+          operations: this.listOperationsAfter(sequence),
+        });
       }
     });
   }
@@ -91,9 +98,8 @@ export class WhiteboardWriter extends WhiteboardConnection {
   }
 
   private listOperationsAfter(sequence: number): Operation[] {
-    return this.unsavedOperations.filter(
-      operation => operation.sequence > sequence,
-    );
+    const { operations } = this.unsavedStore.getState();
+    return operations.filter(operation => operation.sequence > sequence);
   }
 
   private sendOperation(operation: Operation): void {

@@ -46,6 +46,19 @@ export function hasContent(page: Drawing): boolean {
   return page.strokes.length > 0 || page.image !== null;
 }
 
+/** Only such an operation changes a page when it is applied a second time. */
+export function isRepeatedAddition(
+  whiteboard: Whiteboard,
+  operation: Operation,
+): boolean {
+  if (operation.type !== 'stroke:add') {
+    return false;
+  }
+  const addedIds = new Set(operation.strokes.map(stroke => stroke.id));
+  const { strokes } = getPage(whiteboard, operation.pageIndex);
+  return strokes.some(stroke => addedIds.has(stroke.id));
+}
+
 export function applyOperation(
   whiteboard: Whiteboard,
   operation: Operation,

@@ -9,12 +9,14 @@ import type { WhiteboardOpener } from './types';
 
 interface InterruptedStateProps {
   opener: WhiteboardOpener;
+  hasUnsavedOperations: boolean;
   onContinue: () => void;
   isContinuing?: boolean;
 }
 
 export function InterruptedState({
   opener,
+  hasUnsavedOperations,
   onContinue,
   isContinuing,
 }: InterruptedStateProps): ReactElement {
@@ -25,7 +27,11 @@ export function InterruptedState({
       <EmptyState
         icon={WifiOff}
         title={t('whiteboard.ended')}
-        message={t('whiteboard.interruptedMessage')}
+        message={t(
+          hasUnsavedOperations
+            ? 'whiteboard.unsavedMessage'
+            : 'whiteboard.interruptedMessage',
+        )}
       >
         <Button
           variant="accent"

@@ -7,9 +7,11 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryBoundary } from '../../../components/QueryBoundary';
-import { useClassWhiteboard } from '../../../hooks/queries/useWhiteboards';
+import {
+  useBackedUpSessionId,
+  useClassWhiteboard,
+} from '../../../hooks/queries/useWhiteboards';
 import { useMembership } from '../../../hooks/useSession';
-import type { ClassWhiteboard } from '../../../services/api/schema';
 import { PageSkeleton } from '../PageSkeleton';
 import { ReadOnlyWhiteboard } from '../student/ReadOnlyWhiteboard';
 import { WhiteboardMessage } from '../WhiteboardMessage';
@@ -30,15 +32,21 @@ export function SessionLauncher({
   const teacherId = useMembership().id;
   const whiteboardQuery = useClassWhiteboard(classId);
   const { data: whiteboard } = whiteboardQuery;
+  const backupQuery = useBackedUpSessionId(classId);
   const [isWatching, setIsWatching] = useState(false);
   const liveSession = whiteboard?.liveSession ?? null;
   const colleagueSession =
     liveSession?.teacherId === teacherId ? null : liveSession;
+  const interruptedSessionId = liveSession
+    ? undefined
+    : (backupQuery.data ?? whiteboard?.interruptedSession?.id);
+  const openWhiteboard = (): void =>
+    opener.openWhiteboard(liveSession?.id ?? null);
 
-  const isLoaded = whiteboard !== undefined;
+  const isLoaded = whiteboard !== undefined && !backupQuery.isPending;
   const openWithoutAsking = useEffectEvent(() => {
-    if (!colleagueSession && !whiteboard?.interruptedSession) {
-      opener.openWhiteboard(liveSession);
+    if (!colleagueSession && !interruptedSessionId) {
+      openWhiteboard();
     }
   });
   useEffect(() => {
@@ -47,8 +55,8 @@ export function SessionLauncher({
     }
   }, [isLoaded]);
 
-  function renderChoice({ interruptedSession }: ClassWhiteboard): ReactElement {
-    if (opener.isOpening) {
+  function renderChoice(): ReactElement {
+    if (opener.isOpening || !isLoaded) {
       return <PageSkeleton />;
     }
     if (colleagueSession) {
@@ -68,11 +76,12 @@ export function SessionLauncher({
         </EmptyState>
       );
     }
-    if (interruptedSession) {
+    if (interruptedSessionId) {
       return (
         <InterruptedState
           opener={opener}
-          onContinue={() => opener.openWhiteboard(interruptedSession)}
+          hasUnsavedOperations={Boolean(backupQuery.data)}
+          onContinue={() => opener.openWhiteboard(interruptedSessionId)}
         />
       );
     }
@@ -91,7 +100,7 @@ export function SessionLauncher({
                 ? 'whiteboard.returnToWhiteboard'
                 : 'whiteboard.start',
             )}
-            onPress={() => opener.openWhiteboard(liveSession)}
+            onPress={openWhiteboard}
           />
         </EmptyState>
       </>

@@ -281,6 +281,23 @@ describe('session', () => {
     await waitFor(() => expect(log.operations).toHaveLength(1));
   });
 
+  it('offers to continue a timed-out whiteboard whose only stroke predates a restart', async () => {
+    await startSession();
+    act(() => socketServer.setReachable(false));
+    await dragPointer(VERTICAL_DRAG);
+    await screen.unmountAsync();
+    socketServer.setReachable(true);
+    server.setResponse('post', '/whiteboard-sessions/{session_id}/resume', {
+      writerId: 'writer-2',
+      whiteboard: buildSavedWhiteboard(),
+    });
+
+    await openWhiteboard();
+    await pressButton('Continue this board');
+
+    await waitFor(() => expect(log.operations).toHaveLength(1));
+  });
+
   it('names the co-teacher whose session is already live', async () => {
     await openWhiteboard({ liveSession: session });
 

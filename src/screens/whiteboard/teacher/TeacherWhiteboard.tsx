@@ -24,8 +24,8 @@ export function TeacherWhiteboard({
   });
   const opening = useOpenWriter(classId);
   const opener: WhiteboardOpener = {
-    openWhiteboard: session =>
-      opening.mutate(session, { onSuccess: setWriter }),
+    openWhiteboard: sessionId =>
+      opening.mutate(sessionId, { onSuccess: setWriter }),
     isOpening: opening.isPending,
     error: opening.error,
   };

@@ -56,6 +56,9 @@ export function WriterSession({
         <ErrorBanner error={continuation.error} />
         <InterruptedState
           opener={opener}
+          hasUnsavedOperations={
+            writer.unsavedStore.getState().operations.length > 0
+          }
           isContinuing={continuation.isPending}
           onContinue={continuation.mutate}
         />
