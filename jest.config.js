@@ -21,6 +21,7 @@ const sharedConfig = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'test'],
   setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup',
     './test/libraryMocks.tsx',
   ],

@@ -43,6 +43,12 @@ jest.mock('react-native-sortables', () => {
   return { __esModule: true, default: { Grid, Handle: View } };
 });
 
+// Zooming depends on measured layout too.
+jest.mock('react-native-zoom-toolkit', () => ({
+  ResumableZoom: ({ children }) => children,
+  useImageResolution: () => ({ resolution: undefined }),
+}));
+
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./FakeModal').FakeModal,

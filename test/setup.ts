@@ -2,7 +2,7 @@ import '../src/i18n';
 
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import axios from 'axios';
 import fastCheck from 'fast-check';
 
@@ -38,3 +38,6 @@ beforeEach(async () => {
   clearAllMockStorages();
   await deviceStorage.clear();
 });
+
+// The library's own cleanup first yields to the event loop, where timers update the tree outside act().
+afterEach(cleanupAsync);
