@@ -2,9 +2,12 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../Button';
+import { Columns } from '../Columns';
 import { ErrorBanner } from '../ErrorBanner';
 import { Sheet, type SheetControlProps } from '../Sheet';
+import { Text } from '../Text';
 
 interface FormSheetProps extends SheetControlProps {
   title: string;
@@ -15,6 +18,8 @@ interface FormSheetProps extends SheetControlProps {
   submitLabel?: string;
   isSubmitDisabled?: boolean;
   isScrollable?: boolean;
+  /** While true, closing asks first. `children` are unmounted during the prompt. */
+  isDirty?: boolean;
   children: ReactNode;
 }
 
@@ -24,9 +29,45 @@ export function FormSheet({
   onSubmit,
   submitLabel,
   isSubmitDisabled,
+  isDirty = false,
+  onClose,
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
+  const prompt = useDisclosure();
+
+  function discardChanges(): void {
+    prompt.close();
+    onClose();
+  }
+
+  // The prompt reuses this modal, because iOS cannot dismiss a modal together with its child.
+  if (prompt.isOpen) {
+    return (
+      <Sheet
+        isOpen={sheetProps.isOpen}
+        onClose={prompt.close}
+        title={t('common.discardPrompt.title')}
+        footer={
+          <Columns>
+            <Button
+              variant="secondary"
+              label={t('common.discardPrompt.cancel')}
+              onPress={prompt.close}
+            />
+            <Button
+              variant="destructive"
+              label={t('common.discardPrompt.confirm')}
+              onPress={discardChanges}
+            />
+          </Columns>
+        }
+      >
+        <Text color="secondaryText">{t('common.discardPrompt.message')}</Text>
+      </Sheet>
+    );
+  }
+
   const footer = (
     <>
       <ErrorBanner error={mutation.error} />
@@ -39,5 +80,11 @@ export function FormSheet({
       />
     </>
   );
-  return <Sheet {...sheetProps} footer={footer} />;
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={isDirty && !mutation.isPending ? prompt.open : onClose}
+      footer={footer}
+    />
+  );
 }

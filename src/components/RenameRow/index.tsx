@@ -18,7 +18,7 @@ interface RenameRowProps {
   icon: LucideIcon;
   label: string;
   name: string;
-  mutation: Pick<UseMutationResult, 'error' | 'isPending'> & {
+  mutation: Pick<UseMutationResult, 'error' | 'isPending' | 'reset'> & {
     mutate: (
       values: { name: string },
       options: { onSuccess: () => void },
@@ -34,12 +34,19 @@ export function RenameRow({
   mutation,
 }: RenameRowProps): ReactElement {
   const sheet = useDisclosure();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(renameSchema),
     values: { name },
   });
+
+  function closeSheet(): void {
+    reset();
+    mutation.reset();
+    sheet.close();
+  }
+
   const submitForm = handleSubmit(values =>
-    mutation.mutate(values, { onSuccess: sheet.close }),
+    mutation.mutate(values, { onSuccess: closeSheet }),
   );
 
   return (
@@ -52,7 +59,8 @@ export function RenameRow({
       />
       <FormSheet
         isOpen={sheet.isOpen}
-        onClose={sheet.close}
+        onClose={closeSheet}
+        isDirty={formState.isDirty}
         title={label}
         mutation={mutation}
         onSubmit={submitForm}
@@ -64,6 +72,7 @@ export function RenameRow({
           isLabelHidden
           autoFocus
           {...NAME_INPUT_PROPS}
+          returnKeyType="done"
           onSubmitEditing={submitForm}
         />
       </FormSheet>

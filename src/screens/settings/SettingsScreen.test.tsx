@@ -56,16 +56,45 @@ it('explains that the current password is incorrect', async () => {
   ).toBeOnTheScreen();
 });
 
-it('saves a new name', async () => {
+async function typeNewName() {
   await renderTab('teacher', 'Settings');
   await pressButton(/Your name/);
   await fillField('Your name', ' Meera Nair ');
+}
+
+it('saves a new name', async () => {
+  await typeNewName();
 
   await pressButton('Save');
 
   expect(server.listRequests('patch', '/profile')[0].body).toEqual({
     name: 'Meera Nair',
   });
+});
+
+it('keeps a typed name when the user declines to discard it', async () => {
+  await typeNewName();
+  await pressButton('Close');
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue(/Meera Nair/)).toBeOnTheScreen();
+});
+
+it('restores the saved name after the typed one is discarded', async () => {
+  await typeNewName();
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await pressButton(/Your name/);
+
+  expect(screen.getByDisplayValue('Meera Iyer')).toBeOnTheScreen();
+});
+
+it('offers a student no way to change their name', async () => {
+  await renderTab('student', 'Settings');
+
+  expect(screen.queryByRole('button', { name: /Your name/ })).toBeNull();
 });
 
 it('signs out on other devices after a confirmation', async () => {
