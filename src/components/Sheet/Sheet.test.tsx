@@ -14,9 +14,11 @@ import {
 
 import { LANDSCAPE_PHONE_WINDOW, setWindowSize } from '../../../test/window';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { showToast } from '../../store/toastStore';
 import { ActionMenu } from '../ActionMenu';
 import { OptionSheet } from '../OptionSheet';
 import { Text } from '../Text';
+import { ToastHost } from '../ToastHost';
 import { Sheet } from '.';
 
 const onClose = jest.fn();
@@ -60,6 +62,23 @@ it('only dismisses an open keyboard on a press of the backdrop', async () => {
 
   expect(KeyboardController.dismiss).toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('shows a toast in front of itself', async () => {
+  showToast('Link copied');
+
+  await renderAsync(
+    <>
+      <ToastHost />
+      <Sheet isOpen title="Share" onClose={onClose}>
+        {null}
+      </Sheet>
+    </>,
+  );
+
+  expect(screen.getByLabelText('Share')).toContainElement(
+    screen.getByText('Link copied'),
+  );
 });
 
 it('scrolls to the focused field when the keyboard shrinks it', async () => {

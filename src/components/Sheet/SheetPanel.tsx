@@ -77,6 +77,7 @@ export function SheetPanel({
       </FadeIn>
       <FadeIn
         offsetY={spacing.xxl}
+        onAccessibilityEscape={onClose}
         style={[
           styles.panel,
           isTablet

@@ -3,6 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MODAL_ORIENTATIONS } from '../../platform/modalOrientations';
+import { ToastOutlet } from '../ToastHost/ToastOutlet';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useIsSheetVisible } from './useIsSheetVisible';
 
@@ -42,6 +43,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={styles.root}>
         <SheetPanel {...panelProps} />
+        <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );
