@@ -1,5 +1,6 @@
 import type {
   ActivityDetail,
+  AssignmentProgress,
   Progress,
   StudentAssignment,
 } from '../services/api/schema';
@@ -11,10 +12,14 @@ export function findProgress(
   return progress.find(candidate => candidate.activityId === activityId);
 }
 
-export function listHomeActivities({
+/** An assignment that an earlier version of the app stored lacks `exemptActivityIds`. */
+function listRequiredActivities({
   activities,
+  exemptActivityIds = [],
 }: StudentAssignment): ActivityDetail[] {
-  return activities.filter(({ phase }) => phase === 'home');
+  return activities.filter(
+    ({ id, phase }) => phase === 'home' && !exemptActivityIds.includes(id),
+  );
 }
 
 export function isActivityComplete(
@@ -24,19 +29,23 @@ export function isActivityComplete(
   return findProgress(assignment.progress, activityId)?.percent === 100;
 }
 
-export function countCompletedHomeActivities(
+export function countRequiredActivities(
   assignment: StudentAssignment,
-): number {
-  return listHomeActivities(assignment).filter(({ id }) =>
-    isActivityComplete(assignment, id),
-  ).length;
+): Omit<AssignmentProgress, 'assignment'> {
+  const activities = listRequiredActivities(assignment);
+  return {
+    requiredCount: activities.length,
+    completedCount: activities.filter(({ id }) =>
+      isActivityComplete(assignment, id),
+    ).length,
+  };
 }
 
-/** Returns the first incomplete home activity or, failing that, the first incomplete activity. */
+/** Returns the first incomplete required activity or, failing that, the first incomplete activity. */
 export function findIncompleteActivity(
   assignment: StudentAssignment,
 ): ActivityDetail | undefined {
-  return [...listHomeActivities(assignment), ...assignment.activities].find(
+  return [...listRequiredActivities(assignment), ...assignment.activities].find(
     ({ id }) => !isActivityComplete(assignment, id),
   );
 }

@@ -28,7 +28,7 @@ export function buildStudentAssignment(
     schoolClass: buildClass(),
     objectives: '',
     activities: [buildActivity()],
-    isRequired: true,
+    exemptActivityIds: [],
     removedActivities: [],
     progress: [],
     ...overrides,

@@ -85,12 +85,12 @@ class Progress(ResponseModel):
 
 
 class StudentAssignment(AssignmentSummary):
-    """`isRequired` is false if the assignment was due before the student's enrolment."""
+    """`exemptActivityIds` are the home activities that were due, or closed, before enrolment."""
 
     school_class: ClassSummary
     objectives: str
-    is_required: bool
     activities: list[ActivityDetail]
+    exempt_activity_ids: list[UUID]
     removed_activities: list[ActivityDetail]
     progress: list[Progress]
 

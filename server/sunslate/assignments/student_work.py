@@ -1,5 +1,8 @@
 """Assignments as one student sees them."""
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import contains_eager, defer, joinedload, selectinload
 
@@ -116,6 +119,15 @@ def list_class_assignments(
     return AssignmentProgressPage(items=items, next_offset=next_offset)
 
 
+def list_exempt_activity_ids(student: Membership, assignment: Assignment) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(Activity.id)
+        .join(Assignment, IS_REQUIRED_ACTIVITY)
+        .outerjoin(Enrolment, and_(is_required_of_student(student), IS_ACTIVITY_OPEN_AT_ENROLMENT))
+        .where(Assignment.id == assignment.id, Enrolment.id.is_(None))
+    ).all()
+
+
 def build_student_assignment(student: Membership, assignment: Assignment) -> StudentAssignment:
     activities = db.session.scalars(
         select(Activity)
@@ -129,18 +141,13 @@ def build_student_assignment(student: Membership, assignment: Assignment) -> Stu
             ActivityProgress.student_id == student.id,
         )
     ).all()
-    enrolment_id = db.session.scalar(
-        select(Enrolment.id)
-        .join(Assignment, is_required_of_student(student))
-        .where(Assignment.id == assignment.id)
-    )
     load_snapshots(activities)
     return StudentAssignment(
         **dict(AssignmentSummary.model_validate(assignment)),
         school_class=assignment.school_class,
         objectives=assignment.plan.objectives,
-        is_required=enrolment_id is not None,
         activities=[activity for activity in activities if activity.removed_at is None],
+        exempt_activity_ids=list_exempt_activity_ids(student, assignment),
         removed_activities=[activity for activity in activities if activity.removed_at],
         progress=progress,
     )

@@ -4,8 +4,16 @@ import pytest
 
 from sunslate.clock import get_current_time
 from sunslate.plans.models import ActivityPhase
+from sunslate.schools.models import Role
+from tests.support.assessment_factories import create_assessment
 from tests.support.client import create_client
-from tests.support.factories import create_activity, create_assignment, create_published_plan
+from tests.support.factories import (
+    create_activity,
+    create_assignment,
+    create_enrolment,
+    create_membership,
+    create_published_plan,
+)
 from tests.support.requests import build_progress_path
 
 
@@ -51,3 +59,30 @@ def test_unpublished_activity_is_absent_from_the_assignment(student_client, assi
     create_activity(assignment.plan, title="Not published", published_at=None)
 
     assert "Not published" not in student_client.get(f"/assignments/{assignment.id}").text
+
+
+@pytest.fixture
+def new_student_client(school, school_class):
+    membership = create_membership(school, Role.STUDENT)
+    create_enrolment(school_class, membership, enrolled_at=get_current_time())
+    return create_client(membership)
+
+
+def test_work_that_was_due_before_enrolment_is_exempt(
+    new_student_client, plan, school_class, preread
+):
+    due_at = get_current_time() - timedelta(hours=1)
+    assignment = create_assignment(plan, school_class, due_at=due_at)
+
+    response = new_student_client.get(f"/assignments/{assignment.id}")
+
+    assert response.json["exemptActivityIds"] == [str(preread.id)]
+
+
+def test_assessment_that_closed_before_enrolment_is_exempt(new_student_client, assignment):
+    closes_at = get_current_time() - timedelta(hours=1)
+    assessment = create_assessment(assignment.plan, closes_at=closes_at)
+
+    response = new_student_client.get(f"/assignments/{assignment.id}")
+
+    assert response.json["exemptActivityIds"] == [str(assessment.id)]

@@ -11,10 +11,7 @@ import type {
   Progress,
   StudentAssignment,
 } from '../../services/api/schema';
-import {
-  countCompletedHomeActivities,
-  listHomeActivities,
-} from '../../utils/activityProgress';
+import { countRequiredActivities } from '../../utils/activityProgress';
 import { assignmentKeys } from './useAssignments';
 import { classKeys } from './useClasses';
 
@@ -40,9 +37,8 @@ function cacheCompletion(
   queryClient: QueryClient,
   assignment: StudentAssignment,
 ): void {
-  const completedCount = countCompletedHomeActivities(assignment);
-  const requiredCount = listHomeActivities(assignment).length;
-  if (!assignment.isRequired || requiredCount === 0) {
+  const { completedCount, requiredCount } = countRequiredActivities(assignment);
+  if (requiredCount === 0) {
     return;
   }
   updatePages<AssignmentProgress>(

@@ -7,10 +7,7 @@ import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { StudentAssignment } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
-import {
-  countCompletedHomeActivities,
-  listHomeActivities,
-} from '../../utils/activityProgress';
+import { countRequiredActivities } from '../../utils/activityProgress';
 import { AssignmentStatusBadge } from './AssignmentStatusBadge';
 
 export function AssignmentProgressCard({
@@ -20,17 +17,16 @@ export function AssignmentProgressCard({
 }): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const requiredCount = listHomeActivities(assignment).length;
-  const completedCount = countCompletedHomeActivities(assignment);
+  const { completedCount, requiredCount } = countRequiredActivities(assignment);
 
-  if (requiredCount === 0 || !assignment.isRequired) {
+  if (requiredCount === 0) {
     return (
       <Card>
         <Text color="secondaryText">
           {t(
-            requiredCount === 0
-              ? 'study.noHomeActivitiesMessage'
-              : 'study.notRequired',
+            assignment.activities.some(({ phase }) => phase === 'home')
+              ? 'study.notRequired'
+              : 'study.noHomeActivitiesMessage',
           )}
         </Text>
       </Card>
