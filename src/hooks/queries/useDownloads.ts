@@ -1,4 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useStore } from 'zustand';
 
@@ -6,6 +10,7 @@ import { hasErrorCode } from '../../services/api/ApiError';
 import type { Download } from '../../services/downloads/DownloadManager';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { useMembership, useSession } from '../useSession';
+import { assignmentKeys } from './useAssignments';
 
 /** Lists the downloads of the active membership's school, by title. */
 export function useDownloads(): Download[] {
@@ -19,14 +24,17 @@ export function useStartDownload(
   assignmentId: string,
 ): UseMutationResult<void, Error, void> {
   const { api, downloads } = useSession().services;
+  const queryClient = useQueryClient();
   return useMutation({
-    // The assignment is fetched again because the cached one's media URLs may have expired.
-    mutationFn: async () =>
-      downloads.startDownload(
-        await api.get('/assignments/{assignment_id}', {
-          path: { assignment_id: assignmentId },
-        }),
-      ),
+    mutationFn: async () => {
+      // The cached assignment's media URLs may have expired.
+      const assignment = await api.get('/assignments/{assignment_id}', {
+        path: { assignment_id: assignmentId },
+      });
+      // Offline, the cached assignment is the one that opens, so it must name the same files.
+      queryClient.setQueryData(assignmentKeys.detail(assignmentId), assignment);
+      await downloads.startDownload(assignment);
+    },
     onError: error =>
       hasErrorCode(error, 'network_error')
         ? showToast(i18next.t('study.downloads.failed'), 'error')

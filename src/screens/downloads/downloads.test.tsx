@@ -13,15 +13,17 @@ import {
 } from '../../../test/render';
 import { server } from '../../../test/server';
 
-async function startDownload(platform = createFakePlatform()) {
-  const activities = [
-    buildActivity({ type: 'video', title: 'Proof', media: buildMedia() }),
-  ];
+function setVideo(media) {
+  const activities = [buildActivity({ type: 'video', title: 'Proof', media })];
   server.setResponse(
     'get',
     '/assignments/{assignment_id}',
     buildStudentAssignment({ activities }),
   );
+}
+
+async function startDownload(platform = createFakePlatform()) {
+  setVideo(buildMedia());
   await renderScreen(
     'student',
     'Assignment',
@@ -47,6 +49,25 @@ it('plays a downloaded video offline after the query cache was evicted', async (
 
   await renderScreen('student', 'Downloads', undefined, platform);
   await pressButton(/^Fractions/);
+  await pressButton('Start lesson');
+
+  expect(await screen.findByLabelText('Proof')).toHaveProp('source', {
+    uri: expect.stringMatching(/^file:/),
+  });
+});
+
+it('opens the downloaded version of an assignment that changed after it was cached', async () => {
+  setVideo(
+    buildMedia({ id: 'old', url: 'https://school.example/media/old.mp4' }),
+  );
+  await renderScreen('student', 'Assignment', { assignmentId: 'assignment-1' });
+  await screen.findByText('Proof');
+  setVideo(buildMedia());
+  await pressButton(/Download for offline/);
+  await screen.findByText('Available offline');
+  server.reset();
+  await setOnline(false);
+
   await pressButton('Start lesson');
 
   expect(await screen.findByLabelText('Proof')).toHaveProp('source', {
