@@ -19,6 +19,8 @@ import {
   listAnswerSaves,
   type LocalAttempt,
 } from '../../services/sync/attempts';
+import type { AutosaveStatus } from '../../services/sync/Autosave';
+import { useIsOnline } from '../useIsOnline';
 import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { useSyncEntries } from '../useSyncQueue';
@@ -126,8 +128,18 @@ export function useAttempt(submissionId: string): UseQueryResult<LocalAttempt> {
   return query;
 }
 
-export function useHasPendingAnswers(submissionId: string): boolean {
-  return useSyncEntries(
-    entries => filterAttemptEntries(entries, submissionId).length > 0,
-  );
+export type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;
+
+export function useAttemptSyncStatus(submissionId: string): AttemptSyncStatus {
+  const isOnline = useIsOnline();
+  return useSyncEntries(allEntries => {
+    const entries = filterAttemptEntries(allEntries, submissionId);
+    if (entries.length === 0) {
+      return 'saved';
+    }
+    if (entries.some(({ errorCode }) => errorCode)) {
+      return 'failed';
+    }
+    return isOnline ? 'pending' : 'retrying';
+  });
 }

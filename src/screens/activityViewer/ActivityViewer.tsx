@@ -115,7 +115,6 @@ export function ActivityViewer({
         <View style={styles.content}>
           <ActivityContent
             activity={activity}
-            assignmentId={assignment.id}
             progress={progress}
             onProgress={reportProgress}
             onComplete={completeActivity}

@@ -4,7 +4,6 @@ import type { ActivityDetail, Progress } from '../../services/api/schema';
 /** A teacher's preview passes `activity` alone, and so records nothing. */
 export interface ActivityContentProps {
   activity: ActivityDetail;
-  assignmentId?: string;
   progress?: Progress;
   onProgress?: ReportProgress;
   /** Completes the activity. It does nothing if the activity is already complete. */

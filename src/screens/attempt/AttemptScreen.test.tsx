@@ -1,29 +1,25 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
-  buildAssessmentOverview,
   buildAttempt,
-  buildResult,
-  buildReviewedAnswer,
+  buildQuestion,
 } from '../../../test/builders/assessments';
-import { buildStudentAssignment } from '../../../test/builders/assignments';
-import { buildPage } from '../../../test/builders/pages';
-import { buildActivity } from '../../../test/builders/plans';
 import {
   fillField,
   pressButton,
   pressControl,
   renderScreen,
-  renderTab,
   setOnline,
 } from '../../../test/render';
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
-import type { AssessmentOverview, Attempt } from '../../services/api/schema';
+import type { Attempt } from '../../services/api/schema';
 
 const ATTEMPT_ROUTE = '/submissions/{submission_id}';
 const SAVE_ROUTE = '/submissions/{submission_id}/answers';
 const SUBMIT_ROUTE = '/submissions/{submission_id}/submit';
+const AT_DEADLINE = { serverTime: '2027-01-11T04:10:00Z' };
 const ANSWERED_CHOICE = {
   answers: { choice: ['a'] },
   revisions: { choice: 1 },
@@ -38,22 +34,6 @@ async function openAttempt(overrides: Partial<Attempt> = {}) {
   await screen.findByRole('timer');
 }
 
-async function openStartPage(overrides: Partial<AssessmentOverview> = {}) {
-  const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
-  const assignment = buildStudentAssignment({ activities: [activity] });
-  server.setResponse('get', '/assignments/{assignment_id}', assignment);
-  server.setResponse(
-    'get',
-    '/assignments/{assignment_id}/assessments/{assessment_id}',
-    buildAssessmentOverview(overrides),
-  );
-  await renderScreen('student', 'ActivityViewer', {
-    assignmentId: assignment.id,
-    activityId: activity.id,
-  });
-  await screen.findByText('Maths 8A · Quiz');
-}
-
 async function changeAttemptOnServer(overrides: Partial<Attempt>) {
   server.setResponse('get', ATTEMPT_ROUTE, buildAttempt(overrides));
   await act(async () =>
@@ -61,182 +41,198 @@ async function changeAttemptOnServer(overrides: Partial<Attempt>) {
   );
 }
 
+async function submitAttempt() {
+  await pressButton('Submit');
+  await pressButton('Submit now');
+}
+
 afterEach(() => jest.restoreAllMocks());
 
-describe('the start page', () => {
-  it('warns when closing time cuts the attempt short', async () => {
-    await openStartPage({ closesAt: '2027-01-11T04:04:00Z' });
+it('counts down by server time on a device that is five hours ahead', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-11T09:00:00Z'));
 
-    expect(screen.getByText(/get the full time/)).toBeVisible();
-  });
+  await openAttempt();
 
-  it('needs a connection to start', async () => {
-    await openStartPage();
+  expect(screen.getByRole('timer')).toHaveTextContent('10:00');
+});
 
-    await setOnline(false);
+it('shows extra time that the teacher gives while it runs', async () => {
+  await openAttempt();
 
-    expect(screen.getByRole('button', { name: 'Start quiz' })).toBeDisabled();
-  });
+  await changeAttemptOnServer({ deadlineAt: '2027-01-11T04:25:59Z' });
 
-  it('states the time limit', async () => {
-    await openStartPage();
+  expect(await screen.findByText(/^25:\d\d$/)).toBeVisible();
+});
 
-    expect(screen.getByText('You have 10 minutes')).toBeVisible();
-  });
+it('resumes at the first unanswered question', async () => {
+  await openAttempt(ANSWERED_CHOICE);
 
-  it('offers to finish the assignment after the last attempt', async () => {
-    await openStartPage({ availability: 'noAttemptsLeft' });
+  expect(screen.getByText('Question 2 of 2')).toBeVisible();
+});
 
-    await pressButton('Finish');
+it('keeps a newer answer when a response has an older one', async () => {
+  await openAttempt();
+  await pressControl('radio', '12 m');
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
-  });
+  await changeAttemptOnServer({ ...ANSWERED_CHOICE, title: 'Refetched' });
 
-  it('omits the rules after the last attempt', async () => {
-    await openStartPage({ availability: 'noAttemptsLeft' });
+  await screen.findByText('Refetched');
+  expect(screen.getByRole('radio', { name: '12 m' })).toBeChecked();
+});
 
-    expect(screen.queryByText('How it works')).toBeNull();
-  });
+it('hints that text is not a number', async () => {
+  await openAttempt(ANSWERED_CHOICE);
 
-  it('offers no start after closing time', async () => {
-    await openStartPage({ availability: 'closed' });
+  await fillField('Your answer', '7 cm');
 
-    expect(screen.queryByRole('button', { name: 'Start quiz' })).toBeNull();
+  expect(screen.getByText(/without units/)).toBeVisible();
+});
+
+it('sends the text of a field that has focus when time runs out', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  await fillField('Your answer', '7.1');
+
+  await changeAttemptOnServer(AT_DEADLINE);
+
+  await screen.findByText(/Your answers were submitted/);
+  expect(server.listRequests('put', SAVE_ROUTE).at(-1).body).toMatchObject({
+    answers: [{ questionId: 'number', value: ['7.1'] }],
   });
 });
 
-describe('an attempt', () => {
-  it('counts down by server time on a device that is five hours ahead', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-11T09:00:00Z'));
+it('marks a flagged question in the overview', async () => {
+  await openAttempt();
+  await pressControl('switch', 'Flag');
 
-    await openAttempt();
+  await pressButton('All questions');
 
-    expect(screen.getByRole('timer')).toHaveTextContent('10:00');
-  });
+  expect(
+    await screen.findByRole('button', {
+      name: 'Question 1 · Not answered · Flagged',
+    }),
+  ).toBeOnTheScreen();
+});
 
-  it('shows extra time that the teacher gives while it runs', async () => {
-    await openAttempt();
+it('counts unanswered questions before submitting', async () => {
+  await openAttempt(ANSWERED_CHOICE);
 
-    await changeAttemptOnServer({ deadlineAt: '2027-01-11T04:25:59Z' });
+  await pressButton('Submit');
 
-    expect(await screen.findByText(/^25:\d\d$/)).toBeVisible();
-  });
+  expect(screen.getByText(/^1 question has no answer/)).toBeOnTheScreen();
+});
 
-  it('resumes at the first unanswered question', async () => {
-    await openAttempt(ANSWERED_CHOICE);
+it('closes the overview before it asks to submit', async () => {
+  await openAttempt();
+  await pressButton('All questions');
 
-    expect(screen.getByText('Question 2 of 2')).toBeVisible();
-  });
+  await pressButton('Submit');
 
-  it('keeps a newer answer when a response has an older one', async () => {
-    await openAttempt();
-    await pressControl('radio', '12 m');
+  await screen.findByText('Submit your answers?');
+  expect(screen.queryByRole('heading', { name: 'All questions' })).toBeNull();
+});
 
-    await changeAttemptOnServer({ ...ANSWERED_CHOICE, title: 'Refetched' });
+it('submits every answer once it is back online', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  await setOnline(false);
+  await fillField('Your answer', '0');
+  await submitAttempt();
+  await screen.findByText('Waiting to send');
 
-    await screen.findByText('Refetched');
-    expect(screen.getByRole('radio', { name: '12 m' })).toBeChecked();
-  });
+  await setOnline(true);
 
-  it('hints that text is not a number', async () => {
-    await openAttempt(ANSWERED_CHOICE);
+  await waitFor(() =>
+    expect(server.listRequests('post', SUBMIT_ROUTE)[0].body).toMatchObject({
+      answers: [{ value: ['a'] }, { value: ['0'] }],
+    }),
+  );
+});
 
-    await fillField('Your answer', '7 cm');
+it('asks before leaving', async () => {
+  await openAttempt();
 
-    expect(screen.getByText(/without units/)).toBeVisible();
-  });
+  await pressButton('Leave quiz');
 
-  it('sends the text of a field that has focus when time runs out', async () => {
-    await openAttempt(ANSWERED_CHOICE);
-    await fillField('Your answer', '7.1');
+  expect(screen.getByText(/the timer keeps running/)).toBeOnTheScreen();
+});
 
-    await changeAttemptOnServer({ serverTime: '2027-01-11T04:10:00Z' });
+it('announces the last minute', async () => {
+  await openAttempt();
 
-    await screen.findByText(/Your answers were submitted/);
+  await changeAttemptOnServer({ serverTime: '2027-01-11T04:09:01Z' });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Less than a minute left',
+    ),
+  );
+});
+
+it('announces that time is up', async () => {
+  await openAttempt();
+
+  await changeAttemptOnServer(AT_DEADLINE);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Time's up",
+    ),
+  );
+});
+
+it('announces the next question', async () => {
+  await openAttempt();
+
+  await pressButton('Next');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Question 2 of 2. How long is the diagonal?',
+  );
+});
+
+it('saves every selected option of a multiple choice', async () => {
+  await openAttempt({ questions: [buildQuestion({ type: 'multi' })] });
+
+  await pressControl('checkbox', '8 m');
+  await pressControl('checkbox', '12 m');
+
+  await waitFor(() =>
     expect(server.listRequests('put', SAVE_ROUTE).at(-1).body).toMatchObject({
-      answers: [{ questionId: 'number', value: ['7.1'] }],
-    });
-  });
-
-  it('marks a flagged question in the overview', async () => {
-    await openAttempt();
-    await pressControl('switch', 'Flag');
-
-    await pressButton('All questions');
-
-    expect(
-      await screen.findByRole('button', {
-        name: 'Question 1 · Not answered · Flagged',
-      }),
-    ).toBeOnTheScreen();
-  });
-
-  it('counts unanswered questions before submitting', async () => {
-    await openAttempt(ANSWERED_CHOICE);
-
-    await pressButton('Submit');
-
-    expect(screen.getByText(/^1 question has no answer/)).toBeOnTheScreen();
-  });
-
-  it('closes the overview before it asks to submit', async () => {
-    await openAttempt();
-    await pressButton('All questions');
-
-    await pressButton('Submit');
-
-    await screen.findByText('Submit your answers?');
-    expect(screen.queryByRole('heading', { name: 'All questions' })).toBeNull();
-  });
-
-  it('submits every answer once it is back online', async () => {
-    await openAttempt(ANSWERED_CHOICE);
-    await setOnline(false);
-    await fillField('Your answer', '0');
-    await pressButton('Submit');
-    await pressButton('Submit now');
-    await screen.findByText('Waiting to send');
-
-    await setOnline(true);
-
-    await waitFor(() =>
-      expect(server.listRequests('post', SUBMIT_ROUTE)[0].body).toMatchObject({
-        answers: [{ value: ['a'] }, { value: ['0'] }],
-      }),
-    );
-  });
-
-  it('asks before leaving', async () => {
-    await openAttempt();
-
-    await pressButton('Leave quiz');
-
-    expect(screen.getByText(/the timer keeps running/)).toBeOnTheScreen();
-  });
+      answers: [{ value: ['a', 'b'] }],
+    }),
+  );
 });
 
-describe('a result', () => {
-  it('opens from the home screen with its feedback', async () => {
-    const result = buildResult({ feedback: 'Good start.' });
-    server.setResponse('get', '/results', buildPage([result]));
-    server.setResponse('get', '/submissions/{submission_id}/result', result);
-    await renderTab('student', 'Home');
+it('does not blame the connection while a submission is in flight', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  server.setResponse('post', SUBMIT_ROUTE, () => new Promise(() => {}));
 
-    await pressButton(/60\.0%/);
+  await submitAttempt();
 
-    expect(await screen.findByText('Good start.')).toBeVisible();
+  expect(await screen.findByText('Submitting…')).toBeOnTheScreen();
+});
+
+it('says that a refused submission was not sent', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  server.setError('post', SUBMIT_ROUTE, 403, 'forbidden');
+
+  await submitAttempt();
+
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+});
+
+it('says that answers sent after the deadline are late', async () => {
+  await openAttempt();
+  await setOnline(false);
+  await pressControl('radio', '12 m');
+  await changeAttemptOnServer(AT_DEADLINE);
+  await screen.findByText("Time's up");
+  server.setResponse('put', SAVE_ROUTE, () => {
+    const attempt = buildAttempt({ ...AT_DEADLINE, isLate: true });
+    server.setResponse('get', ATTEMPT_ROUTE, attempt);
+    return attempt;
   });
 
-  it('shows a revealed answer key', async () => {
-    const items = [buildReviewedAnswer({ value: ['a'], points: 0 })];
-    server.setResponse(
-      'get',
-      '/submissions/{submission_id}/result',
-      buildResult({ items }),
-    );
+  await setOnline(true);
 
-    await renderScreen('student', 'Result', { submissionId: 'submission-1' });
-
-    expect(await screen.findByText('B. 12 m')).toBeVisible();
-  });
+  expect(await screen.findByText(/sees them as late/)).toBeOnTheScreen();
 });

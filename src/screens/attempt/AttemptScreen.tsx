@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { createScreenFallback } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { attemptKeys, useAttempt } from '../../hooks/queries/useAttempts';
+import {
+  attemptKeys,
+  useAttempt,
+  useAttemptSyncStatus,
+} from '../../hooks/queries/useAttempts';
 import type { MainScreenProps } from '../../navigation/types';
 import type { LocalAttempt } from '../../services/sync/attempts';
 import { sizes } from '../../theme';
@@ -27,16 +31,18 @@ function LoadedAttempt({ attempt }: { attempt: LocalAttempt }): ReactElement {
   const queryClient = useQueryClient();
   const remainingSeconds = useRemainingSeconds(attempt);
   const isSubmitted = attempt.isConfirmed || attempt.status !== 'inProgress';
-  const isTimeUp = !isSubmitted && remainingSeconds === 0;
+  const isTimeUp = remainingSeconds === 0;
+  const isSynced = useAttemptSyncStatus(attempt.id) === 'saved';
 
-  // The server submits the attempt, or else answers with extra time that this device has missed.
+  // The server submits the attempt, or else responds with extra time that this device has missed.
+  // Only after it has received every answer does it report whether any was late.
   useEffect(() => {
     if (isTimeUp) {
       void queryClient.invalidateQueries({
         queryKey: attemptKeys.detail(attempt.id),
       });
     }
-  }, [isTimeUp, queryClient, attempt.id]);
+  }, [isTimeUp, isSynced, queryClient, attempt.id]);
 
   return isSubmitted || isTimeUp ? (
     <EndedAttempt attempt={attempt} />

@@ -7,7 +7,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Section } from '../../components/Section';
-import { useHasPendingAnswers } from '../../hooks/queries/useAttempts';
+import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type {
   AssessmentOverview,
@@ -23,11 +23,14 @@ interface AttemptRowProps {
 
 function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
   const { t } = useTranslation();
-  const isPending = useHasPendingAnswers(attempt.id);
+  const syncStatus = useAttemptSyncStatus(attempt.id);
   if (result) {
     return <ScoreBadge percent={result.percent} />;
   }
-  if (isPending) {
+  if (syncStatus === 'failed') {
+    return <Badge tone="red" label={t('assessments.attempts.failed')} />;
+  }
+  if (syncStatus !== 'saved') {
     return <Badge tone="amber" label={t('assessments.attempts.pending')} />;
   }
   return attempt.status === 'inProgress' ? (

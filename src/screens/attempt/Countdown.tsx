@@ -1,11 +1,12 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { brandColors, radii, sizes, spacing, useTheme } from '../../theme';
 import { formatClock } from '../../utils/format';
+import { useAnnouncement } from './useAnnouncement';
 
 const WARNING_SECONDS = 60;
 
@@ -19,13 +20,7 @@ export function Countdown({
   const time = formatClock(remainingSeconds).padStart('mm:ss'.length, '0');
   const isEnding = remainingSeconds <= WARNING_SECONDS;
 
-  useEffect(() => {
-    if (isEnding) {
-      AccessibilityInfo.announceForAccessibility(
-        t('assessments.taking.lastMinute'),
-      );
-    }
-  }, [isEnding, t]);
+  useAnnouncement(isEnding ? t('assessments.taking.lastMinute') : undefined);
 
   return (
     <View

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
-import { useHasPendingAnswers } from '../../hooks/queries/useAttempts';
+import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
 import type { LocalAttempt } from '../../services/sync/attempts';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICON_BY_SYNC_STATUS = {
+  saved: CircleCheck,
+  pending: CloudUpload,
+  retrying: CloudUpload,
+  failed: CloudAlert,
+};
 
 export function EndedAttempt({
   attempt,
@@ -17,19 +26,27 @@ export function EndedAttempt({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPending = useHasPendingAnswers(attempt.id);
-  const state = isPending ? 'pending' : 'submitted';
+  const syncStatus = useAttemptSyncStatus(attempt.id);
+  const title = t(
+    attempt.isConfirmed
+      ? `assessments.ended.${syncStatus}.title`
+      : 'assessments.ended.timeUp',
+  );
+  const message = t(
+    syncStatus === 'saved' && attempt.isLate
+      ? 'assessments.ended.lateMessage'
+      : `assessments.ended.${syncStatus}.message`,
+  );
+
+  useAnnouncement(title);
+
   return (
     <StackScreen title={attempt.title}>
       <ScreenScrollView>
         <EmptyState
-          icon={isPending ? CloudUpload : CircleCheck}
-          title={t(
-            attempt.isConfirmed
-              ? `assessments.ended.${state}`
-              : 'assessments.ended.timeUp',
-          )}
-          message={t(`assessments.ended.${state}Message`)}
+          icon={ICON_BY_SYNC_STATUS[syncStatus]}
+          title={title}
+          message={message}
         >
           <Button
             variant="accent"

@@ -8,8 +8,7 @@ import { QuestionImageView } from '../../components/QuestionImageView';
 import { SaveStatus } from '../../components/SaveStatus';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useHasPendingAnswers } from '../../hooks/queries/useAttempts';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
 import type { QuestionPrompt } from '../../services/api/schema';
 import { sizes, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
@@ -63,8 +62,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const pendingStatus = useIsOnline() ? 'pending' : 'retrying';
-  const isPending = useHasPendingAnswers(editor.attempt.id);
+  const syncStatus = useAttemptSyncStatus(editor.attempt.id);
   const isFlagged = editor.attempt.flaggedQuestionIds.includes(question.id);
   return (
     <View style={styles.stack}>
@@ -104,7 +102,7 @@ export function QuestionView({
       </Text>
       {question.image && <QuestionImageView url={question.image.url} />}
       <AnswerInput editor={editor} question={question} />
-      <SaveStatus status={isPending ? pendingStatus : 'saved'} />
+      <SaveStatus status={syncStatus} />
     </View>
   );
 }

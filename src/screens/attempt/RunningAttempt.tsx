@@ -20,6 +20,7 @@ import { Countdown } from './Countdown';
 import { QuestionOverview } from './QuestionOverview';
 import { QuestionProgress } from './QuestionProgress';
 import { QuestionView } from './QuestionView';
+import { useAnnouncement } from './useAnnouncement';
 import { useAttemptEditor } from './useAttemptEditor';
 
 /** An attempt without a time limit shows the countdown only this close to its closing time. */
@@ -47,6 +48,13 @@ export function RunningAttempt({
   const { questions } = attempt;
   const [index, setIndex] = useState(() => findResumeIndex(attempt));
   const question = questions[index];
+  const positionText = t('assessments.taking.position', {
+    number: index + 1,
+    total: questions.length,
+  });
+
+  // A screen reader's focus stays on the footer's button when the question changes.
+  useAnnouncement(question && `${positionText}. ${question.prompt}`);
 
   useEffect(() => {
     // An image that fails here is requested again by its question, which offers Retry.
@@ -64,13 +72,7 @@ export function RunningAttempt({
         label={t('assessments.taking.leave')}
         onPress={() => navigation.goBack()}
       />
-      <TitleBlock
-        title={attempt.title}
-        subtitle={t('assessments.taking.position', {
-          number: index + 1,
-          total: questions.length,
-        })}
-      />
+      <TitleBlock title={attempt.title} subtitle={positionText} />
       {(attempt.isTimed || remainingSeconds <= UNTIMED_COUNTDOWN_SECONDS) && (
         <Countdown remainingSeconds={remainingSeconds} />
       )}
