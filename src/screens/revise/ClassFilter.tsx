@@ -13,15 +13,13 @@ interface ClassFilterProps {
   onChange: (classId: string | undefined) => void;
 }
 
-/** Returns the subject, or the name and term if it is empty or another of `classes` has it too. */
+/** Returns the subject, or the name and term if it is empty or an earlier class has it too. */
 function getClassLabel(
   { id, subject, name, term }: ClassSummary,
   classes: ClassSummary[],
 ): string {
-  return subject === '' ||
-    classes.some(other => other.id !== id && other.subject === subject)
-    ? joinDetails(name, term)
-    : subject;
+  const isFirst = classes.find(other => other.subject === subject)?.id === id;
+  return subject !== '' && isFirst ? subject : joinDetails(name, term);
 }
 
 export function ClassFilter({

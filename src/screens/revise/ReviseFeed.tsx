@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from '../../components/Grid';
 import {
   ScreenList,
   type ScreenListProps,
@@ -10,53 +9,65 @@ import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ReviseItem } from '../../services/api/schema';
 import { spacing } from '../../theme';
-import type { DateFormatter } from '../../utils/DateFormatter';
 import { ReviseCard } from './ReviseCard';
+import { useColumnCount } from './useColumnCount';
 
-const MIN_CARD_WIDTH = 320;
-
-function groupByDate(
-  items: ReviseItem[],
-  dates: DateFormatter,
-): [date: string, items: ReviseItem[]][] {
-  const itemsByDate = new Map<string, ReviseItem[]>();
-  for (const item of items) {
-    const date = dates.parse(item.occurredAt).format('YYYY-MM-DD');
-    itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), item]);
-  }
-  return [...itemsByDate];
-}
-
-function formatDateHeading(date: string, dates: DateFormatter): string {
-  return dates.countDaysUntil(date) >= -1
-    ? dates.formatRelativeDay(date)
-    : dates.formatLongDate(date);
-}
-
-export function ReviseFeed({
-  items,
-  ...listProps
-}: Pick<
+interface ReviseFeedProps extends Pick<
   ScreenListProps<ReviseItem>,
   'items' | 'pagination' | 'emptyState'
->): ReactElement {
+> {
+  search: string;
+}
+
+/** In one column a date heads its first card. Columns mix dates in a row, so each card has one. */
+export function ReviseFeed({
+  items,
+  search,
+  ...listProps
+}: ReviseFeedProps): ReactElement {
   const dates = useDateFormatter();
+  const columnCount = useColumnCount();
+  const rowStartIndexes = [...items.keys()].filter(
+    index => index % columnCount === 0,
+  );
+
+  function formatHeading({ occurredAt }: ReviseItem): string {
+    return dates.countDaysUntil(occurredAt) >= -1
+      ? dates.formatRelativeDay(occurredAt)
+      : dates.formatLongDate(occurredAt);
+  }
+
+  function renderCell(index: number): ReactElement {
+    const item = items[index];
+    const previousItem = items[index - 1];
+    if (!item) {
+      return <View key={index} style={styles.cell} />;
+    }
+    const heading = formatHeading(item);
+    const isNewDate = !previousItem || formatHeading(previousItem) !== heading;
+    return (
+      <View key={item.id} style={styles.cell}>
+        {(isNewDate || columnCount > 1) && (
+          <Text role="heading" variant="smallLabel" color="secondaryText">
+            {heading}
+          </Text>
+        )}
+        <ReviseCard item={item} search={search} />
+      </View>
+    );
+  }
+
   return (
     <ScreenList
       {...listProps}
       isCard={false}
-      items={groupByDate(items, dates)}
-      getKey={([date]) => date}
-      renderRow={([date, itemsOfDate]) => (
-        <View style={styles.group}>
-          <Text role="heading" variant="smallLabel" color="secondaryText">
-            {formatDateHeading(date, dates)}
-          </Text>
-          <Grid minColumnWidth={MIN_CARD_WIDTH}>
-            {itemsOfDate.map(item => (
-              <ReviseCard key={item.id} item={item} />
-            ))}
-          </Grid>
+      items={rowStartIndexes}
+      getKey={String}
+      renderRow={startIndex => (
+        <View style={styles.row}>
+          {Array.from({ length: columnCount }, (_, columnIndex) =>
+            renderCell(startIndex + columnIndex),
+          )}
         </View>
       )}
     />
@@ -64,5 +75,6 @@ export function ReviseFeed({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.md, marginBottom: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.lg },
+  cell: { flex: 1, gap: spacing.md },
 });

@@ -24,7 +24,11 @@ const science = buildClass({
   name: 'Science 8A',
 });
 
-function buildItem(title: string, schoolClass = maths): ReviseItem {
+function buildItem(
+  title: string,
+  schoolClass = maths,
+  activities = [buildActivity()],
+): ReviseItem {
   return {
     id: title,
     occurredAt: '2020-01-05T18:30:00Z',
@@ -32,7 +36,7 @@ function buildItem(title: string, schoolClass = maths): ReviseItem {
     content: {
       kind: 'assignment',
       assignment: buildAssignment({ title }),
-      activities: [buildActivity()],
+      activities,
     },
   };
 }
@@ -40,9 +44,16 @@ function buildItem(title: string, schoolClass = maths): ReviseItem {
 async function renderRevise(items: ReviseItem[], classes = [maths, science]) {
   server.setResponse('get', '/revise/classes', { items: classes });
   server.setResponse('get', '/revise', ({ query }) =>
-    buildPage(query.search ? [] : items),
+    buildPage(
+      items.filter(item => JSON.stringify(item).includes(query.search ?? '')),
+    ),
   );
   await renderTab('student', 'Revise');
+}
+
+async function enterSearch(text: string) {
+  await pressControl('switch', 'Search');
+  await fillField('Search by title', text);
 }
 
 it("groups items under their date in the school's time zone", async () => {
@@ -100,8 +111,33 @@ it('names the term when two classes share a subject', async () => {
 it('says when a search finds nothing', async () => {
   await renderRevise([buildItem('Fractions')]);
 
-  await pressControl('switch', 'Search');
-  await fillField('Search by title', 'volcano');
+  await enterSearch('volcano');
 
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});
+
+describe('an assignment with many activities', () => {
+  beforeEach(async () => {
+    const activities = ['First', 'Second', 'Third', 'Fourth'].map(title =>
+      buildActivity({ id: title, title }),
+    );
+    await renderRevise([buildItem('Fractions', maths, activities)]);
+    await screen.findByText('First');
+  });
+
+  it('hides the later ones', () => {
+    expect(screen.queryByText('Fourth')).toBeNull();
+  });
+
+  it('expands on request', async () => {
+    await pressButton('Show 2 more');
+
+    expect(screen.getByText('Fourth')).toBeOnTheScreen();
+  });
+
+  it('expands in search results', async () => {
+    await enterSearch('Fourth');
+
+    expect(await screen.findByText('Fourth')).toBeOnTheScreen();
+  });
 });

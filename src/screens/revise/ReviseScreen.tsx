@@ -15,6 +15,7 @@ import { useReviseItems } from '../../hooks/queries/useRevise';
 import { useSearchText } from '../../hooks/useSearchText';
 import { ClassFilter } from './ClassFilter';
 import { ReviseFeed } from './ReviseFeed';
+import { ReviseSkeleton } from './ReviseSkeleton';
 
 export function ReviseScreen(): ReactElement {
   const { t } = useTranslation();
@@ -76,10 +77,15 @@ export function ReviseScreen(): ReactElement {
         </>
       }
     >
-      <QueryBoundary query={itemsQuery} renderFallback={renderInScrollView}>
+      <QueryBoundary
+        query={itemsQuery}
+        skeleton={<ReviseSkeleton />}
+        renderFallback={renderInScrollView}
+      >
         {items => (
           <ReviseFeed
             items={items}
+            search={search}
             pagination={itemsQuery}
             emptyState={emptyState}
           />
