@@ -13,7 +13,7 @@ export interface ScreenListProps<Item> extends ScrollOptions {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   header?: ReactElement;
   /** Pass false for rows that draw their own cards. */
   isCard?: boolean;

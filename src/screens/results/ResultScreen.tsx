@@ -1,25 +1,27 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { AcceptedAnswers } from '../../components/AnswerReview/AcceptedAnswers';
-import { AnswerValue } from '../../components/AnswerReview/AnswerValue';
-import { PointsBadge } from '../../components/AnswerReview/PointsBadge';
-import { QuestionHeader } from '../../components/AnswerReview/QuestionHeader';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView, StackScreen } from '../../components/Screen';
+import {
+  renderInNarrowScrollView,
+  ScreenList,
+  StackScreen,
+} from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useResult } from '../../hooks/queries/useResults';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { MainScreenProps } from '../../navigation/types';
-import type { GradedAnswer, Result } from '../../services/api/schema';
-import { sizes } from '../../theme';
+import type { Result } from '../../services/api/schema';
+import { sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { FeedbackNote } from './FeedbackNote';
+import { GradedAnswerCard } from './GradedAnswerCard';
 import { ScoreMeter } from './ScoreMeter';
 
 const skeleton = (
@@ -48,32 +50,24 @@ function ScoreCard({ result }: { result: Result }): ReactElement {
   );
 }
 
-function GradedAnswerCard({ item }: { item: GradedAnswer }): ReactElement {
+function ResultHeader({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation();
-  const { question, value, answerKey } = item;
-  const equalsAnswerKey =
-    value.length > 0 &&
-    value.length === answerKey?.correct.length &&
-    answerKey.correct.every(text => value.includes(text));
+  const dates = useDateFormatter();
   return (
-    <Card>
-      <QuestionHeader
-        question={question}
-        trailing={
-          <PointsBadge points={item.points ?? 0} maxPoints={question.points} />
-        }
-      />
-      <AnswerValue
-        label={t('assessments.yourAnswer')}
-        question={question}
-        value={value}
-        tone={equalsAnswerKey ? 'green' : 'neutral'}
-      />
-      {!equalsAnswerKey && (
-        <AcceptedAnswers question={question} answerKey={answerKey} />
-      )}
-      <FeedbackNote text={item.comment} />
-    </Card>
+    <View style={styles.header}>
+      <ScoreCard result={result} />
+      <Section title={t('assessments.results.answers')}>
+        {result.answersVisibleAt !== null && (
+          <Banner
+            tone="indigo"
+            icon={EyeOff}
+            message={t('assessments.results.answersLater', {
+              time: dates.formatDateTime(result.answersVisibleAt),
+            })}
+          />
+        )}
+      </Section>
+    </View>
   );
 }
 
@@ -81,36 +75,32 @@ export function ResultScreen({
   route,
 }: MainScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
-  const dates = useDateFormatter();
   const query = useResult(route.params.submissionId);
   return (
     <StackScreen
       title={query.data?.title ?? t('assessments.results.result')}
       subtitle={query.data?.schoolClass.name}
     >
-      <ScreenScrollView isNarrow>
-        <QueryBoundary query={query} skeleton={skeleton}>
-          {result => (
-            <>
-              <ScoreCard result={result} />
-              <Section title={t('assessments.results.answers')}>
-                {result.answersVisibleAt !== null && (
-                  <Banner
-                    tone="indigo"
-                    icon={EyeOff}
-                    message={t('assessments.results.answersLater', {
-                      time: dates.formatDateTime(result.answersVisibleAt),
-                    })}
-                  />
-                )}
-                {result.items.map(item => (
-                  <GradedAnswerCard key={item.question.id} item={item} />
-                ))}
-              </Section>
-            </>
-          )}
-        </QueryBoundary>
-      </ScreenScrollView>
+      <QueryBoundary
+        query={query}
+        skeleton={skeleton}
+        renderFallback={renderInNarrowScrollView}
+      >
+        {result => (
+          <ScreenList
+            isNarrow
+            isCard={false}
+            header={<ResultHeader result={result} />}
+            items={result.items}
+            getKey={({ question }) => question.id}
+            renderRow={answer => <GradedAnswerCard answer={answer} />}
+          />
+        )}
+      </QueryBoundary>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl },
+});
