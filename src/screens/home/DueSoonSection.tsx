@@ -34,10 +34,12 @@ export function DueSoonSection(): ReactElement {
           <Section
             title={t('home.dueSoon')}
             trailing={
-              <TextLink
-                label={t('common.seeAll')}
-                onPress={() => navigation.navigate('DueActivities')}
-              />
+              dueActivities.length > rowCount && (
+                <TextLink
+                  label={t('common.seeAll')}
+                  onPress={() => navigation.navigate('DueActivities')}
+                />
+              )
             }
           >
             <ListCard>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildAssignment,
@@ -15,6 +16,8 @@ async function renderHome(dueActivities) {
   server.setResponse('get', '/due-activities', buildPage(dueActivities));
   await renderTab('student', 'Home');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('says "All caught up." when nothing is due', async () => {
   await renderHome([]);
@@ -43,6 +46,17 @@ it('marks work after its due time as overdue', async () => {
   ]);
 
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
+it('updates the date on a return from the background', async () => {
+  await renderHome([]);
+  await screen.findByText('All caught up.');
+  await act(async () => focusManager.setFocused(false));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-08T04:00:00Z'));
+
+  await act(async () => focusManager.setFocused(true));
+
+  expect(screen.getByText('Thursday, 8 January')).toBeOnTheScreen();
 });
 
 it('lists the rest of the due activities under See all', async () => {

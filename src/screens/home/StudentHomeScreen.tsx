@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NotificationBell } from '../../components/NotificationBell';
 import { Panes } from '../../components/Panes';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
+import { useDueActivities } from '../../hooks/queries/useAssignments';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/format';
@@ -16,6 +17,9 @@ export function StudentHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useMembership();
   const dates = useDateFormatter();
+  const { isLoadingError, isPending, isPaused } = useDueActivities();
+  // The other sections would each repeat the failure. Retry remounts them, which refetches them.
+  const hasFailed = isLoadingError || (isPending && isPaused);
 
   return (
     <TabScreen
@@ -33,10 +37,12 @@ export function StudentHomeScreen(): ReactElement {
             </>
           }
           end={
-            <>
-              <RecentResultsSection />
-              <CurrentAssignmentsSection />
-            </>
+            !hasFailed && (
+              <>
+                <RecentResultsSection />
+                <CurrentAssignmentsSection />
+              </>
+            )
           }
         />
       </ScreenScrollView>
