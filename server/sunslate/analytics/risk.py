@@ -1,14 +1,28 @@
-"""A student is at risk with an average below 50%, or with less than 60% of due work complete."""
+"""A student is at risk with an average below 50%, or with less than 60% of due work complete.
+
+A student who is no longer enrolled is never at risk, although their results stay in the averages.
+"""
 
 from itertools import compress
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, func, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    cast,
+    func,
+    or_,
+    select,
+    true,
+    tuple_,
+)
 
 from sunslate.analytics.models import StudentRollup
 from sunslate.analytics.schemas import AtRiskCounts, RiskReason
 from sunslate.analytics.scope import ReportScope
+from sunslate.classes.models import Class, Enrolment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 
@@ -25,6 +39,17 @@ COMPLETION_MARGIN = (
 )
 
 
+class Grouping(NamedTuple):
+    """The id of a school or of a class, as a column of a rollup and as a column of a class."""
+
+    rollup_key: SQLColumnExpression[UUID]
+    class_key: SQLColumnExpression[UUID]
+
+
+BY_SCHOOL = Grouping(StudentRollup.school_id, Class.school_id)
+BY_CLASS = Grouping(StudentRollup.class_id, Class.id)
+
+
 class CountsByPeriod(NamedTuple):
     """Each has the id of every school or class that has data in that period."""
 
@@ -34,6 +59,25 @@ class CountsByPeriod(NamedTuple):
 
 def is_work_due() -> ColumnElement[bool]:
     return StudentRollup.due_at <= get_current_time()
+
+
+def is_still_enrolled(scope: ReportScope, grouping: Grouping) -> ColumnElement[bool]:
+    """Match a student unless all their enrolments in the group's classes in `scope` have ended.
+
+    Ended enrolments are few, so excluding those students is cheaper than joining all the others.
+    """
+    has_ended = Enrolment.unenrolled_at.is_not(None)
+    former_students = (
+        select(grouping.class_key, Enrolment.student_id)
+        .join_from(Enrolment, Class)
+        .where(
+            Class.id.in_(scope.select_class_ids()),
+            Enrolment.student_id.in_(select(Enrolment.student_id).where(has_ended)),
+        )
+        .group_by(grouping.class_key, Enrolment.student_id)
+        .having(func.every(has_ended))
+    )
+    return tuple_(grouping.rollup_key, StudentRollup.student_id).not_in(former_students)
 
 
 def build_risk_conditions(is_counted: ColumnElement[bool]) -> dict[RiskReason, ColumnElement[bool]]:
@@ -49,12 +93,15 @@ def build_risk_conditions(is_counted: ColumnElement[bool]) -> dict[RiskReason, C
     }
 
 
-def find_risk_reasons(is_selected: ColumnElement[bool]) -> dict[UUID, list[RiskReason]]:
+def find_risk_reasons(
+    scope: ReportScope, is_selected: ColumnElement[bool]
+) -> dict[UUID, list[RiskReason]]:
     conditions = build_risk_conditions(true())
     rows = db.session.execute(
         select(StudentRollup.student_id, *conditions.values())
         .where(is_selected)
-        .group_by(StudentRollup.student_id)
+        .group_by(StudentRollup.school_id, StudentRollup.student_id)
+        .having(is_still_enrolled(scope, BY_SCHOOL))
     )
     return {student_id: list(compress(conditions, flags)) for student_id, *flags in rows}
 
@@ -64,17 +111,18 @@ def build_risk_flag(is_counted: ColumnElement[bool]) -> ColumnElement[int]:
     return cast(or_(*build_risk_conditions(is_counted).values()), Integer)
 
 
-def count_at_risk(scope: ReportScope, group_by: SQLColumnExpression[UUID]) -> CountsByPeriod:
+def count_at_risk(scope: ReportScope, grouping: Grouping) -> CountsByPeriod:
     """Count the students at risk within each school or class, for both periods in one scan."""
     is_current = StudentRollup.start_date >= scope.period.start_date
     students = (
         select(
-            group_by.label("key"),
+            grouping.rollup_key.label("key"),
             build_risk_flag(is_current).label("current"),
             build_risk_flag(~is_current).label("previous"),
         )
         .where(scope.with_previous.match_rollups(StudentRollup))
-        .group_by(group_by, StudentRollup.student_id)
+        .group_by(grouping.rollup_key, StudentRollup.student_id)
+        .having(is_still_enrolled(scope, grouping))
         .subquery()
     )
     rows = db.session.execute(
@@ -90,8 +138,8 @@ def count_at_risk(scope: ReportScope, group_by: SQLColumnExpression[UUID]) -> Co
 
 def build_at_risk_counts(scope: ReportScope) -> AtRiskCounts:
     """The total judges a student on all their work in `scope`; a class row, on that class's."""
-    by_school = count_at_risk(scope, StudentRollup.school_id)
-    by_row = count_at_risk(scope, StudentRollup.class_id) if scope.is_single_school else by_school
+    by_school = count_at_risk(scope, BY_SCHOOL)
+    by_row = count_at_risk(scope, BY_CLASS) if scope.is_single_school else by_school
     count, previous_count = (sum(counts.values()) for counts in by_school)
     return AtRiskCounts(
         count=count if by_school.current else None,

@@ -33,7 +33,7 @@ def list_standings(scope: ReportScope, students: Sequence[Membership]) -> list[S
     )
     totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected)
     due_totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected, is_work_due())
-    risk_reasons = find_risk_reasons(is_selected)
+    risk_reasons = find_risk_reasons(scope, is_selected)
     missed_counts = count_missed_assessments(scope, student_ids)
     return [
         StudentStanding(

@@ -36,6 +36,7 @@ class PlainCalculation:
     """Lists each result as its percentage, and each required activity as 100 or 0."""
 
     def __init__(self, school_class):
+        self.enrolments = load_rows(Enrolment, class_id=school_class.id, unenrolled_at=None)
         self.results_by_student = defaultdict(list)
         self.results_by_assessment = defaultdict(list)
         self.work_by_student = defaultdict(list)
@@ -60,7 +61,7 @@ class PlainCalculation:
         }
         required = [
             (enrolment.student_id, activity.id)
-            for enrolment in load_rows(Enrolment, class_id=assignment.class_id, unenrolled_at=None)
+            for enrolment in self.enrolments
             if enrolment.enrolled_at <= assignment.due_at
             for activity in assignment.plan.activities
             if activity.phase == "home" and activity.is_published
@@ -80,6 +81,8 @@ class PlainCalculation:
         }
 
     def list_risk_reasons(self, student_id):
+        if student_id not in {str(enrolment.student_id) for enrolment in self.enrolments}:
+            return []
         conditions = {
             "lowAverage": is_mean_below(self.results_by_student[student_id], 50),
             "lowCompletion": is_mean_below(self.due_work_by_student[student_id], 60),

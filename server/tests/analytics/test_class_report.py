@@ -1,11 +1,8 @@
 import pytest
-from sqlalchemy import update
 
-from sunslate.classes.models import Enrolment
-from sunslate.clock import get_current_time
 from sunslate.submissions.models import SubmissionStatus
 from tests.analytics.reports import read_report
-from tests.support.analytics_factories import create_result, enrol_new_student
+from tests.support.analytics_factories import create_result, enrol_new_student, unenrol_student
 
 
 @pytest.fixture
@@ -41,10 +38,11 @@ def test_distribution_bins_include_their_lower_bound_and_100(
     assert read_class_report()["distribution"] == [2, 1, 0, 0, 0, 0, 0, 0, 0, 2]
 
 
-def test_results_of_an_unenrolled_student_stay(read_class_report, database, assignment, student):
+def test_results_of_an_unenrolled_student_stay(
+    read_class_report, school_class, assignment, student
+):
     create_result(assignment, student, 70)
-    database.session.execute(update(Enrolment).values(unenrolled_at=get_current_time()))
-    database.session.commit()
+    unenrol_student(school_class, student)
 
     [standing] = read_class_report()["students"]
 

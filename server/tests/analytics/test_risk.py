@@ -11,8 +11,9 @@ from tests.support.analytics_factories import (
     create_progress,
     create_result,
     get_assessment,
+    unenrol_student,
 )
-from tests.support.factories import create_class, save_record
+from tests.support.factories import create_class, create_enrolment, save_record
 
 
 @pytest.fixture
@@ -107,3 +108,44 @@ def test_change_compares_with_the_previous_period(
     create_progress(create_assessed_assignment(school_class, days_ago=100), student)
 
     assert read_report(manager_client, "at-risk")["change"] == 1
+
+
+def test_unenrolled_student_is_not_at_risk(read_standing, school_class, assignment, student):
+    create_result(assignment, student, 10)
+
+    unenrol_student(school_class, student)
+
+    assert read_standing()["riskReasons"] == []
+
+
+def test_re_enrolled_student_is_at_risk_again(read_standing, school_class, assignment, student):
+    create_result(assignment, student, 10)
+    unenrol_student(school_class, student)
+
+    create_enrolment(school_class, student, enrolled_at=get_current_time())
+
+    assert read_standing()["riskReasons"] == ["lowAverage"]
+
+
+def test_count_excludes_an_unenrolled_student(
+    manager_client, school_class, assignment, student, classmate
+):
+    create_result(assignment, student, 10)
+    create_result(assignment, classmate, 10)
+
+    unenrol_student(school_class, student)
+
+    assert read_report(manager_client, "at-risk")["count"] == 1
+
+
+def test_student_who_changed_class_counts_for_the_school_only(
+    manager_client, school, teacher, school_class, assignment, student
+):
+    create_result(assignment, student, 10)
+    create_class(school, [teacher], [student])
+    unenrol_student(school_class, student)
+
+    report = read_report(manager_client, "at-risk")
+
+    assert report["count"] == 1
+    assert report["countsById"] == {}

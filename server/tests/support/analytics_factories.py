@@ -3,9 +3,13 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from sqlalchemy import update
+
 from sunslate.assessments.models import QuestionType
 from sunslate.assignments.models import ActivityProgress
+from sunslate.classes.models import Enrolment
 from sunslate.clock import get_current_date, get_current_time
+from sunslate.extensions import db
 from sunslate.plans.models import ActivityPhase
 from sunslate.schools.models import Role
 from sunslate.usage.models import UsageEvent
@@ -23,6 +27,15 @@ def enrol_new_student(school_class, name="Dev Kapoor"):
     student = create_membership(school_class.school, Role.STUDENT, display_name=name)
     create_enrolment(school_class, student)
     return student
+
+
+def unenrol_student(school_class, student):
+    db.session.execute(
+        update(Enrolment)
+        .filter_by(class_id=school_class.id, student_id=student.id)
+        .values(unenrolled_at=get_current_time())
+    )
+    db.session.commit()
 
 
 def create_assessed_assignment(school_class, days_ago=7, **overrides):

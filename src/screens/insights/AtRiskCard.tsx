@@ -15,13 +15,12 @@ interface AtRiskCardProps {
   onOpenStudent: (studentId: string) => void;
 }
 
-/** Puts current students first, then those with both reasons, then the lowest averages. */
+/** Sorts the students with both reasons first, and then by ascending average. */
 function compareUrgency(
   first: ClassStudentStanding,
   second: ClassStudentStanding,
 ): number {
   return (
-    Number(second.isEnrolled) - Number(first.isEnrolled) ||
     second.riskReasons.length - first.riskReasons.length ||
     (first.performance.averagePercent ?? 0) -
       (second.performance.averagePercent ?? 0)
@@ -50,7 +49,6 @@ export function AtRiskCard({
             key={standing.student.id}
             leading={<Avatar name={standing.student.displayName} />}
             title={standing.student.displayName}
-            subtitle={standing.isEnrolled ? undefined : t('insights.leftClass')}
             onPress={() => onOpenStudent(standing.student.id)}
           >
             <Text variant="caption" tone="red">
