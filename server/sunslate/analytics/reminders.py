@@ -26,7 +26,7 @@ def send_reminder(assignment: Assignment) -> ReminderReceipt:
     record_reminder(assignment)
     students = group_students_by_progress(assignment).unfinished
     notify_memberships(
-        NotificationKind.HOMEWORK_REMINDER,
+        NotificationKind.ASSIGNMENT_REMINDER,
         {student.id: assignment.id for student in students},
         subject_title=assignment.title,
         source_name=assignment.school_class.name,

@@ -8,7 +8,7 @@ from sunslate.notifications.models import NotificationKind
 SUBJECT_PREFIX_BY_KIND = {
     NotificationKind.PLAN_SHARED: lazy_gettext("Plan shared with you"),
     NotificationKind.WORK_ASSIGNED: lazy_gettext("New lesson"),
-    NotificationKind.HOMEWORK_REMINDER: lazy_gettext("Homework reminder"),
+    NotificationKind.ASSIGNMENT_REMINDER: lazy_gettext("Homework reminder"),
     NotificationKind.RESULT_RELEASED: lazy_gettext("Your result is ready"),
     NotificationKind.RESULT_CHANGED: lazy_gettext("Your result has changed"),
     NotificationKind.LIVE_SESSION: lazy_gettext("Live class started"),

@@ -12,7 +12,7 @@ from sunslate.orm import Base, Record
 class NotificationKind(StrEnum):
     PLAN_SHARED = "planShared"
     WORK_ASSIGNED = "workAssigned"
-    HOMEWORK_REMINDER = "homeworkReminder"
+    ASSIGNMENT_REMINDER = "assignmentReminder"
     RESULT_RELEASED = "resultReleased"
     RESULT_CHANGED = "resultChanged"
     LIVE_SESSION = "liveSession"

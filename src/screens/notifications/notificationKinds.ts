@@ -19,7 +19,7 @@ export const APPEARANCE_BY_KIND: Record<
 > = {
   planShared: { icon: Share2, tone: 'indigo' },
   workAssigned: { icon: BookOpen, tone: 'indigo' },
-  homeworkReminder: { icon: BellRing, tone: 'amber' },
+  assignmentReminder: { icon: BellRing, tone: 'amber' },
   resultReleased: { icon: Award, tone: 'green' },
   resultChanged: { icon: RefreshCw, tone: 'teal' },
   liveSession: { icon: Presentation, tone: 'coral' },
@@ -33,7 +33,7 @@ export function buildSubjectAction({
     case 'planShared':
       return CommonActions.navigate('PlanPreview', { planId: subjectId });
     case 'workAssigned':
-    case 'homeworkReminder':
+    case 'assignmentReminder':
       return CommonActions.navigate('Assignment', { assignmentId: subjectId });
     case 'resultReleased':
     case 'resultChanged':
