@@ -17,10 +17,10 @@ const MAX_SCOPE_NAME_LENGTH = 32;
 interface ExportButtonProps<R extends Route<'get'>> {
   route: R;
   options: UrlOptions<'get', R>;
-  /** The file is named after `scopeName`, `tableName` and `period`. */
+  /** The file is named after `scopeName`, `tableName` and `dateRange`. */
   scopeName: string;
   tableName: string;
-  period: DateRange;
+  dateRange: DateRange;
   /** A plain icon for a card's title row. The default suits a screen's header. */
   isInCard?: boolean;
 }
@@ -31,7 +31,7 @@ export function ExportButton<R extends Route<'get'>>({
   options,
   scopeName,
   tableName,
-  period,
+  dateRange,
   isInCard = false,
 }: ExportButtonProps<R>): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function ExportButton<R extends Route<'get'>>({
   const shortScopeName = Array.from(scopeName)
     .slice(0, MAX_SCOPE_NAME_LENGTH)
     .join('');
-  const fileName = `${shortScopeName} - ${tableName} - ${formatDateRange(dates, period)}.csv`;
+  const fileName = `${shortScopeName} - ${tableName} - ${formatDateRange(dates, dateRange)}.csv`;
   const download = useReportExport(route, { ...options, fileName });
 
   return isInCard ? (

@@ -1,4 +1,4 @@
-import type { Period } from '../../components/Report/periods';
+import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import type { DashboardFilters } from '../../screens/dashboard/filters';
 import { SchoolReportScreen } from '../../screens/dashboard/SchoolReportScreen';
 import { ClassReportScreen } from '../../screens/insights/ClassReportScreen';
@@ -7,8 +7,12 @@ import { Stack } from './Stack';
 
 export type ReportParamList = {
   SchoolReport: { filters: DashboardFilters };
-  ClassReport: { classId: string; period?: Period };
-  StudentReport: { studentId: string; classId?: string; period?: Period };
+  ClassReport: { classId: string; dateRange?: DateRangeSelection };
+  StudentReport: {
+    studentId: string;
+    classId?: string;
+    dateRange?: DateRangeSelection;
+  };
 };
 
 export const reportScreens = (

@@ -103,7 +103,7 @@ export function ComparisonTable({
         schoolClass
           ? navigation.navigate('ClassReport', {
               classId: id,
-              period: filters.period,
+              dateRange: filters.dateRange,
             })
           : navigation.navigate('SchoolReport', {
               filters: { ...filters, schoolId: id },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChip } from '../../components/FilterChip';
-import { PeriodFilter } from '../../components/Report/PeriodFilter';
+import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
 import { useFilterOptions } from '../../hooks/queries/useReports';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { SchoolSummary } from '../../services/api/schema';
@@ -44,9 +44,9 @@ export function DashboardFilterChips({
           onChange={schoolId => onChange({ ...filters, schoolId })}
         />
       )}
-      <PeriodFilter
-        period={filters.period}
-        onChange={period => onChange({ ...filters, period })}
+      <DateRangeFilter
+        dateRange={filters.dateRange}
+        onChange={dateRange => onChange({ ...filters, dateRange })}
       />
       <FilterChip
         title={t('common.grade')}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { SORT_BY_NAME } from '../../components/Report/table/sorting';
 import { TabScreen } from '../../components/Screen';
 import { useMembership } from '../../hooks/useSession';
@@ -20,7 +20,7 @@ export function DashboardScreen(): ReactElement {
   const { school, schools, organisation } = useMembership();
   const [tab, setTab] = useState<(typeof TABS)[number]>('performance');
   const [filters, setFilters] = useState<DashboardFilters>({
-    period: DEFAULT_PERIOD,
+    dateRange: DEFAULT_DATE_RANGE,
   });
   const [usageSort, setUsageSort] = useState<UsageSort>(SORT_BY_NAME);
 

@@ -1,16 +1,16 @@
-import type { Period } from '../../components/Report/periods';
+import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import type { DashboardQuery } from '../../services/api/schema';
 
 export interface DashboardFilters {
   schoolId?: string;
   grade?: string;
   subject?: string;
-  period: Period;
+  dateRange: DateRangeSelection;
 }
 
 export function buildDashboardQuery({
-  period,
+  dateRange,
   ...filters
 }: DashboardFilters): DashboardQuery {
-  return { ...filters, ...period };
+  return { ...filters, ...dateRange };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExpandableList } from '../../components/Report/ExpandableList';
 import { ExportButton } from '../../components/Report/ExportButton';
 import { LabelledMeter } from '../../components/Report/Meter';
-import type { Period } from '../../components/Report/periods';
+import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import { ReportCard } from '../../components/Report/ReportCard';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassReport } from '../../services/api/schema';
@@ -13,12 +13,12 @@ import { joinDetails } from '../../utils/format';
 
 interface AssessmentAveragesCardProps {
   report: ClassReport;
-  period: Period;
+  dateRange: DateRangeSelection;
 }
 
 export function AssessmentAveragesCard({
   report: { schoolClass, assessments, summary },
-  period,
+  dateRange,
 }: AssessmentAveragesCardProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
@@ -32,10 +32,10 @@ export function AssessmentAveragesCard({
           <ExportButton
             isInCard
             route="/analytics/classes/{class_id}/assessments.csv"
-            options={{ path: { class_id: schoolClass.id }, query: period }}
+            options={{ path: { class_id: schoolClass.id }, query: dateRange }}
             scopeName={schoolClass.name}
             tableName={title}
-            period={summary.period}
+            dateRange={summary.period}
           />
         )
       }

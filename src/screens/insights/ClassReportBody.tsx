@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardPair } from '../../components/Report/CardPair';
 import { ExportButton } from '../../components/Report/ExportButton';
 import { PerformanceStats } from '../../components/Report/PerformanceStats';
-import type { Period } from '../../components/Report/periods';
+import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { formatCount } from '../../components/Report/reportFormats';
 import { StatCard } from '../../components/Report/StatCard';
@@ -19,19 +19,19 @@ import { StudentTable } from './StudentTable';
 
 interface ClassReportProps {
   classId: string;
-  period: Period;
+  dateRange: DateRangeSelection;
 }
 
 export function ClassReportBody({
   classId,
-  period,
+  dateRange,
 }: ClassReportProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reportQuery = useClassReport(classId, period);
+  const reportQuery = useClassReport(classId, dateRange);
 
   function openStudent(studentId: string): void {
-    navigation.navigate('StudentReport', { studentId, classId, period });
+    navigation.navigate('StudentReport', { studentId, classId, dateRange });
   }
 
   return (
@@ -60,7 +60,9 @@ export function ClassReportBody({
             end={<TrendCard summary={report.summary} />}
           />
           <CardPair
-            start={<AssessmentAveragesCard report={report} period={period} />}
+            start={
+              <AssessmentAveragesCard report={report} dateRange={dateRange} />
+            }
             end={<DistributionCard report={report} />}
           />
           <QuestionAccuracyCard assessments={report.assessments} />
@@ -72,18 +74,18 @@ export function ClassReportBody({
 
 export function ClassExportButton({
   classId,
-  period,
+  dateRange,
 }: ClassReportProps): ReactNode {
   const { t } = useTranslation();
-  const { data: report } = useClassReport(classId, period);
+  const { data: report } = useClassReport(classId, dateRange);
   return (
     report && (
       <ExportButton
         route="/analytics/classes/{class_id}/students.csv"
-        options={{ path: { class_id: classId }, query: period }}
+        options={{ path: { class_id: classId }, query: dateRange }}
         scopeName={report.schoolClass.name}
         tableName={t('reports.students')}
-        period={report.summary.period}
+        dateRange={report.summary.period}
       />
     )
   );

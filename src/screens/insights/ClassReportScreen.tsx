@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '../../components/FilterBar';
-import { PeriodFilter } from '../../components/Report/PeriodFilter';
-import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
+import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { StackScreen } from '../../components/Screen';
 import { useClassReport } from '../../hooks/queries/useReports';
 import { useMembership } from '../../hooks/useSession';
@@ -16,8 +16,10 @@ export function ClassReportScreen({
 }: MainScreenProps<'ClassReport'>): ReactElement {
   const { t } = useTranslation();
   const { classId } = route.params;
-  const [period, setPeriod] = useState(route.params.period ?? DEFAULT_PERIOD);
-  const schoolClass = useClassReport(classId, period).data?.schoolClass;
+  const [dateRange, setPeriod] = useState(
+    route.params.dateRange ?? DEFAULT_DATE_RANGE,
+  );
+  const schoolClass = useClassReport(classId, dateRange).data?.schoolClass;
   const school = useMembership().schools.find(
     ({ id }) => id === schoolClass?.schoolId,
   );
@@ -26,14 +28,14 @@ export function ClassReportScreen({
     <StackScreen
       title={schoolClass?.name ?? t('insights.class')}
       subtitle={joinDetails(school?.name, schoolClass?.term)}
-      actions={<ClassExportButton classId={classId} period={period} />}
+      actions={<ClassExportButton classId={classId} dateRange={dateRange} />}
       toolbar={
         <FilterBar>
-          <PeriodFilter period={period} onChange={setPeriod} />
+          <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
         </FilterBar>
       }
     >
-      <ClassReportBody classId={classId} period={period} />
+      <ClassReportBody classId={classId} dateRange={dateRange} />
     </StackScreen>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
-import { PeriodFilter } from '../../components/Report/PeriodFilter';
-import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
+import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useClasses } from '../../hooks/queries/useClasses';
@@ -16,7 +16,7 @@ export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const classesQuery = useClasses();
   const [selectedClassId, setSelectedClassId] = useState<string>();
-  const [period, setPeriod] = useState(DEFAULT_PERIOD);
+  const [dateRange, setPeriod] = useState(DEFAULT_DATE_RANGE);
   const classes =
     classesQuery.data?.map(overview => overview.schoolClass) ?? [];
   const classId = (
@@ -27,7 +27,7 @@ export function InsightsScreen(): ReactElement {
     <TabScreen
       title={t('common.tabs.Insights')}
       actions={
-        classId && <ClassExportButton classId={classId} period={period} />
+        classId && <ClassExportButton classId={classId} dateRange={dateRange} />
       }
       toolbar={
         classId && (
@@ -41,7 +41,7 @@ export function InsightsScreen(): ReactElement {
               value={classId}
               onChange={setSelectedClassId}
             />
-            <PeriodFilter period={period} onChange={setPeriod} />
+            <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
           </FilterBar>
         )
       }
@@ -49,7 +49,11 @@ export function InsightsScreen(): ReactElement {
       <ReportBoundary query={classesQuery}>
         {() =>
           classId ? (
-            <ClassReportBody key={classId} classId={classId} period={period} />
+            <ClassReportBody
+              key={classId}
+              classId={classId}
+              dateRange={dateRange}
+            />
           ) : (
             <ScreenScrollView>
               <EmptyState

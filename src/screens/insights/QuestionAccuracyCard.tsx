@@ -42,7 +42,7 @@ export function QuestionAccuracyCard({
           }}
           scopeName={assessment.title}
           tableName={t('insights.questionAccuracy')}
-          period={{ startDate, endDate: startDate }}
+          dateRange={{ startDate, endDate: startDate }}
         />
       }
     >

@@ -10,8 +10,8 @@ import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
 import { ExportButton } from '../../components/Report/ExportButton';
 import { PerformanceStats } from '../../components/Report/PerformanceStats';
-import { PeriodFilter } from '../../components/Report/PeriodFilter';
-import { DEFAULT_PERIOD } from '../../components/Report/periods';
+import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
+import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { formatCount } from '../../components/Report/reportFormats';
 import { StatCard } from '../../components/Report/StatCard';
@@ -31,8 +31,10 @@ export function StudentReportScreen({
   const { t } = useTranslation();
   const { studentId } = route.params;
   const [classId, setClassId] = useState(route.params.classId);
-  const [period, setPeriod] = useState(route.params.period ?? DEFAULT_PERIOD);
-  const query = { classId, ...period };
+  const [dateRange, setPeriod] = useState(
+    route.params.dateRange ?? DEFAULT_DATE_RANGE,
+  );
+  const query = { classId, ...dateRange };
   const reportQuery = useStudentReport(studentId, query);
   const { data } = reportQuery;
 
@@ -46,7 +48,7 @@ export function StudentReportScreen({
             options={{ path: { student_id: studentId }, query }}
             scopeName={data.standing.student.displayName}
             tableName={t('insights.assignments')}
-            period={data.summary.period}
+            dateRange={data.summary.period}
           />
         )
       }
@@ -65,7 +67,7 @@ export function StudentReportScreen({
               onChange={setClassId}
             />
           )}
-          <PeriodFilter period={period} onChange={setPeriod} />
+          <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
         </FilterBar>
       }
     >

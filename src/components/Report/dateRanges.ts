@@ -7,23 +7,23 @@ import { translateIssue } from '../../utils/validation';
 const MAX_DAY_COUNT = 731;
 
 /** The server resolves a `dayCount` to the days that end today in the school's time zone. */
-export type Period = { dayCount: number } | DateRange;
+export type DateRangeSelection = { dayCount: number } | DateRange;
 
 export const PRESET_DAY_COUNTS = [7, 30, 90, 365] as const;
 
-export const DEFAULT_PERIOD: Period = { dayCount: 90 };
+export const DEFAULT_DATE_RANGE: DateRangeSelection = { dayCount: 90 };
 
 export const dateRangeSchema = z
   .object({ startDate: z.iso.date(), endDate: z.iso.date() })
   .refine(({ startDate, endDate }) => endDate >= startDate, {
-    ...translateIssue('reports.period.endBeforeStart'),
+    ...translateIssue('reports.dateRange.endBeforeStart'),
     path: ['endDate'],
   })
   .refine(
     ({ startDate, endDate }) =>
       moment.utc(endDate).diff(moment.utc(startDate), 'days') < MAX_DAY_COUNT,
     {
-      ...translateIssue('reports.period.tooLong'),
+      ...translateIssue('reports.dateRange.tooLong'),
       path: ['endDate'],
     },
   );

@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Chip } from '../Chip';
-import type { Period } from './periods';
-import { PeriodSheet } from './PeriodSheet';
+import type { DateRangeSelection } from './dateRanges';
+import { DateRangeSheet } from './DateRangeSheet';
 import { formatDateRange } from './reportFormats';
 
-interface PeriodFilterProps {
-  period: Period;
-  onChange: (period: Period) => void;
+interface DateRangeFilterProps {
+  dateRange: DateRangeSelection;
+  onChange: (dateRange: DateRangeSelection) => void;
 }
 
-export function PeriodFilter({
-  period,
+export function DateRangeFilter({
+  dateRange,
   onChange,
-}: PeriodFilterProps): ReactElement {
+}: DateRangeFilterProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const sheet = useDisclosure();
@@ -25,20 +25,20 @@ export function PeriodFilter({
     <>
       <Chip
         label={
-          'dayCount' in period
-            ? t('reports.period.lastDays', { dayCount: period.dayCount })
-            : formatDateRange(dates, period)
+          'dayCount' in dateRange
+            ? t('reports.dateRange.lastDays', { dayCount: dateRange.dayCount })
+            : formatDateRange(dates, dateRange)
         }
         trailingIcon={ChevronDown}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
-        <PeriodSheet
-          period={period}
+        <DateRangeSheet
+          dateRange={dateRange}
           onClose={sheet.close}
-          onSelect={selectedPeriod => {
+          onSelect={selection => {
             sheet.close();
-            onChange(selectedPeriod);
+            onChange(selection);
           }}
         />
       )}

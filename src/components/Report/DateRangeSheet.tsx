@@ -10,43 +10,47 @@ import { Columns } from '../Columns';
 import { FormDateField } from '../FormDateField';
 import { OptionRow } from '../OptionRow';
 import { Sheet } from '../Sheet';
-import { dateRangeSchema, type Period, PRESET_DAY_COUNTS } from './periods';
+import {
+  dateRangeSchema,
+  type DateRangeSelection,
+  PRESET_DAY_COUNTS,
+} from './dateRanges';
 
-interface PeriodSheetProps {
-  period: Period;
-  onSelect: (period: Period) => void;
+interface DateRangeSheetProps {
+  dateRange: DateRangeSelection;
+  onSelect: (dateRange: DateRangeSelection) => void;
   onClose: () => void;
 }
 
-export function PeriodSheet({
-  period,
+export function DateRangeSheet({
+  dateRange,
   onSelect,
   onClose,
-}: PeriodSheetProps): ReactElement {
+}: DateRangeSheetProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const isPreset = 'dayCount' in period;
+  const isPreset = 'dayCount' in dateRange;
   const [isCustom, setIsCustom] = useState(!isPreset);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(dateRangeSchema),
     defaultValues: isPreset
       ? {
-          startDate: dates.getDate(1 - period.dayCount),
+          startDate: dates.getDate(1 - dateRange.dayCount),
           endDate: dates.getDate(),
         }
-      : period,
+      : dateRange,
   });
 
   return (
     <Sheet
       isOpen
       onClose={onClose}
-      title={t('reports.period.title')}
+      title={t('reports.dateRange.title')}
       footer={
         isCustom && (
           <Button
             variant="accent"
-            label={t('reports.period.apply')}
+            label={t('reports.dateRange.apply')}
             onPress={handleSubmit(onSelect)}
           />
         )
@@ -57,14 +61,16 @@ export function PeriodSheet({
           <OptionRow
             key={dayCount}
             role="radio"
-            title={t('reports.period.lastDays', { dayCount })}
-            isSelected={!isCustom && isPreset && period.dayCount === dayCount}
+            title={t('reports.dateRange.lastDays', { dayCount })}
+            isSelected={
+              !isCustom && isPreset && dateRange.dayCount === dayCount
+            }
             onPress={() => onSelect({ dayCount })}
           />
         ))}
         <OptionRow
           role="radio"
-          title={t('reports.period.custom')}
+          title={t('reports.dateRange.custom')}
           isSelected={isCustom}
           onPress={() => setIsCustom(true)}
         />
@@ -75,13 +81,13 @@ export function PeriodSheet({
             control={control}
             name="startDate"
             mode="date"
-            label={t('reports.period.from')}
+            label={t('reports.dateRange.from')}
           />
           <FormDateField
             control={control}
             name="endDate"
             mode="date"
-            label={t('reports.period.to')}
+            label={t('reports.dateRange.to')}
           />
         </Columns>
       )}
