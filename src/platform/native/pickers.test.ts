@@ -1,5 +1,7 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request, RESULTS } from 'react-native-permissions';
 
 import { nativePickers } from './pickers';
 
@@ -7,6 +9,9 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
@@ -48,6 +53,15 @@ it.each([
   launchCamera.mockResolvedValue(response);
 
   expect(await nativePickers.pickMedia('image', 'camera')).toEqual({ status });
+});
+
+it('reports blocked camera access on iOS only', async () => {
+  request.mockResolvedValueOnce(RESULTS.BLOCKED);
+  launchCamera.mockResolvedValue({ didCancel: true });
+
+  expect(await nativePickers.pickMedia('image', 'camera')).toEqual({
+    status: Platform.select({ ios: 'denied', android: 'cancelled' }),
+  });
 });
 
 it('returns the local copy of a picked document', async () => {

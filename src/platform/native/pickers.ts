@@ -5,12 +5,14 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import {
   type CameraOptions,
   type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
 } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { DocumentKind, LocalFile, Pickers, PickResult } from '../types';
 
@@ -52,6 +54,14 @@ function convertPickerResponse({
   return { status: 'picked', file };
 }
 
+/** On iOS, `launchCamera` shows a black view if access is denied. Android needs no permission. */
+async function requestCameraAccess(): Promise<boolean> {
+  return (
+    Platform.OS !== 'ios' ||
+    (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.BLOCKED
+  );
+}
+
 /** Copies the file, because access to a provider's URI can end before the upload does. */
 async function pickAndCopyDocument(kind: DocumentKind): Promise<LocalFile> {
   const [picked] = await pick({ type: DOCUMENT_TYPES[kind] });
@@ -73,6 +83,9 @@ async function pickAndCopyDocument(kind: DocumentKind): Promise<LocalFile> {
 
 export const nativePickers: Pickers = {
   async pickMedia(kind, source) {
+    if (source === 'camera' && !(await requestCameraAccess())) {
+      return { status: 'denied' };
+    }
     const options: CameraOptions = {
       mediaType: kind === 'image' ? 'photo' : 'video',
       // iOS then converts HEIC and HEVC, which many Android tablets cannot decode.
