@@ -1,48 +1,44 @@
 import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { selectMembership } from '../../store/sessionStore';
-import { getStableTone } from '../../theme/tones';
-import { OptionRow } from '../OptionRow';
-import { Sheet, type SheetControlProps } from '../Sheet';
+import { getStableTone } from '../../theme';
+import { OptionSheet } from '../OptionSheet';
+import type { SheetControlProps } from '../Sheet';
 import { Tile } from '../Tile';
 
-export function MembershipSheet({
-  isOpen,
-  onClose,
-}: SheetControlProps): ReactElement {
+export function MembershipSheet(props: SheetControlProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
+  const choices = session.account.memberships.flatMap(membership =>
+    membership.schools.map(school => ({ membership, school })),
+  );
+
+  function selectChoice(index: number): void {
+    const choice = choices[index];
+    if (choice) {
+      selectMembership(choice.membership.id, choice.school.id);
+    }
+  }
+
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
+    <OptionSheet
+      {...props}
       title={t('schools.switcher.title')}
-    >
-      <View role="radiogroup">
-        {session.account.memberships.flatMap(membership =>
-          membership.schools.map(school => (
-            <OptionRow
-              key={`${membership.id}:${school.id}`}
-              role="radio"
-              leading={<Tile icon={School} tone={getStableTone(school.name)} />}
-              title={school.name}
-              subtitle={t(`common.roles.${membership.role}`)}
-              isSelected={
-                membership.id === session.membership?.id &&
-                school.id === session.school?.id
-              }
-              onPress={() => {
-                onClose();
-                selectMembership(membership.id, school.id);
-              }}
-            />
-          )),
-        )}
-      </View>
-    </Sheet>
+      options={choices.map(({ membership, school }, index) => ({
+        value: index,
+        label: school.name,
+        description: t(`common.roles.${membership.role}`),
+        leading: <Tile icon={School} tone={getStableTone(school.name)} />,
+      }))}
+      value={choices.findIndex(
+        ({ membership, school }) =>
+          membership.id === session.membership?.id &&
+          school.id === session.school?.id,
+      )}
+      onChange={selectChoice}
+    />
   );
 }

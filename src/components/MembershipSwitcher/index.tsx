@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useTheme } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
+import { sizes, spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { MembershipSheet } from './MembershipSheet';

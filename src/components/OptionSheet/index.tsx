@@ -11,6 +11,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  leading?: ReactElement;
 }
 
 interface OptionSheetProps<Value> extends SheetControlProps {
@@ -38,6 +39,7 @@ export function OptionSheet<Value>({
         renderItem={({ item: option }) => (
           <OptionRow
             role="radio"
+            leading={option.leading}
             title={option.label}
             subtitle={option.description}
             isSelected={option.value === value}
