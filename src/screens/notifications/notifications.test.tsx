@@ -7,6 +7,7 @@ import {
   pressControl,
   renderScreen,
   renderTab,
+  setOnline,
 } from '../../../test/render';
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
@@ -56,6 +57,47 @@ it('shows guidance in an empty inbox', async () => {
   expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
 });
 
+it('shows a skeleton while the inbox loads', async () => {
+  server.setResponse('get', '/notifications', () => new Promise(() => {}));
+
+  await renderScreen('student', 'Inbox');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+it('loads the inbox on Retry after a failure', async () => {
+  server.setError('get', '/notifications', 500, 'internal_error');
+  await renderScreen('student', 'Inbox');
+  await screen.findByText("That didn't load");
+  setInbox(null);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('New lesson: Fractions')).toBeOnTheScreen();
+});
+
+it('keeps the inbox readable offline', async () => {
+  setInbox(null);
+  await renderScreen('student', 'Inbox');
+  await screen.findByText('New lesson: Fractions');
+
+  await setOnline(false);
+
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByText('New lesson: Fractions')).toBeOnTheScreen();
+});
+
+it('marks an opened notification as read', async () => {
+  setInbox(null);
+  await renderScreen('student', 'Inbox');
+
+  await pressButton(/^New lesson/);
+
+  expect(server.listRequests('post', '/notifications/read')).toMatchObject([
+    { body: { notificationId: NOTIFICATION.id } },
+  ]);
+});
+
 it('marks all notifications as read', async () => {
   setInbox(null);
   await renderScreen('student', 'Inbox');
@@ -87,13 +129,27 @@ it('shows that the session of an old live notification has ended', async () => {
   expect(await screen.findByText('Session ended')).toBeOnTheScreen();
 });
 
-it('turns the e-mail of one kind off', async () => {
+function setToggles() {
   const items = ['inbox', 'email'].map(channel => ({
     kind: 'planShared',
     channel,
     isEnabled: true,
   }));
   server.setResponse('get', '/notification-toggles', { items });
+}
+
+it('restores a toggle whose change the server did not receive', async () => {
+  setToggles();
+  await renderTab('teacher', 'Settings');
+
+  await pressControl('switch', 'Shared plans');
+
+  await screen.findByText(/Can't connect/);
+  expect(screen.getByRole('switch', { name: 'Shared plans' })).toBeChecked();
+});
+
+it('turns the e-mail of one kind off', async () => {
+  setToggles();
   server.setResponse('patch', '/notification-toggles', undefined);
   await renderTab('teacher', 'Settings');
 

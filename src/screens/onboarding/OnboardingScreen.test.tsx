@@ -32,6 +32,34 @@ it('offers no onboarding to an address that may not create a school', async () =
   expect(screen.queryByRole('button', { name: 'Set up a school' })).toBeNull();
 });
 
+it('opens the school whose invitation arrived after sign-in', async () => {
+  server.setResponse(
+    'post',
+    '/auth/accept-invitations',
+    buildSignInResult('teacher'),
+  );
+  await renderWithoutMembership();
+
+  await pressButton('Check for an invitation');
+
+  expect(await screen.findByText('Hello, Meera')).toBeOnTheScreen();
+});
+
+it('says that no invitation has arrived', async () => {
+  server.setResponse(
+    'post',
+    '/auth/accept-invitations',
+    buildSignInResult('teacher', { memberships: [] }),
+  );
+  await renderWithoutMembership();
+
+  await pressButton('Check for an invitation');
+
+  expect(
+    await screen.findByText('No invitation has arrived yet.'),
+  ).toBeOnTheScreen();
+});
+
 it('requires the name of a group', async () => {
   await openGroupStep();
 
