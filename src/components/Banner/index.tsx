@@ -48,10 +48,13 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1 },
+  // A wide action wraps below the message.
+  message: { flexGrow: 1, flexBasis: '60%', minWidth: 0 },
 });

@@ -53,14 +53,10 @@ export function StackScreen({
       <ScreenFrame
         header={header}
         actions={
-          isTablet ? (
-            <>
-              {actions}
-              {mainAction}
-            </>
-          ) : (
-            actions
-          )
+          <>
+            {actions}
+            {isTablet && mainAction}
+          </>
         }
         toolbar={toolbar}
         bottomInset={hasFooter ? 0 : insets.bottom}

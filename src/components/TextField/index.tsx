@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import {
   MAX_FONT_SCALE,
   sizes,
@@ -39,6 +40,7 @@ export function TextField({
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { fontFamily, fontSize } = useFontStyle('input');
+  const { hasLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const controlStyle = useControlStyle(error, isFocused);
@@ -51,7 +53,9 @@ export function TextField({
       isLabelHidden={isLabelHidden}
     >
       <View style={[controlStyle, styles.control]}>
-        {Icon && <Icon size={sizes.icon} color={colors.text} />}
+        {Icon && !hasLargeText && (
+          <Icon size={sizes.icon} color={colors.text} />
+        )}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
