@@ -10,6 +10,7 @@ export const sizes = {
   icon: 20,
   tabBarHeight: 70,
   railWidth: 80,
+  authColumnWidth: 412,
   dialogWidth: 520,
   readingWidth: 680,
   tabletBreakpoint: 700,

@@ -2,9 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
 import { Illustration } from '../EmptyState/Illustration';
 import { Text } from '../Text';
+
+export const ILLUSTRATION_HEIGHT = 112;
 
 interface AuthHeadingProps {
   icon: LucideIcon;
@@ -17,15 +20,15 @@ export function AuthHeading({
   title,
   message,
 }: AuthHeadingProps): ReactElement {
+  const { isShort } = useLayout();
   return (
     <View style={styles.heading}>
-      <Illustration icon={icon} height={112} />
-      <Text
-        role="heading"
-        variant="subtitle"
-        align="center"
-        style={styles.title}
-      >
+      {!isShort && (
+        <View style={styles.illustration}>
+          <Illustration icon={icon} height={ILLUSTRATION_HEIGHT} />
+        </View>
+      )}
+      <Text role="heading" variant="subtitle" align="center">
         {title}
       </Text>
       <Text color="secondaryText" align="center">
@@ -36,6 +39,6 @@ export function AuthHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
-  title: { marginTop: spacing.sm },
+  heading: { gap: spacing.sm, marginBottom: spacing.sm },
+  illustration: { alignItems: 'center', marginBottom: spacing.sm },
 });

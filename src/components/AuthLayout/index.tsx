@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme';
 import { FormScrollView } from '../FormScrollView';
 import { HeaderGradient } from '../HeaderGradient';
 import { IconButton } from '../IconButton';
@@ -30,7 +30,7 @@ export function AuthLayout({
     <View style={styles.screen}>
       <HeaderGradient />
       <SafeAreaView style={styles.screen}>
-        <FormScrollView contentContainerStyle={styles.column}>
+        <FormScrollView contentContainerStyle={styles.page}>
           <View style={styles.header}>
             {hasBackButton && (
               <IconButton
@@ -41,8 +41,8 @@ export function AuthLayout({
             )}
             {header}
           </View>
-          <View style={styles.content}>{children}</View>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.column, styles.content]}>{children}</View>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
         </FormScrollView>
       </SafeAreaView>
     </View>
@@ -51,11 +51,8 @@ export function AuthLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: {
+  page: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 460,
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
@@ -65,6 +62,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
+  },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.authColumnWidth,
   },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   footer: { minHeight: sizes.touchTarget, justifyContent: 'center' },

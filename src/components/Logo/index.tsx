@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { brandColors } from '../../theme';
+import { brandColors, useTheme } from '../../theme';
 
 interface LogoProps {
   size: number;
 }
 
 export function Logo({ size }: LogoProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
-      <Rect width={96} height={96} rx={24} fill={brandColors.navy} />
+      <Rect width={96} height={96} rx={24} fill={colors.inverseSurface} />
       <Path d="M30 58a18 18 0 0 1 36 0z" fill={brandColors.gold} />
       <G strokeWidth={5} strokeLinecap="round">
         <Path

@@ -1,16 +1,20 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AuthLayout } from '../../components/AuthLayout';
-import { AuthHeading } from '../../components/AuthLayout/AuthHeading';
+import {
+  AuthHeading,
+  ILLUSTRATION_HEIGHT,
+} from '../../components/AuthLayout/AuthHeading';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useEmailToken } from '../../hooks/queries/useSignIn';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { hasErrorCode } from '../../services/api/ApiError';
 import type { EmailTokenDetail } from '../../services/api/schema';
-import { sizes } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme';
 
 interface EmailTokenBoundaryProps {
   token: string;
@@ -19,14 +23,23 @@ interface EmailTokenBoundaryProps {
   children: (detail: EmailTokenDetail) => ReactNode;
 }
 
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={3 * sizes.field} />
-    <SkeletonBlock width="40%" />
-    <SkeletonBlock height={sizes.field} />
-    <SkeletonBlock height={sizes.button} />
-  </Skeleton>
-);
+function FormSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View style={styles.heading}>
+        <SkeletonBlock
+          width={ILLUSTRATION_HEIGHT}
+          height={ILLUSTRATION_HEIGHT}
+        />
+        <SkeletonBlock width="70%" height={spacing.xl} />
+        <SkeletonBlock width="90%" />
+      </View>
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock height={sizes.field} />
+      <SkeletonBlock height={sizes.button} />
+    </Skeleton>
+  );
+}
 
 /** The screen of a mailed link, which renders `children` once `token` is known to be valid. */
 export function EmailTokenBoundary({
@@ -48,10 +61,14 @@ export function EmailTokenBoundary({
           {invalidTokenActions}
         </>
       ) : (
-        <QueryBoundary query={query} skeleton={skeleton}>
+        <QueryBoundary query={query} skeleton={<FormSkeleton />}>
           {children}
         </QueryBoundary>
       )}
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.lg, marginBottom: spacing.lg },
+});

@@ -18,7 +18,7 @@ import {
   useSignIn,
 } from '../../hooks/queries/useSignIn';
 import type { AuthScreenProps } from '../../navigation/AuthStack';
-import { spacing } from '../../theme/metrics';
+import { spacing } from '../../theme';
 import {
   currentPasswordSchema,
   EMAIL_INPUT_PROPS,

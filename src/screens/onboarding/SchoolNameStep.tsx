@@ -23,6 +23,7 @@ export function SchoolNameStep({
         control={control}
         name="schoolName"
         label={t('schools.name')}
+        autoFocus
         {...NAME_INPUT_PROPS}
         returnKeyType="next"
         onSubmitEditing={onSubmit}

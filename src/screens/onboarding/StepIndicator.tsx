@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentBar } from '../../components/SegmentBar';
 import { Text } from '../../components/Text';
-import { useTheme } from '../../theme';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing, useTheme } from '../../theme';
 
 interface StepIndicatorProps {
   stepIndex: number;
@@ -28,7 +27,7 @@ export function StepIndicator({
       </Text>
       <SegmentBar
         segmentColors={Array.from({ length: stepCount }, (_, index) =>
-          index <= stepIndex ? colors.primary : colors.surface,
+          index <= stepIndex ? colors.primary : colors.floatingSurface,
         )}
       />
     </View>
@@ -36,5 +35,5 @@ export function StepIndicator({
 }
 
 const styles = StyleSheet.create({
-  indicator: { flex: 1, gap: spacing.xs },
+  indicator: { flex: 1, maxWidth: sizes.authColumnWidth, gap: spacing.xs },
 });

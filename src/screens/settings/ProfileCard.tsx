@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/useSession';
-import { sizes } from '../../theme/metrics';
+import { sizes } from '../../theme';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();

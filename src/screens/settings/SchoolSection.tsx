@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { Tile } from '../../components/Tile';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { getStableTone } from '../../theme/tones';
+import { getStableTone } from '../../theme';
 import { SchoolSheet } from '../schools/SchoolSheet';
 import { formatTimeZone } from '../schools/timeZones';
 
