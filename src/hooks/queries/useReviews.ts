@@ -61,21 +61,24 @@ function useReviewMutation<Variables>(
   });
 }
 
-interface GradeSubmission {
+interface SaveGradesVariables {
   save: GradeSave;
   shouldRelease: boolean;
+  /** Called once `save` is stored, even if the release fails or the caller has unmounted. */
+  onSaved: () => void;
 }
 
 export function useSaveGrades(
   submissionId: string,
-): UseMutationResult<SubmissionReview, Error, GradeSubmission> {
+): UseMutationResult<SubmissionReview, Error, SaveGradesVariables> {
   const api = useApi();
   const path = { submission_id: submissionId };
-  return useReviewMutation(submissionId, async ({ save, shouldRelease }) => {
+  return useReviewMutation(submissionId, async ({ save, shouldRelease, onSaved }) => {
     const review = await api.put('/submissions/{submission_id}/review', {
       path,
       body: save,
     });
+    onSaved();
     return shouldRelease
       ? api.post('/submissions/{submission_id}/release', {
           path,

@@ -88,14 +88,15 @@ function LoadedGradebook({
             selection={isWide ? selection : undefined}
             onSelect={openCell}
           />
-          {/* Hidden and not unmounted, so that rotating the tablet keeps unsaved grades. */}
-          <Card style={[styles.panel, !isWide && styles.hidden]}>
-            <GradingPanel
-              gradebook={gradebook}
-              selection={isWide ? selection : undefined}
-              onSelect={setSelection}
-            />
-          </Card>
+          {isWide && (
+            <Card style={styles.panel}>
+              <GradingPanel
+                gradebook={gradebook}
+                selection={selection}
+                onSelect={setSelection}
+              />
+            </Card>
+          )}
         </View>
       ) : (
         <ScreenScrollView>
@@ -143,5 +144,4 @@ export function GradebookScreen({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   panel: { width: PANEL_WIDTH, padding: 0, gap: 0, overflow: 'hidden' },
-  hidden: { display: 'none' },
 });

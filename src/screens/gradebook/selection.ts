@@ -5,10 +5,13 @@ import type {
   GradebookRow,
 } from '../../services/api/schema';
 
-/** A cell of the grid, and the attempt of it that is open. */
-export interface CellSelection {
+interface CellAddress {
   studentId: string;
   assessmentId: string;
+}
+
+/** A cell of the grid, and the attempt of it that is open. */
+export interface CellSelection extends CellAddress {
   submissionId: string | null;
 }
 
@@ -18,13 +21,17 @@ export interface LocatedCell {
   cell: GradebookCell;
 }
 
+export function getCellKey({ studentId, assessmentId }: CellAddress): string {
+  return `${studentId}:${assessmentId}`;
+}
+
 export function findCell(
   { rows, columns }: Gradebook,
-  selection: CellSelection | undefined,
+  address: CellAddress,
 ): LocatedCell | undefined {
-  const row = rows.find(({ student }) => student.id === selection?.studentId);
+  const row = rows.find(({ student }) => student.id === address.studentId);
   const columnIndex = columns.findIndex(
-    ({ assessmentId }) => assessmentId === selection?.assessmentId,
+    ({ assessmentId }) => assessmentId === address.assessmentId,
   );
   const column = columns[columnIndex];
   const cell = row?.cells[columnIndex];

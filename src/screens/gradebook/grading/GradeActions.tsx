@@ -27,25 +27,20 @@ export function GradeActions({
   const { mutate, isPending, variables, error } = useSaveGrades(review.id);
   const isGraded = review.items.every(item => getPoints(item, draft) !== null);
 
+  function confirmSave(isReleased: boolean): void {
+    const name = review.student.displayName;
+    if (isReleased) {
+      showToast(t('gradebook.release.doneFor', { name }));
+    } else if (!onNext) {
+      showToast(t('gradebook.savedFor', { name }));
+    }
+    onNext?.();
+  }
+
   function saveGrades(shouldRelease: boolean): void {
     mutate(
-      { save: buildGradeSave(review, draft), shouldRelease },
-      {
-        onSuccess: () => {
-          onSaved();
-          onNext?.();
-          if (shouldRelease || !onNext) {
-            showToast(
-              t(
-                shouldRelease
-                  ? 'gradebook.release.doneFor'
-                  : 'gradebook.savedFor',
-                { name: review.student.displayName },
-              ),
-            );
-          }
-        },
-      },
+      { save: buildGradeSave(review, draft), shouldRelease, onSaved },
+      { onSuccess: () => confirmSave(shouldRelease) },
     );
   }
 
