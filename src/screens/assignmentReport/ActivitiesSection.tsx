@@ -6,10 +6,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import type { AssignmentReport } from '../../services/api/schema';
+import { getSubjectTone } from '../../theme';
 import { ActivityCompletionRow } from './ActivityCompletionRow';
 
 export function ActivitiesSection({
-  report: { activities, students },
+  report: { activities, students, schoolClass },
 }: {
   report: AssignmentReport;
 }): ReactElement {
@@ -30,6 +31,7 @@ export function ActivitiesSection({
               key={activity.id}
               activity={activity}
               students={students}
+              tone={getSubjectTone(schoolClass.subject)}
             />
           ))}
         </ListCard>

@@ -6,23 +6,27 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type {
   ActivitySummary,
   StudentProgress,
 } from '../../services/api/schema';
+import type { Tone } from '../../theme';
 import { formatPercent } from '../../utils/format';
 
 interface ActivityCompletionRowProps {
   activity: ActivitySummary;
   students: StudentProgress[];
+  tone: Tone;
 }
 
 /** Opens the list of the students who have not completed `activity`. */
 export function ActivityCompletionRow({
   activity,
   students,
+  tone,
 }: ActivityCompletionRowProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
@@ -32,9 +36,7 @@ export function ActivityCompletionRow({
       percent: percentByActivity[activity.id] ?? 0,
     }))
     .filter(({ percent }) => percent < 100);
-  const incompleteLabel = t('classes.report.incompleteCount', {
-    count: incomplete.length,
-  });
+  const completedCount = students.length - incomplete.length;
 
   return (
     <>
@@ -42,21 +44,26 @@ export function ActivityCompletionRow({
         leading={<ActivityTile type={activity.type} />}
         title={activity.title}
         subtitle={t('study.doneCount', {
-          completedCount: students.length - incomplete.length,
+          completedCount,
           requiredCount: students.length,
         })}
-        trailing={
-          incomplete.length > 0 && (
-            <Badge tone="amber" label={incompleteLabel} />
-          )
-        }
         onPress={incomplete.length > 0 ? sheet.open : undefined}
-      />
+      >
+        {students.length > 0 && (
+          <ProgressBar
+            label={t('classes.report.completion')}
+            percent={(100 * completedCount) / students.length}
+            tone={tone}
+          />
+        )}
+      </ListRow>
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={activity.title}
-        subtitle={incompleteLabel}
+        subtitle={t('classes.report.incompleteCount', {
+          count: incomplete.length,
+        })}
       >
         <ListCard>
           {incomplete.map(({ student, percent }) => (

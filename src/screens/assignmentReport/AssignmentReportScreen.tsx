@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Panes } from '../../components/Panes';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView, StackScreen } from '../../components/Screen';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
 import { useAssignmentReport } from '../../hooks/queries/useAssignments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { MainScreenProps } from '../../navigation/types';
 import { ChangeDatesSheet } from '../assign/ChangeDatesSheet';
 import { ClassDetailSkeleton } from '../classes/ClassDetailSkeleton';
-import { StudentsSection } from '../classes/StudentsSection';
+import { StudentListLayout } from '../classes/StudentListLayout';
+import { GradebookButton } from '../gradebook/GradebookButton';
 import { ActivitiesSection } from './ActivitiesSection';
 import { SummarySection } from './SummarySection';
 
@@ -22,11 +22,21 @@ export function AssignmentReportScreen({
   const reportQuery = useAssignmentReport(route.params.assignmentId);
   const datesSheet = useDisclosure();
   const { data } = reportQuery;
+  const assessment = data?.activities.find(({ type }) => type === 'assessment');
 
   return (
     <StackScreen
       title={data?.assignment.title ?? t('study.screenTitle')}
       subtitle={data?.schoolClass.name}
+      actions={
+        data &&
+        assessment && (
+          <GradebookButton
+            classId={data.schoolClass.id}
+            assessmentId={assessment.id}
+          />
+        )
+      }
       mainAction={
         data && (
           <Button
@@ -38,21 +48,18 @@ export function AssignmentReportScreen({
         )
       }
     >
-      <ScreenScrollView>
-        <QueryBoundary query={reportQuery} skeleton={<ClassDetailSkeleton />}>
-          {report => (
-            <Panes
-              start={
-                <>
-                  <SummarySection report={report} />
-                  <ActivitiesSection report={report} />
-                </>
-              }
-              end={<StudentsSection completion={report} />}
-            />
-          )}
-        </QueryBoundary>
-      </ScreenScrollView>
+      <QueryBoundary
+        query={reportQuery}
+        skeleton={<ClassDetailSkeleton />}
+        renderFallback={renderInScrollView}
+      >
+        {report => (
+          <StudentListLayout completion={report}>
+            <SummarySection report={report} />
+            <ActivitiesSection report={report} />
+          </StudentListLayout>
+        )}
+      </QueryBoundary>
       {data && datesSheet.isOpen && (
         <ChangeDatesSheet
           assignment={data.assignment}

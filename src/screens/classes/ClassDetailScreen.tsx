@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panes } from '../../components/Panes';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView, StackScreen } from '../../components/Screen';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
 import { useClassCompletion } from '../../hooks/queries/useClasses';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
@@ -14,7 +13,7 @@ import { LiveWhiteboardButton } from '../whiteboard/LiveWhiteboardButton';
 import { PastSessionsSection } from '../whiteboard/replay/PastSessionsSection';
 import { AssignmentsSection } from './AssignmentsSection';
 import { ClassDetailSkeleton } from './ClassDetailSkeleton';
-import { StudentsSection } from './StudentsSection';
+import { StudentListLayout } from './StudentListLayout';
 
 export function ClassDetailScreen({
   route,
@@ -38,34 +37,29 @@ export function ClassDetailScreen({
       }
       actions={data && <GradebookButton classId={data.schoolClass.id} />}
     >
-      <ScreenScrollView>
-        <QueryBoundary
-          query={completionQuery}
-          skeleton={<ClassDetailSkeleton />}
-        >
-          {completion => (
-            <Panes
-              start={
-                <>
-                  {completion.assignments.length > 0 && (
-                    <ReadinessSection schoolClass={completion.schoolClass} />
-                  )}
-                  <AssignmentsSection completion={completion} />
-                  <PastSessionsSection classId={completion.schoolClass.id} />
-                </>
-              }
-              end={
-                <StudentsSection completion={completion}>
-                  <ClassAccessCodesLink
-                    classId={completion.schoolClass.id}
-                    className={completion.schoolClass.name}
-                  />
-                </StudentsSection>
-              }
-            />
-          )}
-        </QueryBoundary>
-      </ScreenScrollView>
+      <QueryBoundary
+        query={completionQuery}
+        skeleton={<ClassDetailSkeleton />}
+        renderFallback={renderInScrollView}
+      >
+        {completion => (
+          <StudentListLayout
+            completion={completion}
+            listHeader={
+              <ClassAccessCodesLink
+                classId={completion.schoolClass.id}
+                className={completion.schoolClass.name}
+              />
+            }
+          >
+            {completion.assignments.length > 0 && (
+              <ReadinessSection schoolClass={completion.schoolClass} />
+            )}
+            <AssignmentsSection completion={completion} />
+            <PastSessionsSection classId={completion.schoolClass.id} />
+          </StudentListLayout>
+        )}
+      </QueryBoundary>
     </StackScreen>
   );
 }

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { useLayout } from '../../hooks/useLayout';
+import type { AssessmentParamList } from '../../navigation/groups/assessmentScreens';
 
-export function GradebookButton({
-  classId,
-}: {
-  classId: string;
-}): ReactElement {
+export function GradebookButton(
+  params: AssessmentParamList['Gradebook'],
+): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isTablet } = useLayout();
@@ -19,7 +18,7 @@ export function GradebookButton({
       variant="secondary"
       icon={isTablet ? Table2 : undefined}
       label={t('gradebook.title')}
-      onPress={() => navigation.navigate('Gradebook', { classId })}
+      onPress={() => navigation.navigate('Gradebook', params)}
     />
   );
 }
