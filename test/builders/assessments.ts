@@ -219,7 +219,10 @@ export function buildGradebook(
       },
     ],
     rows: cells.map((cell, index) => ({
-      student: { id: `student-${index + 1}`, displayName: names[index] },
+      student: {
+        id: `student-${index + 1}`,
+        displayName: names[index] ?? `Student ${index + 1}`,
+      },
       isEnrolled: true,
       averagePercent: null,
       cells: [
@@ -227,10 +230,6 @@ export function buildGradebook(
           state: 'submitted',
           submissionId: `submission-${index + 1}`,
           percent: null,
-          resultPercent: null,
-          isLate: false,
-          hasUnseenAnswers: false,
-          override: null,
           ...cell,
         },
       ],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -34,9 +35,9 @@ export function useReview(
     onSuccess: useInvalidateGradebook(),
   });
 
-  const unseenVersion = query.data?.hasUnseenAnswers
-    ? query.data.version
-    : null;
+  const isFocused = useIsFocused();
+  const unseenVersion =
+    isFocused && query.data?.hasUnseenAnswers ? query.data.version : null;
   useEffect(() => {
     if (unseenVersion !== null) {
       markSeen(unseenVersion);
@@ -73,19 +74,22 @@ export function useSaveGrades(
 ): UseMutationResult<SubmissionReview, Error, SaveGradesVariables> {
   const api = useApi();
   const path = { submission_id: submissionId };
-  return useReviewMutation(submissionId, async ({ save, shouldRelease, onSaved }) => {
-    const review = await api.put('/submissions/{submission_id}/review', {
-      path,
-      body: save,
-    });
-    onSaved();
-    return shouldRelease
-      ? api.post('/submissions/{submission_id}/release', {
-          path,
-          body: { version: review.version },
-        })
-      : review;
-  });
+  return useReviewMutation(
+    submissionId,
+    async ({ save, shouldRelease, onSaved }) => {
+      const review = await api.put('/submissions/{submission_id}/review', {
+        path,
+        body: save,
+      });
+      onSaved();
+      return shouldRelease
+        ? api.post('/submissions/{submission_id}/release', {
+            path,
+            body: { version: review.version },
+          })
+        : review;
+    },
+  );
 }
 
 export function useDecideLateAnswer(

@@ -1,15 +1,21 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StackScreen } from '../../components/Screen';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { useGradebook } from '../../hooks/queries/useGradebook';
 import type { MainScreenProps } from '../../navigation/types';
-import { radii, sizes, useTheme } from '../../theme';
-import { GradebookBoundary } from './GradebookBoundary';
-import { GradingPanel } from './grading/GradingPanel';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import { CellDetails } from './grading/CellDetails';
+import { NoSelection } from './grading/NoSelection';
+import { OverrideButton } from './grading/OverrideButton';
+import { OverrideSheet } from './grading/OverrideSheet';
+import { findCell, listCellsToGrade, type LocatedCell } from './selection';
 
-/** The grading panel as a screen, for windows that are too narrow to show it beside the grid. */
+/** One cell as a screen, for windows that are too narrow to show it beside the grid. */
 export function GradingScreen({
   route,
   navigation,
@@ -17,14 +23,30 @@ export function GradingScreen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [overriddenCell, setOverriddenCell] = useState<LocatedCell>();
   const { classId, ...selection } = route.params;
+  const query = useGradebook(classId);
+  const located = query.data && findCell(query.data, selection);
+  const toGradeCount = query.data ? listCellsToGrade(query.data).length : 0;
+
   return (
-    <GradebookBoundary classId={classId}>
-      {gradebook => (
-        <StackScreen
-          title={t('gradebook.grading')}
-          subtitle={gradebook.schoolClass.name}
-        >
+    <StackScreen
+      title={located?.row.student.displayName ?? t('gradebook.grading')}
+      subtitle={joinDetails(
+        located?.column.title,
+        toGradeCount > 0 && t('gradebook.remaining', { count: toGradeCount }),
+      )}
+      actions={
+        located?.cell.submissionId ? (
+          <OverrideButton
+            located={located}
+            onPress={() => setOverriddenCell(located)}
+          />
+        ) : null
+      }
+    >
+      <QueryBoundary query={query} renderFallback={renderInScrollView}>
+        {gradebook => (
           <View
             style={[
               styles.panel,
@@ -35,15 +57,26 @@ export function GradingScreen({
               },
             ]}
           >
-            <GradingPanel
-              gradebook={gradebook}
-              selection={selection}
-              onSelect={cell => navigation.setParams(cell)}
-            />
+            {located ? (
+              <CellDetails
+                gradebook={gradebook}
+                located={located}
+                onSelect={cell => navigation.setParams(cell)}
+                onOverride={() => setOverriddenCell(located)}
+              />
+            ) : (
+              <NoSelection />
+            )}
           </View>
-        </StackScreen>
+        )}
+      </QueryBoundary>
+      {overriddenCell && (
+        <OverrideSheet
+          located={overriddenCell}
+          onClose={() => setOverriddenCell(undefined)}
+        />
       )}
-    </GradebookBoundary>
+    </StackScreen>
   );
 }
 
@@ -53,6 +86,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.readingWidth,
     alignSelf: 'center',
+    paddingTop: spacing.lg,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: radii.sheet,

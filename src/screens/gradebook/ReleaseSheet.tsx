@@ -7,18 +7,17 @@ import { ListCard } from '../../components/ListCard';
 import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
 import { useReleaseResults } from '../../hooks/queries/useGradebook';
-import type {
-  BulkReleaseOutcome,
-  Gradebook,
-  GradebookColumn,
-} from '../../services/api/schema';
+import type { BulkReleaseOutcome, Gradebook } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
 import { joinDetails } from '../../utils/format';
 import { toggleItem } from '../../utils/toggleItem';
-
-export function countReleasable(columns: GradebookColumn[]): number {
-  return columns.reduce((count, column) => count + column.releasableCount, 0);
-}
+import { useUnsavedCellKeys } from './grading/useGradeDraft';
+import {
+  countReleasable,
+  countUnsavedResults,
+  getReleaseLabel,
+  hasUnreleasedResults,
+} from './release';
 
 export function ReleaseSheet({
   gradebook,
@@ -29,17 +28,19 @@ export function ReleaseSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const release = useReleaseResults(gradebook.schoolClass.id);
-  const columns = gradebook.columns.filter(
-    column => column.releasableCount + column.heldCount > 0,
-  );
+  const columns = gradebook.columns.filter(hasUnreleasedResults);
   const [assessmentIds, setAssessmentIds] = useState(
     columns.map(column => column.assessmentId),
   );
   const selected = columns.filter(column =>
     assessmentIds.includes(column.assessmentId),
   );
-  const count = countReleasable(selected);
   const heldCount = selected.reduce((sum, column) => sum + column.heldCount, 0);
+  const unsavedCount = countUnsavedResults(
+    gradebook,
+    assessmentIds,
+    useUnsavedCellKeys(),
+  );
 
   function reportOutcome({
     releasedCount,
@@ -61,8 +62,8 @@ export function ReleaseSheet({
       onClose={onClose}
       title={t('gradebook.release.title')}
       mutation={release}
-      submitLabel={t('gradebook.release.all', { count })}
-      isSubmitDisabled={count === 0}
+      submitLabel={getReleaseLabel(selected)}
+      isSubmitDisabled={countReleasable(selected) === 0}
       onSubmit={() =>
         release.mutate({ assessmentIds }, { onSuccess: reportOutcome })
       }
@@ -88,6 +89,12 @@ export function ReleaseSheet({
         <Banner
           tone="amber"
           message={t('gradebook.release.held', { count: heldCount })}
+        />
+      )}
+      {unsavedCount > 0 && (
+        <Banner
+          tone="amber"
+          message={t('gradebook.release.unsaved', { count: unsavedCount })}
         />
       )}
     </FormSheet>

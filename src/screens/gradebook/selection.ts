@@ -19,6 +19,7 @@ export interface LocatedCell {
   row: GradebookRow;
   column: GradebookColumn;
   cell: GradebookCell;
+  selection: CellSelection;
 }
 
 export function getCellKey({ studentId, assessmentId }: CellAddress): string {
@@ -27,35 +28,46 @@ export function getCellKey({ studentId, assessmentId }: CellAddress): string {
 
 export function findCell(
   { rows, columns }: Gradebook,
-  address: CellAddress,
+  selection: CellSelection,
 ): LocatedCell | undefined {
-  const row = rows.find(({ student }) => student.id === address.studentId);
+  const row = rows.find(({ student }) => student.id === selection.studentId);
   const columnIndex = columns.findIndex(
-    ({ assessmentId }) => assessmentId === address.assessmentId,
+    ({ assessmentId }) => assessmentId === selection.assessmentId,
   );
   const column = columns[columnIndex];
   const cell = row?.cells[columnIndex];
-  return row && column && cell && { row, column, cell };
+  if (!row || !column || !cell) {
+    return undefined;
+  }
+  // The student may have started an attempt since the empty cell was selected.
+  const submissionId = selection.submissionId ?? cell.submissionId;
+  return { row, column, cell, selection: { ...selection, submissionId } };
 }
 
-/** Lists the cells that wait for the teacher, column by column. */
-export function listCellsToGrade({
-  rows,
-  columns,
-}: Gradebook): CellSelection[] {
+/** Lists the cells that satisfy `predicate`, column by column. */
+export function listCells(
+  { rows, columns }: Gradebook,
+  predicate: (cell: GradebookCell) => boolean,
+): CellSelection[] {
   return columns.flatMap(({ assessmentId }, columnIndex) =>
     rows.flatMap(({ student, cells }) => {
       const cell = cells[columnIndex];
-      return cell?.state === 'submitted' || cell?.hasUnseenAnswers
-        ? [
-            {
-              studentId: student.id,
-              assessmentId,
-              submissionId: cell.submissionId,
-            },
-          ]
+      return cell && predicate(cell)
+        ? {
+            studentId: student.id,
+            assessmentId,
+            submissionId: cell.submissionId,
+          }
         : [];
     }),
+  );
+}
+
+export function listCellsToGrade(gradebook: Gradebook): CellSelection[] {
+  return listCells(
+    gradebook,
+    ({ state, hasUnseenAnswers = false }) =>
+      state === 'submitted' || hasUnseenAnswers,
   );
 }
 

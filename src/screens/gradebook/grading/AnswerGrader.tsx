@@ -34,9 +34,8 @@ export function AnswerGrader({
   const [hasPointsField, setHasPointsField] = useState(
     autoPoints === null || grade.points !== null,
   );
-  const [hasCommentField, setHasCommentField] = useState(
-    Boolean(grade.comment),
-  );
+  const [isEditingComment, setIsEditingComment] = useState(false);
+  const hasCommentField = isEditingComment || Boolean(grade.comment);
   return (
     <View style={styles.answer}>
       <QuestionHeader
@@ -76,6 +75,8 @@ export function AnswerGrader({
       {hasCommentField && (
         <TextField
           multiline
+          autoFocus={isEditingComment}
+          onFocus={() => setIsEditingComment(true)}
           label={t('gradebook.comment', { number: question.order + 1 })}
           maxLength={MAX_COMMENT_LENGTH}
           value={grade.comment}
@@ -92,7 +93,7 @@ export function AnswerGrader({
         {!hasCommentField && (
           <TextLink
             label={t('gradebook.addComment')}
-            onPress={() => setHasCommentField(true)}
+            onPress={() => setIsEditingComment(true)}
           />
         )}
       </View>

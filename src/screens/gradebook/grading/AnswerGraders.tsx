@@ -14,7 +14,12 @@ import type {
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 import { formatScore, getScoreTone, sumPoints } from '../../../utils/scores';
 import { AnswerGrader } from './AnswerGrader';
-import { getGrade, getPoints, type GradeDraft } from './gradeDraft';
+import {
+  calculateScore,
+  getGrade,
+  getPoints,
+  type GradeDraft,
+} from './gradeDraft';
 
 interface AnswerGradersProps {
   review: SubmissionReview;
@@ -39,7 +44,7 @@ export function AnswerGraders({
   const autoGraded = review.items.filter(
     ({ question }) => question.type !== 'long',
   );
-  const score = sumPoints(autoGraded.map(item => getPoints(item, draft) ?? 0));
+  const score = calculateScore(autoGraded, draft) ?? 0;
   const maxScore = sumPoints(autoGraded.map(item => item.question.points));
   const tone = getScoreTone(maxScore > 0 ? (100 * score) / maxScore : null);
   const { foreground, background } = useTheme().tones[tone];
@@ -63,7 +68,12 @@ export function AnswerGraders({
         </Touchable>
       )}
       {review.items
-        .filter(item => isExpanded || needsTeacher(item))
+        .filter(
+          item =>
+            isExpanded ||
+            needsTeacher(item) ||
+            draft.grades?.[item.question.id],
+        )
         .map(item => (
           <AnswerGrader
             key={item.question.id}

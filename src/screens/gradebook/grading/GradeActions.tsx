@@ -8,7 +8,7 @@ import { useSaveGrades } from '../../../hooks/queries/useReviews';
 import type { SubmissionReview } from '../../../services/api/schema';
 import { showToast } from '../../../store/toastStore';
 import { spacing } from '../../../theme';
-import { buildGradeSave, getPoints, type GradeDraft } from './gradeDraft';
+import { buildGradeSave, calculateScore, type GradeDraft } from './gradeDraft';
 
 interface GradeActionsProps {
   review: SubmissionReview;
@@ -25,7 +25,7 @@ export function GradeActions({
 }: GradeActionsProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, variables, error } = useSaveGrades(review.id);
-  const isGraded = review.items.every(item => getPoints(item, draft) !== null);
+  const isGraded = calculateScore(review.items, draft) !== null;
 
   function confirmSave(isReleased: boolean): void {
     const name = review.student.displayName;

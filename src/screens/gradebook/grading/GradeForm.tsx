@@ -12,6 +12,7 @@ import { spacing } from '../../../theme';
 import { AnswerGraders } from './AnswerGraders';
 import { FeedbackField } from './FeedbackField';
 import { GradeActions } from './GradeActions';
+import { calculateScore } from './gradeDraft';
 import { SubmissionStatus } from './SubmissionStatus';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useGradeDraft } from './useGradeDraft';
@@ -54,7 +55,10 @@ export function GradeForm({
             onChange={onSelectAttempt}
           />
         )}
-        <SubmissionStatus review={review} />
+        <SubmissionStatus
+          review={review}
+          score={isGradable ? calculateScore(review.items, draft) : null}
+        />
         {isGradable ? (
           <>
             <AnswerGraders

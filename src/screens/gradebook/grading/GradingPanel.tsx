@@ -1,56 +1,52 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../../components/EmptyState';
-import type { Gradebook } from '../../../services/api/schema';
-import {
-  type CellSelection,
-  findCell,
-  findNextToGrade,
-  listCellsToGrade,
-} from '../selection';
-import { CellDetails } from './CellDetails';
-import { SubmissionGrader } from './SubmissionGrader';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme';
+import { listCellsToGrade } from '../selection';
+import { CellDetails, type CellDetailsProps } from './CellDetails';
+import { OverrideButton } from './OverrideButton';
 
-interface GradingPanelProps {
-  gradebook: Gradebook;
-  selection: CellSelection | undefined;
-  onSelect: (selection: CellSelection) => void;
-}
-
-export function GradingPanel({
-  gradebook,
-  selection,
-  onSelect,
-}: GradingPanelProps): ReactElement {
+/** `CellDetails` under a header of its own, for the pane beside the grid. */
+export function GradingPanel(props: CellDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const located = selection && findCell(gradebook, selection);
-  if (!located) {
-    return (
-      <EmptyState
-        icon={ClipboardCheck}
-        title={t('gradebook.noSelection')}
-        message={t('gradebook.noSelectionMessage')}
-      />
-    );
-  }
-
-  const submissionId = selection.submissionId ?? located.cell.submissionId;
-  const next = findNextToGrade(gradebook, { ...selection, submissionId });
+  const { gradebook, located, onOverride } = props;
+  const { row, column, cell } = located;
+  const toGradeCount = listCellsToGrade(gradebook).length;
   return (
-    <CellDetails
-      located={located}
-      toGradeCount={listCellsToGrade(gradebook).length}
-    >
-      {submissionId ? (
-        <SubmissionGrader
-          key={submissionId}
-          submissionId={submissionId}
-          onSelectAttempt={id => onSelect({ ...selection, submissionId: id })}
-          onNext={next && (() => onSelect(next))}
-        />
-      ) : null}
-    </CellDetails>
+    <>
+      <View style={styles.header}>
+        <Avatar name={row.student.displayName} />
+        <View style={styles.titles}>
+          <Text role="heading" variant="label" numberOfLines={2}>
+            {row.student.displayName}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {column.title}
+          </Text>
+        </View>
+        {toGradeCount > 0 && (
+          <Badge label={t('gradebook.remaining', { count: toGradeCount })} />
+        )}
+        {cell.submissionId !== null && (
+          <OverrideButton located={located} onPress={onOverride} />
+        )}
+      </View>
+      <CellDetails {...props} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+});

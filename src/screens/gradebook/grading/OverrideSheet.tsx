@@ -42,6 +42,9 @@ export function OverrideSheet({
   const isClosed = [column.closesAt, override.closesAt].every(
     time => !time || dates.parse().isAfter(time),
   );
+  const isBeforeClassClosing =
+    override.closesAt !== null &&
+    dates.parse(override.closesAt).isBefore(column.closesAt);
 
   function updateOverride(changes: OverrideSave): void {
     setOverride({ ...override, ...changes });
@@ -97,6 +100,9 @@ export function OverrideSheet({
           value={override.closesAt}
           onChange={closesAt => updateOverride({ closesAt })}
         />
+      )}
+      {isBeforeClassClosing && (
+        <Banner tone="amber" message={t('gradebook.override.notLater')} />
       )}
       {isClosed && (
         <Banner tone="amber" message={t('gradebook.override.closed')} />

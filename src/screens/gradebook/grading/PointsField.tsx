@@ -70,7 +70,11 @@ export function PointsField({
 
   return (
     <Field label={t('assessmentBuilder.points')} hint={hint}>
-      <View role="radiogroup" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('gradebook.pointsOutOf', { maxPoints })}
+        style={styles.options}
+      >
         {presets.map(points =>
           renderOption(String(points), !isCustom && points === value, () =>
             selectPreset(points),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
@@ -29,7 +29,9 @@ export function SubmissionGrader({
       query={useReview(submissionId)}
       skeleton={skeleton}
       renderFallback={fallback => (
-        <View style={styles.fallback}>{fallback}</View>
+        <ScrollView contentContainerStyle={styles.fallback}>
+          {fallback}
+        </ScrollView>
       )}
     >
       {review => <GradeForm {...formProps} review={review} />}

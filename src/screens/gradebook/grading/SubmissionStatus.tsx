@@ -9,10 +9,18 @@ import { Text } from '../../../components/Text';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { SubmissionReview } from '../../../services/api/schema';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/format';
 import { formatScore } from '../../../utils/scores';
 
-export function SubmissionStatus({ review }: { review: SubmissionReview }): ReactElement {
+interface SubmissionStatusProps {
+  review: SubmissionReview;
+  /** The total with any unsaved points, or null while an answer has none. */
+  score: number | null;
+}
+
+export function SubmissionStatus({
+  review,
+  score,
+}: SubmissionStatusProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   return (
@@ -33,11 +41,13 @@ export function SubmissionStatus({ review }: { review: SubmissionReview }): Reac
         <Badge
           tone="green"
           icon={Send}
-          label={joinDetails(
-            t('gradebook.states.released'),
-            formatScore(review.totalScore, review.maxScore),
-          )}
+          label={t('gradebook.states.released')}
         />
+      )}
+      {score !== null && (
+        <Text variant="smallLabel" style={styles.total}>
+          {t('gradebook.total', { score: formatScore(score, review.maxScore) })}
+        </Text>
       )}
     </View>
   );
@@ -50,4 +60,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  total: { marginLeft: 'auto' },
 });

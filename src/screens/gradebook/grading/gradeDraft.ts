@@ -5,6 +5,7 @@ import type {
   SubmissionReview,
 } from '../../../services/api/schema';
 import { isAnswered } from '../../../utils/questions';
+import { sumPoints } from '../../../utils/scores';
 
 /** The teacher's unsaved edits of one submission. What is absent stays as it was saved. */
 export interface GradeDraft {
@@ -33,6 +34,15 @@ export function getPoints(
 ): number | null {
   const { points } = getGrade(item, draft);
   return points === null ? item.autoPoints : Number(points);
+}
+
+/** Returns the sum of the points of `items`, or null while one of them has none. */
+export function calculateScore(
+  items: ReviewedAnswer[],
+  draft: GradeDraft,
+): number | null {
+  const points = items.map(item => getPoints(item, draft));
+  return points.every(value => value !== null) ? sumPoints(points) : null;
 }
 
 export function buildGradeSave(

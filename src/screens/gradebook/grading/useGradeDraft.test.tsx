@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildGradebook, buildReview } from '../../../../test/builders/assessments';
+import {
+  buildGradebook,
+  buildReview,
+} from '../../../../test/builders/assessments';
 import { openGradebook, REVIEW_ROUTE } from '../../../../test/gradebook';
-import { fillField, pressButton, pressControl, pressDialogButton } from '../../../../test/render';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+} from '../../../../test/render';
 import { server } from '../../../../test/server';
 import { setWindowSize, TABLET_WINDOW } from '../../../../test/window';
 

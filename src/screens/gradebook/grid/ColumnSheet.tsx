@@ -11,6 +11,7 @@ import { WindowFields } from '../../../components/WindowFields';
 import { useSaveWindow } from '../../../hooks/queries/useGradebook';
 import { useMembership } from '../../../hooks/useSession';
 import type { GradebookColumn } from '../../../services/api/schema';
+import { showToast } from '../../../store/toastStore';
 import { describeRules } from '../../../utils/describeRules';
 
 interface ColumnSheetProps {
@@ -39,6 +40,11 @@ export function ColumnSheet({
     });
   }
 
+  function confirmSave(): void {
+    showToast(t('gradebook.windowSaved'));
+    onClose();
+  }
+
   return (
     <FormSheet
       isOpen
@@ -46,7 +52,7 @@ export function ColumnSheet({
       title={column.title}
       subtitle={describeRules(column)}
       mutation={save}
-      onSubmit={() => save.mutate(timeWindow, { onSuccess: onClose })}
+      onSubmit={() => save.mutate(timeWindow, { onSuccess: confirmSave })}
     >
       {isOwner && (
         <ListCard>

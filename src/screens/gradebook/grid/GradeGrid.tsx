@@ -1,107 +1,144 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Card } from '../../../components/Card';
 import { useScrollProps } from '../../../components/Screen/useScrollProps';
-import type { Gradebook, GradebookColumn } from '../../../services/api/schema';
-import type { CellSelection } from '../selection';
-import { AverageColumn, NameColumn, RowBackgrounds } from './FixedColumns';
+import type { Gradebook } from '../../../services/api/schema';
+import { useTheme } from '../../../theme';
+import { useUnsavedCellKeys } from '../grading/useGradeDraft';
+import { type CellSelection, getCellKey } from '../selection';
 import { GridHeader } from './GridHeader';
-import { ScoreColumn } from './ScoreColumn';
+import { ScoreCell } from './ScoreCell';
+import { StudentRow } from './StudentRow';
+import { useGridAxis } from './useGridAxis';
 import { useGridMetrics } from './useGridMetrics';
 
 interface GradeGridProps {
   gradebook: Gradebook;
-  initialAssessmentId: string | undefined;
-  selection: CellSelection | undefined;
+  /** Is kept in view. Without `studentId` it is a column, and nothing is highlighted. */
+  selection: Partial<CellSelection>;
   onSelect: (selection: CellSelection) => void;
 }
 
-/** The columns scroll sideways under a fixed header and beside fixed names. Only those near the viewport are mounted. */
+/** The cells scroll sideways over the students' rows, under a header that follows them. */
 export function GradeGrid({
   gradebook: { rows, columns },
-  initialAssessmentId,
   selection,
   onSelect,
 }: GradeGridProps): ReactElement {
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const metrics = useGridMetrics(width, columns.length);
   const { refreshControl } = useScrollProps();
-  const list = useRef<FlatList<GradebookColumn>>(null);
-  const scrollX = useSharedValue(0);
-  const trackScroll = useAnimatedScrollHandler(event =>
-    scrollX.set(event.contentOffset.x),
+  const unsavedCellKeys = useUnsavedCellKeys();
+  const selectedRowIndex = rows.findIndex(
+    ({ student }) => student.id === selection.studentId,
   );
-  const initialIndex = columns.findIndex(
-    ({ assessmentId }) => assessmentId === initialAssessmentId,
+  const selectedColumnIndex = columns.findIndex(
+    ({ assessmentId }) => assessmentId === selection.assessmentId,
   );
-  const isMeasured = width > 0;
+  const rowAxis = useGridAxis({
+    axis: 'y',
+    items: rows,
+    itemSize: metrics.rowHeight,
+    revealedIndex: selectedRowIndex,
+  });
+  const columnAxis = useGridAxis({
+    axis: 'x',
+    items: columns,
+    itemSize: metrics.columnWidth,
+    revealedIndex: selectedColumnIndex,
+  });
 
-  useEffect(() => {
-    if (isMeasured && initialIndex > 0) {
-      list.current?.scrollToIndex({
-        index: initialIndex,
-        viewPosition: 0.5,
-        animated: false,
+  const cells = rowAxis.mountedItems.flatMap(({ item: row, index: rowIndex }) =>
+    columnAxis.mountedItems.map(({ item: column, index: columnIndex }) => {
+      const cell = row.cells[columnIndex];
+      const cellKey = getCellKey({
+        studentId: row.student.id,
+        assessmentId: column.assessmentId,
       });
-    }
-  }, [isMeasured, initialIndex]);
+      return (
+        cell && (
+          <ScoreCell
+            key={cellKey}
+            cell={cell}
+            student={row.student}
+            column={column}
+            top={rowIndex * metrics.rowHeight}
+            left={columnIndex * metrics.columnWidth}
+            metrics={metrics}
+            isSelected={
+              rowIndex === selectedRowIndex &&
+              columnIndex === selectedColumnIndex
+            }
+            isUnsaved={unsavedCellKeys.includes(cellKey)}
+            onSelect={onSelect}
+          />
+        )
+      );
+    }),
+  );
 
   return (
     <Card style={styles.card}>
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <GridHeader columns={columns} metrics={metrics} scrollX={scrollX} />
-      </View>
-      <ScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.body}
-      >
-        <RowBackgrounds
-          rows={rows}
+        <GridHeader
+          columns={columnAxis.mountedItems}
           metrics={metrics}
-          selectedStudentId={selection?.studentId}
+          scrollX={columnAxis.scrollOffset}
         />
-        <NameColumn rows={rows} metrics={metrics} />
-        <Animated.FlatList
-          horizontal
-          ref={list}
-          data={columns}
-          keyExtractor={column => column.assessmentId}
-          getItemLayout={(_columns, index) => ({
-            index,
-            length: metrics.columnWidth,
-            offset: index * metrics.columnWidth,
-          })}
-          initialNumToRender={4}
-          maxToRenderPerBatch={1}
-          windowSize={3}
-          onScroll={trackScroll}
-          renderItem={({ item, index }) => (
-            <ScoreColumn
-              rows={rows}
-              column={item}
-              columnIndex={index}
-              metrics={metrics}
-              selectedStudentId={
-                selection?.assessmentId === item.assessmentId
-                  ? selection.studentId
-                  : undefined
-              }
-              onSelect={onSelect}
-            />
-          )}
+      </View>
+      <Animated.ScrollView
+        {...rowAxis.scrollProps}
+        refreshControl={refreshControl}
+      >
+        {rowAxis.mountedItems.map(({ item: row, index }) => (
+          <StudentRow
+            key={row.student.id}
+            row={row}
+            top={index * metrics.rowHeight}
+            metrics={metrics}
+            isSelected={index === selectedRowIndex}
+          />
+        ))}
+        <Animated.ScrollView
+          {...columnAxis.scrollProps}
+          style={{
+            marginLeft: metrics.nameWidth,
+            marginRight: metrics.averageWidth,
+          }}
+          contentContainerStyle={{
+            width: metrics.contentWidth,
+            height: rows.length * metrics.rowHeight,
+          }}
+        >
+          {cells}
+        </Animated.ScrollView>
+      </Animated.ScrollView>
+      {metrics.hasOverflow && (
+        <View
+          style={[
+            styles.dividers,
+            {
+              left: metrics.nameWidth - 1,
+              right: metrics.averageWidth - 1,
+              borderColor: colors.border,
+            },
+          ]}
         />
-        {!metrics.isCompact && <AverageColumn rows={rows} metrics={metrics} />}
-      </ScrollView>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
-  body: { flexDirection: 'row' },
+  dividers: {
+    position: 'absolute',
+    height: '100%',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    pointerEvents: 'none',
+  },
 });

@@ -11,10 +11,11 @@ import { Touchable } from '../../../components/Touchable';
 import type { GradebookColumn } from '../../../services/api/schema';
 import { spacing, useTheme } from '../../../theme';
 import { ColumnSheet } from './ColumnSheet';
+import type { IndexedItem } from './useGridAxis';
 import { type GridMetrics, gridTextProps } from './useGridMetrics';
 
 interface GridHeaderProps {
-  columns: GradebookColumn[];
+  columns: IndexedItem<GradebookColumn>[];
   metrics: GridMetrics;
   scrollX: SharedValue<number>;
 }
@@ -46,18 +47,21 @@ export const GridHeader = memo(function GridHeader({
       <View style={styles.viewport}>
         <Animated.View
           style={[
-            styles.titles,
-            { width: columns.length * metrics.columnWidth },
+            { width: metrics.contentWidth, height: metrics.rowHeight },
             scrollStyle,
           ]}
         >
-          {columns.map(column => (
+          {columns.map(({ item: column, index }) => (
             <Touchable
               key={column.assessmentId}
               onPress={() => setOpenedColumn(column)}
               style={[
                 styles.title,
-                { width: metrics.columnWidth, height: metrics.rowHeight },
+                {
+                  left: index * metrics.columnWidth,
+                  width: metrics.columnWidth,
+                  height: metrics.rowHeight,
+                },
               ]}
             >
               <Text
@@ -95,7 +99,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   student: { paddingLeft: spacing.md },
   viewport: { flex: 1, overflow: 'hidden' },
-  titles: { flexDirection: 'row' },
-  title: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+  title: {
+    position: 'absolute',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   average: { paddingRight: spacing.lg },
 });

@@ -1,4 +1,3 @@
-import i18next from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,71 +8,21 @@ import type {
   GradebookColumn,
   MembershipName,
 } from '../../../services/api/schema';
-import { spacing, type Tone, useTheme } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
-import { formatScorePercent, getScoreTone } from '../../../utils/scores';
 import type { CellSelection } from '../selection';
-import { gridTextProps } from './useGridMetrics';
-
-interface CellAppearance {
-  label: string;
-  note?: string;
-  tone: Tone;
-  isFilled: boolean;
-}
-
-function getStateAppearance({ state, percent }: GradebookCell): CellAppearance {
-  const stateName = i18next.t(`gradebook.states.${state}`);
-  switch (state) {
-    case 'released':
-      return {
-        label: formatScorePercent(percent),
-        tone: getScoreTone(percent),
-        isFilled: true,
-      };
-    case 'graded':
-      return {
-        label: formatScorePercent(percent),
-        note: stateName,
-        tone: getScoreTone(percent),
-        isFilled: false,
-      };
-    case 'submitted':
-      return { label: stateName, tone: 'indigo', isFilled: true };
-    case 'inProgress':
-      return { label: stateName, tone: 'teal', isFilled: true };
-    case 'missing':
-      return { label: stateName, tone: 'neutral', isFilled: true };
-    case 'notStarted':
-    case 'notRequired':
-      return { label: stateName, tone: 'neutral', isFilled: false };
-  }
-}
-
-function getAppearance(cell: GradebookCell): CellAppearance {
-  const appearance = getStateAppearance(cell);
-  if (cell.hasUnseenAnswers) {
-    return {
-      label: i18next.t('gradebook.review'),
-      note: i18next.t('assessments.late'),
-      tone: 'indigo',
-      isFilled: true,
-    };
-  }
-  if (cell.isLate) {
-    return { ...appearance, note: i18next.t('assessments.late') };
-  }
-  return cell.override && cell.percent === null
-    ? { ...appearance, note: i18next.t('gradebook.extended') }
-    : appearance;
-}
+import { getCellAppearance, listCellNotes } from './cellAppearance';
+import { type GridMetrics, gridTextProps } from './useGridMetrics';
 
 interface ScoreCellProps {
   cell: GradebookCell;
   student: MembershipName;
   column: GradebookColumn;
-  height: number;
+  top: number;
+  left: number;
+  metrics: GridMetrics;
   isSelected: boolean;
+  isUnsaved: boolean;
   onSelect: (selection: CellSelection) => void;
 }
 
@@ -81,15 +30,24 @@ export const ScoreCell = memo(function ScoreCell({
   cell,
   student,
   column,
-  height,
+  top,
+  left,
+  metrics,
   isSelected,
+  isUnsaved,
   onSelect,
 }: ScoreCellProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { label, note, tone, isFilled } = getAppearance(cell);
+  const { label, tone, isFilled } = getCellAppearance(cell);
+  const notes = listCellNotes(cell, isUnsaved);
   return (
     <Touchable
-      aria-label={joinDetails(student.displayName, column.title, label, note)}
+      aria-label={joinDetails(
+        student.displayName,
+        column.title,
+        label,
+        ...notes,
+      )}
       onPress={() =>
         onSelect({
           studentId: student.id,
@@ -97,7 +55,10 @@ export const ScoreCell = memo(function ScoreCell({
           submissionId: cell.submissionId,
         })
       }
-      style={[styles.cell, { height }]}
+      style={[
+        styles.cell,
+        { top, left, width: metrics.columnWidth, height: metrics.rowHeight },
+      ]}
     >
       <View
         style={[
@@ -113,23 +74,27 @@ export const ScoreCell = memo(function ScoreCell({
         <Text {...gridTextProps} variant="smallLabel" tone={tone}>
           {label}
         </Text>
-        {note ? (
+        {notes.length > 0 && (
           <Text
             {...gridTextProps}
             variant="badge"
             color="secondaryText"
             style={styles.note}
           >
-            {note}
+            {notes[0]}
           </Text>
-        ) : null}
+        )}
       </View>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  cell: {
+    position: 'absolute',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   pill: {
     flex: 1,
     alignItems: 'center',

@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
 
-const ROW_HEIGHT = 56;
-const MIN_COLUMN_WIDTH = 104;
+const ROW_HEIGHT = 58;
+const MIN_COLUMN_WIDTH = 98;
 const NAME_WIDTH = 200;
-const COMPACT_NAME_WIDTH = 124;
+const COMPACT_NAME_WIDTH = 120;
 const AVERAGE_WIDTH = 84;
 const MAX_FONT_SCALE = 1.4;
 
@@ -16,7 +16,11 @@ export interface GridMetrics {
   rowHeight: number;
   nameWidth: number;
   columnWidth: number;
+  /** The width of all assessment columns. */
+  contentWidth: number;
   averageWidth: number;
+  /** The assessment columns scroll sideways. */
+  hasOverflow: boolean;
 }
 
 /** The props of every text in the grid, whose cells grow with the font only up to this scale. */
@@ -36,17 +40,20 @@ export function useGridMetrics(
     Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE),
   );
   return useMemo(() => {
-    const nameWidth = isCompact ? COMPACT_NAME_WIDTH : NAME_WIDTH;
+    const nameWidth = (isCompact ? COMPACT_NAME_WIDTH : NAME_WIDTH) * scale;
     const averageWidth = isCompact ? 0 : AVERAGE_WIDTH * scale;
     const freeWidth = gridWidth - nameWidth - averageWidth;
+    const columnWidth = Math.floor(
+      Math.max(MIN_COLUMN_WIDTH * scale, freeWidth / columnCount),
+    );
     return {
       isCompact,
       nameWidth,
       averageWidth,
       rowHeight: Math.round(ROW_HEIGHT * scale),
-      columnWidth: Math.floor(
-        Math.max(MIN_COLUMN_WIDTH * scale, freeWidth / columnCount),
-      ),
+      columnWidth,
+      contentWidth: columnCount * columnWidth,
+      hasOverflow: columnCount * columnWidth > freeWidth,
     };
   }, [isCompact, scale, gridWidth, columnCount]);
 }
