@@ -1,6 +1,6 @@
 """One submission as its teacher sees and grades it."""
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from sunslate.assessments.grading import grade_answer
 from sunslate.assessments.models import Question
@@ -27,6 +27,8 @@ from sunslate.versions import require_current_version
 
 RECENT_FEEDBACK_COUNT = 6
 RECENT_SUBMISSION_COUNT = 100
+# Longer feedback is specific to its student, and its chip would show only the beginning.
+MAX_RECENT_FEEDBACK_LENGTH = 40
 
 
 def build_review(teacher: Membership, submission: Submission) -> SubmissionReview:
@@ -59,7 +61,10 @@ def build_reviewed_answer(question: Question, answer: Answer) -> ReviewedAnswer:
 def list_recent_feedback(teacher: Membership) -> list[str]:
     feedback = db.session.scalars(
         select(Submission.feedback)
-        .where(Submission.grader_id == teacher.id, Submission.feedback != "")
+        .where(
+            Submission.grader_id == teacher.id,
+            func.length(Submission.feedback).between(1, MAX_RECENT_FEEDBACK_LENGTH),
+        )
         .order_by(Submission.graded_at.desc())
         .limit(RECENT_SUBMISSION_COUNT)
     )

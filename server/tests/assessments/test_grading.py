@@ -107,3 +107,11 @@ def test_released_result_is_in_revise(assessment, student_client):
     content = student_client.get("/revise").json["items"][0]["content"]
 
     assert content["result"]["id"] == attempt.id
+
+
+def test_recent_feedback_omits_long_feedback(assessment):
+    feedback = "Anaya, your second step mixes up the hypotenuse and the base."
+
+    review = assessment.submit_attempt().save_grades(feedback=feedback).json
+
+    assert review["recentFeedback"] == []
