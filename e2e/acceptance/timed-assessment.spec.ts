@@ -28,7 +28,8 @@ test('an idle attempt with a limit of ten minutes is submitted at 10:00', async 
   await expect(page.getByText('Your answers were submitted.')).toBeVisible();
   await expect
     .poll(() => readCell(school))
-    .toMatchObject({ state: 'graded', percent: 100, isLate: false });
-  const { startedAt, submittedAt } = await readReview(school);
+    .toMatchObject({ state: 'graded', percent: 100 });
+  const { startedAt, submittedAt, isLate } = await readReview(school);
+  expect(isLate).toBe(false);
   expect(Date.parse(submittedAt!) - Date.parse(startedAt)).toBe(600_000);
 });

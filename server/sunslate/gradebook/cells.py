@@ -2,70 +2,73 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from decimal import Decimal
-from typing import NamedTuple
-from uuid import UUID
+
+from sqlalchemy import Float, Text, case, cast, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from sunslate.assignments.assessment_models import AssessmentOverride
+from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Class
 from sunslate.clock import get_current_time
-from sunslate.gradebook.schemas import CellState, GradebookCell, GradebookColumn
+from sunslate.extensions import db
+from sunslate.gradebook.grading_queue import NEEDS_GRADING
+from sunslate.gradebook.schemas import CellState, GradebookCell, GradebookColumn, OverrideDetail
 from sunslate.percentages import calculate_percentage
-from sunslate.submissions.models import SubmissionStatus
+from sunslate.submissions.models import Submission, SubmissionStatus
+
+# A student id and an assessment id. They are text, since thousands of `UUID`s are slow to parse
+# and hash. A class has at most one assignment of an assessment.
+CellKey = tuple[str, str]
+
+IS_RELEASED = Submission.status == SubmissionStatus.RELEASED
+PERCENT = cast(
+    func.round(100 * Submission.total_score / func.nullif(Submission.max_score, 0), 1), Float
+)
 
 
-class AttemptRow(NamedTuple):
-    """What a cell needs of a `Submission`. A year's gradebook has thousands of them."""
-
-    id: UUID
-    status: SubmissionStatus
-    percent: float | None
-    is_late: bool
-    has_unseen_answers: bool
-
-
-def build_cell(
-    column: GradebookColumn,
-    attempts: Sequence[AttemptRow],
-    override: AssessmentOverride | None,
-    enrolled_at: datetime | None,
-) -> GradebookCell:
-    result = find_result(attempts)
-    shown = find_open_attempt(attempts) or result
-    if shown is None:
-        return GradebookCell(
-            state=get_empty_state(column, override, enrolled_at), override=override
+def load_attempted_cells(school_class: Class) -> dict[CellKey, GradebookCell]:
+    """Show the attempt to grade, or else the first unreleased one, or else the highest."""
+    key_columns = (Submission.student_id, Submission.assessment_id)
+    rows = db.session.execute(
+        select(
+            cast(Submission.student_id, Text),
+            cast(Submission.assessment_id, Text),
+            Submission.status,
+            cast(Submission.id, Text),
+            case((IS_RELEASED | (Submission.status == SubmissionStatus.GRADED), PERCENT)),
+            func.max(PERCENT).filter(IS_RELEASED).over(partition_by=key_columns),
+            Submission.is_late,
+            Submission.has_unseen_answers,
         )
-    has_score = shown.status in (SubmissionStatus.GRADED, SubmissionStatus.RELEASED)
-    return GradebookCell(
-        state=shown.status,
-        submission_id=shown.id,
-        percent=shown.percent if has_score else None,
-        result_percent=result.percent if result else None,
-        is_late=shown.is_late,
-        has_unseen_answers=shown.has_unseen_answers,
-        override=override,
+        .join(Submission.assignment)
+        .where(Assignment.class_id == school_class.id)
+        .ext(distinct_on(*key_columns))
+        .order_by(
+            *key_columns,
+            NEEDS_GRADING.desc(),
+            IS_RELEASED,
+            case((IS_RELEASED, PERCENT)).desc(),
+            Submission.attempt,
+        )
+    ).all()
+    return {
+        (student_id, assessment_id): GradebookCell(CellState(status), *fields)
+        for student_id, assessment_id, status, *fields in rows
+    }
+
+
+def load_overrides(school_class: Class) -> dict[CellKey, OverrideDetail]:
+    overrides = db.session.scalars(
+        select(AssessmentOverride).join(Assignment).where(Assignment.class_id == school_class.id)
     )
-
-
-def find_result(attempts: Sequence[AttemptRow]) -> AttemptRow | None:
-    """Return the highest released attempt, which is the one that counts."""
-    released = [attempt for attempt in attempts if attempt.status is SubmissionStatus.RELEASED]
-    return max(released, key=lambda attempt: attempt.percent or 0, default=None)
-
-
-def find_open_attempt(attempts: Sequence[AttemptRow]) -> AttemptRow | None:
-    """Return the first attempt that waits to be graded, or else the first that is not released."""
-    for attempt in attempts:
-        if attempt.status is SubmissionStatus.SUBMITTED or attempt.has_unseen_answers:
-            return attempt
-    unreleased = (
-        attempt for attempt in attempts if attempt.status is not SubmissionStatus.RELEASED
-    )
-    return next(unreleased, None)
+    return {
+        (str(item.student_id), str(item.assessment_id)): OverrideDetail.model_validate(item)
+        for item in overrides
+    }
 
 
 def get_empty_state(
-    column: GradebookColumn, override: AssessmentOverride | None, enrolled_at: datetime | None
+    column: GradebookColumn, override: OverrideDetail | None, enrolled_at: datetime | None
 ) -> CellState:
     closes_at = column.closes_at
     if override and override.closes_at:
@@ -76,8 +79,8 @@ def get_empty_state(
 
 
 def calculate_average(cells: Sequence[GradebookCell]) -> float | None:
-    """Return the mean of the results that `cells` show, or None without any."""
-    percentages = [
-        Decimal(str(cell.result_percent)) for cell in cells if cell.result_percent is not None
+    """Return the mean of the results of `cells`, or None without any."""
+    permilles = [
+        round(cell.result_percent * 10) for cell in cells if cell.result_percent is not None
     ]
-    return calculate_percentage(sum(percentages, Decimal(0)), 100 * len(percentages))
+    return calculate_percentage(sum(permilles), 1000 * len(permilles))

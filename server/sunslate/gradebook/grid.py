@@ -1,16 +1,12 @@
 """A class's students against its assessments, from a fixed number of queries."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TypeVar
-from uuid import UUID
 
 from sqlalchemy import ScalarSelect, SQLColumnExpression, func, or_, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.access import build_start_timestamp
-from sunslate.assignments.assessment_models import AssessmentOverride
 from sunslate.assignments.assessment_windows import (
     CLASS_CLOSES_AT,
     CLASS_OPENS_AT,
@@ -19,46 +15,59 @@ from sunslate.assignments.assessment_windows import (
 from sunslate.assignments.models import NEWEST_FIRST, Assignment
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
-from sunslate.gradebook.cells import AttemptRow, build_cell, calculate_average
-from sunslate.gradebook.schemas import Gradebook, GradebookColumn, GradebookRow
-from sunslate.percentages import calculate_percentage
+from sunslate.gradebook.cells import (
+    CellKey,
+    calculate_average,
+    get_empty_state,
+    load_attempted_cells,
+    load_overrides,
+)
+from sunslate.gradebook.schemas import Gradebook, GradebookCell, GradebookColumn, GradebookRow
 from sunslate.plans.models import Activity, LessonPlan
 from sunslate.schools.models import Membership
 from sunslate.submissions.models import Submission, SubmissionStatus
 
-Value = TypeVar("Value")
-# Keyed by student id, then by assessment id. A class has at most one assignment of an assessment.
-Grid = defaultdict[UUID, dict[UUID, Value]]
-
 
 def build_gradebook(school_class: Class) -> Gradebook:
     columns = list_columns(school_class)
-    attempts = group_attempts(school_class)
-    overrides = find_overrides(school_class)
+    return Gradebook(
+        school_class=school_class, columns=columns, rows=list_rows(school_class, columns)
+    )
+
+
+def list_rows(school_class: Class, columns: Sequence[GradebookColumn]) -> list[GradebookRow]:
+    """List the current students, then the former ones who have an attempt."""
+    columns_by_id = {str(column.assessment_id): column for column in columns}
+    attempted_cells = load_attempted_cells(school_class)
+    overrides = load_overrides(school_class)
+
+    def build_cell(
+        key: CellKey, column: GradebookColumn, enrolled_at: datetime | None
+    ) -> GradebookCell:
+        override = overrides.get(key)
+        cell = attempted_cells.get(key) or GradebookCell(
+            get_empty_state(column, override, enrolled_at)
+        )
+        cell.override = override
+        return cell
+
     rows = []
     for student, enrolled_at in list_all_students(school_class):
-        is_enrolled = enrolled_at is not None
-        student_attempts, student_overrides = attempts[student.id], overrides[student.id]
-        if not is_enrolled and not student_attempts:
-            continue
+        student_id = str(student.id)
         cells = [
-            build_cell(
-                column,
-                student_attempts.get(column.assessment_id, []),
-                student_overrides.get(column.assessment_id),
-                enrolled_at,
-            )
-            for column in columns
+            build_cell((student_id, assessment_id), column, enrolled_at)
+            for assessment_id, column in columns_by_id.items()
         ]
-        rows.append(
-            GradebookRow(
-                student=student,
-                is_enrolled=is_enrolled,
-                average_percent=calculate_average(cells),
-                cells=cells,
+        if enrolled_at or any(cell.submission_id for cell in cells):
+            rows.append(
+                GradebookRow(
+                    student=student,
+                    is_enrolled=enrolled_at is not None,
+                    average_percent=calculate_average(cells),
+                    cells=cells,
+                )
             )
-        )
-    return Gradebook(school_class=school_class, columns=columns, rows=rows)
+    return rows
 
 
 def list_columns(school_class: Class) -> list[GradebookColumn]:
@@ -107,35 +116,3 @@ def list_all_students(school_class: Class) -> Sequence[tuple[Membership, datetim
         .group_by(Membership.id)
         .order_by(enrolled_at.is_(None), Membership.display_name, Membership.id)
     ).all()
-
-
-def group_attempts(school_class: Class) -> Grid[list[AttemptRow]]:
-    rows = db.session.execute(
-        select(
-            Submission.student_id,
-            Submission.assessment_id,
-            Submission.id,
-            Submission.status,
-            Submission.total_score,
-            Submission.max_score,
-            Submission.is_late,
-            Submission.has_unseen_answers,
-        )
-        .join(Submission.assignment)
-        .where(Assignment.class_id == school_class.id)
-        .order_by(Submission.attempt)
-    ).all()
-    attempts: Grid[list[AttemptRow]] = defaultdict(dict)
-    for student_id, assessment_id, submission_id, status, score, max_score, *flags in rows:
-        attempt = AttemptRow(submission_id, status, calculate_percentage(score, max_score), *flags)
-        attempts[student_id].setdefault(assessment_id, []).append(attempt)
-    return attempts
-
-
-def find_overrides(school_class: Class) -> Grid[AssessmentOverride]:
-    overrides: Grid[AssessmentOverride] = defaultdict(dict)
-    for override in db.session.scalars(
-        select(AssessmentOverride).join(Assignment).where(Assignment.class_id == school_class.id)
-    ):
-        overrides[override.student_id][override.assessment_id] = override
-    return overrides

@@ -1,5 +1,7 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from operator import not_
 from typing import Annotated
 from uuid import UUID
 
@@ -112,19 +114,22 @@ class GradebookColumn(ResponseModel):
     held_count: int
 
 
-class GradebookCell(ResponseModel):
+# A year's gradebook has thousands of cells, and a dataclass is cheaper to build than a model.
+@dataclass(slots=True)
+class GradebookCell:
     """Shows the attempt that needs the teacher, or else the highest released one.
 
-    `percent` is that attempt's. `resultPercent` is the highest released attempt's.
+    `isLate`, `hasUnseenAnswers` and `override` are omitted unless they are set.
     """
 
     state: CellState
-    submission_id: UUID | None = None
+    submission_id: str | None = None
     percent: float | None = None
-    result_percent: float | None = None
-    is_late: bool = False
-    has_unseen_answers: bool = False
-    override: OverrideDetail | None = None
+    # The percentage of the highest released attempt, for the average and the export.
+    result_percent: Annotated[float | None, Field(exclude=True)] = None
+    is_late: Annotated[bool, Field(exclude_if=not_)] = False
+    has_unseen_answers: Annotated[bool, Field(exclude_if=not_)] = False
+    override: Annotated[OverrideDetail | None, Field(exclude_if=not_)] = None
 
 
 class GradebookRow(ResponseModel):

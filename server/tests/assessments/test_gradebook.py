@@ -6,6 +6,7 @@ from sqlalchemy import update
 from sunslate.classes.models import Enrolment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
+from tests.support.assessment_factories import build_question
 from tests.support.assessment_requests import format_time_from_now
 
 
@@ -34,6 +35,12 @@ def test_cell_follows_the_attempt_to_its_release(mixed_assessment):
     assert states == ["notStarted", "inProgress", "submitted", "graded", "released"]
 
 
+def test_cell_omits_its_unset_flags(assessment):
+    attempt = assessment.release_attempt("a")
+
+    assert assessment.read_cell() == {"state": "released", "submissionId": attempt.id, "percent": 0}
+
+
 def test_closed_assessment_without_an_attempt_is_missing(closed_assessment):
     assert closed_assessment.read_cell()["state"] == "missing"
 
@@ -56,6 +63,41 @@ def test_highest_released_attempt_counts(assign_assessment):
     assessment.release_attempt("a")
 
     assert assessment.read_cell()["percent"] == 100
+
+
+def test_cell_shows_an_unreleased_attempt_before_a_higher_released_one(assign_assessment):
+    assessment = assign_assessment(attempts_allowed=2)
+    assessment.release_attempt("b")
+
+    unreleased = assessment.submit_attempt("a")
+
+    assert assessment.read_cell()["submissionId"] == unreleased.id
+
+
+def test_cell_shows_an_ungraded_attempt_before_a_graded_one(mixed_assessment, student):
+    mixed_assessment.save_override(student, extraAttempts=1)
+    mixed_assessment.submit_attempt().save_grades(None, 1)
+
+    ungraded = mixed_assessment.submit_attempt()
+
+    assert mixed_assessment.read_cell()["submissionId"] == ungraded.id
+
+
+def test_cell_rounds_its_percentage_half_up(assign_assessment):
+    assessment = assign_assessment(questions=[build_question(points=16)])
+
+    assessment.submit_attempt().save_grades(1)
+
+    assert assessment.read_cell()["percent"] == 6.3
+
+
+def test_released_result_counts_while_a_later_attempt_is_shown(assign_assessment):
+    assessment = assign_assessment(attempts_allowed=2)
+    assessment.release_attempt("b")
+
+    assessment.submit_attempt("a")
+
+    assert assessment.read_gradebook()["rows"][0]["averagePercent"] == 100
 
 
 def test_average_is_the_mean_of_released_results(assign_assessment, assessment):

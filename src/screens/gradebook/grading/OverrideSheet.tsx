@@ -18,6 +18,7 @@ import type { LocatedCell } from '../selection';
 
 const MAX_EXTRA_TIME_MIN = 600;
 const MAX_EXTRA_ATTEMPTS = 10;
+const NO_OVERRIDE = { extraTimeMin: 0, extraAttempts: 0, closesAt: null };
 
 interface OverrideSheetProps {
   located: LocatedCell;
@@ -31,9 +32,8 @@ export function OverrideSheet({
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const save = useSaveOverride(column, row.student.id);
-  const [override, setOverride] = useState(
-    cell.override ?? { extraTimeMin: 0, extraAttempts: 0, closesAt: null },
-  );
+  const savedOverride = cell.override ?? NO_OVERRIDE;
+  const [override, setOverride] = useState(savedOverride);
   const daysUntilClosing = Math.max(0, dates.countDaysUntil(column.closesAt));
   const defaultClosesAt = dates.buildTimestamp(
     dates.getDate(daysUntilClosing + 1),
@@ -61,6 +61,7 @@ export function OverrideSheet({
       onClose={onClose}
       title={t('gradebook.override.title')}
       subtitle={joinDetails(row.student.displayName, column.title)}
+      isDirty={override !== savedOverride}
       mutation={save}
       onSubmit={() => save.mutate(override, { onSuccess: confirmSave })}
     >
