@@ -33,7 +33,7 @@ def load_attempted_cells(school_class: Class) -> dict[CellKey, GradebookCell]:
         select(
             cast(Submission.student_id, Text),
             cast(Submission.assessment_id, Text),
-            Submission.status,
+            cast(Submission.status, Text),
             cast(Submission.id, Text),
             case((IS_RELEASED | (Submission.status == SubmissionStatus.GRADED), PERCENT)),
             func.max(PERCENT).filter(IS_RELEASED).over(partition_by=key_columns),
@@ -52,8 +52,19 @@ def load_attempted_cells(school_class: Class) -> dict[CellKey, GradebookCell]:
         )
     ).all()
     return {
-        (student_id, assessment_id): GradebookCell(CellState(status), *fields)
-        for student_id, assessment_id, status, *fields in rows
+        (student_id, assessment_id): GradebookCell(
+            CellState(status), submission_id, percent, result_percent, is_late, has_unseen_answers
+        )
+        for (
+            student_id,
+            assessment_id,
+            status,
+            submission_id,
+            percent,
+            result_percent,
+            is_late,
+            has_unseen_answers,
+        ) in rows
     }
 
 
