@@ -27,7 +27,7 @@ export function ProgressCard({
         <Text variant="heading" style={styles.title}>
           {title}
         </Text>
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       <ProgressBar label={title} percent={percent} tone={tone} />
       <Text variant="caption" color="secondaryText">
@@ -38,6 +38,12 @@ export function ProgressCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  trailing: { flexShrink: 1 },
 });
