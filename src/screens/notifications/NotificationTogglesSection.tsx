@@ -7,6 +7,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Tile } from '../../components/Tile';
 import {
   useNotificationToggles,
   useUpdateNotificationToggle,
@@ -16,12 +17,14 @@ import type {
   NotificationToggle,
 } from '../../services/api/schema';
 import { showErrorToast } from '../../store/toastStore';
+import { APPEARANCE_BY_KIND } from './notificationKinds';
 
 function ToggleRow({ toggle }: { toggle: NotificationToggle }): ReactElement {
   const { t } = useTranslation();
   const update = useUpdateNotificationToggle();
   return (
     <SwitchRow
+      leading={<Tile {...APPEARANCE_BY_KIND[toggle.kind]} />}
       title={t(`notifications.kinds.${toggle.kind}`)}
       isOn={(update.isPending ? update.variables : toggle).isEnabled}
       onChange={isEnabled =>

@@ -12,6 +12,8 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useChangePassword } from '../../hooks/queries/useAccount';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { showToast } from '../../store/toastStore';
 import {
   currentPasswordSchema,
@@ -28,10 +30,11 @@ export function PasswordRow(): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const change = useChangePassword();
-  const { control, handleSubmit, reset, setFocus } = useForm({
-    resolver: zodResolver(passwordChangeSchema),
-    defaultValues: { currentPassword: '', newPassword: '' },
-  });
+  const { control, formState, handleSubmit, reset, setError, setFocus } =
+    useForm({
+      resolver: zodResolver(passwordChangeSchema),
+      defaultValues: { currentPassword: '', newPassword: '' },
+    });
 
   function closeSheet(): void {
     reset();
@@ -44,6 +47,16 @@ export function PasswordRow(): ReactElement {
       onSuccess: () => {
         showToast(t('settings.passwordChanged'));
         closeSheet();
+      },
+      onError: error => {
+        if (hasErrorCode(error, 'incorrect_password')) {
+          setError(
+            'currentPassword',
+            { message: getErrorMessage(error) },
+            { shouldFocus: true },
+          );
+          change.reset();
+        }
       },
     }),
   );
@@ -59,6 +72,7 @@ export function PasswordRow(): ReactElement {
         isOpen={sheet.isOpen}
         onClose={closeSheet}
         title={t('settings.changePassword')}
+        isDirty={formState.isDirty}
         mutation={change}
         onSubmit={submitForm}
       >

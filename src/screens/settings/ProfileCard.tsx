@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import { sizes } from '../../theme';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const { displayName, email, role } = useMembership();
+  const { hasLargeText } = useLayout();
   return (
     <Card style={styles.card}>
-      <Avatar name={displayName} size={sizes.field} />
+      {!hasLargeText && <Avatar name={displayName} size={sizes.field} />}
       <View style={styles.details}>
         <Text role="heading" variant="heading">
           {displayName}

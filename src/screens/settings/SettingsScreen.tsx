@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Panes } from '../../components/Panes';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useReceivesNotifications } from '../../hooks/useReceivesNotifications';
 import { useMembership } from '../../hooks/useSession';
@@ -16,12 +17,22 @@ export function SettingsScreen(): ReactElement {
   const receivesNotifications = useReceivesNotifications();
   return (
     <TabScreen title={t('common.tabs.Settings')}>
-      <ScreenScrollView isNarrow isRefreshable={false}>
-        <ProfileCard />
-        {role === 'schoolManager' && <SchoolSection />}
-        <PreferencesSection />
-        {receivesNotifications && <NotificationTogglesSection />}
-        <AccountSection />
+      <ScreenScrollView isRefreshable={false}>
+        <Panes
+          start={
+            <>
+              <ProfileCard />
+              {role === 'schoolManager' && <SchoolSection />}
+              <AccountSection />
+            </>
+          }
+          end={
+            <>
+              <PreferencesSection />
+              {receivesNotifications && <NotificationTogglesSection />}
+            </>
+          }
+        />
       </ScreenScrollView>
     </TabScreen>
   );
