@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '../../components/AuthLayout';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useSession } from '../../hooks/useSession';
 import type { DeepLink } from '../../navigation/deepLinks';
@@ -34,7 +36,17 @@ export function SignedInLinkScreen({
     <EmailTokenBoundary
       token={link.secret}
       invalidTokenActions={
-        <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+        <>
+          <Banner
+            tone="indigo"
+            icon={Info}
+            message={t('auth.invalidLinkHint')}
+          />
+          <Button
+            label={t('common.close')}
+            onPress={() => navigation.goBack()}
+          />
+        </>
       }
     >
       {({ email, membershipId, schoolName }) =>

@@ -28,6 +28,15 @@ function setEmailToken(overrides: Partial<EmailTokenDetail> = {}) {
   });
 }
 
+function setInvalidEmailToken() {
+  server.setError(
+    'post',
+    '/auth/email-tokens/inspect',
+    404,
+    'invalid_email_token',
+  );
+}
+
 async function openLink(url: string, signedInRole?: Role) {
   const { platform } = await renderApp(signedInRole);
   const [reportUrl] = platform.links.subscribe.mock.lastCall;
@@ -78,12 +87,7 @@ describe('while signed out', () => {
   });
 
   it('offers a new link for an expired one', async () => {
-    server.setError(
-      'post',
-      '/auth/email-tokens/inspect',
-      404,
-      'invalid_email_token',
-    );
+    setInvalidEmailToken();
 
     await openLink(EMAIL_LINK);
 
@@ -101,6 +105,16 @@ describe('while signed in', () => {
     await pressButton('Accept invitation');
 
     expect(await screen.findByText('Hello, Anaya')).toBeOnTheScreen();
+  });
+
+  it('explains that a used invitation needs no link', async () => {
+    setInvalidEmailToken();
+
+    await openLink(EMAIL_LINK, 'teacher');
+
+    expect(
+      await screen.findByText(/^Signing in accepts invitations/),
+    ).toBeOnTheScreen();
   });
 
   it("opens another user's invitation after signing out", async () => {
