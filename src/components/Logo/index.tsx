@@ -8,10 +8,19 @@ interface LogoProps {
 }
 
 export function Logo({ size }: LogoProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
-      <Rect width={96} height={96} rx={24} fill={colors.inverseSurface} />
+      <Rect
+        x={1}
+        y={1}
+        width={94}
+        height={94}
+        rx={23}
+        fill={brandColors.navy}
+        stroke={isDark ? colors.controlBorder : brandColors.navy}
+        strokeWidth={2}
+      />
       <Path d="M30 58a18 18 0 0 1 36 0z" fill={brandColors.gold} />
       <G strokeWidth={5} strokeLinecap="round">
         <Path

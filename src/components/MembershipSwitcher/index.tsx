@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Text } from '../Text';
 
@@ -16,6 +17,7 @@ export function Section({
   trailing,
   children,
 }: SectionProps): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -23,7 +25,7 @@ export function Section({
           role="heading"
           variant="heading"
           numberOfLines={2}
-          style={styles.title}
+          style={[styles.title, hasLargeText && styles.largeTitle]}
         >
           {title}
         </Text>
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   title: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
+  largeTitle: { flexBasis: '75%' },
 });

@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     justifyContent: 'center',
   },

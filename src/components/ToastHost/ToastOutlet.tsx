@@ -46,7 +46,13 @@ export function ToastOutlet(): ReactElement | null {
       <FadeIn
         key={toast.message}
         offsetY={spacing.md}
-        style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+        style={[
+          styles.toast,
+          {
+            backgroundColor: colors.inverseSurface,
+            borderColor: colors.controlBorder,
+          },
+        ]}
       >
         <Icon size={sizes.icon} color={colors.accent} />
         <Text role="alert" color="onInverse" style={styles.message}>
@@ -72,6 +78,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
