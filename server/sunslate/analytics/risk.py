@@ -67,13 +67,12 @@ def is_still_enrolled(scope: ReportScope, grouping: Grouping) -> ColumnElement[b
     Ended enrolments are few, so excluding those students is cheaper than joining all the others.
     """
     has_ended = Enrolment.unenrolled_at.is_not(None)
+    is_in_scope = Enrolment.class_id.in_(scope.select_class_ids())
+    candidate_ids = select(Enrolment.student_id).where(is_in_scope, has_ended)
     former_students = (
         select(grouping.class_key, Enrolment.student_id)
         .join_from(Enrolment, Class)
-        .where(
-            Class.id.in_(scope.select_class_ids()),
-            Enrolment.student_id.in_(select(Enrolment.student_id).where(has_ended)),
-        )
+        .where(is_in_scope, Enrolment.student_id.in_(candidate_ids))
         .group_by(grouping.class_key, Enrolment.student_id)
         .having(func.every(has_ended))
     )
