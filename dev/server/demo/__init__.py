@@ -4,7 +4,7 @@ from random import Random
 
 from sqlalchemy import select, text
 
-from dev.server.demo.accounts import vary_accounts
+from dev.server.demo.accounts import add_account_variants
 from dev.server.demo.assessments import create_assessments
 from dev.server.demo.history import create_history
 from dev.server.demo.lessons import create_lessons
@@ -22,7 +22,7 @@ def load_demo_data_once() -> None:
         return
     random = Random(1)
     demo_classes = create_school_group(random)
-    vary_accounts(demo_classes)
+    add_account_variants(demo_classes)
     create_lessons(random, demo_classes)
     create_assessments(random, demo_classes)
     share_plans(demo_classes)

@@ -11,7 +11,7 @@ from sunslate.schools.models import Membership, MembershipStatus, Role, School
 ACCESS_CODE_COUNT = 5
 
 
-def vary_accounts(demo_classes: list[DemoClass]) -> None:
+def add_account_variants(demo_classes: list[DemoClass]) -> None:
     replace_users_with_codes(demo_classes[0].students[-ACCESS_CODE_COUNT:])
     add_school_manager_as_viewer(demo_classes[-1].school_class.school)
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 from random import Random
 from typing import Any
 
-from dev.server.demo.schools import LOGINS, DemoClass
+from dev.server.demo.schools import DemoClass, is_demo_student
 from sunslate.assessments.models import Assessment, QuestionType
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.clock import get_current_time
@@ -26,10 +26,6 @@ CURRENT_ATTEMPT_COUNT = 20
 CURRENT_GRADED_COUNT = 8
 FEEDBACK = ["", "", "Well reasoned.", "Show your working.", "Check the units."]
 DEMO_STUDENT_FEEDBACK = "Clear and careful work. Add one more step to your last answer."
-
-
-def is_demo_student(student: Membership) -> bool:
-    return bool(student.email == LOGINS["users"]["student"]["email"])
 
 
 @dataclass

@@ -10,7 +10,7 @@ from zoneinfo import ZoneInfo
 
 from werkzeug.datastructures import FileStorage
 
-from dev.server.demo.schools import LOGINS, SUBJECTS, DemoClass
+from dev.server.demo.schools import SUBJECTS, DemoClass, group_by_teacher, is_demo_student
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.clock import get_current_date, get_current_time
 from sunslate.extensions import db
@@ -22,12 +22,10 @@ from sunslate.schools.models import Membership
 LESSONS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))["lessons"]
 MEDIA_DIRECTORY = Path(__file__).with_name("media")
 COMPLETION_SHARE_BEFORE_DUE_DATE = 0.75
-DEMO_STUDENT_EMAIL = LOGINS["users"]["student"]["email"]
 
 
 def create_lessons(random: Random, demo_classes: list[DemoClass]) -> None:
-    for teacher in dict.fromkeys(demo_class.teacher for demo_class in demo_classes):
-        taught = [demo_class for demo_class in demo_classes if demo_class.teacher is teacher]
+    for teacher, taught in group_by_teacher(demo_classes).items():
         subject = taught[0].school_class.subject
         plans = [create_plan(teacher, lesson) for lesson in LESSONS if lesson["subject"] == subject]
         for demo_class in taught:
@@ -77,7 +75,7 @@ def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan])
     timezone = school_class.school.timezone
     start_date = get_current_date(timezone) - timedelta(days=2)
     # The scheduler announces the demo student's work, which fills their inbox.
-    has_demo_student = any(student.email == DEMO_STUDENT_EMAIL for student in demo_class.students)
+    has_demo_student = any(map(is_demo_student, demo_class.students))
     for plan in reversed(plans):
         if plan.grade != school_class.grade or plan.status is PlanStatus.DRAFT:
             continue
@@ -97,11 +95,11 @@ def assign_plans(random: Random, demo_class: DemoClass, plans: list[LessonPlan])
 
 
 def create_progress(random: Random, demo_class: DemoClass, assignment: Assignment) -> None:
-    """Complete a random share of the homework, and leave the demo student's current work open."""
+    """Complete a random share of the home activities, except the demo student's current ones."""
     now = get_current_time()
     students, completion_rate = demo_class.students, demo_class.completion_rate
     if assignment.due_at > now:
-        students = [student for student in students if student.email != DEMO_STUDENT_EMAIL]
+        students = [student for student in students if not is_demo_student(student)]
         completion_rate *= COMPLETION_SHARE_BEFORE_DUE_DATE
     db.session.add_all(
         ActivityProgress(

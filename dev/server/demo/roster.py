@@ -10,7 +10,7 @@ from sunslate.extensions import db
 from sunslate.roster.members.service import build_membership
 from sunslate.schools.models import Role
 
-INVITED_PEOPLE = [
+INVITEES = [
     (Role.TEACHER, "Lakshmi Narayan", "lakshmi@horizon.example"),
     (Role.TEACHER, "Joseph Mathew", "joseph@horizon.example"),
     (Role.VIEWER, "Sunita Bhatt", "sunita@horizon.example"),
@@ -20,7 +20,7 @@ ARCHIVE_AGE = timedelta(days=100)
 
 def extend_roster(demo_class: DemoClass) -> None:
     school = demo_class.school_class.school
-    members = [build_membership(school, *person, external_id=None) for person in INVITED_PEOPLE]
+    members = [build_membership(school, *invitee, external_id=None) for invitee in INVITEES]
     db.session.add_all(members)
     invite_memberships(members)
     archived_class = Class(

@@ -45,6 +45,17 @@ class DemoClass:
     completion_rate: float
 
 
+def is_demo_student(student: Membership) -> bool:
+    return bool(student.email == LOGINS["users"]["student"]["email"])
+
+
+def group_by_teacher(demo_classes: list[DemoClass]) -> dict[Membership, list[DemoClass]]:
+    classes_by_teacher: dict[Membership, list[DemoClass]] = {}
+    for demo_class in demo_classes:
+        classes_by_teacher.setdefault(demo_class.teacher, []).append(demo_class)
+    return classes_by_teacher
+
+
 class MemberFactory:
     """Creates members with distinct names. The first of each role is that role's demo login."""
 

@@ -22,7 +22,7 @@ LESSON_INTERVAL = timedelta(days=14)
 NEWEST_PLAN_AGE = timedelta(days=15)
 # A teacher's classes start each lesson on different days, so that every week has results.
 CLASS_INTERVAL = timedelta(days=5)
-HOMEWORK_DURATION = timedelta(days=2)
+ASSIGNMENT_DURATION = timedelta(days=2)
 
 AssignedLesson = tuple[DemoClass, Assignment]
 
@@ -102,7 +102,7 @@ def build_assignment(plan: LessonPlan, school_class: Class, assigned_at: datetim
         plan=plan,
         school_class=school_class,
         start_date=start_date,
-        due_at=datetime.combine(start_date + HOMEWORK_DURATION, time(23, 59), ZoneInfo(timezone)),
+        due_at=datetime.combine(start_date + ASSIGNMENT_DURATION, time(23, 59), ZoneInfo(timezone)),
         created_at=assigned_at,
         announced_at=assigned_at,
     )

@@ -7,8 +7,7 @@ from uuid import UUID, uuid4
 
 from dev.server.demo.history.bulk_insert import Row, copy_rows
 from dev.server.demo.history.trends import get_class_trends
-from dev.server.demo.lessons import DEMO_STUDENT_EMAIL
-from dev.server.demo.schools import DemoClass
+from dev.server.demo.schools import DemoClass, is_demo_student
 from sunslate.assessments.models import Assessment, Question
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.clock import get_current_time
@@ -45,7 +44,7 @@ class StudentWorkGenerator:
             for student in demo_class.students:
                 offset = self.student_offsets[student.id]
                 is_skipped = self.random.random() > completion_rate + offset / 2
-                if is_skipped and student.email != DEMO_STUDENT_EMAIL:
+                if is_skipped and not is_demo_student(student):
                     continue
                 completed_at = assignment.due_at - timedelta(hours=self.random.uniform(1, 8))
                 self.add_progress(assignment, activity.id, student.id, completed_at)
