@@ -49,7 +49,8 @@ class Settings(BaseSettings):
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": parse_database_url(self.database_url),
             "SQLALCHEMY_ENGINE_OPTIONS": {
-                "connect_args": DATABASE_TIMEOUTS,
+                # PostgreSQL's JIT adds over 100 ms to a statement whose cost it overestimates.
+                "connect_args": {"options": "-c jit=off", **DATABASE_TIMEOUTS},
                 "pool_pre_ping": True,
                 "json_serializer": json_codec.dumps,
                 "json_deserializer": json_codec.loads,
