@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from flask import render_template
 from flask_babel import get_locale
+from sqlalchemy import ARRAY, Text, func, insert, literal
 
 from sunslate.extensions import db
 from sunslate.mail.delivery import deliver_due_mail
@@ -37,14 +38,17 @@ def queue_mail(recipients: Sequence[str], content: MailContent, *, is_urgent: bo
     html_body = render_template("mail/message.html", content=content, language=get_locale())
     # A line break in a user's text must not start another header.
     subject = " ".join(content.subject.split())
-    db.session.add_all(
-        OutgoingMail(
-            recipient=recipient,
+    db.session.execute(
+        insert(OutgoingMail)
+        .values(
+            id=func.gen_random_uuid(),
+            # `unnest` makes one row per recipient, and the bodies are sent to PostgreSQL once.
+            recipient=func.unnest(literal(list(recipients), ARRAY(Text))),
             subject=subject,
             text_body=text_body,
             html_body=html_body,
             is_urgent=is_urgent,
         )
-        for recipient in recipients
+        .inline()
     )
     run_after_commit(deliver_due_mail.delay)

@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from flask_babel import force_locale
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
 from sqlalchemy.orm import joinedload
 
 from sunslate.extensions import db
@@ -39,15 +39,18 @@ def notify_memberships(
         for recipient in recipients
         if preferences.is_enabled(recipient.id, kind, NotificationChannel.INBOX)
     ]
-    db.session.add_all(
-        Notification(
-            membership_id=membership_id,
+    subject_ids = [subject_id_by_membership_id[membership_id] for membership_id in inbox_ids]
+    db.session.execute(
+        insert(Notification)
+        .values(
+            id=func.gen_random_uuid(),
+            membership_id=func.unnest(literal(inbox_ids, ARRAY(Uuid))),
+            subject_id=func.unnest(literal(subject_ids, ARRAY(Uuid))),
             kind=kind,
-            subject_id=subject_id_by_membership_id[membership_id],
             subject_title=subject_title,
             source_name=source_name,
         )
-        for membership_id in inbox_ids
+        .inline()
     )
     emit_to_memberships("notification:new", NotificationCreated(kind=kind), inbox_ids)
 
