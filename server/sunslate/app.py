@@ -13,6 +13,7 @@ from sunslate.jobs import configure_jobs
 from sunslate.logs import configure_logging
 from sunslate.openapi import configure_openapi
 from sunslate.realtime.handlers import attach_socket_events
+from sunslate.schools.access import find_session
 from sunslate.transactions import finish_request_transaction
 
 
@@ -29,7 +30,7 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     configure_logging(app, settings.log_level)
     init_extensions(app, settings, async_mode)
     configure_jobs(app, settings)
-    configure_authentication(app)
+    configure_authentication(app, find_session)
     register_error_handlers(app)
     register_features(app)
     attach_socket_events(app)

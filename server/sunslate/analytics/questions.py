@@ -1,12 +1,10 @@
 """How a class did on each question of an assessment."""
 
 from collections import defaultdict
-from collections.abc import Hashable, Sequence
-from decimal import Decimal
+from collections.abc import Hashable, Mapping
 from uuid import UUID
 
-from sqlalchemy import Subquery, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Subquery, func, select
 
 from sunslate.analytics.results import select_results
 from sunslate.analytics.schemas import QuestionAccuracy, WrongAnswer
@@ -20,42 +18,62 @@ from sunslate.submissions.models import Answer, Submission
 
 
 def list_result_accuracy(assignment: Assignment, assessment_id: UUID) -> list[QuestionAccuracy]:
-    return list_question_accuracy(
-        select_results(Assignment.id == assignment.id, Submission.assessment_id == assessment_id)
+    attempts = select_results(
+        Assignment.id == assignment.id, Submission.assessment_id == assessment_id
     )
+    return analyse_questions(attempts, calculate_accuracy(attempts))
 
 
-def list_question_accuracy(attempts: Subquery) -> list[QuestionAccuracy]:
-    """Analyse the graded answers of `attempts`, for each question of their assessments."""
-    questions = db.session.scalars(
-        select(Question)
-        .where(Question.assessment_id.in_(select(attempts.c.assessment_id)))
+def calculate_accuracy(attempts: Subquery) -> dict[Question, float | None]:
+    """Return, for each question of `attempts`, the percentage that its graded answers earned."""
+    totals = (
+        select(
+            Answer.question_id,
+            func.sum(Answer.points).label("points"),
+            func.count(Answer.points).label("answer_count"),
+        )
+        .where(Answer.submission_id.in_(select(attempts.c.id)))
+        .group_by(Answer.question_id)
+        .subquery()
+    )
+    rows = db.session.execute(
+        select(Question, totals.c.points, totals.c.answer_count)
+        .join(totals, totals.c.question_id == Question.id)
         .order_by(Question.assessment_id, Question.order)
-    ).all()
-    answers = db.session.scalars(
+    )
+    return {
+        question: calculate_percentage(points or 0, question.points * answer_count)
+        for question, points, answer_count in rows
+    }
+
+
+def analyse_questions(
+    attempts: Subquery, percent_by_question: Mapping[Question, float | None]
+) -> list[QuestionAccuracy]:
+    """Add the commonest wrong answer of `attempts` to each question of `percent_by_question`."""
+    wrong_answers = db.session.scalars(
         select(Answer)
-        .where(Answer.submission_id.in_(select(attempts.c.id)), Answer.points.is_not(None))
-        .options(joinedload(Answer.late_answers))
+        .join(Question)
+        .where(
+            Question.id.in_([question.id for question in percent_by_question]),
+            Answer.submission_id.in_(select(attempts.c.id)),
+            Answer.points < Question.points,
+        )
         .order_by(Answer.value)
     ).unique()
-    answers_by_question = defaultdict(list)
-    for answer in answers:
-        answers_by_question[answer.question_id].append(answer)
-    return [analyse_question(question, answers_by_question[question.id]) for question in questions]
-
-
-def analyse_question(question: Question, answers: Sequence[Answer]) -> QuestionAccuracy:
-    earned_points = sum((answer.points or 0 for answer in answers), Decimal(0))
-    wrong_values = [
-        answer.counted_value for answer in answers if (answer.points or 0) < question.points
+    wrong_values = defaultdict(list)
+    for answer in wrong_answers:
+        wrong_values[answer.question_id].append(answer.counted_value)
+    return [
+        QuestionAccuracy(
+            question_id=question.id,
+            number=question.order + 1,
+            prompt=question.prompt,
+            accuracy_percent=percent,
+            commonest_wrong_answer=find_commonest_answer(question, wrong_values[question.id]),
+        )
+        for question, percent in percent_by_question.items()
     ]
-    return QuestionAccuracy(
-        question_id=question.id,
-        number=question.order + 1,
-        prompt=question.prompt,
-        accuracy_percent=calculate_percentage(earned_points, question.points * len(answers)),
-        commonest_wrong_answer=find_commonest_answer(question, wrong_values),
-    )
 
 
 def find_commonest_answer(question: Question, values: list[list[str]]) -> WrongAnswer | None:

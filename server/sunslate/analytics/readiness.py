@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from sqlalchemy import exists, func, select
 
 from sunslate.analytics.models import AssignmentReminder
-from sunslate.analytics.questions import list_question_accuracy
+from sunslate.analytics.questions import analyse_questions, calculate_accuracy
 from sunslate.analytics.results import select_highest_attempts
 from sunslate.analytics.schemas import AssignmentReadiness, ClassReadinessSummary, QuestionAccuracy
 from sunslate.assignments.access import has_assignment_started
@@ -103,9 +103,12 @@ def find_most_missed_question(assignment: Assignment) -> QuestionAccuracy | None
         Submission.status != SubmissionStatus.IN_PROGRESS,
         exists().where(IS_REQUIRED_ACTIVITY, Activity.assessment_id == Submission.assessment_id),
     )
-    missed_questions = [
-        question
-        for question in list_question_accuracy(attempts)
-        if question.accuracy_percent not in (None, 100)
-    ]
-    return min(missed_questions, key=lambda question: question.accuracy_percent or 0, default=None)
+    missed_percents = {
+        question: percent
+        for question, percent in calculate_accuracy(attempts).items()
+        if percent is not None and percent < 100
+    }
+    if not missed_percents:
+        return None
+    question = min(missed_percents, key=lambda question: missed_percents[question])
+    return analyse_questions(attempts, {question: missed_percents[question]})[0]

@@ -1,6 +1,9 @@
 """Corrects a question's answer key or points after students have answered it."""
 
+from collections import defaultdict
 from uuid import UUID
+
+from sqlalchemy import select
 
 from sunslate.assessment_builder.schemas import QuestionScoring, RegradeOutcome
 from sunslate.assessment_builder.service import apply_scoring
@@ -9,13 +12,9 @@ from sunslate.assessments.models import Assessment, Question
 from sunslate.errors import NotFoundError
 from sunslate.extensions import db
 from sunslate.notifications.models import NotificationKind
-from sunslate.submissions.models import Submission
+from sunslate.submissions.models import Answer, Submission
 from sunslate.submissions.results import notify_students
-from sunslate.submissions.scoring import (
-    score_answer,
-    select_for_scoring,
-    update_totals,
-)
+from sunslate.submissions.scoring import AnswerScore, score_answer, update_totals
 
 
 def preview_correction(
@@ -44,19 +43,40 @@ def regrade_question(
     question = get_question(assessment, question_id)
     apply_scoring(question, scoring)
     require_complete_assessment(assessment)
+    submissions = lock_ended_submissions(assessment)
+    answers = db.session.scalars(select(Answer).filter_by(question_id=question.id)).unique()
+    answers_by_submission_id = {answer.submission_id: answer for answer in answers}
+    other_scores = load_other_scores(question)
     changed = []
-    # Attempts in progress are locked too, so that none ends under the previous answer key.
-    statement = select_for_scoring(Submission.assessment_id == assessment.id)
-    for submission in db.session.scalars(statement):
-        if submission.is_in_progress:
-            continue
+    for submission in submissions:
         previous_score = submission.total_score, submission.max_score
-        [answer] = [answer for answer in submission.answers if answer.question_id == question_id]
+        answer = answers_by_submission_id[submission.id]
         score_answer(question, answer)
-        update_totals(submission)
+        update_totals(submission, [answer, *other_scores[submission.id]])
         if (submission.total_score, submission.max_score) != previous_score:
             changed.append(submission)
     return changed
+
+
+def lock_ended_submissions(assessment: Assessment) -> list[Submission]:
+    """Attempts in progress are locked too, so that none ends under the previous answer key."""
+    # Locking in id order prevents deadlocks.
+    statement = select(Submission).filter_by(assessment_id=assessment.id).order_by(Submission.id)
+    submissions = db.session.scalars(statement.with_for_update())
+    return [submission for submission in submissions if not submission.is_in_progress]
+
+
+def load_other_scores(question: Question) -> defaultdict[UUID, list[AnswerScore]]:
+    """Return, by submission id, the scores of all questions of the assessment but `question`."""
+    rows = db.session.execute(
+        select(Answer.submission_id, Answer.points, Answer.is_manually_graded)
+        .join(Question)
+        .where(Question.assessment_id == question.assessment_id, Question.id != question.id)
+    )
+    scores = defaultdict(list)
+    for submission_id, points, is_manually_graded in rows:
+        scores[submission_id].append(AnswerScore(points, is_manually_graded))
+    return scores
 
 
 def get_question(assessment: Assessment, question_id: UUID) -> Question:

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -7,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunslate.clock import get_current_time
 from sunslate.orm import Record
+
+if TYPE_CHECKING:
+    from sunslate.schools.models import Membership
 
 
 class Language(StrEnum):
@@ -42,6 +46,17 @@ class AuthSession(Record):
     expires_at: Mapped[datetime]
 
     user: Mapped[User | None] = relationship()
+    active_memberships: Mapped[list["Membership"]] = relationship(
+        primaryjoin="""and_(
+            or_(
+                foreign(Membership.user_id) == AuthSession.user_id,
+                foreign(Membership.id) == AuthSession.membership_id,
+            ),
+            Membership.status == "active",
+        )""",
+        order_by="[Membership.created_at, Membership.id]",
+        viewonly=True,
+    )
 
     @property
     def is_authenticated(self) -> bool:

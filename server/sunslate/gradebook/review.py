@@ -20,7 +20,7 @@ from sunslate.submissions.models import (
 from sunslate.submissions.results import build_graded_answer, notify_students
 from sunslate.submissions.schemas import ScoredSubmission
 from sunslate.submissions.scoring import score_submission
-from sunslate.submissions.service import select_attempts
+from sunslate.submissions.service import list_attempts
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
 from sunslate.versions import require_current_version
@@ -32,9 +32,6 @@ MAX_RECENT_FEEDBACK_LENGTH = 40
 
 
 def build_review(teacher: Membership, submission: Submission) -> SubmissionReview:
-    attempts = select_attempts(
-        submission.student_id, submission.assignment_id, submission.assessment_id
-    )
     return SubmissionReview(
         **dict(ScoredSubmission.model_validate(submission)),
         version=submission.version,
@@ -42,7 +39,7 @@ def build_review(teacher: Membership, submission: Submission) -> SubmissionRevie
         student=submission.student,
         answers=submission.counted_values,
         items=[build_reviewed_answer(*pair) for pair in submission.list_question_answers()],
-        attempts=db.session.scalars(attempts).all(),
+        attempts=list_attempts(submission.attempt_key),
         recent_feedback=list_recent_feedback(teacher),
     )
 

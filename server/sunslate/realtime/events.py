@@ -7,14 +7,13 @@ from flask_socketio import join_room
 from pydantic import ValidationError
 from sqlalchemy import delete
 
-from sunslate.auth.access import find_session
 from sunslate.errors import ForbiddenError
 from sunslate.extensions import db, socketio
 from sunslate.realtime.access import get_socket_id
 from sunslate.realtime.models import SocketConnection
 from sunslate.realtime.schemas import SocketHandshake
 from sunslate.realtime.service import build_membership_room
-from sunslate.schools.access import get_session_membership
+from sunslate.schools.access import find_session, get_session_membership
 from sunslate.transactions import commit_transaction
 
 logger = logging.getLogger(__name__)

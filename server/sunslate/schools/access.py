@@ -8,14 +8,16 @@ from typing import TypeVar
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, literal, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, literal, select
 from sqlalchemy.orm import joinedload
 
 from sunslate.auth.access import get_current_session
 from sunslate.auth.models import AuthSession
+from sunslate.auth.tokens import hash_token
+from sunslate.clock import get_current_time
 from sunslate.errors import ForbiddenError, NotFoundError
 from sunslate.extensions import db
-from sunslate.schools.models import Membership, MembershipStatus, Role, School
+from sunslate.schools.models import Membership, Role, School
 
 Model = TypeVar("Model")
 
@@ -23,27 +25,32 @@ MEMBERSHIP_HEADER = "X-Membership-Id"
 
 
 @cache
-def select_session_memberships() -> Select[Membership]:
+def select_session() -> Select[AuthSession]:
     """Build the statement only once, since every request runs it."""
-    belongs_to_session = or_(
-        Membership.user_id == bindparam("user_id"), Membership.id == bindparam("membership_id")
-    )
     return (
-        select(Membership)
-        .where(belongs_to_session, Membership.status == MembershipStatus.ACTIVE)
-        .options(joinedload(Membership.organisation), joinedload(Membership.school))
-        .order_by(Membership.created_at, Membership.id)
+        select(AuthSession)
+        .where(AuthSession.token_hash == bindparam("token_hash"))
+        .where(AuthSession.expires_at > bindparam("now"))
+        .options(joinedload(AuthSession.active_memberships).joinedload(Membership.school))
     )
+
+
+def find_session(token: str) -> AuthSession | None:
+    """Return the unexpired session of `token`, with its memberships and their schools loaded."""
+    parameters = {"token_hash": hash_token(token), "now": get_current_time()}
+    return db.session.scalars(select_session(), parameters).unique().one_or_none()
 
 
 def list_session_memberships(session: AuthSession) -> list[Membership]:
-    parameters = {"user_id": session.user_id, "membership_id": session.membership_id}
-    return list(db.session.scalars(select_session_memberships(), parameters))
+    """Return the active memberships of `session`, including those that this request has added."""
+    db.session.flush()
+    db.session.expire(session, ["active_memberships"])
+    return session.active_memberships
 
 
 def get_session_membership(session: AuthSession, membership_id: str | None) -> Membership:
     """Return the active membership `membership_id` of `session`, or its oldest if that is None."""
-    for membership in list_session_memberships(session):
+    for membership in session.active_memberships:
         if membership_id in (None, str(membership.id)):
             return membership
     raise ForbiddenError("The session has no such active membership", "membership_required")

@@ -1,6 +1,7 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, false, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.models import Assignment
@@ -62,6 +63,18 @@ def lock_submission(
     )
 
 
+@cache
+def select_own_submission() -> Select[Submission]:
+    return (
+        select(Submission)
+        .filter_by(id=bindparam("submission_id"), student_id=bindparam("student_id"))
+        .with_for_update()
+    )
+
+
 def lock_own_submission(membership: Membership, submission_id: UUID) -> Submission:
     """Ignores enrolment, so that the queued answers of a student who left the class arrive."""
-    return lock_submission(membership, submission_id, Submission.student_id == membership.id)
+    parameters = {"submission_id": submission_id, "student_id": membership.id}
+    submission = db.session.scalar(select_own_submission(), parameters)
+    # Every save runs this, so only a refusal builds the statement that chooses 403 or 404.
+    return submission or lock_submission(membership, submission_id, is_allowed=false())

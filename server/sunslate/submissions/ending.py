@@ -1,26 +1,30 @@
 """Ends attempts, at the student's Submit or at their deadline."""
 
 from collections.abc import Sequence
+from functools import cache
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, Executable, and_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
+from sunslate.assessments.models import Assessment
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.submissions.models import Submission, SubmissionStatus
-from sunslate.submissions.scoring import score_submission, select_for_scoring
+from sunslate.submissions.scoring import score_submission
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
 
 
 def end_attempts(submissions: Sequence[Submission]) -> None:
     """Submit and score `submissions`, which are locked and in progress."""
-    for submission in submissions:
-        submission.submitted_at = min(get_current_time(), submission.deadline_at)
-        submission.status = SubmissionStatus.SUBMITTED
-        score_submission(submission)
+    # Otherwise each relationship that scoring loads would first write the submission.
+    with db.session.no_autoflush:
+        for submission in submissions:
+            submission.submitted_at = min(get_current_time(), submission.deadline_at)
+            submission.status = SubmissionStatus.SUBMITTED
+            score_submission(submission)
     complete_activities(submissions)
 
 
@@ -33,11 +37,15 @@ def end_attempt_if_expired(submission: Submission) -> None:
 def end_expired_attempts(batch_size: int) -> int:
     """End up to `batch_size` expired attempts that no request has locked. Return their count."""
     submissions = db.session.scalars(
-        select_for_scoring(is_attempt_expired())
+        select(Submission)
+        .where(is_attempt_expired())
         .options(
+            selectinload(Submission.answers),
+            selectinload(Submission.assessment).selectinload(Assessment.questions),
             selectinload(Submission.student),
             selectinload(Submission.assignment).joinedload(Assignment.school_class),
         )
+        .order_by(Submission.id)
         .with_for_update(of=Submission, skip_locked=True)
         .limit(batch_size)
     ).all()
@@ -53,29 +61,28 @@ def is_attempt_expired() -> ColumnElement[bool]:
     )
 
 
+@cache
+def build_progress_insert() -> Executable:
+    key = ActivityProgress.assignment_id, ActivityProgress.student_id, ActivityProgress.activity_id
+    return insert(ActivityProgress).on_conflict_do_nothing(index_elements=key).returning(*key)
+
+
 def complete_activities(submissions: Sequence[Submission]) -> None:
     """Complete the activity of each of `submissions`, unless an earlier attempt has done so."""
-    statement = insert(ActivityProgress).values(
-        [
-            {
-                "assignment_id": submission.assignment_id,
-                "student_id": submission.student_id,
-                "activity_id": submission.assessment_id,
-                "percent": 100,
-                "completed_at": submission.submitted_at,
-            }
-            for submission in submissions
-        ]
-    )
-    key = ActivityProgress.assignment_id, ActivityProgress.student_id, ActivityProgress.activity_id
-    rows = db.session.execute(statement.on_conflict_do_nothing(index_elements=key).returning(*key))
-    inserted_keys = {tuple(row) for row in rows}
+    rows = [
+        {
+            "assignment_id": submission.assignment_id,
+            "student_id": submission.student_id,
+            "activity_id": submission.assessment_id,
+            "percent": 100,
+            "completed_at": submission.submitted_at,
+        }
+        for submission in submissions
+    ]
+    inserted_keys = set(db.session.connection().execute(build_progress_insert(), rows))
     for submission in submissions:
-        if (
-            submission.assignment_id,
-            submission.student_id,
-            submission.assessment_id,
-        ) in inserted_keys:
+        key = submission.assignment_id, submission.student_id, submission.assessment_id
+        if key in inserted_keys:
             record_usage_event(
                 submission.student,
                 UsageEventKind.ACTIVITY_COMPLETED,

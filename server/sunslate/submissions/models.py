@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import (
@@ -94,6 +95,14 @@ class Answer(Base):
         return counted[-1].value if counted else self.value
 
 
+class AttemptKey(TypedDict):
+    """The columns that all of a student's attempts at one assigned assessment share."""
+
+    student_id: UUID
+    assignment_id: UUID
+    assessment_id: UUID
+
+
 class Submission(Record):
     """One attempt.
 
@@ -150,6 +159,14 @@ class Submission(Record):
     assignment: Mapped[Assignment] = relationship()
     student: Mapped[Membership] = relationship(foreign_keys=student_id)
     answers: Mapped[list[Answer]] = relationship()
+
+    @property
+    def attempt_key(self) -> AttemptKey:
+        return AttemptKey(
+            student_id=self.student_id,
+            assignment_id=self.assignment_id,
+            assessment_id=self.assessment_id,
+        )
 
     @property
     def percent(self) -> float | None:

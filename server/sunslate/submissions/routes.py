@@ -3,7 +3,6 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from sunslate.assessments.schemas import MAX_QUESTION_COUNT
-from sunslate.assignments.access import get_student_assignment
 from sunslate.http import allow_request_size
 from sunslate.schemas import PageQuery
 from sunslate.schools.access import get_current_membership, require_role
@@ -20,6 +19,7 @@ from sunslate.submissions.schemas import (
     ResultPage,
     SubmissionSummary,
 )
+from sunslate.submissions.student_assessment import get_student_assessment
 
 blueprint = APIBlueprint("submissions", __name__)
 
@@ -31,9 +31,7 @@ MAX_SUBMIT_BYTES = MAX_QUESTION_COUNT * MAX_ANSWER_LENGTH * MAX_JSON_CHARACTER_B
 @blueprint.output(AssessmentOverview)
 def read_assessment_overview(assignment_id: UUID, assessment_id: UUID) -> AssessmentOverview:
     student = get_current_membership()
-    assignment = get_student_assignment(student, assignment_id)
-    assessment = access.get_assigned_assessment(assignment, assessment_id)
-    return service.build_overview(student, assignment, assessment)
+    return service.build_overview(get_student_assessment(student, assignment_id, assessment_id))
 
 
 @blueprint.post("/submissions")
@@ -41,10 +39,10 @@ def read_assessment_overview(assignment_id: UUID, assessment_id: UUID) -> Assess
 @blueprint.output(Attempt, status_code=201)
 def start_attempt(start: AttemptStart) -> Attempt:
     """Start an attempt, or return the one in progress."""
-    student = get_current_membership()
-    assignment = get_student_assignment(student, start.assignment_id)
-    assessment = access.get_assigned_assessment(assignment, start.assessment_id)
-    return service.build_attempt(service.start_attempt(student, assignment, assessment))
+    target = get_student_assessment(
+        get_current_membership(), start.assignment_id, start.assessment_id, has_lock=True
+    )
+    return service.start_attempt(target)
 
 
 @blueprint.get("/submissions/<uuid:submission_id>")
@@ -52,7 +50,7 @@ def start_attempt(start: AttemptStart) -> Attempt:
 def read_attempt(submission_id: UUID) -> Attempt:
     submission = access.lock_own_submission(get_current_membership(), submission_id)
     end_attempt_if_expired(submission)
-    return service.build_attempt(submission)
+    return service.build_attempt(submission, submission.answers)
 
 
 @blueprint.put("/submissions/<uuid:submission_id>/answers")

@@ -1,56 +1,22 @@
 """When a student may start an attempt, and when it ends."""
 
 from datetime import datetime, timedelta
-from functools import cache
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.assessment_models import AssessmentOverride
 from sunslate.assignments.assessment_windows import (
-    CLASS_OPENS_AT,
     STUDENT_CLOSES_AT,
     STUDENT_TIME_LIMIT_MIN,
     is_override_of,
     join_assigned_assessments,
 )
 from sunslate.assignments.models import Assignment
-from sunslate.classes.models import Class
 from sunslate.extensions import db
-from sunslate.plans.models import Activity
 from sunslate.realtime.service import emit_to_memberships
 from sunslate.submissions.models import Submission, SubmissionStatus
 from sunslate.submissions.schemas import AttemptChange, AttemptRules, Availability
-
-
-@cache
-def select_attempt_rules() -> Executable:
-    """Build the statement only once, since a whole school runs it at the start of an exam."""
-    extra_attempts = func.coalesce(AssessmentOverride.extra_attempts, 0)
-    is_withdrawn = or_(Activity.removed_at.is_not(None), Class.archived_at.is_not(None))
-    statement = select(
-        CLASS_OPENS_AT.label("opens_at"),
-        STUDENT_CLOSES_AT.label("closes_at"),
-        STUDENT_TIME_LIMIT_MIN.label("time_limit_min"),
-        (Assessment.attempts_allowed + extra_attempts).label("attempts_allowed"),
-        is_withdrawn.label("is_withdrawn"),
-    )
-    return (
-        join_assigned_assessments(statement)
-        .join(Assignment.school_class)
-        .outerjoin(AssessmentOverride, is_override_of(bindparam("student_id")))
-        .where(Assignment.id == bindparam("assignment_id"))
-        .where(Assessment.id == bindparam("assessment_id"))
-    )
-
-
-def load_attempt_rules(student_id: UUID, assignment_id: UUID, assessment_id: UUID) -> AttemptRules:
-    row = db.session.execute(
-        select_attempt_rules(),
-        {"student_id": student_id, "assignment_id": assignment_id, "assessment_id": assessment_id},
-    ).one()
-    return AttemptRules.model_validate(row)
 
 
 def get_availability(rules: AttemptRules, attempt_count: int, now: datetime) -> Availability:

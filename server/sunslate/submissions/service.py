@@ -1,25 +1,30 @@
-"""Starts and resumes attempts."""
+"""Starts and resumes attempts.
+
+A whole school does this at once, and building a statement costs more than running it. Statements
+are therefore cached, and take their values as parameters.
+"""
 
 from collections.abc import Sequence
-from uuid import UUID
+from decimal import Decimal
+from functools import cache
 
-from sqlalchemy import Select, insert, literal, select
+from sqlalchemy import Executable, Select, Uuid, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
 
-from sunslate.assessments.models import Assessment, Question
-from sunslate.assignments.models import Assignment
+from sunslate.assessments.models import Question
 from sunslate.clock import get_current_time
 from sunslate.errors import ConflictError
 from sunslate.extensions import db
-from sunslate.schools.models import Membership
 from sunslate.submissions.ending import end_attempt_if_expired
-from sunslate.submissions.models import Answer, Submission, SubmissionStatus
-from sunslate.submissions.rules import calculate_deadline, get_availability, load_attempt_rules
+from sunslate.submissions.models import Answer, AttemptKey, Submission, SubmissionStatus
+from sunslate.submissions.rules import calculate_deadline, get_availability
 from sunslate.submissions.schemas import (
     AssessmentOverview,
     Attempt,
     Availability,
     SubmissionSummary,
 )
+from sunslate.submissions.student_assessment import StudentAssessment
 
 ERROR_CODES_BY_AVAILABILITY = {
     Availability.NOT_OPEN: "assessment_not_open",
@@ -28,98 +33,117 @@ ERROR_CODES_BY_AVAILABILITY = {
 }
 
 
-def start_attempt(
-    student: Membership, assignment: Assignment, assessment: Assessment
-) -> Submission:
+def start_attempt(target: StudentAssessment) -> Attempt:
     """Return the attempt in progress or else a new one, so a repeated start uses up no attempt."""
-    # Before the first attempt there is no submission to lock, so the student's row serialises.
-    db.session.execute(
-        select(Membership.id).where(Membership.id == student.id).with_for_update(key_share=True)
-    )
-    attempts = list_attempts(student, assignment, assessment)
+    attempts = list_current_attempts(target.key)
     if attempts and attempts[-1].is_in_progress:
-        return attempts[-1]
+        return build_attempt(attempts[-1], attempts[-1].answers)
 
     now = get_current_time()
-    rules = load_attempt_rules(student.id, assignment.id, assessment.id)
+    rules = target.rules
     availability = get_availability(rules, len(attempts), now)
     if availability is not Availability.OPEN:
         raise ConflictError(
             ERROR_CODES_BY_AVAILABILITY[availability],
-            f"Assessment {assessment.id} has availability {availability}",
+            f"Assessment {target.assessment.id} has availability {availability}",
         )
-    submission = Submission(
-        assignment_id=assignment.id,
-        assessment=assessment,
-        student_id=student.id,
-        attempt=len(attempts) + 1,
-        max_score=assessment.max_score,
-        started_at=now,
-        deadline_at=calculate_deadline(now, rules.time_limit_min, rules.closes_at),
+    values = {
+        **target.key,
+        "attempt": len(attempts) + 1,
+        "max_score": target.assessment.max_score,
+        "started_at": now,
+        "deadline_at": calculate_deadline(now, rules.time_limit_min, rules.closes_at),
+    }
+    submission = db.session.scalar(build_submission_insert(), values)
+    if submission is None:
+        # A simultaneous request has committed this attempt, which the repeated call finds.
+        return start_attempt(target)
+    db.session.connection().execute(
+        build_blank_answer_insert(),
+        {"new_submission_id": submission.id, "assessment_id": submission.assessment_id},
     )
-    db.session.add(submission)
-    db.session.flush()
-    insert_blank_answers(submission)
-    return submission
+    return build_attempt(submission, answers=[])
 
 
-def insert_blank_answers(submission: Submission) -> None:
-    keys = select(literal(submission.id), Question.id).where(
-        Question.assessment_id == submission.assessment_id
+@cache
+def build_submission_insert() -> Executable:
+    return select(Submission).from_statement(
+        insert(Submission).on_conflict_do_nothing().returning(Submission)
     )
-    db.session.execute(insert(Answer).from_select(["submission_id", "question_id"], keys))
 
 
-def select_attempts(
-    student_id: UUID, assignment_id: UUID, assessment_id: UUID
-) -> Select[Submission]:
+@cache
+def build_blank_answer_insert() -> Executable:
+    keys = select(bindparam("new_submission_id", type_=Uuid), Question.id).where(
+        Question.assessment_id == bindparam("assessment_id")
+    )
+    return insert(Answer).from_select(["submission_id", "question_id"], keys)
+
+
+@cache
+def select_attempts() -> Select[Submission]:
     return (
         select(Submission)
-        .filter_by(student_id=student_id, assignment_id=assignment_id, assessment_id=assessment_id)
+        .filter_by(
+            student_id=bindparam("student_id"),
+            assignment_id=bindparam("assignment_id"),
+            assessment_id=bindparam("assessment_id"),
+        )
         .order_by(Submission.attempt)
     )
 
 
-def list_attempts(
-    student: Membership, assignment: Assignment, assessment: Assessment
-) -> Sequence[Submission]:
-    """Return the student's attempts in order, after ending one whose deadline has passed."""
-    attempts = db.session.scalars(select_attempts(student.id, assignment.id, assessment.id)).all()
+def list_attempts(key: AttemptKey) -> Sequence[Submission]:
+    return db.session.scalars(select_attempts(), key).all()
+
+
+def list_current_attempts(key: AttemptKey) -> Sequence[Submission]:
+    """Return the attempts in order, after ending one whose deadline has passed."""
+    attempts = list_attempts(key)
     if attempts and attempts[-1].is_in_progress:
         db.session.refresh(attempts[-1], with_for_update=True)
         end_attempt_if_expired(attempts[-1])
     return attempts
 
 
-def build_overview(
-    student: Membership, assignment: Assignment, assessment: Assessment
-) -> AssessmentOverview:
+@cache
+def select_question_totals() -> Select[int, Decimal]:
+    return select(func.count(), func.coalesce(func.sum(Question.points), 0)).where(
+        Question.assessment_id == bindparam("assessment_id")
+    )
+
+
+def build_overview(target: StudentAssessment) -> AssessmentOverview:
     now = get_current_time()
-    rules = load_attempt_rules(student.id, assignment.id, assessment.id)
-    attempts = list_attempts(student, assignment, assessment)
+    attempts = list_current_attempts(target.key)
+    question_count, max_score = db.session.execute(select_question_totals(), target.key).one()
     return AssessmentOverview(
-        **dict(rules),
-        id=assessment.id,
-        title=assessment.title,
-        school_class=assignment.school_class,
-        question_count=assessment.question_count,
-        max_score=assessment.max_score,
-        show_answers=assessment.show_answers,
-        availability=get_availability(rules, len(attempts), now),
+        **dict(target.rules),
+        id=target.assessment.id,
+        title=target.assessment.title,
+        school_class=target.school_class,
+        question_count=question_count,
+        max_score=max_score,
+        show_answers=target.assessment.show_answers,
+        availability=get_availability(target.rules, len(attempts), now),
         server_time=now,
         attempts=attempts,
         results=[attempt for attempt in attempts if attempt.status is SubmissionStatus.RELEASED],
     )
 
 
-def build_attempt(submission: Submission) -> Attempt:
+def build_attempt(submission: Submission, answers: Sequence[Answer]) -> Attempt:
+    """A question that has none of `answers` is blank."""
+    questions = submission.assessment.questions
     return Attempt(
         **dict(SubmissionSummary.model_validate(submission)),
         title=submission.title,
         is_timed=submission.assessment.time_limit_min is not None,
-        questions=submission.assessment.questions,
-        answers=submission.counted_values,
-        revisions={answer.question_id: answer.revision for answer in submission.answers},
+        questions=questions,
+        answers={question.id: [] for question in questions}
+        | {answer.question_id: answer.counted_value for answer in answers},
+        revisions={question.id: 0 for question in questions}
+        | {answer.question_id: answer.revision for answer in answers},
         flagged_question_ids=submission.flagged_question_ids,
         server_time=get_current_time(),
     )

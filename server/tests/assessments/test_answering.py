@@ -37,7 +37,7 @@ def test_save_runs_two_statements_after_authentication(attempt):
     with record_statements() as statements:
         attempt.save_answers("b")
 
-    assert len(statements) == 4
+    assert len(statements) == 3
 
 
 def test_submit_carries_unsaved_answers(attempt):

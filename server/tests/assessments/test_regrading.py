@@ -85,3 +85,14 @@ def test_regrade_caps_an_override_at_the_new_points(assessment, correct_question
 
 def test_correction_must_name_an_option(correct_question):
     assert correct_question("z").json["code"] == "assessment_incomplete"
+
+
+def test_regrade_keeps_the_points_of_other_questions(mixed_assessment, teacher_client):
+    attempt = mixed_assessment.submit_attempt("a", "Because the sides are equal.")
+    attempt.save_grades(None, 2.5)
+    path = f"/assessments/{mixed_assessment.id}/questions/{attempt.question_ids[0]}/scoring"
+
+    teacher_client.put(path, json={"correct": ["a"], "points": 2})
+
+    review = attempt.read_review()
+    assert (review["autoScore"], review["manualScore"], review["totalScore"]) == (2, 2.5, 4.5)

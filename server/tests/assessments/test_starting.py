@@ -1,10 +1,13 @@
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import update
 
+from sunslate.classes.models import Enrolment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from tests.support.assessment_requests import build_window, format_time_from_now
+from tests.support.client import record_statements
 
 
 def get_duration(attempt):
@@ -44,6 +47,35 @@ def test_removed_assessment_cannot_start(assessment):
     db.session.commit()
 
     assert assessment.request_start().json["code"] == "assessment_closed"
+
+
+def test_attempt_cannot_start_before_the_assignment(assessment):
+    assessment.assignment.start_date += timedelta(days=30)
+    db.session.commit()
+
+    assert assessment.request_start().status_code == 403
+
+
+def test_unenrolled_student_cannot_start(assessment):
+    db.session.execute(update(Enrolment).values(unenrolled_at=get_current_time()))
+    db.session.commit()
+
+    assert assessment.request_start().status_code == 403
+
+
+def test_new_attempt_has_a_blank_answer_for_each_question(assessment):
+    question_id = str(assessment.record.questions[0].id)
+
+    attempt = assessment.request_start().json
+
+    assert (attempt["answers"], attempt["revisions"]) == ({question_id: []}, {question_id: 0})
+
+
+def test_start_runs_five_statements_after_authentication(assessment):
+    with record_statements() as statements:
+        assessment.request_start()
+
+    assert len(statements) == 6
 
 
 def test_starting_again_resumes_with_the_saved_answers(assessment, attempt):

@@ -1,4 +1,4 @@
-"""A response that contains a list takes a fixed number of SQL statements, two to authenticate."""
+"""A response that contains a list takes a fixed number of SQL statements, one to authenticate."""
 
 import pytest
 
@@ -26,63 +26,63 @@ from tests.support.whiteboard import create_ended_session, create_live_session, 
 
 EXPECTED_COUNTS = {
     Role.GROUP_MANAGER: {
-        "/analytics/assignments/{assignment_id}/assessments/{assessment_id}/questions": 6,
-        "/analytics/at-risk": 5,
-        "/analytics/classes/{class_id}": 17,
-        "/analytics/filters": 6,
-        "/analytics/performance": 9,
-        "/analytics/students/{student_id}": 15,
-        "/analytics/teachers": 5,
-        "/analytics/usage": 6,
+        "/analytics/assignments/{assignment_id}/assessments/{assessment_id}/questions": 5,
+        "/analytics/at-risk": 4,
+        "/analytics/classes/{class_id}": 16,
+        "/analytics/filters": 5,
+        "/analytics/performance": 8,
+        "/analytics/students/{student_id}": 14,
+        "/analytics/teachers": 4,
+        "/analytics/usage": 5,
         "/schools": 3,
     },
     Role.SCHOOL_MANAGER: {
-        "/analytics/at-risk": 6,
-        "/analytics/performance": 12,
-        "/schools/{school_id}/classes": 5,
-        "/schools/{school_id}/classes/{class_id}": 6,
-        "/schools/{school_id}/labels": 4,
-        "/schools/{school_id}/members": 6,
-        "/schools/{school_id}/members/{membership_id}": 8,
+        "/analytics/at-risk": 5,
+        "/analytics/performance": 11,
+        "/schools/{school_id}/classes": 4,
+        "/schools/{school_id}/classes/{class_id}": 5,
+        "/schools/{school_id}/labels": 3,
+        "/schools/{school_id}/members": 5,
+        "/schools/{school_id}/members/{membership_id}": 7,
     },
     Role.TEACHER: {
         "/assessments/{assessment_id}": 8,
-        "/assignments/{assignment_id}/report": 9,
-        "/classes": 8,
-        "/classes/{class_id}/access-code-holders": 4,
-        "/classes/{class_id}/assignable-plans": 4,
-        "/classes/{class_id}/completion": 9,
-        "/classes/{class_id}/gradebook": 8,
-        "/classes/{class_id}/readiness": 10,
-        "/classes/{class_id}/students/{student_id}/due-activities": 6,
+        "/assignments/{assignment_id}/report": 8,
+        "/classes": 7,
+        "/classes/{class_id}/access-code-holders": 3,
+        "/classes/{class_id}/assignable-plans": 3,
+        "/classes/{class_id}/completion": 7,
+        "/classes/{class_id}/gradebook": 6,
+        "/classes/{class_id}/readiness": 8,
+        "/classes/{class_id}/students/{student_id}/due-activities": 4,
         "/colleagues": 3,
-        "/grading-queue": 3,
-        "/plans": 4,
+        "/grading-queue": 2,
+        "/plans": 3,
         "/plans/{plan_id}": 5,
         "/plans/{plan_id}/assessments": 6,
         "/plans/{plan_id}/assignments": 4,
         "/plans/{plan_id}/shares": 4,
-        "/submissions/{submission_id}/review": 9,
-        "/whiteboard-sessions/{session_id}/presence": 4,
+        "/submissions/{submission_id}/review": 8,
+        "/whiteboard-sessions/{session_id}/presence": 3,
     },
     Role.STUDENT: {
-        "/assignments/{assignment_id}": 8,
-        "/assignments/{assignment_id}/assessments/{assessment_id}": 7,
-        "/classes/{class_id}/assignments": 5,
-        "/classes/{class_id}/whiteboard": 5,
-        "/due-activities": 3,
-        "/live-whiteboard-sessions": 4,
-        "/notification-toggles": 3,
-        "/notifications": 4,
-        "/results": 3,
-        "/revise": 7,
-        "/revise/classes": 3,
-        "/submissions/{submission_id}": 6,
-        "/submissions/{submission_id}/result": 9,
-        "/whiteboard-sessions": 4,
-        "/whiteboard-sessions/{session_id}": 7,
-        "/whiteboard-sessions/{session_id}/content": 7,
-        "/whiteboard-sessions/{session_id}/pages/{page_index}": 4,
+        "/assignments/{assignment_id}": 7,
+        "/assignments/{assignment_id}/assessments/{assessment_id}": 5,
+        "/classes/{class_id}/assignments": 4,
+        "/classes/{class_id}/whiteboard": 4,
+        "/due-activities": 2,
+        "/live-whiteboard-sessions": 3,
+        "/notification-toggles": 2,
+        "/notifications": 3,
+        "/results": 2,
+        "/revise": 6,
+        "/revise/classes": 2,
+        "/submissions/{submission_id}": 5,
+        "/submissions/{submission_id}/result": 8,
+        "/whiteboard-sessions": 3,
+        "/whiteboard-sessions/{session_id}": 6,
+        "/whiteboard-sessions/{session_id}/content": 6,
+        "/whiteboard-sessions/{session_id}/pages/{page_index}": 3,
     },
 }
 
@@ -114,7 +114,9 @@ def create_rows(teacher, student, row_count):
             assessment = plan.activities[-1].assessment
             submission = create_submission(assignment, assessment, student)
             classmate = create_student_with_code(school_class)
-            create_submission(assignment, assessment, classmate, status=SubmissionStatus.GRADED)
+            create_submission(
+                assignment, assessment, classmate, [0] * row_count, status=SubmissionStatus.GRADED
+            )
             create_ended_session(school_class, teachers[-1])
             create_poll(session, is_open=False)
     announce_started_assignments()
