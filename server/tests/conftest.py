@@ -10,6 +10,7 @@ from tests.support.factories import create_class, create_membership, create_scho
 pytest_plugins = ["tests.support.environment", "tests.support.realtime"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile("random", derandomize=False, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
 
