@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -24,10 +25,11 @@ export function EmptyState({
   children,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useLayout();
   const Container = isCompact ? Card : View;
   return (
     <Container style={[styles.container, !isCompact && styles.fullScreen]}>
-      <Illustration icon={icon} height={isCompact ? 80 : 144} />
+      <Illustration icon={icon} height={isCompact || isShort ? 80 : 144} />
       <View style={styles.text}>
         <Text
           role="heading"
