@@ -1,16 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView, StackScreen } from '../../components/Screen';
+import { createScreenFallback } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useAssignment } from '../../hooks/queries/useAssignments';
 import type { MainScreenProps } from '../../navigation/types';
-import { findNextActivity } from '../../utils/activityProgress';
-import { AssessmentActivity } from '../attempt/AssessmentActivity';
 import { ActivityViewer } from './ActivityViewer';
+import { AssessmentViewer } from './assessment/AssessmentViewer';
 
 const skeleton = (
   <Skeleton>
@@ -27,18 +26,7 @@ export function ActivityViewerScreen({
   const { t } = useTranslation();
   const { assignmentId, activityId } = route.params;
   const assignmentQuery = useAssignment(assignmentId);
-
-  function openActivity(id: string): void {
-    navigation.setParams({ activityId: id });
-  }
-
-  function renderFallback(fallback: ReactNode): ReactElement {
-    return (
-      <StackScreen title={t('viewer.screenTitle')}>
-        <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>
-      </StackScreen>
-    );
-  }
+  const renderFallback = createScreenFallback(t('viewer.screenTitle'));
 
   return (
     <QueryBoundary
@@ -51,33 +39,24 @@ export function ActivityViewerScreen({
           ...assignment.activities,
           ...assignment.removedActivities,
         ].find(({ id }) => id === activityId);
-        if (activity?.type === 'assessment') {
-          const nextActivity = findNextActivity(assignment, activityId);
-          return (
-            <AssessmentActivity
-              assignmentId={assignmentId}
-              assessmentId={activity.id}
-              key={activityId}
-              onNext={nextActivity && (() => openActivity(nextActivity.id))}
-            />
-          );
-        }
-        return activity ? (
-          <ActivityViewer
-            key={activityId}
-            assignment={assignment}
-            activity={activity}
-            onOpenActivity={openActivity}
-            onFinish={() => navigation.goBack()}
-          />
-        ) : (
-          renderFallback(
+        if (!activity) {
+          return renderFallback(
             <EmptyState
               icon={SearchX}
               title={t('viewer.removed')}
               message={t('viewer.removedMessage')}
             />,
-          )
+          );
+        }
+        const Viewer =
+          activity.type === 'assessment' ? AssessmentViewer : ActivityViewer;
+        return (
+          <Viewer
+            key={activityId}
+            assignment={assignment}
+            activity={activity}
+            onOpenActivity={id => navigation.setParams({ activityId: id })}
+          />
         );
       }}
     </QueryBoundary>

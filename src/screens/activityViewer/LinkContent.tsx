@@ -14,6 +14,7 @@ import type { ActivityContentProps } from './types';
 
 export function LinkContent({
   activity: { linkUrl, title },
+  progress,
   onComplete,
 }: ActivityContentProps): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function LinkContent({
       >
         {linkUrl && (
           <Button
+            variant={progress?.percent === 100 ? 'secondary' : 'accent'}
             icon={ExternalLink}
             label={t('viewer.openLink')}
             isDisabled={!isOnline}

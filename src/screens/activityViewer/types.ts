@@ -1,5 +1,15 @@
 import type { ReportProgress } from '../../hooks/queries/useProgress';
-import type { ActivityDetail, Progress } from '../../services/api/schema';
+import type {
+  ActivityDetail,
+  Progress,
+  StudentAssignment,
+} from '../../services/api/schema';
+
+export interface ActivityViewerProps {
+  assignment: StudentAssignment;
+  activity: ActivityDetail;
+  onOpenActivity: (activityId: string) => void;
+}
 
 /** A teacher's preview passes `activity` alone, and so records nothing. */
 export interface ActivityContentProps {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Columns } from '../../components/Columns';
-import { Statistic } from '../../components/Statistic';
-import type { AssessmentOverview } from '../../services/api/schema';
-import { radii, spacing, useTheme } from '../../theme';
+import { Columns } from '../../../components/Columns';
+import { Statistic } from '../../../components/Statistic';
+import type { AssessmentOverview } from '../../../services/api/schema';
+import { radii, spacing, useTheme } from '../../../theme';
 
 export function AssessmentFacts({
   overview: { questionCount, maxScore, timeLimitMin },

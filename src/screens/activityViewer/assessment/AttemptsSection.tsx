@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { ScoreBadge } from '../../components/ScoreBadge';
-import { Section } from '../../components/Section';
-import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { Badge } from '../../../components/Badge';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { ScoreBadge } from '../../../components/ScoreBadge';
+import { Section } from '../../../components/Section';
+import { useAttemptSyncStatus } from '../../../hooks/queries/useAttempts';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type {
   AssessmentOverview,
   ResultSummary,
   SubmissionSummary,
-} from '../../services/api/schema';
-import { joinDetails } from '../../utils/format';
+} from '../../../services/api/schema';
+import { joinDetails } from '../../../utils/format';
 
 interface AttemptRowProps {
   attempt: SubmissionSummary;
@@ -60,11 +60,16 @@ function AttemptRow({ attempt, result }: AttemptRowProps): ReactElement {
   );
 }
 
+interface AttemptsSectionProps {
+  overview: AssessmentOverview;
+  /** Shown below the list. */
+  children: ReactNode;
+}
+
 export function AttemptsSection({
   overview,
-}: {
-  overview: AssessmentOverview;
-}): ReactElement {
+  children,
+}: AttemptsSectionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('assessments.attempts.title')}>
@@ -77,6 +82,7 @@ export function AttemptsSection({
           />
         ))}
       </ListCard>
+      {children}
     </Section>
   );
 }

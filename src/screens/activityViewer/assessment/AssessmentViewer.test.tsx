@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import {
   buildAssessmentOverview,
   buildAttempt,
-} from '../../../test/builders/assessments';
-import { buildStudentAssignment } from '../../../test/builders/assignments';
-import { buildActivity } from '../../../test/builders/plans';
-import { pressButton, renderScreen, setOnline } from '../../../test/render';
-import { server } from '../../../test/server';
-import type { AssessmentOverview } from '../../services/api/schema';
+} from '../../../../test/builders/assessments';
+import { buildStudentAssignment } from '../../../../test/builders/assignments';
+import { buildActivity } from '../../../../test/builders/plans';
+import { pressButton, renderScreen, setOnline } from '../../../../test/render';
+import { server } from '../../../../test/server';
+import type { AssessmentOverview } from '../../../services/api/schema';
 
-async function openStartPage(overrides: Partial<AssessmentOverview> = {}) {
+async function openAssessment(overrides: Partial<AssessmentOverview> = {}) {
   const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
   const assignment = buildStudentAssignment({ activities: [activity] });
   server.setResponse('get', '/assignments/{assignment_id}', assignment);
@@ -23,35 +23,56 @@ async function openStartPage(overrides: Partial<AssessmentOverview> = {}) {
     assignmentId: assignment.id,
     activityId: activity.id,
   });
-  await screen.findByText('Maths 8A · Quiz');
+  await screen.findByText('points');
 }
 
 it('starts an attempt', async () => {
   server.setResponse('post', '/submissions', buildAttempt());
-  await openStartPage();
+  await openAssessment();
 
   await pressButton('Start quiz');
 
   expect(await screen.findByText('Question 1 of 2')).toBeVisible();
 });
 
+it('resumes an attempt in progress', async () => {
+  server.setResponse('get', '/submissions/{submission_id}', buildAttempt());
+  await openAssessment({ attempts: [buildAttempt()] });
+
+  await pressButton('Continue quiz');
+
+  expect(await screen.findByText('Question 1 of 2')).toBeVisible();
+});
+
+it.each(['Finish', 'Start another attempt'])(
+  'offers %s after the first of two attempts',
+  async name => {
+    await openAssessment({
+      attemptsAllowed: 2,
+      attempts: [buildAttempt({ status: 'submitted' })],
+    });
+
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  },
+);
+
 it('says why the server refused to start an attempt', async () => {
   server.setError('post', '/submissions', 409, 'assessment_closed');
-  await openStartPage();
+  await openAssessment();
 
   await pressButton('Start quiz');
 
-  expect(await screen.findByText(/has just closed/)).toBeVisible();
+  expect(await screen.findByText(/has just closed/)).toBeOnTheScreen();
 });
 
 it('warns when closing time cuts the attempt short', async () => {
-  await openStartPage({ closesAt: '2027-01-11T04:04:00Z' });
+  await openAssessment({ closesAt: '2027-01-11T04:04:00Z' });
 
   expect(screen.getByText(/get the full time/)).toBeVisible();
 });
 
 it('needs a connection to start', async () => {
-  await openStartPage();
+  await openAssessment();
 
   await setOnline(false);
 
@@ -59,13 +80,13 @@ it('needs a connection to start', async () => {
 });
 
 it('states the time limit', async () => {
-  await openStartPage();
+  await openAssessment();
 
   expect(screen.getByText('You have 10 minutes')).toBeVisible();
 });
 
 it('offers to finish the assignment after the last attempt', async () => {
-  await openStartPage({ availability: 'noAttemptsLeft' });
+  await openAssessment({ availability: 'noAttemptsLeft' });
 
   await pressButton('Finish');
 
@@ -73,13 +94,13 @@ it('offers to finish the assignment after the last attempt', async () => {
 });
 
 it('omits the rules after the last attempt', async () => {
-  await openStartPage({ availability: 'noAttemptsLeft' });
+  await openAssessment({ availability: 'noAttemptsLeft' });
 
   expect(screen.queryByText('How it works')).toBeNull();
 });
 
 it('offers no start after closing time', async () => {
-  await openStartPage({ availability: 'closed' });
+  await openAssessment({ availability: 'closed' });
 
   expect(screen.queryByRole('button', { name: 'Start quiz' })).toBeNull();
 });

@@ -6,12 +6,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { Tile } from '../../components/Tile';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { AssessmentOverview } from '../../services/api/schema';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { Tile } from '../../../components/Tile';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import type { AssessmentOverview } from '../../../services/api/schema';
 
 export function RulesSection({
   overview,

@@ -1,0 +1,67 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { QueryBoundary } from '../../../components/QueryBoundary';
+import { ScreenScrollView } from '../../../components/Screen';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { useAssessmentOverview } from '../../../hooks/queries/useAttempts';
+import { ActivityFrame } from '../ActivityFrame';
+import type { ActivityViewerProps } from '../types';
+import { useNextButtonProps } from '../useNextButtonProps';
+import { AssessmentFacts } from './AssessmentFacts';
+import { AttemptsSection } from './AttemptsSection';
+import { AvailabilityNotice } from './AvailabilityNotice';
+import { RulesSection } from './RulesSection';
+import { useAttemptButtonProps } from './useAttemptButtonProps';
+
+/** An assessment's rules and attempts. A retake is not the main action, since one tap starts it. */
+export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
+  const target = {
+    assignmentId: props.assignment.id,
+    assessmentId: props.activity.id,
+  };
+  const query = useAssessmentOverview(target);
+  const nextButtonProps = useNextButtonProps(props);
+  const { startProps, resumeProps, retakeProps } = useAttemptButtonProps(
+    target,
+    query.data,
+  );
+  const attemptProps = startProps ?? resumeProps;
+  const canAttempt = Boolean(attemptProps ?? retakeProps);
+
+  const mainAction = attemptProps ? (
+    <Button variant="accent" {...attemptProps} />
+  ) : (
+    !query.isLoading && <Button {...nextButtonProps} />
+  );
+
+  return (
+    <ActivityFrame {...props} mainAction={mainAction}>
+      <ScreenScrollView isNarrow>
+        <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={5} />}>
+          {overview => (
+            <>
+              <AvailabilityNotice overview={overview} />
+              <AssessmentFacts overview={overview} />
+              {overview.attempts.length > 0 && (
+                <AttemptsSection overview={overview}>
+                  {retakeProps && (
+                    <Button
+                      variant="secondary"
+                      icon={RotateCcw}
+                      {...retakeProps}
+                    />
+                  )}
+                </AttemptsSection>
+              )}
+              {(canAttempt || overview.availability === 'notOpen') && (
+                <RulesSection overview={overview} />
+              )}
+            </>
+          )}
+        </QueryBoundary>
+      </ScreenScrollView>
+    </ActivityFrame>
+  );
+}
