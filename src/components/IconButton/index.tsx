@@ -10,7 +10,8 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: 'outlined' | 'plain';
+  /** `secondary` matches a secondary `Button` beside it. */
+  variant?: 'outlined' | 'plain' | 'secondary';
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -37,6 +38,10 @@ export function IconButton({
           styles.outlined,
           { backgroundColor: colors.surface, borderColor: colors.border },
         ],
+        variant === 'secondary' && [
+          styles.secondary,
+          { borderColor: colors.controlBorder },
+        ],
         isSelected && { backgroundColor: colors.primary },
       ]}
     >
@@ -57,4 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   outlined: { borderWidth: 1, borderRadius: radii.pill },
+  secondary: { width: sizes.button, height: sizes.button, borderWidth: 1 },
 });

@@ -15,7 +15,7 @@ import { QuestionOverview } from './QuestionOverview';
 import { SubmitDialog } from './SubmitDialog';
 import type { AttemptEditor } from './useAttemptEditor';
 
-const WIDE_BUTTON_WIDTH = 200;
+const TABLET_BUTTON_WIDTH = 200;
 
 interface AttemptFooterProps {
   editor: AttemptEditor;
@@ -29,11 +29,11 @@ export function AttemptFooter({
   onSelect,
 }: AttemptFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const overview = useMenuSheet();
   const submitDialog = useDisclosure();
   const isLast = index === editor.attempt.questions.length - 1;
-  const mainButtonStyle = isWide ? styles.wideButton : styles.fill;
+  const mainButtonStyle = isTablet ? styles.tabletButton : styles.fill;
 
   return (
     <ScreenFooter>
@@ -44,16 +44,16 @@ export function AttemptFooter({
           isDisabled={index === 0}
           onPress={() => onSelect(index - 1)}
         />
-        {isWide ? (
-          <View style={styles.fill} />
-        ) : (
+        {!isWide && (
           <IconButton
+            variant="secondary"
             icon={LayoutGrid}
             label={t('assessments.taking.overview')}
             onPress={overview.open}
           />
         )}
-        {(isLast || isWide) && (
+        {isTablet && <View style={styles.fill} />}
+        {(isLast || isTablet) && (
           <Button
             label={t('assessments.submit.action')}
             onPress={submitDialog.open}
@@ -102,5 +102,5 @@ export function AttemptFooter({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  wideButton: { minWidth: WIDE_BUTTON_WIDTH },
+  tabletButton: { minWidth: TABLET_BUTTON_WIDTH },
 });

@@ -108,7 +108,7 @@ it('marks a flagged question in the overview', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: 'Question 1 · Not answered · Flagged',
+      name: 'Question 1 · Not answered · Flagged · You are here',
     }),
   ).toBeOnTheScreen();
 });

@@ -44,6 +44,7 @@ export function QuestionOverview({
                     : 'assessments.notAnswered',
                 ),
                 isFlagged && t('assessments.taking.flagged'),
+                index === currentIndex && t('study.current'),
               )}
               onPress={() => onSelect(index)}
               style={[

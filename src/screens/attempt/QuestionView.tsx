@@ -12,7 +12,11 @@ import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
 import type { QuestionPrompt } from '../../services/api/schema';
 import { sizes, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { getOptionLetter, toggleOption } from '../../utils/questions';
+import {
+  getOptionLetter,
+  isAnswered,
+  toggleOption,
+} from '../../utils/questions';
 import { OptionButton } from './OptionButton';
 import type { AttemptEditor } from './useAttemptEditor';
 
@@ -102,7 +106,9 @@ export function QuestionView({
       </Text>
       {question.image && <QuestionImageView url={question.image.url} />}
       <AnswerInput editor={editor} question={question} />
-      <SaveStatus status={syncStatus} />
+      {isAnswered(editor.attempt.answers[question.id]) && (
+        <SaveStatus status={syncStatus} />
+      )}
     </View>
   );
 }

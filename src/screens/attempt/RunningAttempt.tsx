@@ -1,30 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { Panes } from '../../components/Panes';
 import { ScreenScrollView } from '../../components/Screen';
 import { ScreenFrame } from '../../components/Screen/ScreenFrame';
 import { Text } from '../../components/Text';
-import { TitleBlock } from '../../components/TitleBlock';
 import { useLayout } from '../../hooks/useLayout';
 import type { LocalAttempt } from '../../services/sync/attempts';
 import { isAnswered } from '../../utils/questions';
 import { AttemptFooter } from './AttemptFooter';
-import { Countdown } from './Countdown';
+import { AttemptHeader } from './AttemptHeader';
 import { QuestionOverview } from './QuestionOverview';
-import { QuestionProgress } from './QuestionProgress';
 import { QuestionView } from './QuestionView';
-import { useAnnouncement } from './useAnnouncement';
 import { useAttemptEditor } from './useAttemptEditor';
-
-/** An attempt without a time limit shows the countdown only this close to its closing time. */
-const UNTIMED_COUNTDOWN_SECONDS = 30 * 60;
 
 interface RunningAttemptProps {
   attempt: LocalAttempt;
@@ -41,20 +32,12 @@ export function RunningAttempt({
   remainingSeconds,
 }: RunningAttemptProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isWide } = useLayout();
   const editor = useAttemptEditor(cachedAttempt);
   const { attempt } = editor;
   const { questions } = attempt;
   const [index, setIndex] = useState(() => findResumeIndex(attempt));
   const question = questions[index];
-  const positionText = t('assessments.taking.position', {
-    number: index + 1,
-    total: questions.length,
-  });
-
-  // A screen reader's focus stays on the footer's button when the question changes.
-  useAnnouncement(question && `${positionText}. ${question.prompt}`);
 
   useEffect(() => {
     // An image that fails here is requested again by its question, which offers Retry.
@@ -65,25 +48,17 @@ export function RunningAttempt({
     );
   }, [questions]);
 
-  const header = (
-    <>
-      <IconButton
-        icon={X}
-        label={t('assessments.taking.leave')}
-        onPress={() => navigation.goBack()}
-      />
-      <TitleBlock title={attempt.title} subtitle={positionText} />
-      {(attempt.isTimed || remainingSeconds <= UNTIMED_COUNTDOWN_SECONDS) && (
-        <Countdown remainingSeconds={remainingSeconds} />
-      )}
-    </>
-  );
-
   return (
     <>
       <ScreenFrame
-        header={header}
-        toolbar={<QuestionProgress attempt={attempt} currentIndex={index} />}
+        header={
+          <AttemptHeader
+            attempt={attempt}
+            index={index}
+            remainingSeconds={remainingSeconds}
+          />
+        }
+        toolbar={null}
         offlineMessage={t('assessments.taking.offline')}
         bottomInset={0}
       >
