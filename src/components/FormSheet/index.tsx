@@ -12,7 +12,8 @@ import { Text } from '../Text';
 interface FormSheetProps extends SheetControlProps {
   title: string;
   subtitle?: string;
-  mutation: Pick<UseMutationResult, 'error' | 'isPending'>;
+  /** Omitted if submitting sends no request. */
+  mutation?: Pick<UseMutationResult, 'error' | 'isPending'>;
   onSubmit: () => void;
   /** The default is "Save". */
   submitLabel?: string;
@@ -70,12 +71,12 @@ export function FormSheet({
 
   const footer = (
     <>
-      <ErrorBanner error={mutation.error} />
+      <ErrorBanner error={mutation?.error} />
       <Button
         variant="accent"
         label={submitLabel ?? t('common.save')}
         isDisabled={isSubmitDisabled}
-        isBusy={mutation.isPending}
+        isBusy={mutation?.isPending}
         onPress={onSubmit}
       />
     </>
@@ -83,7 +84,7 @@ export function FormSheet({
   return (
     <Sheet
       {...sheetProps}
-      onClose={isDirty && !mutation.isPending ? prompt.open : onClose}
+      onClose={isDirty && !mutation?.isPending ? prompt.open : onClose}
       footer={footer}
     />
   );
