@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../Chip';
 import { FilterBar } from '../FilterBar';
@@ -23,13 +23,14 @@ export function ChipTabs<Value extends string>({
   const [offsetByValue, setOffsetByValue] = useState<
     Partial<Record<Value, number>>
   >({});
+  const windowWidth = useWindowDimensions().width;
   const selectedOffset = offsetByValue[value] ?? 0;
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, selectedOffset - SCROLL_MARGIN),
     });
-  }, [selectedOffset]);
+  }, [selectedOffset, windowWidth]);
 
   return (
     <FilterBar ref={scrollViewRef} role="tablist">
