@@ -1,9 +1,10 @@
-"""Who is in which class: a `ClassTeacher` for a teacher, and a dated `Enrolment` for a student."""
+"""Class members: a `ClassTeacher` for a teacher, and a dated `Enrolment` for a student."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select, union_all, update
+from sqlalchemy import Select, Text, any_, cast, delete, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sunslate.classes.models import Class, ClassTeacher, Enrolment
@@ -12,7 +13,8 @@ from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.realtime.models import SocketConnection
 from sunslate.realtime.service import disconnect_sockets
-from sunslate.schools.models import Membership, Role
+from sunslate.roster.access import is_active_class
+from sunslate.schools.models import Membership, Role, School
 
 CLASS_ROLES = (Role.TEACHER, Role.STUDENT)
 
@@ -38,6 +40,29 @@ def select_member_classes(member: Membership) -> Select[Class]:
         .where(CLASS_MEMBERS.c.membership_id == member.id)
         .order_by(*CLASS_ORDER)
     )
+
+
+def find_class_codes(school: School) -> defaultdict[str, list[str]]:
+    """Return the codes of the active classes of `school`, by the id of each of their members.
+
+    The ids stay strings, because parsing one per enrolment takes longer than the query.
+    """
+    # PostgreSQL applies an array to the index of each table of the union. A join scans them whole.
+    class_ids = func.array(
+        select(Class.id).where(is_active_class(school)).correlate(None).scalar_subquery()
+    )
+    rows = db.session.execute(
+        select(Class.code, func.array_agg(cast(CLASS_MEMBERS.c.membership_id, Text)))
+        .join(CLASS_MEMBERS, CLASS_MEMBERS.c.class_id == Class.id)
+        .where(is_active_class(school), CLASS_MEMBERS.c.class_id == any_(class_ids))
+        .group_by(Class.id)
+        .order_by(*CLASS_ORDER)
+    )
+    codes_by_membership_id = defaultdict(list)
+    for code, membership_ids in rows:
+        for membership_id in membership_ids:
+            codes_by_membership_id[membership_id].append(code)
+    return codes_by_membership_id
 
 
 def add_class_members(pairs: Sequence[tuple[Class, Membership]]) -> None:

@@ -3,10 +3,11 @@ from sqlalchemy import select
 
 from sunslate.accounts.invitations import invite_memberships
 from sunslate.accounts.models import EmailToken
+from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.schools.models import MembershipStatus, Role
 from tests.support.accounts import create_invited_membership, create_student_with_code
-from tests.support.factories import create_class, create_membership, create_school
+from tests.support.factories import create_class, create_enrolment, create_membership, create_school
 from tests.support.roster import RosterClient
 
 
@@ -152,3 +153,9 @@ def test_list_is_paginated_by_name(roster):
 
     assert [member["displayName"] for member in page["items"]] == ["Anaya Rao", "Meera Iyer"]
     assert (page["nextOffset"], page["totalCount"]) == (2, 3)
+
+
+def test_list_names_only_the_active_classes_of_a_member(roster, school, school_class, student):
+    create_enrolment(create_class(school, code="7A", archived_at=get_current_time()), student)
+
+    assert roster.list_members("student")[0]["classCodes"] == [school_class.code]

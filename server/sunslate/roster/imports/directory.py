@@ -1,4 +1,4 @@
-"""The people that an import knows of: the school's members, and those that its rows add."""
+"""Indexes the identities of an import: the school's members, and those that its rows add."""
 
 from collections import defaultdict
 from dataclasses import dataclass, field
@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from sunslate.extensions import db
 from sunslate.roster.access import is_roster_member
-from sunslate.roster.members.listing import find_class_codes
+from sunslate.roster.class_members import find_class_codes
 from sunslate.roster.table import clean_text
 from sunslate.schools.models import Membership, Role, School
 
@@ -54,7 +54,7 @@ def load_directory(school: School) -> Directory:
         .where(is_roster_member(school))
         .order_by(Membership.created_at, Membership.id)
     ).all()
-    class_codes = find_class_codes(school, [member.id for member in members])
+    class_codes = find_class_codes(school)
     directory = Directory()
     for member in members:
         identity = Identity(
@@ -62,7 +62,7 @@ def load_directory(school: School) -> Directory:
             role=member.role,
             email=member.email,
             external_id=member.external_id,
-            class_keys={build_match_key(code) for code in class_codes[member.id]},
+            class_keys={build_match_key(code) for code in class_codes[str(member.id)]},
             membership=member,
         )
         directory.add_identity(identity)

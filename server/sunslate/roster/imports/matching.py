@@ -1,4 +1,4 @@
-"""Decides who each row is: by its address, else by its student id, else by its name."""
+"""Matches each row to an identity: by `email`, else by `external_id`, else by `name`."""
 
 from sunslate.roster.imports.directory import Directory, Identity
 from sunslate.roster.imports.name_matching import match_rows_by_name
@@ -10,15 +10,15 @@ def match_rows(
     rows: list[ImportRow], directory: Directory, name_answers: dict[str, NameAnswer]
 ) -> list[RepeatedName]:
     """Give each of `rows` an identity or an error. Return the names that need an answer."""
-    unaddressed_rows = [row for row in rows if not row.email]
+    rows_without_email = [row for row in rows if not row.email]
     for row in rows:
         if row.email:
             match_by_email(row, directory)
-    for row in unaddressed_rows:
+    for row in rows_without_email:
         if row.external_id:
             match_by_external_id(row, directory)
     return match_rows_by_name(
-        [row for row in unaddressed_rows if not row.external_id],
+        [row for row in rows_without_email if not row.external_id],
         directory,
         name_answers,
         excluded={row.identity for row in rows if row.identity},

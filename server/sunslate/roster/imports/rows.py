@@ -22,7 +22,7 @@ CLASSLESS_ROLES = KNOWN_ROLES.difference(CLASS_ROLES)
 
 @dataclass
 class ImportRow:
-    """A row with what the import has decided about it so far."""
+    """A parsed row, with the results of its validation and matching."""
 
     line_number: int
     name: str
@@ -73,7 +73,7 @@ def build_import_row(row: RosterRow, *, allows_access_code: bool) -> ImportRow:
 
 
 def validate_row(row: ImportRow, manager: Membership) -> None:
-    """Add the errors that leave the person of `row` unidentified."""
+    """Add the errors that exclude `row` from matching."""
     validate_text(row)
     validate_email(row)
     if not row.role:
