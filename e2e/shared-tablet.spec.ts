@@ -98,7 +98,7 @@ test('a scanned card takes over a tablet until its student signs out', async ({
   );
   const page = await openDevice(school.student);
 
-  await openDeepLink(page, `sunslate://cards/${card.data.code}`);
+  await openDeepLink(page, `sunslate://access-codes/${card.data.code}`);
   await page.getByRole('button', { name: 'Sign out and continue' }).click();
 
   await expect(

@@ -2,7 +2,6 @@ import type {
   ImportPreview,
   MemberDetail,
   MemberListItem,
-  MemberPage,
   PreviewRow,
   RosterClassListItem,
 } from '../../src/services/api/schema';
@@ -23,7 +22,7 @@ export function buildMember(
   };
 }
 
-export function buildMemberPage(items: MemberListItem[]): MemberPage {
+export function buildCountedPage<Item>(items: Item[]) {
   return { items, nextOffset: null, totalCount: items.length };
 }
 
@@ -43,8 +42,16 @@ export function buildMemberDetail(
   };
 }
 
-export function buildRosterClass(): RosterClassListItem {
-  return { ...buildClass(), archivedAt: null, teachers: [], studentCount: 0 };
+export function buildRosterClass(
+  overrides: Partial<RosterClassListItem> = {},
+): RosterClassListItem {
+  return {
+    ...buildClass(),
+    archivedAt: null,
+    teachers: [],
+    studentCount: 0,
+    ...overrides,
+  };
 }
 
 export function buildPreviewRow(

@@ -9,7 +9,7 @@ from sunslate.access_codes.models import AccessCode
 from sunslate.classes.access import get_class, is_class_teacher
 from sunslate.classes.models import Class, Enrolment
 from sunslate.extensions import db
-from sunslate.schools.access import has_role, is_school_in_scope, load_authorised_record
+from sunslate.schools.access import get_school, has_role, is_school_in_scope, load_authorised_record
 from sunslate.schools.models import MANAGER_ROLES, Membership, MembershipStatus
 
 
@@ -44,13 +44,24 @@ def get_access_code(membership: Membership, student_id: UUID) -> AccessCode:
     )
 
 
+def list_access_codes(*conditions: ColumnElement[bool]) -> list[AccessCode]:
+    statement = select_access_codes().where(*conditions)
+    return list(db.session.scalars(statement.order_by(Membership.display_name, Membership.id)))
+
+
 def list_class_access_codes(membership: Membership, class_id: UUID) -> list[AccessCode]:
     is_allowed = has_role(membership, *MANAGER_ROLES) | is_class_teacher(membership, Class.id)
     school_class = get_class(membership, class_id, is_allowed)
-    return list(
-        db.session.scalars(
-            select_access_codes()
-            .where(is_holder_enrolled(Class.id == school_class.id), can_manage_code(membership))
-            .order_by(Membership.display_name, Membership.id)
-        )
+    return list_access_codes(
+        is_holder_enrolled(Class.id == school_class.id), can_manage_code(membership)
+    )
+
+
+def list_unenrolled_access_codes(membership: Membership, school_id: UUID) -> list[AccessCode]:
+    """List the codes of the school's students that have no `email` and no active class."""
+    school = get_school(membership, school_id, *MANAGER_ROLES)
+    return list_access_codes(
+        Membership.school_id == school.id,
+        Membership.email.is_(None),
+        ~is_holder_enrolled(Class.school_id == school.id, Class.archived_at.is_(None)),
     )

@@ -1,6 +1,6 @@
 """The text of an access code: 60 bits in Crockford's base 32, which has no lookalike symbols.
 
-A code is an HMAC of a random seed under `SECRET_KEY`, so a card can be printed again, and a copy of
+A code is an HMAC of a random seed under `SECRET_KEY`, so it can be printed again, and a copy of
 the database alone reveals none.
 """
 

@@ -8,7 +8,7 @@ from sunslate.schools.models import Membership
 
 
 class AccessCode(Base):
-    """A student's sign-in card. The code is derived from `seed` and is not stored."""
+    """The credential of one student membership. It is derived from `seed` and is not stored."""
 
     __tablename__ = "access_codes"
 

@@ -6,7 +6,11 @@ from uuid import UUID
 from itsdangerous import BadData, URLSafeTimedSerializer
 from pydantic import BaseModel
 
-from sunslate.access_codes.access import get_access_code, list_class_access_codes
+from sunslate.access_codes.access import (
+    get_access_code,
+    list_class_access_codes,
+    list_unenrolled_access_codes,
+)
 from sunslate.access_codes.models import AccessCode
 from sunslate.access_codes.schemas import PrintoutRequest, PrintoutScope
 from sunslate.auth.models import AuthSession
@@ -49,6 +53,11 @@ def list_granted_codes(grant: PrintoutGrant) -> list[AccessCode]:
     if session is None:
         raise NotFoundError("The session that requested the printout has ended")
     membership = get_session_membership(session, str(grant.membership_id))
-    if grant.printout.scope is PrintoutScope.CLASS:
-        return list_class_access_codes(membership, grant.printout.target_id)
-    return [get_access_code(membership, grant.printout.target_id)]
+    target_id = grant.printout.target_id
+    match grant.printout.scope:
+        case PrintoutScope.STUDENT:
+            return [get_access_code(membership, target_id)]
+        case PrintoutScope.CLASS:
+            return list_class_access_codes(membership, target_id)
+        case PrintoutScope.UNENROLLED:
+            return list_unenrolled_access_codes(membership, target_id)

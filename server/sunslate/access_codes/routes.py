@@ -63,5 +63,5 @@ def create_printout_link(printout: PrintoutRequest) -> PrintoutLink:
         printout=printout,
     )
     if not printouts.list_granted_codes(grant):
-        raise ConflictError("no_access_codes", "No student of the class has an access code")
+        raise ConflictError("no_access_codes", f"Scope {printout.scope} has no access code")
     return PrintoutLink(url=printouts.build_printout_url(grant))

@@ -11,6 +11,7 @@ from sunslate.schools.schemas import MembershipName
 class PrintoutScope(StrEnum):
     CLASS = "class"
     STUDENT = "student"
+    UNENROLLED = "unenrolled"
 
 
 class AccessCodeCredentials(RequestModel):
@@ -18,7 +19,7 @@ class AccessCodeCredentials(RequestModel):
 
 
 class PrintoutRequest(RequestModel):
-    """`target_id` is the id of the class or of the student's membership, as `scope` says."""
+    """`targetId` is the id of the class, of the student or, for `unenrolled`, of the school."""
 
     scope: PrintoutScope
     target_id: UUID

@@ -44,7 +44,7 @@ def reveal_access_code(access_code: AccessCode) -> AccessCodeDetail:
     code = derive_code(access_code.seed)
     # The hash changes only after SECRET_KEY has, and the code that is shown must always work.
     access_code.code_hash = hash_code(code)
-    qr_code = segno.make_qr(f"sunslate://cards/{code}", error="Q")
+    qr_code = segno.make_qr(f"sunslate://access-codes/{code}", error="Q")
     return AccessCodeDetail(
         student=access_code.student,
         school_name=access_code.student.require_school().name,

@@ -20,6 +20,19 @@ header .button {
   flex: none;
 }
 
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-bottom: 24px;
+}
+
+nav .button:not([aria-current]) {
+  background: var(--surface);
+  box-shadow: inset 0 0 0 1px var(--border);
+  color: var(--text);
+}
+
 main {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(80mm, 1fr));
@@ -72,7 +85,8 @@ code {
     padding: 0;
   }
 
-  header {
+  header,
+  nav {
     display: none;
   }
 }

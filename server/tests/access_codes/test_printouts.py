@@ -3,9 +3,11 @@ from datetime import timedelta
 
 import pytest
 
+from sunslate.access_codes import page_routes
+from sunslate.clock import get_current_time
 from tests.support.accounts import create_student_with_code, get_code
 from tests.support.client import create_client, record_statements
-from tests.support.factories import create_class
+from tests.support.factories import create_class, create_school
 
 
 def request_printout(client, scope, target):
@@ -34,6 +36,42 @@ def test_student_printout_has_one_code(printout_url, school_class, holder):
     create_student_with_code(school_class)
 
     assert list_printed_codes(printout_url) == [get_code(holder)]
+
+
+def test_unenrolled_printout_omits_students_of_active_classes(manager_client, school, holder):
+    student = create_student_with_code(create_class(school, archived_at=get_current_time()))
+
+    url = request_printout(manager_client, "unenrolled", holder.school).json["url"]
+
+    assert list_printed_codes(url) == [get_code(student)]
+
+
+def test_unenrolled_printout_omits_students_of_a_sister_school(manager_client, school):
+    sister_school = create_school(school.organisation)
+    create_student_with_code(create_class(sister_school, archived_at=get_current_time()))
+
+    assert request_printout(manager_client, "unenrolled", school).json["code"] == "no_access_codes"
+
+
+def test_teacher_cannot_print_the_codes_of_unenrolled_students(teacher_client, school):
+    assert request_printout(teacher_client, "unenrolled", school).status_code == 403
+
+
+def test_manager_cannot_print_the_codes_of_a_sister_school(manager_client, school):
+    sister_school = create_school(school.organisation)
+
+    assert request_printout(manager_client, "unenrolled", sister_school).status_code == 404
+
+
+def test_printout_links_to_each_batch(teacher_client, school_class, holder, monkeypatch):
+    monkeypatch.setattr(page_routes, "BATCH_SIZE", 1)
+    classmate = create_student_with_code(school_class, "Aarav Jain")
+    url = request_printout(teacher_client, "class", school_class).json["url"]
+
+    links = re.findall(r'href="(\?offset=\d+)"', create_client().get(url).text)
+
+    batches = [list_printed_codes(url + link) for link in links]
+    assert batches == [[get_code(classmate)], [get_code(holder)]]
 
 
 def test_printing_again_changes_no_code(teacher_client, printout_url, holder):

@@ -133,3 +133,13 @@ def test_copy_keeps_the_code_only_if_the_original_is_archived(
     response = roster.copy_class(school_class, code="8A", archiveOriginal=archive_original)
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.usefixtures("school_class")
+def test_list_is_paginated_by_grade(roster):
+    roster.add_class(code="10A", grade="10")
+
+    page = roster.send_request("GET", "/classes?limit=1").json
+
+    assert [item["code"] for item in page["items"]] == ["8A"]
+    assert (page["nextOffset"], page["totalCount"]) == (1, 2)

@@ -3,6 +3,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type {
   ClassCopy,
@@ -14,20 +15,26 @@ import type {
 import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { rosterKeys, useRosterMutation } from './roster';
+import { type AllPagesResult, useAllPages } from './useAllPages';
 
-export function useRosterClasses({ isArchived = false } = {}): UseQueryResult<
-  RosterClassListItem[]
-> {
+const PAGE_SIZE = 200;
+
+export function useRosterClasses({
+  isArchived = false,
+} = {}): AllPagesResult<RosterClassListItem> {
   const api = useApi();
-  const school = useActiveSchool();
-  return useQuery({
-    queryKey: rosterKeys.classes(school.id, isArchived),
-    queryFn: () =>
+  const schoolId = useActiveSchool().id;
+  return useAllPages({
+    queryKey: useMemo(
+      () => rosterKeys.classes(schoolId, isArchived),
+      [schoolId, isArchived],
+    ),
+    pageSize: PAGE_SIZE,
+    fetchPage: range =>
       api.get('/schools/{school_id}/classes', {
-        path: { school_id: school.id },
-        query: { isArchived },
+        path: { school_id: schoolId },
+        query: { ...range, isArchived },
       }),
-    select: list => list.items,
   });
 }
 

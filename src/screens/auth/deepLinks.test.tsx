@@ -9,7 +9,7 @@ import { server } from '../../../test/server';
 import type { EmailTokenDetail, Role } from '../../services/api/schema';
 
 const EMAIL_LINK = 'sunslate://links/token-1';
-const CARD_LINK = 'sunslate://cards/AB12-CD34-EF56';
+const ACCESS_CODE_LINK = 'sunslate://access-codes/AB12-CD34-EF56';
 const INVITATION = {
   membershipId: 'student-membership',
   schoolName: 'Hillview School',
@@ -133,7 +133,7 @@ describe('while signed in', () => {
   });
 
   it('keeps the session when its user declines a scanned access code', async () => {
-    await openLink(CARD_LINK, 'teacher');
+    await openLink(ACCESS_CODE_LINK, 'teacher');
 
     await pressButton('Stay signed in');
 

@@ -10,7 +10,7 @@ from sunslate.roster.classes.schemas import (
     ClassSave,
     RosterClass,
     RosterClassDetail,
-    RosterClassList,
+    RosterClassPage,
     RosterClassQuery,
 )
 from sunslate.schools.access import get_current_membership
@@ -25,10 +25,10 @@ def lock_class(school_id: UUID, class_id: UUID) -> Class:
 
 @blueprint.get("/classes")
 @blueprint.input(RosterClassQuery, location="query", arg_name="query")
-@blueprint.output(RosterClassList)
-def list_roster_classes(school_id: UUID, query: RosterClassQuery) -> RosterClassList:
+@blueprint.output(RosterClassPage)
+def list_roster_classes(school_id: UUID, query: RosterClassQuery) -> RosterClassPage:
     school = access.get_managed_school(get_current_membership(), school_id)
-    return RosterClassList(items=listing.list_classes(school, is_archived=query.is_archived))
+    return listing.list_classes(school, query)
 
 
 @blueprint.post("/classes")

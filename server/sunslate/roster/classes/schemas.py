@@ -7,7 +7,7 @@ from pydantic import Field, field_validator, model_validator
 from sunslate.classes.schemas import ClassSummary, TimetableSlotDetail
 from sunslate.roster.members.schemas import MemberSummary
 from sunslate.roster.schemas import IdChanges, RequiredLabel
-from sunslate.schemas import Label, RequestModel, ResponseModel
+from sunslate.schemas import Label, Page, PageQuery, RequestModel, ResponseModel
 from sunslate.schools.schemas import MembershipName
 
 MAX_SLOT_COUNT = 50
@@ -54,7 +54,7 @@ class ClassCopy(RequestModel):
     archive_original: bool
 
 
-class RosterClassQuery(RequestModel):
+class RosterClassQuery(PageQuery):
     is_archived: bool = False
 
 
@@ -67,8 +67,9 @@ class RosterClassListItem(RosterClass):
     student_count: int
 
 
-class RosterClassList(ResponseModel):
+class RosterClassPage(Page):
     items: list[RosterClassListItem]
+    total_count: int
 
 
 class RosterClassDetail(ResponseModel):

@@ -16,8 +16,18 @@
   <button id="print" class="button accent">{{ _("Print") }}</button>
 </header>
 
+{% if total_count > batch_size %}
+<nav>
+  {% for batch_offset in range(0, total_count, batch_size) %}
+  <a class="button" href="?offset={{ batch_offset }}" {% if batch_offset == offset %}aria-current="page"{% endif %}>
+    {{- batch_offset + 1 }}–{{ [batch_offset + batch_size, total_count] | min -}}
+  </a>
+  {% endfor %}
+</nav>
+{% endif %}
+
 <main>
-  {% for access_code in access_codes %}
+  {% for access_code in batch %}
   <article>
     <div>
       <p class="school">
