@@ -1,3 +1,4 @@
+import { ClassAccessCodesScreen } from '../../screens/accessCodes/ClassAccessCodesScreen';
 import { ClassEditorScreen } from '../../screens/classEditor/ClassEditorScreen';
 import { MemberEditorScreen } from '../../screens/roster/MemberEditorScreen';
 import { RosterDetailScreen } from '../../screens/roster/RosterDetailScreen';
@@ -13,6 +14,7 @@ export type RosterParamList = {
   MemberEditor: { membershipId: string } | { role: Role };
   /** Without parameters it creates a class. */
   ClassEditor: { classId: string } | undefined;
+  ClassAccessCodes: { classId: string; className: string };
 };
 
 export const rosterScreens = (
@@ -21,5 +23,6 @@ export const rosterScreens = (
     <Stack.Screen name="RosterImport" component={RosterImportScreen} />
     <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
     <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
+    <Stack.Screen name="ClassAccessCodes" component={ClassAccessCodesScreen} />
   </Stack.Group>
 );

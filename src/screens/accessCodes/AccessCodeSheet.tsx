@@ -31,7 +31,7 @@ export function AccessCodeSheet({
     <Sheet
       isOpen
       onClose={onClose}
-      title={t('accessCodes.card')}
+      title={t('accessCodes.name')}
       footer={query.data && <AccessCodeActions student={query.data.student} />}
     >
       <QueryBoundary query={query} skeleton={skeleton} isCompact>

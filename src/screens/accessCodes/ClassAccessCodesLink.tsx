@@ -7,13 +7,13 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Tile } from '../../components/Tile';
 import { useAccessCodeHolders } from '../../hooks/queries/useAccessCodes';
-import type { AccountParamList } from '../../navigation/groups/accountScreens';
+import type { RosterParamList } from '../../navigation/groups/rosterScreens';
 
-/** The teacher's way to a class's access codes. Renders nothing unless a student has one. */
+/** Opens the access codes of `classId`. Renders nothing unless a student has one. */
 export function ClassAccessCodesLink({
   classId,
   className,
-}: AccountParamList['ClassAccessCodes']): ReactElement | null {
+}: RosterParamList['ClassAccessCodes']): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useAccessCodeHolders(classId).data?.length;

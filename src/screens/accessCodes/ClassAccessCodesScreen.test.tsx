@@ -14,9 +14,9 @@ const ACCESS_CODE = {
 };
 const CODE_ROUTE = '/students/{student_id}/access-code';
 
-async function renderHolders() {
+async function renderHolders(items = [STUDENT]) {
   server.setResponse('get', '/classes/{class_id}/access-code-holders', {
-    items: [STUDENT],
+    items,
   });
   server.setResponse('get', CODE_ROUTE, ACCESS_CODE);
   await renderScreen('teacher', 'ClassAccessCodes', {
@@ -24,6 +24,12 @@ async function renderHolders() {
     className: 'Maths 8A',
   });
 }
+
+it('says who issues access codes if the class has none', async () => {
+  await renderHolders([]);
+
+  expect(await screen.findByText(/A manager gives cards/)).toBeOnTheScreen();
+});
 
 it("opens the class's printout in the browser", async () => {
   const url = 'https://school.example/access-codes/printouts/signed';

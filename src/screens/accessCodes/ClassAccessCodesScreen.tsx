@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
-  renderInScrollView,
+  renderInNarrowScrollView,
   ScreenList,
   StackScreen,
 } from '../../components/Screen';
@@ -35,14 +35,16 @@ export function ClassAccessCodesScreen({
         ) : null
       }
     >
-      <QueryBoundary query={query} renderFallback={renderInScrollView}>
+      <QueryBoundary query={query} renderFallback={renderInNarrowScrollView}>
         {students => (
           <ScreenList
             isNarrow
             items={students}
             getKey={student => student.id}
             header={
-              <Text color="secondaryText">{t('accessCodes.guidance')}</Text>
+              students.length > 0 ? (
+                <Text color="secondaryText">{t('accessCodes.guidance')}</Text>
+              ) : undefined
             }
             renderRow={student => (
               <ListRow
@@ -54,7 +56,7 @@ export function ClassAccessCodesScreen({
             emptyState={
               <EmptyState
                 icon={IdCard}
-                title={t('accessCodes.errors.no_access_codes')}
+                title={t('accessCodes.emptyTitle')}
                 message={t('accessCodes.emptyMessage')}
               />
             }

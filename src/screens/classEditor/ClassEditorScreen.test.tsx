@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildCountedPage,
   buildMember,
-  buildMemberPage,
   buildRosterClass,
 } from '../../../test/builders/roster';
 import {
@@ -33,7 +33,7 @@ beforeEach(async () => {
   server.setResponse(
     'get',
     '/schools/{school_id}/members',
-    buildMemberPage([enrolledStudent, otherStudent]),
+    buildCountedPage([enrolledStudent, otherStudent]),
   );
   server.setResponse('put', CLASS, buildRosterClass());
   await renderScreen('schoolManager', 'ClassEditor', { classId: 'class-1' });
@@ -51,7 +51,7 @@ it('sends only the students that were added or removed', async () => {
   });
 });
 
-it('sends one slot for each weekday of a period', async () => {
+it('sends one slot for each selected weekday', async () => {
   await pressButton(/^09:00–09:45/);
   await pressControl('switch', 'Thu');
   await pressButton('Done');
@@ -62,7 +62,7 @@ it('sends one slot for each weekday of a period', async () => {
   ]);
 });
 
-it('rejects a period that overlaps another', async () => {
+it('rejects a slot that overlaps another', async () => {
   await pressButton('Add a period');
   await pressControl('switch', 'Mon');
   await pressButton('Done');

@@ -25,14 +25,14 @@ interface CopyClassSheetProps {
 
 /** Mount it to open it, so that each use starts with a new form. */
 export function CopyClassSheet({
-  schoolClass: { id, name, code, grade, archivedAt },
+  schoolClass: { id, name, code, grade, term, archivedAt },
   onClose,
   onCopied,
 }: CopyClassSheetProps): ReactElement {
   const { t } = useTranslation();
   const labels = useSchoolLabels(useActiveSchool().id).data;
   const copying = useCopyClass(id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(classCopySchema),
     defaultValues: { code, grade, term: '', archiveOriginal: true },
   });
@@ -57,6 +57,8 @@ export function CopyClassSheet({
       onClose={onClose}
       title={t('classEditor.copy.title')}
       mutation={copying}
+      submitLabel={t('classEditor.copy.submit')}
+      isDirty={formState.isDirty}
       onSubmit={submitForm}
     >
       <Text color="secondaryText">
@@ -66,6 +68,7 @@ export function CopyClassSheet({
         control={control}
         name="term"
         label={t('classEditor.copy.term')}
+        hint={term ? t('classEditor.copy.termHint', { term }) : undefined}
         suggestions={labels?.terms}
       />
       <Columns>

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { RowSection } from '../../components/RowSection';
 import type { ClassForm } from './classForm';
-import { PeriodRow } from './PeriodRow';
-import { formatPeriodTimes, getPeriodKey, type Period } from './periods';
-import { PeriodSheet } from './PeriodSheet';
+import { SlotGroupRow } from './SlotGroupRow';
+import { formatTimeRange, getSlotGroupKey, type SlotGroup } from './slotGroups';
+import { SlotGroupSheet } from './SlotGroupSheet';
 
-const NEW_PERIOD: Period = {
+const NEW_SLOT_GROUP: SlotGroup = {
   weekdays: [],
   startTime: '09:00',
   endTime: '09:45',
@@ -23,20 +23,20 @@ export function TimetableSection({
   control: Control<ClassForm>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'periods' });
-  const periods = field.value;
-  // The index after the last period stands for a new one.
+  const { field } = useController({ control, name: 'slotGroups' });
+  const slotGroups = field.value;
+  // The index after the last slotGroup stands for a new one.
   const [editedIndex, setEditedIndex] = useState<number>();
 
-  function listOtherPeriods(excludedIndex: number): Period[] {
-    return periods.filter((_, index) => index !== excludedIndex);
+  function listOtherGroups(excludedIndex: number): SlotGroup[] {
+    return slotGroups.filter((_, index) => index !== excludedIndex);
   }
 
-  function savePeriod(index: number, period: Period): void {
+  function saveSlotGroup(index: number, slotGroup: SlotGroup): void {
     field.onChange([
-      ...periods.slice(0, index),
-      period,
-      ...periods.slice(index + 1),
+      ...slotGroups.slice(0, index),
+      slotGroup,
+      ...slotGroups.slice(index + 1),
     ]);
     setEditedIndex(undefined);
   }
@@ -50,33 +50,33 @@ export function TimetableSection({
           <IconButton
             icon={Plus}
             label={t('classEditor.timetable.add')}
-            onPress={() => setEditedIndex(periods.length)}
+            onPress={() => setEditedIndex(slotGroups.length)}
           />
         }
       >
-        {periods.map((period, index) => (
-          <PeriodRow
-            key={getPeriodKey(period)}
-            period={period}
+        {slotGroups.map((slotGroup, index) => (
+          <SlotGroupRow
+            key={getSlotGroupKey(slotGroup)}
+            slotGroup={slotGroup}
             onPress={() => setEditedIndex(index)}
             action={
               <IconButton
                 variant="plain"
                 icon={X}
                 label={t('roster.selection.remove', {
-                  name: formatPeriodTimes(period),
+                  name: formatTimeRange(slotGroup),
                 })}
-                onPress={() => field.onChange(listOtherPeriods(index))}
+                onPress={() => field.onChange(listOtherGroups(index))}
               />
             }
           />
         ))}
       </RowSection>
       {editedIndex !== undefined && (
-        <PeriodSheet
-          period={periods[editedIndex] ?? NEW_PERIOD}
-          otherPeriods={listOtherPeriods(editedIndex)}
-          onSave={period => savePeriod(editedIndex, period)}
+        <SlotGroupSheet
+          slotGroup={slotGroups[editedIndex] ?? NEW_SLOT_GROUP}
+          otherGroups={listOtherGroups(editedIndex)}
+          onSave={slotGroup => saveSlotGroup(editedIndex, slotGroup)}
           onClose={() => setEditedIndex(undefined)}
         />
       )}

@@ -8,7 +8,7 @@ import type {
 import { translateIssue } from '../../utils/validation';
 import { calculateIdChanges, labelSchema } from '../roster/formValues';
 import { isStudent, isTeacher } from '../roster/memberFilters';
-import { expandPeriods, groupSlots, type Period } from './periods';
+import { expandSlotGroups, groupSlots, type SlotGroup } from './slotGroups';
 
 const classCodeSchema = labelSchema.min(
   1,
@@ -21,7 +21,7 @@ export const classFormSchema = z.object({
   grade: labelSchema,
   subject: labelSchema,
   term: labelSchema,
-  periods: z.array(z.custom<Period>()),
+  slotGroups: z.array(z.custom<SlotGroup>()),
   teachers: membersSchema,
   students: membersSchema,
 });
@@ -44,7 +44,7 @@ export function buildClassForm(
     grade: schoolClass?.grade ?? '',
     subject: schoolClass?.subject ?? '',
     term: schoolClass?.term ?? '',
-    periods: groupSlots(timetable),
+    slotGroups: groupSlots(timetable),
     teachers: members.filter(isTeacher),
     students: members.filter(isStudent),
   };
@@ -52,11 +52,11 @@ export function buildClassForm(
 
 export function buildClassSave(
   initial: ClassForm,
-  { periods, teachers, students, ...labels }: ClassForm,
+  { slotGroups, teachers, students, ...labels }: ClassForm,
 ): ClassSave {
   return {
     ...labels,
-    timetable: expandPeriods(periods),
+    timetable: expandSlotGroups(slotGroups),
     members: calculateIdChanges(
       [...initial.teachers, ...initial.students],
       [...teachers, ...students],

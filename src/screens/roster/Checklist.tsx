@@ -8,7 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useSearch } from '../../hooks/useSearch';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { SearchFields } from '../../utils/SearchIndex';
 import { NoMatchesState } from './NoMatchesState';
 import type { RowContent } from './rowContent';
@@ -60,7 +60,7 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
         {...search.fieldProps}
       />
       <View style={styles.summary}>
-        <Text variant="caption" color="secondaryText">
+        <Text aria-live="polite" variant="caption" color="secondaryText">
           {t('roster.selection.count', { count: selectedItems.length })}
         </Text>
         {search.results.length > 0 && (
@@ -98,6 +98,8 @@ export function Checklist<Item extends { id: string }, Option extends Item>({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -12,6 +12,7 @@ import type { RosterClassListItem } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
 import { describeClass, getClassSearchFields } from './rowContent';
 import { SearchableList } from './SearchableList';
+import { SearchableListSkeleton } from './SearchableListSkeleton';
 import type { SelectionProps } from './selection';
 import type { ClassTab } from './tabs';
 
@@ -53,7 +54,11 @@ export function ClassList({
   }
 
   return (
-    <QueryBoundary query={classesQuery} renderFallback={renderInScrollView}>
+    <QueryBoundary
+      query={classesQuery}
+      skeleton={<SearchableListSkeleton />}
+      renderFallback={renderInScrollView}
+    >
       {classes => (
         <SearchableList
           tab={tab}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HintCard } from '../../components/HintCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowSection } from '../../components/RowSection';
-import { renderInScrollView, ScreenList } from '../../components/Screen';
+import { renderInNarrowScrollView, ScreenList } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useRosterClass } from '../../hooks/queries/useRosterClasses';
 import type {
@@ -13,9 +13,10 @@ import type {
   RosterClassDetail,
 } from '../../services/api/schema';
 import { spacing } from '../../theme';
-import { PeriodRow } from '../classEditor/PeriodRow';
-import { getPeriodKey, groupSlots } from '../classEditor/periods';
+import { SlotGroupRow } from '../classEditor/SlotGroupRow';
+import { getSlotGroupKey, groupSlots } from '../classEditor/slotGroups';
 import { ClassSummaryCard } from './ClassSummaryCard';
+import { DetailSkeleton } from './DetailSkeleton';
 import { isStudent, isTeacher } from './memberFilters';
 import { MemberRow } from './MemberRow';
 import type { SelectionProps } from './selection';
@@ -51,8 +52,11 @@ export function ClassPane({ classId, onSelect }: ClassPaneProps): ReactElement {
           title={t('classEditor.timetable.title')}
           emptyMessage={t('classEditor.timetable.empty')}
         >
-          {groupSlots(timetable).map(period => (
-            <PeriodRow key={getPeriodKey(period)} period={period} />
+          {groupSlots(timetable).map(slotGroup => (
+            <SlotGroupRow
+              key={getSlotGroupKey(slotGroup)}
+              slotGroup={slotGroup}
+            />
           ))}
         </RowSection>
         <Section
@@ -65,7 +69,11 @@ export function ClassPane({ classId, onSelect }: ClassPaneProps): ReactElement {
   }
 
   return (
-    <QueryBoundary query={classQuery} renderFallback={renderInScrollView}>
+    <QueryBoundary
+      query={classQuery}
+      skeleton={<DetailSkeleton />}
+      renderFallback={renderInNarrowScrollView}
+    >
       {detail => (
         <ScreenList
           isNarrow

@@ -13,8 +13,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useClassArchiving } from '../../hooks/queries/useRosterClasses';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { ApiError } from '../../services/api/ApiError';
 import type { RosterClass } from '../../services/api/schema';
-import { showErrorToast } from '../../store/toastStore';
+import { showErrorToast, showToast } from '../../store/toastStore';
 import { PrintAccessCodesButton } from '../accessCodes/PrintAccessCodesButton';
 import { CopyClassSheet } from '../classEditor/CopyClassSheet';
 import { DetailCard } from './DetailCard';
@@ -37,6 +38,14 @@ export function ClassSummaryCard({
   const { id: classId, name, archivedAt } = schoolClass;
   const archiving = useClassArchiving(classId, 'archive');
   const restoring = useClassArchiving(classId, 'restore');
+
+  function showRestoreError(error: Error): void {
+    if (error instanceof ApiError && error.code === 'class_code_taken') {
+      showToast(t('roster.class.restoreConflict'), 'error');
+    } else {
+      showErrorToast(error);
+    }
+  }
 
   const menu = (
     <ActionMenu
@@ -74,7 +83,7 @@ export function ClassSummaryCard({
             label={t('roster.class.restore')}
             isBusy={restoring.isPending}
             onPress={() =>
-              restoring.mutate(undefined, { onError: showErrorToast })
+              restoring.mutate(undefined, { onError: showRestoreError })
             }
           />
         </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { TitleBlock } from '../../components/TitleBlock';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import type { RowContent } from './rowContent';
 
@@ -19,10 +20,11 @@ export function DetailCard({
   actions,
   children,
 }: DetailCardProps): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <Card>
       <View style={styles.header}>
-        {leading}
+        {!hasLargeText && leading}
         <TitleBlock title={title} subtitle={subtitle} />
         {actions}
       </View>

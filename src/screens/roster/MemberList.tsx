@@ -10,8 +10,10 @@ import { MemberRow } from './MemberRow';
 import { ResendAllButton } from './ResendAllButton';
 import { getMemberSearchFields } from './rowContent';
 import { SearchableList } from './SearchableList';
+import { SearchableListSkeleton } from './SearchableListSkeleton';
 import type { SelectionProps } from './selection';
 import type { MemberTab } from './tabs';
+import { UnenrolledAccessCodesRow } from './UnenrolledAccessCodesRow';
 
 const FILTERS_BY_TAB = {
   teachers: isTeacher,
@@ -32,7 +34,11 @@ export function MemberList({
   const membersQuery = useMembers(FILTERS_BY_TAB[tab]);
   const isInvitedTab = tab === 'invited';
   return (
-    <QueryBoundary query={membersQuery} renderFallback={renderInScrollView}>
+    <QueryBoundary
+      query={membersQuery}
+      skeleton={<SearchableListSkeleton />}
+      renderFallback={renderInScrollView}
+    >
       {members => (
         <SearchableList
           tab={tab}
@@ -48,7 +54,10 @@ export function MemberList({
           )}
           emptyIcon={isInvitedTab ? MailCheck : UsersRound}
           header={
-            isInvitedTab ? <ResendAllButton members={members} /> : undefined
+            <>
+              {isInvitedTab && <ResendAllButton members={members} />}
+              {tab === 'students' && <UnenrolledAccessCodesRow />}
+            </>
           }
         />
       )}

@@ -6,6 +6,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowSection } from '../../components/RowSection';
 import { ScreenScrollView } from '../../components/Screen';
 import { useMember } from '../../hooks/queries/useMembers';
+import { DetailSkeleton } from './DetailSkeleton';
 import { canJoinClasses } from './memberFilters';
 import { MemberSummaryCard } from './MemberSummaryCard';
 import { describeClass } from './rowContent';
@@ -26,7 +27,7 @@ export function MemberPane({
   const memberQuery = useMember(membershipId);
   return (
     <ScreenScrollView isNarrow>
-      <QueryBoundary query={memberQuery}>
+      <QueryBoundary query={memberQuery} skeleton={<DetailSkeleton />}>
         {detail => (
           <>
             <MemberSummaryCard detail={detail} onRemoved={onRemoved} />

@@ -36,7 +36,7 @@ export function SignInSection({
         {hasAccessCode && (
           <ListRow
             leading={<Tile icon={QrCode} tone="indigo" />}
-            title={t('accessCodes.card')}
+            title={t('accessCodes.name')}
             subtitle={t('roster.member.accessCodeHint')}
             onPress={accessCodeSheet.open}
           />

@@ -14,7 +14,7 @@ import type { SearchFields } from '../../utils/SearchIndex';
 
 export type RowContent = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'>;
 
-/** `classCodes` tell two students of one name apart when neither has an address. */
+/** `classCodes` distinguish students that have the same `displayName` and no `email`. */
 export function describeMember({
   displayName,
   email,
@@ -26,7 +26,7 @@ export function describeMember({
     title: displayName,
     subtitle:
       email ??
-      joinDetails(i18next.t('accessCodes.card'), externalId, classCodes[0]),
+      joinDetails(i18next.t('accessCodes.name'), externalId, classCodes[0]),
   };
 }
 

@@ -8,7 +8,7 @@ import { DateFormatter } from '../../utils/DateFormatter';
 import { translateIssue } from '../../utils/validation';
 
 /** The slots that share their times. Times are `HH:mm`, and Monday is weekday 1. */
-export interface Period {
+export interface SlotGroup {
   weekdays: number[];
   startTime: string;
   endTime: string;
@@ -16,33 +16,33 @@ export interface Period {
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function getPeriodKey({ weekdays, startTime }: Period): string {
+export function getSlotGroupKey({ weekdays, startTime }: SlotGroup): string {
   return `${weekdays.join()} ${startTime}`;
 }
 
-export function groupSlots(slots: TimetableSlotDetail[]): Period[] {
-  const periodsByTimes = new Map<string, Period>();
+export function groupSlots(slots: TimetableSlotDetail[]): SlotGroup[] {
+  const groupsByTimes = new Map<string, SlotGroup>();
   for (const slot of slots) {
     const startTime = slot.startTime.slice(0, 'HH:mm'.length);
     const endTime = slot.endTime.slice(0, 'HH:mm'.length);
-    const period = periodsByTimes.get(startTime + endTime) ?? {
+    const slotGroup = groupsByTimes.get(startTime + endTime) ?? {
       weekdays: [],
       startTime,
       endTime,
     };
-    period.weekdays.push(slot.weekday);
-    periodsByTimes.set(startTime + endTime, period);
+    slotGroup.weekdays.push(slot.weekday);
+    groupsByTimes.set(startTime + endTime, slotGroup);
   }
-  return [...periodsByTimes.values()];
+  return [...groupsByTimes.values()];
 }
 
-export function expandPeriods(periods: Period[]): TimetableSlotSave[] {
-  return periods.flatMap(({ weekdays, ...times }) =>
+export function expandSlotGroups(slotGroups: SlotGroup[]): TimetableSlotSave[] {
+  return slotGroups.flatMap(({ weekdays, ...times }) =>
     weekdays.map(weekday => ({ weekday, ...times })),
   );
 }
 
-function doPeriodsOverlap(first: Period, second: Period): boolean {
+function hasOverlap(first: SlotGroup, second: SlotGroup): boolean {
   return (
     first.startTime < second.endTime &&
     second.startTime < first.endTime &&
@@ -50,9 +50,9 @@ function doPeriodsOverlap(first: Period, second: Period): boolean {
   );
 }
 
-export function buildPeriodSchema(
-  otherPeriods: Period[],
-): z.ZodType<Period, Period> {
+export function buildSlotGroupSchema(
+  otherGroups: SlotGroup[],
+): z.ZodType<SlotGroup, SlotGroup> {
   return z
     .object({
       weekdays: z
@@ -61,12 +61,12 @@ export function buildPeriodSchema(
       startTime: z.iso.time(),
       endTime: z.iso.time(),
     })
-    .refine(period => period.endTime > period.startTime, {
+    .refine(slotGroup => slotGroup.endTime > slotGroup.startTime, {
       ...translateIssue('classEditor.timetable.endsTooEarly'),
       path: ['endTime'],
     })
     .refine(
-      period => !otherPeriods.some(other => doPeriodsOverlap(period, other)),
+      slotGroup => !otherGroups.some(other => hasOverlap(slotGroup, other)),
       {
         ...translateIssue('classEditor.timetable.overlaps'),
         path: ['startTime'],
@@ -74,7 +74,7 @@ export function buildPeriodSchema(
     );
 }
 
-export function formatPeriodTimes({ startTime, endTime }: Period): string {
+export function formatTimeRange({ startTime, endTime }: SlotGroup): string {
   return `${startTime}–${endTime}`;
 }
 

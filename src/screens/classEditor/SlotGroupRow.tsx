@@ -4,23 +4,23 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Tile } from '../../components/Tile';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { formatPeriodTimes, formatWeekday, type Period } from './periods';
+import { formatTimeRange, formatWeekday, type SlotGroup } from './slotGroups';
 
-interface PeriodRowProps extends Pick<ListRowProps, 'action' | 'onPress'> {
-  period: Period;
+interface SlotGroupRowProps extends Pick<ListRowProps, 'action' | 'onPress'> {
+  slotGroup: SlotGroup;
 }
 
-export function PeriodRow({
-  period,
+export function SlotGroupRow({
+  slotGroup,
   ...rowProps
-}: PeriodRowProps): ReactElement {
+}: SlotGroupRowProps): ReactElement {
   const dates = useDateFormatter();
   return (
     <ListRow
       {...rowProps}
       leading={<Tile icon={Clock} tone="teal" />}
-      title={formatPeriodTimes(period)}
-      subtitle={period.weekdays
+      title={formatTimeRange(slotGroup)}
+      subtitle={slotGroup.weekdays
         .map(weekday => formatWeekday(dates, weekday))
         .join(', ')}
     />

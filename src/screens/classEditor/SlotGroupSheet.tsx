@@ -4,51 +4,50 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Columns } from '../../components/Columns';
 import { Field } from '../../components/Field';
 import { FormDateField } from '../../components/FormDateField';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import {
-  buildPeriodSchema,
+  buildSlotGroupSchema,
   formatWeekday,
-  type Period,
+  type SlotGroup,
   WEEKDAYS,
-} from './periods';
+} from './slotGroups';
 
-interface PeriodSheetProps {
-  period: Period;
-  otherPeriods: Period[];
-  onSave: (period: Period) => void;
+interface SlotGroupSheetProps {
+  slotGroup: SlotGroup;
+  otherGroups: SlotGroup[];
+  onSave: (slotGroup: SlotGroup) => void;
   onClose: () => void;
 }
 
-export function PeriodSheet({
-  period,
-  otherPeriods,
+export function SlotGroupSheet({
+  slotGroup,
+  otherGroups,
   onSave,
   onClose,
-}: PeriodSheetProps): ReactElement {
+}: SlotGroupSheetProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(buildPeriodSchema(otherPeriods)),
-    defaultValues: period,
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(buildSlotGroupSchema(otherGroups)),
+    defaultValues: slotGroup,
   });
   const { field, fieldState } = useController({ control, name: 'weekdays' });
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
-      title={t('classEditor.timetable.period')}
-      footer={
-        <Button label={t('common.done')} onPress={handleSubmit(onSave)} />
-      }
+      title={t('classEditor.timetable.sheetTitle')}
+      submitLabel={t('common.done')}
+      isDirty={formState.isDirty}
+      onSubmit={handleSubmit(onSave)}
     >
       <Field
         label={t('classEditor.timetable.days')}
@@ -82,7 +81,7 @@ export function PeriodSheet({
           label={t('classEditor.timetable.end')}
         />
       </Columns>
-    </Sheet>
+    </FormSheet>
   );
 }
 
