@@ -1,26 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
+import { FormSheet } from '../../components/FormSheet';
 import { SelectField } from '../../components/SelectField';
-import { Sheet } from '../../components/Sheet';
 import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
 import type { RosterField } from '../../services/api/schema';
 import { useGrantableRoles } from '../roster/useGrantableRoles';
 import { getColumnMapping } from './columnMapping';
-import type { PreviewProps } from './types';
-
-interface ColumnMappingSheetProps extends PreviewProps {
-  onClose: () => void;
-}
+import type { PreviewSheetProps } from './types';
 
 export function ColumnMappingSheet({
   preview: { columns },
   options,
   onChange,
   onClose,
-}: ColumnMappingSheetProps): ReactElement {
+}: PreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const roles = useGrantableRoles();
   const classes = useRosterClasses().data ?? [];
@@ -58,12 +53,13 @@ export function ColumnMappingSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t('rosterImport.columns.title')}
       subtitle={t('rosterImport.columns.hint')}
-      footer={<Button label={t('rosterImport.apply')} onPress={applyMapping} />}
+      submitLabel={t('rosterImport.apply')}
+      onSubmit={applyMapping}
     >
       {renderColumnField('name')}
       {mapping.name === null && (
@@ -104,6 +100,6 @@ export function ColumnMappingSheet({
         )}
       </Columns>
       {renderColumnField('externalId')}
-    </Sheet>
+    </FormSheet>
   );
 }

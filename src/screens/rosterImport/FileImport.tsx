@@ -2,11 +2,13 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView, StackScreen } from '../../components/Screen';
+import { useMenuSheet } from '../../components/Sheet/useMenuSheet';
 import {
   useCommitImport,
   useImportPreview,
@@ -33,6 +35,11 @@ export function FileImport({
   const [savedOptions, setSavedOptions] = useState(options);
   const previewQuery = useImportPreview(file, options);
   const commit = useCommitImport(file);
+  const replaceDialog = useMenuSheet();
+  const hasUnsavedOptions = options !== savedOptions;
+  const chooseAnotherFile = hasUnsavedOptions
+    ? replaceDialog.open
+    : onChooseFile;
 
   function changeOptions(changes: ImportOptions): void {
     setOptions(current => ({ ...current, ...changes }));
@@ -62,7 +69,7 @@ export function FileImport({
           icon={FolderOpen}
           label={t('rosterImport.chooseAnotherFile')}
           isDisabled={commit.isPending}
-          onPress={onChooseFile}
+          onPress={chooseAnotherFile}
         />
       }
       toolbar={
@@ -84,7 +91,7 @@ export function FileImport({
       {isFileError(previewQuery.error) ? (
         <UnreadableFileState
           error={previewQuery.error}
-          onChooseFile={onChooseFile}
+          onChooseFile={chooseAnotherFile}
         />
       ) : (
         <QueryBoundary query={previewQuery} renderFallback={renderInScrollView}>
@@ -97,7 +104,15 @@ export function FileImport({
           )}
         </QueryBoundary>
       )}
-      <LeaveDialog isEnabled={options !== savedOptions} />
+      <ConfirmDialog
+        {...replaceDialog.sheetProps}
+        title={t('rosterImport.replaceFile.title')}
+        message={t('rosterImport.replaceFile.message')}
+        cancelLabel={t('rosterImport.replaceFile.cancel')}
+        confirmLabel={t('rosterImport.replaceFile.confirm')}
+        onConfirm={() => replaceDialog.closeAndRun(onChooseFile)}
+      />
+      <LeaveDialog isEnabled={hasUnsavedOptions} />
     </StackScreen>
   );
 }

@@ -5,38 +5,23 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/OptionSheet';
 import { Tile } from '../../components/Tile';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import type { CodePage } from '../../services/api/schema';
 import { listMissingFields } from './columnMapping';
-import { ColumnMappingSheet } from './ColumnMappingSheet';
 import type { PreviewProps } from './types';
 
-const CODE_PAGES: CodePage[] = [
-  'cp1252',
-  'macintosh',
-  'cp1250',
-  'cp1257',
-  'cp1251',
-  'cp1253',
-  'cp1254',
-  'cp1255',
-  'cp1256',
-  'cp874',
-  'cp1258',
-  'cp936',
-  'cp950',
-  'cp932',
-  'cp949',
-];
+interface FileSettingsProps extends Omit<PreviewProps, 'onChange'> {
+  onEditColumns: () => void;
+  onEditEncoding: () => void;
+}
 
 /** How the file was read: its columns and, unless it is Unicode, its code page. */
-export function FileSettings(props: PreviewProps): ReactElement {
-  const { preview, options, onChange } = props;
+export function FileSettings({
+  preview,
+  options,
+  onEditColumns,
+  onEditEncoding,
+}: FileSettingsProps): ReactElement {
   const { t } = useTranslation();
-  const columnSheet = useDisclosure();
-  const encodingSheet = useDisclosure();
   const missingFields = listMissingFields(preview.columns, options)
     .map(field => t(`roster.fields.${field}`))
     .join(', ');
@@ -46,45 +31,29 @@ export function FileSettings(props: PreviewProps): ReactElement {
     .join(', ');
 
   return (
-    <>
-      <ListCard>
-        <ListRow
-          leading={
-            <Tile icon={Columns3} tone={missingFields ? 'amber' : 'neutral'} />
-          }
-          title={t('rosterImport.columns.title')}
-          subtitle={
-            missingFields
-              ? t('rosterImport.columns.missing', { fields: missingFields })
-              : usedHeaders
-          }
-          onPress={columnSheet.open}
-        />
-        {preview.encoding && (
-          <ListRow
-            leading={<Tile icon={Languages} />}
-            title={t('rosterImport.encoding.readAs', {
-              encoding: t(`rosterImport.encoding.names.${preview.encoding}`),
-            })}
-            subtitle={t('rosterImport.encoding.hint')}
-            onPress={encodingSheet.open}
-          />
-        )}
-      </ListCard>
-      {columnSheet.isOpen && (
-        <ColumnMappingSheet {...props} onClose={columnSheet.close} />
-      )}
-      <OptionSheet
-        isOpen={encodingSheet.isOpen}
-        onClose={encodingSheet.close}
-        title={t('rosterImport.encoding.title')}
-        options={CODE_PAGES.map(value => ({
-          value,
-          label: t(`rosterImport.encoding.names.${value}`),
-        }))}
-        value={preview.encoding ?? undefined}
-        onChange={encoding => onChange({ encoding })}
+    <ListCard>
+      <ListRow
+        leading={
+          <Tile icon={Columns3} tone={missingFields ? 'amber' : 'neutral'} />
+        }
+        title={t('rosterImport.columns.title')}
+        subtitle={
+          missingFields
+            ? t('rosterImport.columns.missing', { fields: missingFields })
+            : usedHeaders
+        }
+        onPress={onEditColumns}
       />
-    </>
+      {preview.encoding && (
+        <ListRow
+          leading={<Tile icon={Languages} />}
+          title={t('rosterImport.encoding.readAs', {
+            encoding: t(`rosterImport.encoding.names.${preview.encoding}`),
+          })}
+          subtitle={t('rosterImport.encoding.hint')}
+          onPress={onEditEncoding}
+        />
+      )}
+    </ListCard>
   );
 }

@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
 import type { ImportSummary } from '../../services/api/schema';
+import { UnenrolledAccessCodesRow } from '../roster/UnenrolledAccessCodesRow';
 
 const RESULT_ROWS = [
   { key: 'invitationCount', icon: Mail, tone: 'green' },
@@ -77,6 +78,7 @@ export function ImportResult({
             />
           )}
         </ListCard>
+        {summary.accessCodeCount > 0 && <UnenrolledAccessCodesRow />}
       </ScreenScrollView>
     </StackScreen>
   );

@@ -7,11 +7,15 @@ import { ChipTabs } from '../../components/ChipTabs';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenList, ScreenScrollView } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
 import type { PreviewRow, RowCorrection } from '../../services/api/schema';
 import { spacing } from '../../theme';
+import { ColumnMappingSheet } from './ColumnMappingSheet';
+import { EncodingSheet } from './EncodingSheet';
 import { FileSettings } from './FileSettings';
 import { PreviewListRow } from './PreviewListRow';
+import { RepeatedNamesSheet } from './RepeatedNamesSheet';
 import { Resolutions } from './Resolutions';
 import { RowCorrectionSheet } from './RowCorrectionSheet';
 import { SummaryCard } from './SummaryCard';
@@ -25,6 +29,10 @@ export function PreviewList(props: PreviewProps): ReactElement {
   const { isTablet } = useLayout();
   const [filter, setFilter] = useState<RowFilter>('all');
   const [editedRow, setEditedRow] = useState<PreviewRow>();
+  // Rotation moves `overview` to the other pane and remounts it, so it cannot own its sheets.
+  const repeatedNamesSheet = useDisclosure();
+  const columnSheet = useDisclosure();
+  const encodingSheet = useDisclosure();
   const rowsByFilter = {
     all: preview.rows,
     rejected: preview.rows.filter(row => row.outcome === 'rejected'),
@@ -42,8 +50,13 @@ export function PreviewList(props: PreviewProps): ReactElement {
   const overview = (
     <View style={styles.stack}>
       <SummaryCard summary={preview.summary} />
-      <Resolutions {...props} />
-      <FileSettings {...props} />
+      <Resolutions {...props} onOpenRepeatedNames={repeatedNamesSheet.open} />
+      <FileSettings
+        preview={preview}
+        options={options}
+        onEditColumns={columnSheet.open}
+        onEditEncoding={encodingSheet.open}
+      />
     </View>
   );
   const header = (
@@ -85,6 +98,15 @@ export function PreviewList(props: PreviewProps): ReactElement {
           />
         }
       />
+      {repeatedNamesSheet.isOpen && (
+        <RepeatedNamesSheet {...props} onClose={repeatedNamesSheet.close} />
+      )}
+      {columnSheet.isOpen && (
+        <ColumnMappingSheet {...props} onClose={columnSheet.close} />
+      )}
+      {encodingSheet.isOpen && (
+        <EncodingSheet {...props} onClose={encodingSheet.close} />
+      )}
       {editedRow && (
         <RowCorrectionSheet
           row={editedRow}

@@ -10,13 +10,9 @@ import { Text } from '../../components/Text';
 import type { NameAnswer, RepeatedName } from '../../services/api/schema';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import type { PreviewProps } from './types';
+import type { PreviewSheetProps } from './types';
 
 const NAME_ANSWERS: NameAnswer[] = ['sameStudent', 'differentStudents'];
-
-interface RepeatedNamesSheetProps extends PreviewProps {
-  onClose: () => void;
-}
 
 /** Asks whether each repeated name is one student. The answers apply when it closes. */
 export function RepeatedNamesSheet({
@@ -24,7 +20,7 @@ export function RepeatedNamesSheet({
   options,
   onChange,
   onClose,
-}: RepeatedNamesSheetProps): ReactElement {
+}: PreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const [nameAnswers, setNameAnswers] = useState(options.nameAnswers ?? {});
   const choices = NAME_ANSWERS.map(value => ({

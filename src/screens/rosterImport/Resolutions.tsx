@@ -8,15 +8,20 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Tile } from '../../components/Tile';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { RepeatedNamesSheet } from './RepeatedNamesSheet';
 import type { PreviewProps } from './types';
 
+interface ResolutionsProps extends PreviewProps {
+  onOpenRepeatedNames: () => void;
+}
+
 /** The actions that resolve one kind of error in all rows. */
-export function Resolutions(props: PreviewProps): ReactElement | null {
-  const { preview, options, onChange } = props;
+export function Resolutions({
+  preview,
+  options,
+  onChange,
+  onOpenRepeatedNames,
+}: ResolutionsProps): ReactElement | null {
   const { t } = useTranslation();
-  const namesSheet = useDisclosure();
   const {
     createClasses = false,
     issueAccessCodes = false,
@@ -37,51 +42,46 @@ export function Resolutions(props: PreviewProps): ReactElement | null {
     return null;
   }
   return (
-    <>
-      <ListCard>
-        {hasUnknownClasses && (
-          <SwitchRow
-            leading={
-              <Tile icon={School} tone={createClasses ? 'green' : 'amber'} />
-            }
-            title={t('rosterImport.resolutions.createClasses')}
-            subtitle={preview.unknownClassCodes.join(', ')}
-            isOn={createClasses}
-            onChange={isOn => onChange({ createClasses: isOn })}
-          />
-        )}
-        {offersAccessCodes && (
-          <SwitchRow
-            leading={
-              <Tile icon={QrCode} tone={issueAccessCodes ? 'green' : 'amber'} />
-            }
-            title={t('rosterImport.resolutions.issueAccessCodes')}
-            subtitle={t('rosterImport.resolutions.issueAccessCodesHint')}
-            isOn={issueAccessCodes}
-            onChange={isOn => onChange({ issueAccessCodes: isOn })}
-          />
-        )}
-        {hasRepeatedNames && (
-          <ListRow
-            leading={
-              <Tile
-                icon={UsersRound}
-                tone={unansweredCount > 0 ? 'amber' : 'green'}
-              />
-            }
-            title={t('rosterImport.names.title')}
-            subtitle={
-              unansweredCount > 0
-                ? t('rosterImport.names.unanswered', { count: unansweredCount })
-                : t('rosterImport.names.answered')
-            }
-            onPress={namesSheet.open}
-          />
-        )}
-      </ListCard>
-      {namesSheet.isOpen && (
-        <RepeatedNamesSheet {...props} onClose={namesSheet.close} />
+    <ListCard>
+      {hasUnknownClasses && (
+        <SwitchRow
+          leading={
+            <Tile icon={School} tone={createClasses ? 'green' : 'amber'} />
+          }
+          title={t('rosterImport.resolutions.createClasses')}
+          subtitle={preview.unknownClassCodes.join(', ')}
+          isOn={createClasses}
+          onChange={isOn => onChange({ createClasses: isOn })}
+        />
       )}
-    </>
+      {offersAccessCodes && (
+        <SwitchRow
+          leading={
+            <Tile icon={QrCode} tone={issueAccessCodes ? 'green' : 'amber'} />
+          }
+          title={t('rosterImport.resolutions.issueAccessCodes')}
+          subtitle={t('rosterImport.resolutions.issueAccessCodesHint')}
+          isOn={issueAccessCodes}
+          onChange={isOn => onChange({ issueAccessCodes: isOn })}
+        />
+      )}
+      {hasRepeatedNames && (
+        <ListRow
+          leading={
+            <Tile
+              icon={UsersRound}
+              tone={unansweredCount > 0 ? 'amber' : 'green'}
+            />
+          }
+          title={t('rosterImport.names.title')}
+          subtitle={
+            unansweredCount > 0
+              ? t('rosterImport.names.unanswered', { count: unansweredCount })
+              : t('rosterImport.names.answered')
+          }
+          onPress={onOpenRepeatedNames}
+        />
+      )}
+    </ListCard>
   );
 }

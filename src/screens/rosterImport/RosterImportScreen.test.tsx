@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildImportPreview,
@@ -11,6 +11,7 @@ import {
   pressControl,
   renderScreen,
 } from '../../../test/render';
+import { LANDSCAPE_PHONE_WINDOW, setWindowSize } from '../../../test/window';
 import type { ImportPreview } from '../../services/api/schema';
 import { MEGABYTE } from '../../utils/format';
 
@@ -83,6 +84,18 @@ it('commits with the options of the preview', async () => {
   expect(getLastSentOptions()).toEqual({ createClasses: true });
 });
 
+it('counts the enrolments of a file that adds no member', async () => {
+  await openPreview({
+    summary: {
+      ...buildImportPreview().summary,
+      invitationCount: 0,
+      newClassMemberCount: 26,
+    },
+  });
+
+  expect(await screen.findByText('26')).toBeOnTheScreen();
+});
+
 it('sends the picked column and the role for the whole file', async () => {
   await openPreview();
 
@@ -97,6 +110,19 @@ it('sends the picked column and the role for the whole file', async () => {
     columnMapping: { name: 0, email: 1 },
     role: 'student',
   });
+});
+
+it('keeps a picked column when the phone is rotated', async () => {
+  await openPreview();
+  await pressButton(/Match columns/);
+  await pressButton('E-mail: No column');
+  await pressControl('radio', 'username');
+
+  await act(async () => setWindowSize(LANDSCAPE_PHONE_WINDOW));
+
+  expect(
+    screen.getByRole('button', { name: 'E-mail: username' }),
+  ).toBeOnTheScreen();
 });
 
 it('rereads the file in another code page', async () => {
@@ -144,6 +170,30 @@ describe('row correction', () => {
     expect(getLastSentOptions().corrections).toMatchObject([
       { lineNumber: 2, role: 'teacher' },
     ]);
+  });
+
+  it('asks before another file replaces it', async () => {
+    await pressButton('Apply');
+
+    await pressButton('Choose another file');
+
+    expect(screen.getByText('Choose another file?')).toBeOnTheScreen();
+    expect(platform.pickers.pickDocument).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens the file picker after a confirmed replacement', async () => {
+    await pressButton('Apply');
+    await pressButton('Choose another file');
+
+    await pressButton('Choose a file');
+
+    expect(platform.pickers.pickDocument).toHaveBeenCalledTimes(2);
+  });
+
+  it('asks before closing with unapplied changes', async () => {
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('applies the rules of the member form', async () => {

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { FormSuggestionField } from '../../components/FormSuggestionField';
-import { Sheet } from '../../components/Sheet';
 import { useRosterClasses } from '../../hooks/queries/useRosterClasses';
 import type { PreviewRow, RowCorrection } from '../../services/api/schema';
 import { labelSchema } from '../roster/formValues';
@@ -59,12 +58,14 @@ export function RowCorrectionSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t('rosterImport.line', { lineNumber: row.lineNumber })}
       subtitle={t('rosterImport.correction.hint')}
-      footer={<Button label={t('rosterImport.apply')} onPress={submitForm} />}
+      submitLabel={t('rosterImport.apply')}
+      isDirty={form.formState.isDirty}
+      onSubmit={submitForm}
     >
       {row.errors.length > 0 && <Banner message={describeRowErrors(row)} />}
       <FormProvider {...form}>
@@ -76,6 +77,6 @@ export function RowCorrectionSheet({
         label={t('roster.fields.classCode')}
         suggestions={classes?.map(schoolClass => schoolClass.code)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,13 +16,16 @@ export function SummaryCard({
   const {
     invitationCount,
     accessCodeCount,
+    newClassMemberCount,
     unchangedRowCount,
     rejectedRowCount,
   } = summary;
-  const figures = [
+  const newMemberCount = invitationCount + accessCodeCount;
+  const changesOnlyClasses = newMemberCount === 0 && newClassMemberCount > 0;
+  const statistics = [
     {
-      key: 'newMembers',
-      count: invitationCount + accessCodeCount,
+      key: changesOnlyClasses ? 'newClassMembers' : 'newMembers',
+      count: changesOnlyClasses ? newClassMemberCount : newMemberCount,
       tone: 'green',
     },
     { key: 'unchangedRows', count: unchangedRowCount, tone: 'neutral' },
@@ -32,7 +35,7 @@ export function SummaryCard({
   return (
     <Card>
       <Columns>
-        {figures.map(({ key, count, tone }) => (
+        {statistics.map(({ key, count, tone }) => (
           <Statistic
             key={key}
             value={count}
@@ -41,7 +44,12 @@ export function SummaryCard({
           />
         ))}
       </Columns>
-      <Text variant="caption" color="secondaryText">
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="secondaryText"
+        align="center"
+      >
         {rejectedRowCount > 0
           ? t('rosterImport.summary.skipped', { count: rejectedRowCount })
           : t('rosterImport.summary.notSaved')}

@@ -6,3 +6,7 @@ export interface PreviewProps {
   /** Merges `changes` into `options`, which loads a new preview. */
   onChange: (changes: ImportOptions) => void;
 }
+
+export interface PreviewSheetProps extends PreviewProps {
+  onClose: () => void;
+}
