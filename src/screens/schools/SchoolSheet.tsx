@@ -30,7 +30,7 @@ export function SchoolSheet({
   const { t } = useTranslation();
   const activeSchool = useActiveSchool();
   const save = useSaveSchool(school?.id);
-  const { control, handleSubmit, resetField } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(schoolSchema),
     values: {
       name: school?.name ?? '',
@@ -42,18 +42,22 @@ export function SchoolSheet({
     name: 'timezone',
   }).field;
 
-  function finishSaving({ name }: SchoolSummary): void {
-    if (!school) {
-      resetField('name');
-    }
-    showToast(t('schools.saved', { name }));
+  function resetAndClose(): void {
+    reset();
+    save.reset();
     onClose();
+  }
+
+  function finishSaving({ name }: SchoolSummary): void {
+    showToast(t('schools.saved', { name }));
+    resetAndClose();
   }
 
   return (
     <FormSheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={resetAndClose}
+      isDirty={formState.isDirty}
       title={t(school ? 'schools.details' : 'schools.add')}
       mutation={save}
       onSubmit={handleSubmit(content =>

@@ -68,6 +68,29 @@ it('explains that a name is taken', async () => {
   );
 });
 
+it('loads the schools on Retry after a failure', async () => {
+  server.setError('get', '/schools', 500, 'internal_error');
+  await renderTab('groupManager', 'Schools');
+  await screen.findByText("That didn't load");
+  setSchools(HILLVIEW_SCHOOL);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Hillview School')).toBeOnTheScreen();
+});
+
+it('reopens the form with the saved name after an edit is discarded', async () => {
+  await renderTab('groupManager', 'Schools');
+  await pressButton('Edit Riverside School');
+  await fillField('School name', 'River');
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await pressButton('Edit Riverside School');
+
+  expect(screen.getByDisplayValue('Riverside School')).toBeOnTheScreen();
+});
+
 it('switches group sharing on', async () => {
   await renderTab('groupManager', 'Schools');
 

@@ -3,27 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Grid } from '../../components/Grid';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenScrollView, TabScreen } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { renderInScrollView, TabScreen } from '../../components/Screen';
+import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useSchoolOverviews } from '../../hooks/queries/useSchools';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useMembership } from '../../hooks/useSession';
-import { GroupSection } from './GroupSection';
-import { SchoolCard } from './SchoolCard';
+import { SchoolList } from './SchoolList';
 import { SchoolSheet } from './SchoolSheet';
 
-const MIN_CARD_WIDTH = 300;
-const CARD_HEIGHT = 196;
+const SCHOOL_CARD_HEIGHT = 200;
 
 const skeleton = (
-  <Skeleton>
-    <Grid minColumnWidth={MIN_CARD_WIDTH}>
-      <SkeletonBlock height={CARD_HEIGHT} />
-      <SkeletonBlock height={CARD_HEIGHT} />
-    </Grid>
-  </Skeleton>
+  <>
+    <ListSkeleton rowCount={2} />
+    <SkeletonBlock height={SCHOOL_CARD_HEIGHT} />
+  </>
 );
 
 export function SchoolsScreen(): ReactElement {
@@ -40,18 +35,13 @@ export function SchoolsScreen(): ReactElement {
         <Button icon={Plus} label={t('schools.add')} onPress={sheet.open} />
       }
     >
-      <ScreenScrollView>
-        <QueryBoundary query={query} skeleton={skeleton} isCompact>
-          {schools => (
-            <Grid minColumnWidth={MIN_CARD_WIDTH}>
-              {schools.map(school => (
-                <SchoolCard key={school.id} school={school} />
-              ))}
-            </Grid>
-          )}
-        </QueryBoundary>
-        <GroupSection />
-      </ScreenScrollView>
+      <QueryBoundary
+        query={query}
+        skeleton={skeleton}
+        renderFallback={renderInScrollView}
+      >
+        {schools => <SchoolList schools={schools} />}
+      </QueryBoundary>
       <SchoolSheet isOpen={sheet.isOpen} onClose={sheet.close} />
     </TabScreen>
   );

@@ -1,14 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { SearchField } from '../../components/SearchField';
+import { useSearch } from '../../hooks/useSearch';
 import { sizes } from '../../theme/metrics';
 import { joinDetails } from '../../utils/format';
-import { filterTimeZones, listTimeZones } from './timeZones';
+import { getTimeZoneSearchFields, listTimeZones } from './timeZones';
 
 interface TimeZoneListProps {
   value: string;
@@ -20,20 +21,20 @@ export function TimeZoneList({
   onChange,
 }: TimeZoneListProps): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
   const options = useMemo(() => listTimeZones(value), [value]);
+  const search = useSearch(options, getTimeZoneSearchFields);
   return (
     <>
       <SearchField
         label={t('schools.timeZone.search')}
-        value={searchText}
-        onChangeText={setSearchText}
+        {...search.fieldProps}
       />
       <FlatList
+        key={search.query}
         role="radiogroup"
         style={styles.list}
         keyboardShouldPersistTaps="handled"
-        data={filterTimeZones(options, searchText)}
+        data={search.results}
         keyExtractor={option => option.name}
         renderItem={({ item }) => (
           <OptionRow

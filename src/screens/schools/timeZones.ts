@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { getTimeZone } from 'react-native-localize';
 
 import { joinDetails } from '../../utils/format';
+import type { SearchFields } from '../../utils/SearchIndex';
 
 interface TimeZoneOption {
   name: string;
@@ -17,6 +18,11 @@ const RENAMED_TIME_ZONES: Partial<Record<string, string>> = {
   'Asia/Rangoon': 'Asia/Yangon',
   'Asia/Saigon': 'Asia/Ho_Chi_Minh',
   'Europe/Kiev': 'Europe/Kyiv',
+};
+
+/** A zone is named after one city, which is seldom the one that a user searches for. */
+const SEARCH_ALIASES: Partial<Record<string, string>> = {
+  'Asia/Kolkata': 'India New Delhi Mumbai Bengaluru Chennai Hyderabad भारत',
 };
 
 /** A device can report a bare offset, such as GMT+05:30, which is not a zone. */
@@ -55,12 +61,14 @@ export function listTimeZones(selectedName: string): TimeZoneOption[] {
   );
 }
 
-export function filterTimeZones(
-  options: TimeZoneOption[],
-  searchText: string,
-): TimeZoneOption[] {
-  const term = searchText.trim().toLowerCase();
-  return options.filter(option =>
-    Object.values(option).join(' ').toLowerCase().includes(term),
-  );
+export function getTimeZoneSearchFields({
+  name,
+  city,
+  region,
+  offset,
+}: TimeZoneOption): SearchFields {
+  return {
+    name: city,
+    details: [name, region, offset, SEARCH_ALIASES[name] ?? null],
+  };
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import type { Drawing, Stroke } from '../api/schema';
 import type { Operation } from './operations';
 
@@ -10,13 +11,6 @@ type OmitSequence<Union> = Union extends unknown
 
 /** An operation that has no sequence number yet. */
 export type Edit = OmitSequence<Operation>;
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / size) },
-    (_item, index) => items.slice(index * size, (index + 1) * size),
-  );
-}
 
 function subtractStrokes(page: Drawing, other: Drawing): Stroke[] {
   const otherIds = new Set(other.strokes.map(stroke => stroke.id));

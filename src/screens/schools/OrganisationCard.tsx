@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/ListCard';
 import { RenameRow } from '../../components/RenameRow';
-import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Tile } from '../../components/Tile';
 import { useUpdateOrganisation } from '../../hooks/queries/useSchools';
 import { useMembership } from '../../hooks/useSession';
 import { showErrorToast } from '../../store/toastStore';
 
-export function GroupSection(): ReactElement {
+export function OrganisationCard(): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useMembership();
   const nameUpdate = useUpdateOrganisation();
@@ -22,25 +21,23 @@ export function GroupSection(): ReactElement {
     : null;
 
   return (
-    <Section title={t('schools.group')}>
-      <ListCard>
-        <RenameRow
-          icon={Network}
-          label={t('schools.groupName')}
-          name={organisation.name}
-          mutation={nameUpdate}
-        />
-        <SwitchRow
-          leading={<Tile icon={Share2} />}
-          title={t('schools.groupSharing')}
-          subtitle={t('schools.groupSharingHint')}
-          isOn={pendingSharing ?? organisation.groupSharing}
-          disabled={sharingUpdate.isPending}
-          onChange={groupSharing =>
-            sharingUpdate.mutate({ groupSharing }, { onError: showErrorToast })
-          }
-        />
-      </ListCard>
-    </Section>
+    <ListCard>
+      <RenameRow
+        icon={Network}
+        label={t('schools.groupName')}
+        name={organisation.name}
+        mutation={nameUpdate}
+      />
+      <SwitchRow
+        leading={<Tile icon={Share2} />}
+        title={t('schools.groupSharing')}
+        subtitle={t('schools.groupSharingHint')}
+        isOn={pendingSharing ?? organisation.groupSharing}
+        disabled={sharingUpdate.isPending}
+        onChange={groupSharing =>
+          sharingUpdate.mutate({ groupSharing }, { onError: showErrorToast })
+        }
+      />
+    </ListCard>
   );
 }
