@@ -70,6 +70,7 @@ class Membership(Record):
         ),
         CheckConstraint("email IS NOT NULL OR role = 'student'", name="only_student_lacks_email"),
         CheckConstraint("email = lower(email)", name="email_is_lowercase"),
+        Index(None, "role", "school_id"),
         Index(
             "uq_memberships_email_role",
             "email",
