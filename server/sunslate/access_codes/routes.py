@@ -11,7 +11,7 @@ from sunslate.access_codes.schemas import (
     PrintoutLink,
     PrintoutRequest,
 )
-from sunslate.accounts.rate_limits import limit_failures_per_address
+from sunslate.accounts.rate_limits import limit_failures_per_ip_address
 from sunslate.accounts.schemas import SignInResult
 from sunslate.accounts.sessions import start_session
 from sunslate.auth.access import allow_anonymous, get_current_session
@@ -23,7 +23,7 @@ blueprint = APIBlueprint("access_codes", __name__)
 
 @blueprint.post("/auth/sign-in/access-code")
 @allow_anonymous
-@limit_failures_per_address
+@limit_failures_per_ip_address
 @blueprint.input(AccessCodeCredentials, arg_name="credentials")
 @blueprint.output(SignInResult)
 def sign_in_with_access_code(credentials: AccessCodeCredentials) -> SignInResult:

@@ -4,7 +4,7 @@ from sunslate.accounts import email_tokens
 from sunslate.accounts.models import EmailTokenPurpose
 from sunslate.accounts.rate_limits import (
     limit_failures_per_token,
-    limit_mail_per_address,
+    limit_mail_per_ip_address,
     limit_mail_per_recipient,
 )
 from sunslate.accounts.schemas import (
@@ -24,7 +24,7 @@ blueprint = APIBlueprint("email_tokens", __name__)
 @blueprint.post("/auth/sign-up")
 @allow_anonymous
 @limit_mail_per_recipient
-@limit_mail_per_address
+@limit_mail_per_ip_address
 @blueprint.input(EmailTokenRequest, arg_name="token_request")
 @blueprint.output({}, status_code=204)
 def request_sign_up(token_request: EmailTokenRequest) -> str:
@@ -36,7 +36,7 @@ def request_sign_up(token_request: EmailTokenRequest) -> str:
 @blueprint.post("/auth/forgot")
 @allow_anonymous
 @limit_mail_per_recipient
-@limit_mail_per_address
+@limit_mail_per_ip_address
 @blueprint.input(EmailTokenRequest, arg_name="token_request")
 @blueprint.output({}, status_code=204)
 def request_password_reset(token_request: EmailTokenRequest) -> str:

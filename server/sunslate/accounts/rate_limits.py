@@ -45,7 +45,7 @@ def get_user_key() -> str:
 limit_failures_per_account = limiter.limit(
     FAILURE_LIMIT, key_func=get_email_key, deduct_when=is_failed_sign_in
 )
-limit_failures_per_address = limiter.limit("1000 per 15 minutes", deduct_when=is_failed_sign_in)
+limit_failures_per_ip_address = limiter.limit("1000 per 15 minutes", deduct_when=is_failed_sign_in)
 limit_failures_per_user = limiter.limit(
     FAILURE_LIMIT, key_func=get_user_key, deduct_when=is_refused_input
 )
@@ -53,4 +53,4 @@ limit_failures_per_token = limiter.shared_limit(
     FAILURE_LIMIT, "redemption", key_func=get_token_key, deduct_when=is_refused_input
 )
 limit_mail_per_recipient = limiter.shared_limit("5 per hour", "mail", key_func=get_email_key)
-limit_mail_per_address = limiter.shared_limit("500 per hour", "mail")
+limit_mail_per_ip_address = limiter.shared_limit("500 per hour", "mail")

@@ -4,7 +4,7 @@ from sunslate.accounts import invitations, passwords, profiles, sessions
 from sunslate.accounts.access import get_current_user
 from sunslate.accounts.rate_limits import (
     limit_failures_per_account,
-    limit_failures_per_address,
+    limit_failures_per_ip_address,
     limit_failures_per_user,
 )
 from sunslate.accounts.schemas import (
@@ -25,7 +25,7 @@ blueprint = APIBlueprint("accounts", __name__)
 @blueprint.post("/auth/sign-in")
 @allow_anonymous
 @limit_failures_per_account
-@limit_failures_per_address
+@limit_failures_per_ip_address
 @blueprint.input(Credentials, arg_name="credentials")
 @blueprint.output(SignInResult)
 def sign_in(credentials: Credentials) -> SignInResult:
