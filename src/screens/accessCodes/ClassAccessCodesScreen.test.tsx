@@ -41,6 +41,18 @@ it("opens the class's printout in the browser", async () => {
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(url));
 });
 
+it('loads a code on Retry after a failure', async () => {
+  await renderHolders();
+  server.setError('get', CODE_ROUTE, 500, 'internal_error');
+  await pressButton(/Kabir Shah/);
+  await screen.findByText("That didn't load");
+  server.setResponse('get', CODE_ROUTE, ACCESS_CODE);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(ACCESS_CODE.code)).toBeOnTheScreen();
+});
+
 it('shows the new code after a confirmed reissue', async () => {
   server.setResponse('post', CODE_ROUTE, {
     ...ACCESS_CODE,

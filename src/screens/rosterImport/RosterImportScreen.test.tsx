@@ -73,6 +73,17 @@ it('names the line of a malformed file', async () => {
   expect(await screen.findByText("Line 12 can't be read")).toBeOnTheScreen();
 });
 
+it('uploads the file again on Retry after a failure', async () => {
+  platform.files.uploadFile.mockRejectedValue(new Error('timeout'));
+  await chooseFile();
+  await screen.findByText("That didn't load");
+  setUploadResponse(buildImportPreview());
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Kabir Shah')).toBeOnTheScreen();
+});
+
 it('commits with the options of the preview', async () => {
   await openPreview({ unknownClassCodes: ['7B'] });
   await pressControl('switch', /Create these classes/);
