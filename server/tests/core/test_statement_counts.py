@@ -39,7 +39,7 @@ EXPECTED_COUNTS = {
     Role.SCHOOL_MANAGER: {
         "/analytics/at-risk": 5,
         "/analytics/performance": 11,
-        "/schools/{school_id}/classes": 4,
+        "/schools/{school_id}/classes": 5,
         "/schools/{school_id}/classes/{class_id}": 5,
         "/schools/{school_id}/labels": 3,
         "/schools/{school_id}/members": 5,
