@@ -20,12 +20,6 @@ export function TeacherHomeScreen(): ReactElement {
   const { displayName, school } = useMembership();
   const { isTablet } = useLayout();
   const dates = useDateFormatter();
-  const actionSections = (
-    <>
-      <GradingQueueSection />
-      <NextClassReadiness />
-    </>
-  );
 
   return (
     <TabScreen
@@ -45,11 +39,16 @@ export function TeacherHomeScreen(): ReactElement {
             <>
               <LiveSessionsSection />
               <TodayClassesSection />
-              {!isTablet && actionSections}
-              <RecentPlansSection />
+              {isTablet && <RecentPlansSection />}
             </>
           }
-          end={isTablet && actionSections}
+          end={
+            <>
+              <GradingQueueSection />
+              <NextClassReadiness />
+              {!isTablet && <RecentPlansSection />}
+            </>
+          }
         />
       </ScreenScrollView>
     </TabScreen>

@@ -35,22 +35,21 @@ export function ReadinessCard({
     readiness;
   return (
     <Card>
-      <View accessible role="group" style={styles.figures}>
-        <Text variant="title">
-          {finishedCount}{' '}
-          <Text variant="heading" color="secondaryText">
-            {t('readiness.outOf', { total: studentCount })}
+      <View accessible role="group">
+        <Text variant="label" numberOfLines={2}>
+          {assignment.title}
+        </Text>
+        <View style={styles.figures}>
+          <Text variant="title">
+            {finishedCount}{' '}
+            <Text variant="heading" color="secondaryText">
+              {t('readiness.outOf', { total: studentCount })}
+            </Text>
           </Text>
-        </Text>
-        <Text
-          variant="caption"
-          color="secondaryText"
-          align="right"
-          numberOfLines={3}
-          style={styles.figureLabel}
-        >
-          {t('readiness.finished', { title: assignment.title })}
-        </Text>
+          <Text variant="caption" color="secondaryText">
+            {t('readiness.finished')}
+          </Text>
+        </View>
       </View>
       <ProgressBar
         label={t('classes.homeActivities')}
@@ -144,8 +143,14 @@ function ReminderButton({
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  figureLabel: { flex: 1 },
+  figures: {
+    marginTop: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
   question: {
     gap: spacing.xs,
     padding: spacing.md,

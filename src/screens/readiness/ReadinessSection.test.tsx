@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildClassOverview } from '../../../test/builders/classes';
-import { buildReadiness } from '../../../test/builders/reports';
+import {
+  buildReadiness,
+  buildStudentReport,
+} from '../../../test/builders/reports';
 import { pressButton, renderTab } from '../../../test/render';
 import { server } from '../../../test/server';
+import { LANDSCAPE_PHONE_WINDOW, setWindowSize } from '../../../test/window';
 
 const REMINDERS_ROUTE = '/assignments/{assignment_id}/reminders';
 
@@ -40,6 +44,29 @@ it('names the students who have not started', async () => {
   expect(screen.getByText('Dev Kapoor')).toBeOnTheScreen();
 });
 
+it("opens an unfinished student's report", async () => {
+  server.setResponse(
+    'get',
+    '/analytics/students/{student_id}',
+    buildStudentReport(),
+  );
+  await renderHome();
+  await pressButton('1 has not started');
+
+  await pressButton('Dev Kapoor');
+
+  expect(await screen.findByText('Lessons and results')).toBeOnTheScreen();
+});
+
+it('keeps the list of students open when the phone rotates', async () => {
+  await renderHome();
+  await pressButton('1 has not started');
+
+  act(() => setWindowSize(LANDSCAPE_PHONE_WINDOW));
+
+  expect(screen.getByText('Dev Kapoor')).toBeOnTheScreen();
+});
+
 it('counts the students in progress beside those who have not started', async () => {
   await renderHome(
     buildReadiness({
@@ -48,8 +75,8 @@ it('counts the students in progress beside those who have not started', async ()
   );
 
   expect(
-    await screen.findByText('1 has not started · 1 is in progress'),
-  ).toBeOnTheScreen();
+    await screen.findByRole('button', { name: '1 has not started' }),
+  ).toHaveTextContent(/1 is in progress/);
 });
 
 it('confirms a sent reminder', async () => {
@@ -77,4 +104,10 @@ it('offers no reminder when everyone finished', async () => {
 
   await screen.findByText('Everyone is ready for class.');
   expect(screen.queryByRole('button', { name: 'Send a reminder' })).toBeNull();
+});
+
+it('shows guidance if no student has a home activity', async () => {
+  await renderHome(buildReadiness({ studentCount: 0 }));
+
+  expect(await screen.findByText('No homework to check')).toBeOnTheScreen();
 });

@@ -1,22 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import type {
-  AssignmentReadiness,
-  MembershipName,
-} from '../../services/api/schema';
+import { useLayout } from '../../hooks/useLayout';
+import type { AssignmentReadiness } from '../../services/api/schema';
 import { sizes, spacing, useTheme } from '../../theme';
-import { joinDetails } from '../../utils/format';
 
 const MAX_AVATAR_COUNT = 3;
+const GROUPS = [
+  { key: 'notStarted', tone: 'red' },
+  { key: 'inProgress', tone: 'amber' },
+] as const;
 
 /** Counts the students who have not started and those in progress. It opens both lists. */
 export function UnfinishedStudents({
@@ -25,62 +28,65 @@ export function UnfinishedStudents({
   readiness: AssignmentReadiness;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const sheet = useDisclosure();
-  const { notStarted, inProgress } = readiness;
+  const { title, classId } = readiness.assignment;
+  const groups = GROUPS.map(({ key, tone }) => ({
+    key,
+    tone,
+    students: readiness[key],
+    label: t(`readiness.${key}Count`, { count: readiness[key].length }),
+  })).filter(group => group.students.length > 0);
+
+  function openStudent(studentId: string): void {
+    sheet.close();
+    navigation.navigate('StudentReport', { studentId, classId });
+  }
 
   return (
     <>
       <Touchable onPress={sheet.open} style={styles.summary}>
-        {[...notStarted, ...inProgress]
-          .slice(0, MAX_AVATAR_COUNT)
-          .map(student => (
-            <Avatar key={student.id} name={student.displayName} />
+        {!hasLargeText &&
+          groups
+            .flatMap(group => group.students)
+            .slice(0, MAX_AVATAR_COUNT)
+            .map(student => (
+              <Avatar key={student.id} name={student.displayName} />
+            ))}
+        <View style={styles.counts}>
+          {groups.map(({ key, label }) => (
+            <Text key={key} variant="caption" color="secondaryText">
+              {label}
+            </Text>
           ))}
-        <Text variant="caption" color="secondaryText" style={styles.count}>
-          {joinDetails(
-            notStarted.length > 0 &&
-              t('readiness.notStartedCount', { count: notStarted.length }),
-            inProgress.length > 0 &&
-              t('readiness.inProgressCount', { count: inProgress.length }),
-          )}
-        </Text>
+        </View>
         <ChevronRight size={sizes.icon} color={colors.secondaryText} />
       </Touchable>
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('readiness.unfinished')}
-        subtitle={readiness.assignment.title}
+        subtitle={title}
       >
-        <StudentGroup title={t('readiness.notStarted')} students={notStarted} />
-        <StudentGroup title={t('readiness.inProgress')} students={inProgress} />
+        {groups.map(({ key, tone, label, students }) => (
+          <View key={key}>
+            <View accessible role="heading" style={styles.heading}>
+              <Badge label={label} tone={tone} />
+            </View>
+            {students.map(({ id, displayName }) => (
+              <ListRow
+                key={id}
+                leading={<Avatar name={displayName} />}
+                title={displayName}
+                onPress={() => openStudent(id)}
+              />
+            ))}
+          </View>
+        ))}
       </Sheet>
     </>
-  );
-}
-
-interface StudentGroupProps {
-  title: string;
-  students: MembershipName[];
-}
-
-function StudentGroup({ title, students }: StudentGroupProps): ReactNode {
-  return (
-    students.length > 0 && (
-      <View>
-        <Text role="heading" variant="smallLabel" color="secondaryText">
-          {title}
-        </Text>
-        {students.map(({ id, displayName }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-          />
-        ))}
-      </View>
-    )
   );
 }
 
@@ -91,5 +97,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  count: { flex: 1, marginLeft: spacing.xs },
+  counts: { flex: 1, marginLeft: spacing.xs },
+  heading: { alignItems: 'flex-start', marginTop: spacing.sm },
 });
