@@ -28,7 +28,7 @@ function renderLineChart(values: (number | null)[]) {
 
 function measureChart() {
   fireEvent(screen.getByRole('img'), 'layout', {
-    nativeEvent: { layout: { width: CHART_WIDTH } },
+    nativeEvent: { layout: { width: CHART_WIDTH, height: 200 } },
   });
 }
 

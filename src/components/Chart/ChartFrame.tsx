@@ -6,13 +6,13 @@ import { useTheme } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
 import { ChartAxes } from './ChartAxes';
 import {
-  CHART_HEIGHT,
   type ChartProps,
   type ChartScales,
   type ChartSeries,
   createScales,
   type Domain,
   listValues,
+  MIN_CHART_HEIGHT,
   Y_AXIS_WIDTH,
 } from './chartLayout';
 import { ChartPlaceholder } from './ChartPlaceholder';
@@ -41,14 +41,14 @@ export function ChartFrame({
   renderMarks,
 }: ChartFrameProps): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   if (listValues(series).length === 0) {
     return <ChartPlaceholder message={emptyMessage} />;
   }
 
-  const scales = createScales(width, categories.length, domain);
+  const scales = createScales({ width, height }, categories.length, domain);
   const readings = categories.map(({ description }, index) => ({
     description,
     entries: series.map(({ values, ...appearance }) => ({
@@ -73,7 +73,7 @@ export function ChartFrame({
       role="img"
       aria-label={[title, ...readings.map(describeReading)].join('. ')}
       style={styles.chart}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={toggleSelection}
       onResponderMove={event => setSelectedIndex(getTouchedIndex(event))}
@@ -81,7 +81,7 @@ export function ChartFrame({
     >
       {width > 0 && (
         <View style={styles.drawing}>
-          <Svg width={width} height={CHART_HEIGHT}>
+          <Svg width={width} height={height}>
             {scales.yTicks.map(tick => (
               <Line
                 key={tick}
@@ -113,7 +113,11 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
+  chart: {
+    flexGrow: 1,
+    minHeight: MIN_CHART_HEIGHT,
+    maxHeight: 2 * MIN_CHART_HEIGHT,
+  },
   // `locationX` is relative to the touched view, so no child may receive the touch.
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -14,7 +14,7 @@ interface ChartPlaceholderProps {
   icon?: LucideIcon;
 }
 
-/** Takes the place of a chart that has no data. */
+/** Replaces a chart that has no data. */
 export function ChartPlaceholder({
   message,
   icon = ChartColumn,

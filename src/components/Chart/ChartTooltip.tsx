@@ -17,7 +17,7 @@ interface ChartTooltipProps {
   chartWidth: number;
 }
 
-/** Sits on the wider side of `anchorX`. The spacer shrinks to keep it inside the chart. */
+/** Renders on the wider side of `anchorX`. The spacer shrinks to keep it inside the chart. */
 export function ChartTooltip({
   reading,
   anchorX,

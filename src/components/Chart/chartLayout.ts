@@ -2,7 +2,7 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import { spacing } from '../../theme';
 
-export const CHART_HEIGHT = 200;
+export const MIN_CHART_HEIGHT = 200;
 export const Y_AXIS_WIDTH = 48;
 export const X_LABEL_WIDTH = 64;
 const X_AXIS_HEIGHT = 28;
@@ -52,7 +52,7 @@ export function listValues(series: ChartSeries[]): number[] {
 }
 
 export function createScales(
-  width: number,
+  { width, height }: { width: number; height: number },
   categoryCount: number,
   domain: Domain,
 ): ChartScales {
@@ -60,10 +60,9 @@ export function createScales(
     [-0.5, categoryCount - 0.5],
     [Y_AXIS_WIDTH, width - spacing.sm],
   );
-  const y = scaleLinear(domain, [
-    CHART_HEIGHT - X_AXIS_HEIGHT,
-    spacing.md,
-  ]).nice(Y_TICK_COUNT);
+  const y = scaleLinear(domain, [height - X_AXIS_HEIGHT, spacing.md]).nice(
+    Y_TICK_COUNT,
+  );
   return {
     x,
     y,

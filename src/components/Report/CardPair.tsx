@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
+import { useHasColumns } from './useHasColumns';
 
 interface CardPairProps {
   start: ReactNode;
@@ -11,17 +11,17 @@ interface CardPairProps {
   startFraction?: number;
 }
 
-/** Two cards of equal height on a tablet, and one above the other on a phone. */
+/** Two cards of equal height side by side or, without room for columns, one above the other. */
 export function CardPair({
   start,
   end,
   startFraction = 0.5,
 }: CardPairProps): ReactElement {
-  const { isTablet } = useLayout();
+  const hasColumns = useHasColumns();
   return (
-    <View style={[styles.pair, isTablet && styles.row]}>
-      <View style={isTablet && { flex: startFraction }}>{start}</View>
-      <View style={isTablet && { flex: 1 - startFraction }}>{end}</View>
+    <View style={[styles.pair, hasColumns && styles.row]}>
+      <View style={hasColumns && { flex: startFraction }}>{start}</View>
+      <View style={hasColumns && { flex: 1 - startFraction }}>{end}</View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { spacing } from '../../theme';
 import { Card } from '../Card';
-import { CHART_HEIGHT } from '../Chart';
+import { MIN_CHART_HEIGHT } from '../Chart';
 import { QueryBoundary } from '../QueryBoundary';
 import { renderInScrollView } from '../Screen';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
@@ -22,10 +22,10 @@ const statPlaceholder = (
   </Card>
 );
 
-const chartPlaceholder = (
+const cardPlaceholder = (
   <Card>
     <SkeletonBlock width="40%" height={spacing.lg} />
-    <SkeletonBlock height={CHART_HEIGHT} />
+    <SkeletonBlock height={MIN_CHART_HEIGHT} />
   </Card>
 );
 
@@ -37,7 +37,8 @@ const skeleton = (
       {statPlaceholder}
       {statPlaceholder}
     </StatGrid>
-    <CardPair start={chartPlaceholder} end={chartPlaceholder} />
+    <CardPair start={cardPlaceholder} end={cardPlaceholder} />
+    {cardPlaceholder}
   </Skeleton>
 );
 

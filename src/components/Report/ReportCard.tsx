@@ -22,7 +22,7 @@ export function ReportCard({
 }: ReportCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !action && styles.wrapping]}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -38,11 +38,11 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
   // The negative margin keeps the touch target from adding height to the title's line.
   action: { margin: -spacing.md },

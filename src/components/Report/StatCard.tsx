@@ -2,16 +2,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { formatCount } from './reportFormats';
-
-/** From this width, a large figure and its change fit on one line of each of four cards. */
-const WIDE_WINDOW_WIDTH = 1000;
 
 interface StatCardProps {
   label: string;
@@ -30,7 +28,7 @@ export function StatCard({
   isLowerBetter = false,
   formatChange = formatCount,
 }: StatCardProps): ReactElement {
-  const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
+  const { isWide } = useLayout();
   return (
     <Card style={[styles.card, !isWide && styles.compactCard]}>
       <Text variant="caption" color="secondaryText">
@@ -90,12 +88,13 @@ function ChangeBadge({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs },
-  compactCard: { padding: spacing.md },
+  compactCard: { paddingVertical: spacing.md, paddingRight: spacing.sm },
   figures: {
     minHeight: spacing.xxl,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: spacing.sm,
   },
 });

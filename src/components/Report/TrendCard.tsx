@@ -43,7 +43,7 @@ export function TrendCard({
         series={series}
         formatValue={formatScorePercent}
         formatTick={formatPercent}
-        emptyMessage={t('reports.trend.empty')}
+        emptyMessage={t('reports.empty')}
       />
       {summary.performance.completionPercent !== null && (
         <Text variant="caption" color="secondaryText">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import School from 'lucide-react-native/icons/school';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,16 +20,20 @@ import type {
   TableSort,
 } from '../../components/Report/table/types';
 import { Tile } from '../../components/Tile';
-import type { Comparison, ComparisonRow } from '../../services/api/schema';
+import type {
+  AtRiskCounts,
+  Comparison,
+  ComparisonRow,
+} from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
 import type { DashboardFilters } from './filters';
 
-/** The share of a row's students at risk above which its count is red. */
+/** The share of a row's students at risk above which its count is highlighted. */
 const HIGH_RISK_SHARE = 0.2;
 
 interface ComparisonTableProps {
   comparison: Comparison;
-  atRiskCounts: Record<string, number> | undefined;
+  atRisk: AtRiskCounts | undefined;
   filters: DashboardFilters;
   children: ReactNode;
 }
@@ -36,13 +41,18 @@ interface ComparisonTableProps {
 /** Schools or classes side by side. Each row opens its own report. */
 export function ComparisonTable({
   comparison,
-  atRiskCounts = {},
+  atRisk,
   filters,
   children,
 }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
+  const atRiskCounts = atRisk?.countsById ?? {};
+  const atRiskSum = Object.values(atRiskCounts).reduce(
+    (sum, count) => sum + count,
+    0,
+  );
 
   const columns: TableColumn<ComparisonRow>[] = [
     {
@@ -59,16 +69,14 @@ export function ComparisonTable({
       widthWeight: 1.1,
       getValue: row => atRiskCounts[row.id] ?? null,
       formatValue: formatCount,
-      renderCell: ({ id, studentCount }) => (
-        <Badge
-          label={formatCount(atRiskCounts[id] ?? null)}
-          tone={
-            (atRiskCounts[id] ?? 0) > studentCount * HIGH_RISK_SHARE
-              ? 'red'
-              : 'neutral'
-          }
-        />
-      ),
+      renderCell: ({ id, studentCount }) => {
+        const label = formatCount(atRiskCounts[id] ?? null);
+        return (atRiskCounts[id] ?? 0) > studentCount * HIGH_RISK_SHARE ? (
+          <Badge label={label} tone="red" icon={TriangleAlert} />
+        ) : (
+          <Badge label={label} />
+        );
+      },
     },
   ];
 
@@ -77,6 +85,7 @@ export function ComparisonTable({
     name,
     schoolClass,
     teachers,
+    studentCount,
     performance,
   }: ComparisonRow): RowSummary {
     const atRiskCount = atRiskCounts[id] ?? 0;
@@ -92,8 +101,10 @@ export function ComparisonTable({
         teachers.map(teacher => teacher.displayName).join(', '),
         schoolClass?.term,
       ),
-      phone: {
+      compact: {
         details: joinDetails(
+          sort.sortKey === 'studentCount' &&
+            t('classes.studentCount', { count: studentCount }),
           describeCompletion(performance),
           atRiskCount > 0 && t('dashboard.atRiskCount', { count: atRiskCount }),
         ),
@@ -119,6 +130,9 @@ export function ComparisonTable({
       sort={sort}
       onChangeSort={setSort}
       summariseRow={summariseRow}
+      footnote={
+        atRiskSum > (atRisk?.count ?? 0) ? t('dashboard.atRiskNote') : undefined
+      }
       emptyState={
         <EmptyState
           isCompact

@@ -39,7 +39,9 @@ export function DashboardFilterChips({
         <FilterChip
           title={t('dashboard.filters.school')}
           allLabel={t('dashboard.filters.allSchools')}
-          options={schools.map(({ id, name }) => ({ value: id, label: name }))}
+          options={schools
+            .map(({ id, name }) => ({ value: id, label: name }))
+            .sort((first, second) => first.label.localeCompare(second.label))}
           value={filters.schoolId}
           onChange={schoolId => onChange({ ...filters, schoolId })}
         />

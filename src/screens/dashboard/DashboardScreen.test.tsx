@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildClass } from '../../../test/builders/classes';
-import { buildPage } from '../../../test/builders/pages';
 import {
   buildClassReport,
   buildComparisonRow,
   buildDashboard,
   buildSummary,
-  buildTeacherUsage,
-  buildUsageSummary,
 } from '../../../test/builders/reports';
 import { pressButton, pressControl, renderTab } from '../../../test/render';
 import { server } from '../../../test/server';
@@ -48,12 +45,6 @@ beforeEach(() => {
     change: null,
     countsById: {},
   });
-  server.setResponse('get', '/analytics/usage', buildUsageSummary());
-  server.setResponse(
-    'get',
-    '/analytics/teachers',
-    buildPage([buildTeacherUsage({ activeDays: 0 })]),
-  );
 });
 
 it('shows the other figures while the at-risk count loads', async () => {
@@ -193,29 +184,43 @@ it.each([
   },
 );
 
-it('shows 0 active days for a teacher without events', async () => {
-  await renderTab('schoolManager', 'Dashboard');
+it('shows the student counts on a phone when it sorts by them', async () => {
+  server.setResponse(
+    'get',
+    '/analytics/performance',
+    buildDashboard([buildComparisonRow('Hillview')]),
+  );
+  await renderTab('groupManager', 'Dashboard');
 
-  await pressControl('tab', 'Teacher usage');
+  await selectFilter('Sorted by Name, ascending', 'Students');
+
+  expect(screen.getByText(/^812 students/)).toBeOnTheScreen();
+});
+
+it("explains that the classes' at-risk counts differ from the total", async () => {
+  const rows = [buildComparisonRow('Maths 8A', { schoolClass: buildClass() })];
+  server.setResponse('get', '/analytics/performance', buildDashboard(rows));
+  server.setResponse('get', '/analytics/at-risk', {
+    count: 0,
+    change: null,
+    countsById: { 'Maths 8A': 1 },
+  });
+
+  await renderTab('viewer', 'Dashboard');
 
   expect(
-    await screen.findByLabelText(/^Meera Iyer.*Active days 0$/),
+    await screen.findByText(/at risk in one class but not overall/),
   ).toBeOnTheScreen();
 });
 
-it('shares the teacher table in its order, under a readable name', async () => {
-  const { platform } = await renderTab('viewer', 'Dashboard');
-  await pressControl('tab', 'Teacher usage');
-  await selectFilter('Sorted by Name, ascending', 'Sessions run');
+it('suggests other filters if no class matches', async () => {
+  await renderTab('viewer', 'Dashboard');
 
-  await pressButton('Export CSV');
+  await selectFilter('All grades', 'Grade 8');
 
-  expect(platform.files.shareDownload).toHaveBeenCalledWith(
-    expect.objectContaining({
-      url: 'https://school.example/analytics/teachers.csv?dayCount=90&sortKey=sessionsRun&isDescending=true',
-      fileName: 'Riverside School - Teacher usage - 4 Jan – 9 Jan 2027.csv',
-    }),
-  );
+  expect(
+    await screen.findByText('Try another grade or subject.'),
+  ).toBeOnTheScreen();
 });
 
 it('reports a failed export', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardPair } from '../../components/Report/CardPair';
 import { ExpandableList } from '../../components/Report/ExpandableList';
 import { LabelledMeter } from '../../components/Report/Meter';
+import { PerformanceCards } from '../../components/Report/PerformanceCards';
 import { PerformanceStats } from '../../components/Report/PerformanceStats';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { ReportCard } from '../../components/Report/ReportCard';
@@ -40,7 +41,7 @@ export function PerformanceReport({
       {({ summary, subjects, comparison }) => (
         <ComparisonTable
           comparison={comparison}
-          atRiskCounts={atRiskQuery.data?.countsById}
+          atRisk={atRiskQuery.data}
           filters={filters}
         >
           <PerformanceStats summary={summary}>
@@ -50,11 +51,13 @@ export function PerformanceReport({
               value={formatCount(comparison.studentCount)}
             />
           </PerformanceStats>
-          <CardPair
-            startFraction={0.625}
-            start={<TrendCard summary={summary} />}
-            end={<SubjectCard subjects={subjects} />}
-          />
+          <PerformanceCards summary={summary}>
+            <CardPair
+              startFraction={0.625}
+              start={<TrendCard summary={summary} />}
+              end={<SubjectCard subjects={subjects} />}
+            />
+          </PerformanceCards>
         </ComparisonTable>
       )}
     </ReportBoundary>

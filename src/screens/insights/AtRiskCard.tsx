@@ -1,14 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ExpandableList } from '../../components/Report/ExpandableList';
 import { ReportCard } from '../../components/Report/ReportCard';
-import { Text } from '../../components/Text';
 import type { ClassStudentStanding } from '../../services/api/schema';
-import { describeRisk } from './riskDescription';
+import { spacing } from '../../theme';
+import {
+  describeMissedAssessments,
+  describeRiskReasons,
+} from './riskDescription';
 
 interface AtRiskCardProps {
   students: ClassStudentStanding[];
@@ -49,14 +54,29 @@ export function AtRiskCard({
             key={standing.student.id}
             leading={<Avatar name={standing.student.displayName} />}
             title={standing.student.displayName}
+            subtitle={describeMissedAssessments(standing)}
             onPress={() => onOpenStudent(standing.student.id)}
           >
-            <Text variant="caption" tone="red">
-              {describeRisk(standing)}
-            </Text>
+            <View style={styles.badges}>
+              {describeRiskReasons(standing).map(reason => (
+                <View key={reason} style={styles.badge}>
+                  <Badge label={reason} tone="red" />
+                </View>
+              ))}
+            </View>
           </ListRow>
         ))}
       </ExpandableList>
     </ReportCard>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+  badge: { maxWidth: '100%' },
+});

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardPair } from '../../components/Report/CardPair';
-import { ExportButton } from '../../components/Report/ExportButton';
-import { PerformanceStats } from '../../components/Report/PerformanceStats';
 import type { DateRangeSelection } from '../../components/Report/dateRanges';
+import { PerformanceCards } from '../../components/Report/PerformanceCards';
+import { PerformanceStats } from '../../components/Report/PerformanceStats';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { formatCount } from '../../components/Report/reportFormats';
 import { StatCard } from '../../components/Report/StatCard';
@@ -17,7 +17,7 @@ import { DistributionCard } from './DistributionCard';
 import { QuestionAccuracyCard } from './QuestionAccuracyCard';
 import { StudentTable } from './StudentTable';
 
-interface ClassReportProps {
+interface ClassReportBodyProps {
   classId: string;
   dateRange: DateRangeSelection;
 }
@@ -25,7 +25,7 @@ interface ClassReportProps {
 export function ClassReportBody({
   classId,
   dateRange,
-}: ClassReportProps): ReactElement {
+}: ClassReportBodyProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportQuery = useClassReport(classId, dateRange);
@@ -50,43 +50,26 @@ export function ClassReportBody({
               value={formatCount(report.studentCount)}
             />
           </PerformanceStats>
-          <CardPair
-            start={
-              <AtRiskCard
-                students={report.students}
-                onOpenStudent={openStudent}
-              />
-            }
-            end={<TrendCard summary={report.summary} />}
-          />
-          <CardPair
-            start={
-              <AssessmentAveragesCard report={report} dateRange={dateRange} />
-            }
-            end={<DistributionCard report={report} />}
-          />
-          <QuestionAccuracyCard assessments={report.assessments} />
+          <PerformanceCards summary={report.summary}>
+            <CardPair
+              start={
+                <AtRiskCard
+                  students={report.students}
+                  onOpenStudent={openStudent}
+                />
+              }
+              end={<TrendCard summary={report.summary} />}
+            />
+            <CardPair
+              start={
+                <AssessmentAveragesCard report={report} dateRange={dateRange} />
+              }
+              end={<DistributionCard report={report} />}
+            />
+            <QuestionAccuracyCard assessments={report.assessments} />
+          </PerformanceCards>
         </StudentTable>
       )}
     </ReportBoundary>
-  );
-}
-
-export function ClassExportButton({
-  classId,
-  dateRange,
-}: ClassReportProps): ReactNode {
-  const { t } = useTranslation();
-  const { data: report } = useClassReport(classId, dateRange);
-  return (
-    report && (
-      <ExportButton
-        route="/analytics/classes/{class_id}/students.csv"
-        options={{ path: { class_id: classId }, query: dateRange }}
-        scopeName={report.schoolClass.name}
-        tableName={t('reports.students')}
-        dateRange={report.summary.period}
-      />
-    )
   );
 }

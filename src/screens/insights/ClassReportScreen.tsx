@@ -9,17 +9,20 @@ import { useClassReport } from '../../hooks/queries/useReports';
 import { useMembership } from '../../hooks/useSession';
 import type { MainScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
-import { ClassExportButton, ClassReportBody } from './ClassReportBody';
+import { ClassExportButton } from './ClassExportButton';
+import { ClassReportBody } from './ClassReportBody';
 
 export function ClassReportScreen({
   route,
 }: MainScreenProps<'ClassReport'>): ReactElement {
   const { t } = useTranslation();
-  const { classId } = route.params;
-  const [dateRange, setPeriod] = useState(
-    route.params.dateRange ?? DEFAULT_DATE_RANGE,
-  );
-  const schoolClass = useClassReport(classId, dateRange).data?.schoolClass;
+  const { classId, dateRange: initialRange = DEFAULT_DATE_RANGE } =
+    route.params;
+  const [dateRange, setDateRange] = useState(initialRange);
+  // The header keeps the initial report's names while another date range loads or fails.
+  const { data: initialReport } = useClassReport(classId, initialRange);
+  const { data: report = initialReport } = useClassReport(classId, dateRange);
+  const schoolClass = report?.schoolClass;
   const school = useMembership().schools.find(
     ({ id }) => id === schoolClass?.schoolId,
   );
@@ -31,7 +34,7 @@ export function ClassReportScreen({
       actions={<ClassExportButton classId={classId} dateRange={dateRange} />}
       toolbar={
         <FilterBar>
-          <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
+          <DateRangeFilter dateRange={dateRange} onChange={setDateRange} />
         </FilterBar>
       }
     >

@@ -40,10 +40,8 @@ it('gives the reasons for which a student is at risk', async () => {
   await renderInsights({ students: [standing] });
 
   expect(
-    await screen.findByText(
-      'Average 41.0% · 45.0% of due homework done · 2 missed quizzes',
-    ),
-  ).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Average 41.0%' }),
+  ).toHaveTextContent(/2 missed quizzes.*45.0% of due homework done/);
 });
 
 it('says so when nobody is at risk', async () => {

@@ -10,13 +10,14 @@ import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { ScreenScrollView, TabScreen } from '../../components/Screen';
 import { useClasses } from '../../hooks/queries/useClasses';
-import { ClassExportButton, ClassReportBody } from './ClassReportBody';
+import { ClassExportButton } from './ClassExportButton';
+import { ClassReportBody } from './ClassReportBody';
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const classesQuery = useClasses();
   const [selectedClassId, setSelectedClassId] = useState<string>();
-  const [dateRange, setPeriod] = useState(DEFAULT_DATE_RANGE);
+  const [dateRange, setDateRange] = useState(DEFAULT_DATE_RANGE);
   const classes =
     classesQuery.data?.map(overview => overview.schoolClass) ?? [];
   const classId = (
@@ -41,7 +42,7 @@ export function InsightsScreen(): ReactElement {
               value={classId}
               onChange={setSelectedClassId}
             />
-            <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
+            <DateRangeFilter dateRange={dateRange} onChange={setDateRange} />
           </FilterBar>
         )
       }

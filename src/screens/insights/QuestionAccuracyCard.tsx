@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CHART_HEIGHT } from '../../components/Chart';
+import { MIN_CHART_HEIGHT } from '../../components/Chart';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ExpandableList } from '../../components/Report/ExpandableList';
 import { ExportButton } from '../../components/Report/ExportButton';
@@ -68,7 +68,7 @@ function QuestionList({
       query={useQuestionAccuracy(assessment)}
       skeleton={
         <Skeleton>
-          <SkeletonBlock height={CHART_HEIGHT} />
+          <SkeletonBlock height={MIN_CHART_HEIGHT} />
         </Skeleton>
       }
     >

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ClassTile } from '../../components/ClassTile';
 import { ListRow } from '../../components/ListRow';
 import { describeCompletion } from '../../components/Report/reportFormats';
+import { useHasColumns } from '../../components/Report/useHasColumns';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useLayout } from '../../hooks/useLayout';
 import type { StudentAssignmentRow } from '../../services/api/schema';
 import { radii, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
@@ -21,27 +21,27 @@ export function StudentAssignmentItem({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
+  const hasColumns = useHasColumns();
   const dates = useDateFormatter();
   const { assignment, schoolClass, performance, results } = row;
 
   return (
-    <View style={isTablet && styles.columns}>
-      <View style={isTablet && styles.column}>
+    <View style={hasColumns && styles.columns}>
+      <View style={hasColumns && styles.column}>
         <ListRow
           leading={<ClassTile schoolClass={schoolClass} />}
           title={assignment.title}
           subtitle={joinDetails(
-            schoolClass.name,
             dates.formatDate(assignment.startDate),
             describeCompletion(performance),
+            schoolClass.name,
           )}
         />
       </View>
       {results.length > 0 && (
         <View
           style={
-            isTablet
+            hasColumns
               ? styles.column
               : [styles.inset, { backgroundColor: colors.background }]
           }
@@ -63,7 +63,7 @@ export function StudentAssignmentItem({
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.xl },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   column: { flex: 1 },
   inset: {
     marginBottom: spacing.md,

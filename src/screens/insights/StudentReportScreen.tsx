@@ -1,46 +1,42 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
-import { ExportButton } from '../../components/Report/ExportButton';
-import { PerformanceStats } from '../../components/Report/PerformanceStats';
 import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
 import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
+import { ExportButton } from '../../components/Report/ExportButton';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
-import { formatCount } from '../../components/Report/reportFormats';
-import { StatCard } from '../../components/Report/StatCard';
-import { TrendCard } from '../../components/Report/TrendCard';
 import { ScreenList, StackScreen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { useStudentReport } from '../../hooks/queries/useReports';
 import type { MainScreenProps } from '../../navigation/types';
-import type { StudentReport } from '../../services/api/schema';
-import { spacing } from '../../theme';
-import { describeRisk } from './riskDescription';
 import { StudentAssignmentItem } from './StudentAssignmentItem';
+import { StudentOverview } from './StudentOverview';
 
 export function StudentReportScreen({
   route,
 }: MainScreenProps<'StudentReport'>): ReactElement {
   const { t } = useTranslation();
-  const { studentId } = route.params;
+  const { studentId, dateRange: initialRange = DEFAULT_DATE_RANGE } =
+    route.params;
   const [classId, setClassId] = useState(route.params.classId);
-  const [dateRange, setPeriod] = useState(
-    route.params.dateRange ?? DEFAULT_DATE_RANGE,
-  );
+  const [dateRange, setDateRange] = useState(initialRange);
   const query = { classId, ...dateRange };
   const reportQuery = useStudentReport(studentId, query);
   const { data } = reportQuery;
+  // The title and the class filter use the initial report while another selection loads or fails.
+  const { data: headerData = data } = useStudentReport(studentId, {
+    classId: route.params.classId,
+    ...initialRange,
+  });
 
   return (
     <StackScreen
-      title={data?.standing.student.displayName ?? t('common.roles.student')}
+      title={
+        headerData?.standing.student.displayName ?? t('common.roles.student')
+      }
       actions={
         data && (
           <ExportButton
@@ -54,11 +50,11 @@ export function StudentReportScreen({
       }
       toolbar={
         <FilterBar>
-          {data && (
+          {headerData && (
             <FilterChip
               title={t('insights.class')}
               allLabel={t('insights.allClasses')}
-              options={data.classes.map(({ id, name, term }) => ({
+              options={headerData.classes.map(({ id, name, term }) => ({
                 value: id,
                 label: name,
                 description: term,
@@ -67,7 +63,7 @@ export function StudentReportScreen({
               onChange={setClassId}
             />
           )}
-          <DateRangeFilter dateRange={dateRange} onChange={setPeriod} />
+          <DateRangeFilter dateRange={dateRange} onChange={setDateRange} />
         </FilterBar>
       }
     >
@@ -92,37 +88,3 @@ export function StudentReportScreen({
     </StackScreen>
   );
 }
-
-function StudentOverview({ report }: { report: StudentReport }): ReactElement {
-  const { t } = useTranslation();
-  const { standing, summary, assignments } = report;
-  return (
-    <View style={styles.overview}>
-      {standing.riskReasons.length > 0 && (
-        <Banner
-          tone="amber"
-          icon={TriangleAlert}
-          message={t('insights.risk.banner', {
-            reasons: describeRisk(standing),
-          })}
-        />
-      )}
-      <PerformanceStats summary={summary}>
-        <StatCard
-          label={t('insights.results')}
-          value={formatCount(assignments.flatMap(row => row.results).length)}
-        />
-        <StatCard
-          label={t('insights.missedAssessments')}
-          value={formatCount(standing.missedAssessmentCount)}
-        />
-      </PerformanceStats>
-      <TrendCard summary={summary} />
-      <Section title={t('insights.assignments')} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  overview: { gap: spacing.md },
-});

@@ -12,11 +12,13 @@ import { buildPerformanceColumns } from '../../components/Report/table/performan
 import { ReportTable } from '../../components/Report/table/ReportTable';
 import { SORT_BY_NAME, sortRows } from '../../components/Report/table/sorting';
 import type {
+  RowSummary,
   TableColumn,
   TableSort,
 } from '../../components/Report/table/types';
 import type { ClassStudentStanding } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
+import { describeMissedAssessments } from './riskDescription';
 
 interface StudentTableProps {
   students: ClassStudentStanding[];
@@ -42,6 +44,29 @@ export function StudentTable({
     },
   ];
 
+  function summariseRow(standing: ClassStudentStanding): RowSummary {
+    const { student, performance, riskReasons, isEnrolled } = standing;
+    const isAtRisk = riskReasons.length > 0;
+    return {
+      key: student.id,
+      name: student.displayName,
+      leading: <Avatar name={student.displayName} />,
+      subtitle: joinDetails(
+        isAtRisk && t('reports.atRisk'),
+        !isEnrolled && t('insights.leftClass'),
+      ),
+      subtitleTone: isAtRisk ? 'red' : undefined,
+      compact: {
+        details: joinDetails(
+          describeCompletion(performance),
+          describeMissedAssessments(standing),
+        ),
+        averagePercent: performance.averagePercent,
+      },
+      onPress: () => onOpenStudent(student.id),
+    };
+  }
+
   return (
     <ReportTable
       title={t('reports.students')}
@@ -54,21 +79,7 @@ export function StudentTable({
       columns={columns}
       sort={sort}
       onChangeSort={setSort}
-      summariseRow={({ student, performance, riskReasons, isEnrolled }) => ({
-        key: student.id,
-        name: student.displayName,
-        leading: <Avatar name={student.displayName} />,
-        subtitle: joinDetails(
-          riskReasons.length > 0 && t('reports.atRisk'),
-          !isEnrolled && t('insights.leftClass'),
-        ),
-        subtitleTone: riskReasons.length > 0 ? 'red' : undefined,
-        phone: {
-          details: describeCompletion(performance),
-          averagePercent: performance.averagePercent,
-        },
-        onPress: () => onOpenStudent(student.id),
-      })}
+      summariseRow={summariseRow}
       emptyState={
         <EmptyState
           isCompact

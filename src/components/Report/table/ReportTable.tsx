@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { ScreenList } from '../../Screen';
+import { Text } from '../../Text';
 import { TableHeader, type TableHeaderProps } from './TableHeader';
 import { TableRow } from './TableRow';
 import type { RowSummary } from './types';
 
-const HEADER_ITEM = 'header';
+type TableItem<Row> = Row | 'header' | 'footnote';
 
 interface ReportTableProps<Row, Key extends string>
   extends
@@ -15,6 +16,8 @@ interface ReportTableProps<Row, Key extends string>
     Pick<ComponentProps<typeof ScreenList>, 'emptyState' | 'pagination'> {
   rows: Row[];
   summariseRow: (row: Row) => RowSummary;
+  /** Shown below the last row. */
+  footnote?: string;
   /** The cards above the table. They scroll with it. */
   children: ReactNode;
 }
@@ -23,27 +26,44 @@ interface ReportTableProps<Row, Key extends string>
 export function ReportTable<Row extends object, Key extends string>({
   rows,
   summariseRow,
+  footnote,
   children,
   emptyState,
   pagination,
   ...headerProps
 }: ReportTableProps<Row, Key>): ReactElement {
+  const items: TableItem<Row>[] = footnote
+    ? ['header', ...rows, 'footnote']
+    : ['header', ...rows];
+
+  function renderItem(item: TableItem<Row>): ReactElement {
+    if (item === 'header') {
+      return <TableHeader {...headerProps} />;
+    }
+    if (item === 'footnote') {
+      return (
+        <Text variant="caption" color="secondaryText" style={styles.footnote}>
+          {footnote}
+        </Text>
+      );
+    }
+    return (
+      <TableRow
+        row={item}
+        summary={summariseRow(item)}
+        columns={headerProps.columns}
+      />
+    );
+  }
+
   return (
-    <ScreenList<Row | typeof HEADER_ITEM>
+    <ScreenList
       header={<View style={styles.cards}>{children}</View>}
-      items={rows.length > 0 ? [HEADER_ITEM, ...rows] : []}
-      getKey={item => (item === HEADER_ITEM ? item : summariseRow(item).key)}
-      renderRow={item =>
-        item === HEADER_ITEM ? (
-          <TableHeader {...headerProps} />
-        ) : (
-          <TableRow
-            row={item}
-            summary={summariseRow(item)}
-            columns={headerProps.columns}
-          />
-        )
+      items={rows.length > 0 ? items : []}
+      getKey={item =>
+        typeof item === 'string' ? item : summariseRow(item).key
       }
+      renderRow={renderItem}
       emptyState={emptyState}
       pagination={pagination}
     />
@@ -52,4 +72,5 @@ export function ReportTable<Row extends object, Key extends string>({
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
+  footnote: { paddingVertical: spacing.md },
 });

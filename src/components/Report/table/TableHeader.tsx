@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useLayout } from '../../../hooks/useLayout';
 import { sizes, spacing, useTheme } from '../../../theme';
-import { OptionSheet } from '../../OptionSheet';
+import { Select } from '../../Select';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
+import { useHasColumns } from '../useHasColumns';
 import { selectSortKey } from './sorting';
 import { tableStyles } from './tableStyles';
 import { NAME_KEY, type TableColumn, type TableSort } from './types';
@@ -22,7 +21,7 @@ export interface TableHeaderProps<Row, Key extends string> {
   onChangeSort: (sort: TableSort<Key>) => void;
 }
 
-/** Column titles that sort when pressed or, on a phone, one button that opens a sheet of them. */
+/** Column titles that sort when pressed or, without columns, one button that opens a sheet of them. */
 export function TableHeader<Row, Key extends string>({
   title,
   columns,
@@ -30,12 +29,11 @@ export function TableHeader<Row, Key extends string>({
   onChangeSort,
 }: TableHeaderProps<Row, Key>): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
-  const sheet = useDisclosure();
+  const hasColumns = useHasColumns();
   const options = [
     {
       value: NAME_KEY,
-      label: isTablet ? title : t('reports.sort.name'),
+      label: hasColumns ? title : t('reports.sort.name'),
       style: tableStyles.nameColumn,
     } as const,
     ...columns.map(({ key, label, widthWeight }) => ({
@@ -45,7 +43,7 @@ export function TableHeader<Row, Key extends string>({
     })),
   ];
 
-  if (isTablet) {
+  if (hasColumns) {
     return (
       <View style={tableStyles.row}>
         {options.map(({ value, label, style }) => (
@@ -64,18 +62,11 @@ export function TableHeader<Row, Key extends string>({
     );
   }
   return (
-    <View style={[tableStyles.row, styles.phoneHeader]}>
+    <View style={[tableStyles.row, styles.compactHeader]}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      <SortButton
-        label={options.find(({ value }) => value === sort.sortKey)?.label}
-        isDescending={sort.isDescending}
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
+      <Select
         title={t('reports.sort.title')}
         options={options.map(option => ({
           ...option,
@@ -86,13 +77,20 @@ export function TableHeader<Row, Key extends string>({
         }))}
         value={sort.sortKey}
         onChange={sortKey => onChangeSort(selectSortKey(sort, sortKey))}
+        renderTrigger={(label, openSheet) => (
+          <SortButton
+            label={label}
+            isDescending={sort.isDescending}
+            onPress={openSheet}
+          />
+        )}
       />
     </View>
   );
 }
 
 interface SortButtonProps {
-  label: string | undefined;
+  label: string;
   /** Undefined unless the table is sorted by this column. */
   isDescending: boolean | undefined;
   onPress: () => void;
@@ -131,7 +129,15 @@ function SortButton({
 }
 
 const styles = StyleSheet.create({
-  phoneHeader: { justifyContent: 'space-between', paddingVertical: spacing.xs },
-  button: { minHeight: sizes.touchTarget, flexShrink: 1, gap: spacing.xs },
+  compactHeader: {
+    justifyContent: 'space-between',
+    paddingVertical: spacing.xs,
+  },
+  button: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   label: { flexShrink: 1 },
 });

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
-import { radii, sizes, spacing, type Tone, useTheme } from '../../../theme';
+import { sizes, spacing, type Tone, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { formatScorePercent } from '../../../utils/scores';
-import { Columns } from '../../Columns';
 import { ScoreBadge } from '../../ScoreBadge';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
+import { useHasColumns } from '../useHasColumns';
+import { CellStrip } from './CellStrip';
 import { tableStyles } from './tableStyles';
 import type { RowSummary, TableColumn } from './types';
 
@@ -20,12 +21,6 @@ interface TableRowProps<Row> {
   columns: TableColumn<Row>[];
 }
 
-interface Cell {
-  key: string;
-  label: string;
-  text: string;
-}
-
 /** A pressable row is named by its content, so that voice control matches its visible text. */
 export function TableRow<Row>({
   row,
@@ -33,27 +28,31 @@ export function TableRow<Row>({
   columns,
 }: TableRowProps<Row>): ReactElement {
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
-  const { name, subtitle, subtitleTone, leading, phone, onPress } = summary;
+  const { hasLargeText } = useLayout();
+  const hasColumns = useHasColumns();
+  const { name, subtitle, subtitleTone, leading, compact, onPress } = summary;
   const cells = columns.map(column => {
     const text = column.formatValue(column.getValue(row));
     return { ...column, text, description: `${column.label} ${text}` };
   });
 
+  const badge = compact && <AverageBadge percent={compact.averagePercent} />;
+
   const content = (
     <>
       <View style={tableStyles.row}>
         <View style={[tableStyles.row, tableStyles.nameColumn]}>
-          {leading}
+          {!hasLargeText && leading}
           <View style={styles.names}>
             <Text variant="label" numberOfLines={2}>
               {name}
             </Text>
             <Caption text={subtitle} tone={subtitleTone} />
-            {!isTablet && <Caption text={phone?.details} />}
+            {!hasColumns && <Caption text={compact?.details} />}
+            {hasLargeText && <View style={tableStyles.cell}>{badge}</View>}
           </View>
         </View>
-        {isTablet
+        {hasColumns
           ? cells.map(({ key, widthWeight, renderCell, text, description }) => (
               <View
                 key={key}
@@ -64,14 +63,14 @@ export function TableRow<Row>({
                 {renderCell ? renderCell(row) : <Text>{text}</Text>}
               </View>
             ))
-          : phone && <AverageBadge percent={phone.averagePercent} />}
+          : !hasLargeText && badge}
         {onPress ? (
           <ChevronRight size={sizes.icon} color={colors.secondaryText} />
         ) : (
-          isTablet && <View style={tableStyles.chevronColumn} />
+          hasColumns && <View style={tableStyles.chevronColumn} />
         )}
       </View>
-      {!isTablet && !phone && <CellStrip cells={cells} />}
+      {!hasColumns && !compact && <CellStrip cells={cells} />}
     </>
   );
 
@@ -109,34 +108,13 @@ function AverageBadge({ percent }: { percent: number | null }): ReactElement {
 
 function Caption({ text, tone }: { text?: string; tone?: Tone }): ReactNode {
   return text ? (
-    <Text variant="caption" color="secondaryText" tone={tone}>
+    <Text variant="caption" color="secondaryText" tone={tone} numberOfLines={2}>
       {text}
     </Text>
   ) : null;
 }
 
-function CellStrip({ cells }: { cells: Cell[] }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.strip, { backgroundColor: colors.fill }]}>
-      <Columns>
-        {cells.map(({ key, label, text }) => (
-          <View key={key}>
-            <Text variant="label" align="center">
-              {text}
-            </Text>
-            <Text variant="badge" color="secondaryText" align="center">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </Columns>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, gap: spacing.sm },
   names: { flex: 1 },
-  strip: { padding: spacing.sm, borderRadius: radii.control },
 });

@@ -6,6 +6,6 @@ import { sizes, spacing } from '../../../theme';
 export const tableStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cell: { flexDirection: 'row', alignItems: 'center' },
-  nameColumn: { flex: 3.2 },
+  nameColumn: { flex: 3.8 },
   chevronColumn: { width: sizes.icon },
 });

@@ -27,7 +27,7 @@ export interface RowSummary {
   leading: ReactNode;
   subtitle?: string;
   subtitleTone?: Tone;
-  /** Replaces the columns on a phone. Without it, they are listed below the name. */
-  phone?: { details: string; averagePercent: number | null };
+  /** Replaces the columns where they do not fit. Without it, they are listed below the name. */
+  compact?: { details: string; averagePercent: number | null };
   onPress?: () => void;
 }
