@@ -1,12 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
+import { useLayout } from '../../hooks/useLayout';
 import { Chip } from '../Chip';
 import type { Option } from '../OptionSheet';
 import { Select } from '../Select';
 
 /** Leaves the next filter in view on a phone. */
 const MAX_CHIP_WIDTH = 220;
+const MAX_LARGE_TEXT_CHIP_WIDTH = 290;
 
 interface FilterChipProps<Value extends string> {
   title: string;
@@ -22,6 +24,7 @@ export function FilterChip<Value extends string>({
   options,
   ...selectProps
 }: FilterChipProps<Value>): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <Select
       {...selectProps}
@@ -32,7 +35,7 @@ export function FilterChip<Value extends string>({
         <Chip
           label={label}
           trailingIcon={ChevronDown}
-          maxWidth={MAX_CHIP_WIDTH}
+          maxWidth={hasLargeText ? MAX_LARGE_TEXT_CHIP_WIDTH : MAX_CHIP_WIDTH}
           onPress={openSheet}
         />
       )}
