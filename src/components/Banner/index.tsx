@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, type Tone, useTheme } from '../../theme';
 import { Text } from '../Text';
 import { TextLink, type TextLinkProps } from '../TextLink';
@@ -23,11 +24,7 @@ export function Banner({
   const { foreground, background } = useTheme().tones[tone];
   const isError = tone === 'red';
 
-  useEffect(() => {
-    if (isError) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>

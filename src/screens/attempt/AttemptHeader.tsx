@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { TitleBlock } from '../../components/TitleBlock';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import type { Attempt } from '../../services/api/schema';
 import { spacing } from '../../theme';
 import { Countdown } from './Countdown';
 import { QuestionProgress } from './QuestionProgress';
-import { useAnnouncement } from './useAnnouncement';
 
 /** An attempt without a time limit shows the countdown only this close to its closing time. */
 const UNTIMED_COUNTDOWN_SECONDS = 30 * 60;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { brandColors, radii, sizes, spacing, useTheme } from '../../theme';
 import { formatClock } from '../../utils/format';
-import { useAnnouncement } from './useAnnouncement';
 
 const WARNING_SECONDS = 60;
 

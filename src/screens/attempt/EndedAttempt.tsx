@@ -9,8 +9,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useAttemptSyncStatus } from '../../hooks/queries/useAttempts';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LocalAttempt } from '../../services/sync/attempts';
-import { useAnnouncement } from './useAnnouncement';
 
 const ICON_BY_SYNC_STATUS = {
   saved: CircleCheck,
