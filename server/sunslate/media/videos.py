@@ -11,7 +11,7 @@ MAX_DURATION_SECONDS = 24 * 60 * 60
 MAX_BOX_COUNT = 100_000
 ERASE_CHUNK_BYTES = 1024 * 1024
 BOX_HEADER = Struct(">I4s")
-CONTAINER_BOX_TYPES = {b"moov", b"trak"}
+CONTAINER_BOX_TYPE_BY_DEPTH = {0: b"moov", 1: b"trak"}
 # Android writes the location to `udta`, iOS to `meta`, and editors to XMP in `uuid`.
 METADATA_BOX_TYPES = {b"udta", b"meta", b"uuid"}
 
@@ -48,7 +48,7 @@ def erase_video_metadata(stream: IO[bytes]) -> None:
                 stream.write(bytes(min(remaining_bytes, ERASE_CHUNK_BYTES)))
 
 
-def read_boxes(stream: IO[bytes], start: int, end: int) -> Iterator[Box]:
+def read_boxes(stream: IO[bytes], start: int, end: int, depth: int = 0) -> Iterator[Box]:
     """Yield the boxes from `start` to `end`, depth first, up to the first malformed one."""
     while start + BOX_HEADER.size <= end:
         stream.seek(start)
@@ -59,6 +59,6 @@ def read_boxes(stream: IO[bytes], start: int, end: int) -> Iterator[Box]:
         if not box.content_start <= box.end <= end:
             return
         yield box
-        if box.type in CONTAINER_BOX_TYPES:
-            yield from read_boxes(stream, box.content_start, box.end)
+        if box.type == CONTAINER_BOX_TYPE_BY_DEPTH.get(depth):
+            yield from read_boxes(stream, box.content_start, box.end, depth + 1)
         start = box.end

@@ -39,6 +39,12 @@ def test_upload_replaces_the_location_with_padding(teacher_client, box_types):
     assert teacher_client.get(url).data == expected
 
 
+def test_upload_tolerates_deeply_nested_boxes(teacher_client):
+    upload = build_upload(build_video([b"moov"] * 3000, b""))
+
+    assert teacher_client.post("/media", data=upload).status_code == 201
+
+
 @given(
     st.lists(
         st.sampled_from([b"moov", b"udta"]) | st.integers(0, 40).map(lambda size: size.to_bytes(4))
