@@ -8,6 +8,7 @@ import {
   type AutosaveState,
   type VersionedRecord,
 } from '../services/sync/Autosave';
+import type { StoredDraft } from '../services/sync/DraftStore';
 import { useSession } from './useSession';
 
 export interface AutosaveResult<
@@ -45,4 +46,19 @@ export function useAutosave<Draft, Saved extends VersionedRecord>(
   }, [autosave, options.saved]);
 
   return { ...useStore(autosave.store), autosave };
+}
+
+/** Returns the edits that exist only on this device, by the record id that follows `keyPrefix`. */
+export function useStoredDrafts<Draft, Saved>(
+  keyPrefix: string,
+): Map<string, StoredDraft<Draft, Saved>> {
+  const draftsByKey = useStore(useSession().services.drafts.store);
+  return new Map(
+    Object.entries(draftsByKey)
+      .filter(([draftKey]) => draftKey.startsWith(keyPrefix))
+      .map(([draftKey, stored]) => [
+        draftKey.slice(keyPrefix.length),
+        stored as StoredDraft<Draft, Saved>,
+      ]),
+  );
 }

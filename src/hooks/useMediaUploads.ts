@@ -13,6 +13,7 @@ export interface MediaUpload {
 export interface MediaUploads {
   /** The running and failed uploads, by the id of the record that each is for. */
   uploads: Partial<Record<string, MediaUpload>>;
+  hasUploads: boolean;
   startUpload: (recordId: string, file: LocalFile) => Promise<void>;
   cancelUpload: (recordId: string) => void;
 }
@@ -71,5 +72,10 @@ export function useMediaUploads(
     }
   }
 
-  return { uploads, startUpload, cancelUpload };
+  return {
+    uploads,
+    hasUploads: Object.keys(uploads).length > 0,
+    startUpload,
+    cancelUpload,
+  };
 }

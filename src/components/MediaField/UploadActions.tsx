@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MediaUpload } from '../../hooks/useMediaUploads';
 import type { LocalFile } from '../../platform/types';
+import { isRetryableError } from '../../services/api/ApiError';
 import { IconButton } from '../IconButton';
 
 export interface UploadHandlers {
@@ -24,14 +25,14 @@ export function UploadActions({
   const { t } = useTranslation();
   return (
     <>
-      {upload.error ? (
+      {isRetryableError(upload.error) && (
         <IconButton
           variant="plain"
           icon={RotateCw}
           label={t('media.retryUpload')}
           onPress={() => onUpload(upload.file)}
         />
-      ) : null}
+      )}
       <IconButton
         variant="plain"
         icon={X}

@@ -29,7 +29,7 @@ export function LinkSheet({
   onClose,
 }: LinkSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(linkSchema),
     defaultValues: link,
   });
@@ -69,11 +69,16 @@ export function LinkSheet({
         control={control}
         name="url"
         label={t('common.webAddress')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('text')}
       />
       <FormTextField
         control={control}
         name="text"
         label={t('common.richText.linkText')}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

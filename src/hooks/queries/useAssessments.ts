@@ -35,10 +35,14 @@ export function useFetchAssessment(
 
 export function useAssessment(
   assessmentId: string,
+  { isEnabled = true } = {},
 ): UseQueryResult<AssessmentDetail> {
   return useQuery({
     queryKey: assessmentKeys.detail(assessmentId),
     queryFn: useFetchAssessment(assessmentId),
+    enabled: isEnabled,
+    // Saving or publishing the plan changes `title` and `isPublished`.
+    staleTime: 0,
   });
 }
 

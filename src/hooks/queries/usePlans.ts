@@ -146,6 +146,6 @@ export function useDeletePlan(): UseMutationResult<
     mutationFn: planId =>
       api.delete('/plans/{plan_id}', { path: { plan_id: planId } }),
     onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: planKeys.lists() }),
+      void queryClient.invalidateQueries({ queryKey: planKeys.all }),
   });
 }

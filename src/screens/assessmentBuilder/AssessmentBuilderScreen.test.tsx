@@ -121,3 +121,36 @@ it('defers the conflict prompt until the open question is closed', async () => {
     await screen.findByText('Changed on another device'),
   ).toBeOnTheScreen();
 });
+
+it('autosaves a numeric answer with its tolerance', async () => {
+  await openBuilder({ questions: [] });
+  await pressButton('Number');
+  await fillField('Accepted answer 1', '45.8');
+
+  await fillField('Tolerance (±)', '0,2');
+
+  await waitFor(() =>
+    expect(getSavedQuestions()).toMatchObject([
+      { correct: ['45.8'], tolerance: 0.2 },
+    ]),
+  );
+});
+
+it('shows the accepted answers of a question that has attempts', async () => {
+  const question = buildQuestion({
+    type: 'short',
+    options: [],
+    correct: ['twelve'],
+  });
+  await openBuilder({ hasAttempts: true, questions: [question] });
+
+  await pressButton(/ladder/);
+
+  expect(screen.getByText('twelve')).toBeOnTheScreen();
+});
+
+it('shows guidance for an assessment without questions', async () => {
+  await openBuilder({ questions: [] });
+
+  expect(screen.getByText('No questions yet')).toBeOnTheScreen();
+});

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '../../components/FormSkeleton';
+import { Panes } from '../../components/Panes';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { createScreenFallback, StackScreen } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
 import { useAssessment } from '../../hooks/queries/useAssessments';
 import { useMembership } from '../../hooks/useSession';
 import type { MainScreenProps } from '../../navigation/types';
 import { AnswerKeyList } from './AnswerKeyList';
-import { AssessmentEditor } from './AssessmentEditor';
-import { summariseQuestions } from './summariseQuestions';
+import { AssessmentEditor, QUESTIONS_PANE_FRACTION } from './AssessmentEditor';
+import { getAssessmentTitle, summariseQuestions } from './describeAssessment';
 
 export function AssessmentBuilderScreen({
   route,
@@ -18,6 +21,13 @@ export function AssessmentBuilderScreen({
   return (
     <QueryBoundary
       query={useAssessment(route.params.assessmentId)}
+      skeleton={
+        <Panes
+          startFraction={QUESTIONS_PANE_FRACTION}
+          start={<ListSkeleton />}
+          end={<FormSkeleton />}
+        />
+      }
       renderFallback={createScreenFallback(
         t('common.activityTypes.assessment'),
       )}
@@ -27,7 +37,7 @@ export function AssessmentBuilderScreen({
           <AssessmentEditor key={assessment.id} assessment={assessment} />
         ) : (
           <StackScreen
-            title={assessment.title}
+            title={getAssessmentTitle(assessment)}
             subtitle={summariseQuestions(assessment.questions)}
           >
             <AnswerKeyList questions={assessment.questions} />

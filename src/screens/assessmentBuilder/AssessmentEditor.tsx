@@ -8,14 +8,16 @@ import { AutosaveDialogs } from '../../components/AutosaveDialogs';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Panes } from '../../components/Panes';
+import { RefusedSaveBanner } from '../../components/RefusedSaveBanner';
 import { SaveStatus } from '../../components/SaveStatus';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { AssessmentDetail } from '../../services/api/schema';
 import { AssessmentSettingsSection } from './AssessmentSettingsSection';
-import { QuestionsSection } from './QuestionsSection';
-import { summariseQuestions } from './summariseQuestions';
+import { getAssessmentTitle, summariseQuestions } from './describeAssessment';
+import { QuestionsPane } from './QuestionsPane';
 import { useAssessmentEditor } from './useAssessmentEditor';
+
+export const QUESTIONS_PANE_FRACTION = 0.58;
 
 export function AssessmentEditor({
   assessment,
@@ -26,22 +28,13 @@ export function AssessmentEditor({
   const navigation = useNavigation();
   const editor = useAssessmentEditor(assessment);
   const { autosave, isLocked } = editor;
+  const title = getAssessmentTitle(assessment);
   return (
     <StackScreen
-      title={assessment.title || t('common.activityTypes.assessment')}
+      title={title}
       subtitle={summariseQuestions(editor.draft.questions)}
       actions={<SaveStatus status={editor.status} />}
-      toolbar={
-        editor.status === 'failed' && (
-          <Banner
-            message={getErrorMessage(editor.error)}
-            action={{
-              label: t('common.autosave.discard'),
-              onPress: () => autosave.discardChanges(),
-            }}
-          />
-        )
-      }
+      toolbar={<RefusedSaveBanner autosave={autosave} recordTitle={title} />}
       mainAction={
         <Button
           variant="accent"
@@ -63,8 +56,8 @@ export function AssessmentEditor({
           />
         )}
         <Panes
-          startFraction={0.58}
-          start={<QuestionsSection editor={editor} />}
+          startFraction={QUESTIONS_PANE_FRACTION}
+          start={<QuestionsPane editor={editor} />}
           end={
             <AssessmentSettingsSection
               key={editor.resetCount}
@@ -73,10 +66,7 @@ export function AssessmentEditor({
           }
         />
       </ScreenScrollView>
-      <AutosaveDialogs
-        autosave={autosave}
-        hasUploads={Object.keys(editor.uploads).length > 0}
-      />
+      <AutosaveDialogs autosave={autosave} hasUploads={editor.hasUploads} />
     </StackScreen>
   );
 }

@@ -1,5 +1,7 @@
+import i18next from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -10,6 +12,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCorrection } from '../../hooks/queries/useAssessments';
+import type { RegradeOutcome } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
 import { isChoiceType, toggleOption } from '../../utils/questions';
 import { buildQuestionContent, type QuestionDraft } from './assessmentDraft';
@@ -21,6 +24,19 @@ interface CorrectionSheetProps {
   editor: AssessmentEditorState;
   question: QuestionDraft;
   onClose: () => void;
+}
+
+function describeOutcome({
+  changedCount,
+  releasedCount,
+}: RegradeOutcome): string {
+  const changed = i18next.t('assessmentBuilder.correction.changed', {
+    count: changedCount,
+  });
+  const released = i18next.t('assessmentBuilder.correction.released', {
+    count: releasedCount,
+  });
+  return releasedCount > 0 ? `${changed} ${released}` : changed;
 }
 
 /** Changes an answer key or points in two steps: a preview of the effect, and then the regrade. */
@@ -41,6 +57,13 @@ export function CorrectionSheet({
     preview.reset();
   }
 
+  function previewRegrade(): void {
+    preview.mutate(scoring, {
+      onSuccess: outcome =>
+        AccessibilityInfo.announceForAccessibility(describeOutcome(outcome)),
+    });
+  }
+
   async function saveAndRegrade(): Promise<void> {
     // The correction creates a new version, with which an unsaved edit would conflict.
     await editor.autosave.flush();
@@ -56,20 +79,7 @@ export function CorrectionSheet({
 
   const action = preview.data ? (
     <>
-      <Banner
-        tone="amber"
-        message={[
-          t('assessmentBuilder.correction.changed', {
-            count: preview.data.changedCount,
-          }),
-          preview.data.releasedCount > 0 &&
-            t('assessmentBuilder.correction.released', {
-              count: preview.data.releasedCount,
-            }),
-        ]
-          .filter(Boolean)
-          .join(' ')}
-      />
+      <Banner tone="amber" message={describeOutcome(preview.data)} />
       <Button
         variant="accent"
         label={t('assessmentBuilder.correction.save')}
@@ -82,7 +92,7 @@ export function CorrectionSheet({
       label={t('assessmentBuilder.correction.preview')}
       isDisabled={error !== undefined}
       isBusy={preview.isPending}
-      onPress={() => preview.mutate(scoring)}
+      onPress={previewRegrade}
     />
   );
 

@@ -1,5 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function QuestionImageField({
         <QuestionImageView url={image.url} />
         <Button
           variant="secondary"
-          icon={Trash2}
+          icon={Trash}
           label={t('assessmentBuilder.removeImage')}
           onPress={() => editor.updateQuestion(id, { image: null })}
         />

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,13 +12,13 @@ import { SortableList } from '../../components/SortableList';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/format';
 import {
   copyQuestion,
   MAX_QUESTION_COUNT,
   type QuestionDraft,
 } from './assessmentDraft';
-import { findQuestionErrors } from './questionErrors';
+import { describeQuestion } from './describeAssessment';
+import { findFirstQuestionError } from './questionErrors';
 import type { AssessmentEditorState } from './useAssessmentEditor';
 
 interface QuestionListProps {
@@ -31,7 +31,7 @@ export function QuestionList({
   onOpen,
 }: QuestionListProps): ReactElement {
   const { t } = useTranslation();
-  const [deletedId, setDeletedId] = useState<string>();
+  const [idToDelete, setIdToDelete] = useState<string>();
   const { questions } = editor.draft;
 
   function renderRow(
@@ -39,8 +39,7 @@ export function QuestionList({
     index: number,
     action?: ReactNode,
   ): ReactElement {
-    const errors = findQuestionErrors(question);
-    const error = errors.prompt ?? errors.answerKey;
+    const error = findFirstQuestionError(question);
     const upload = editor.uploads[question.id];
     return (
       <ListRow
@@ -56,10 +55,7 @@ export function QuestionList({
           question.prompt.trim() ||
           t('assessments.questionNumber', { number: index + 1 })
         }
-        subtitle={joinDetails(
-          t(`assessments.types.${question.type}`),
-          t('assessments.points', { count: question.points }),
-        )}
+        subtitle={describeQuestion(question)}
         action={action}
         onPress={() => onOpen(question.id)}
       >
@@ -91,9 +87,9 @@ export function QuestionList({
           ...moveActions,
           {
             label: t('common.delete'),
-            icon: Trash2,
+            icon: Trash,
             isDestructive: true,
-            onPress: () => setDeletedId(question.id),
+            onPress: () => setIdToDelete(question.id),
           },
         ]}
       />
@@ -115,17 +111,17 @@ export function QuestionList({
         renderRow={renderSortableRow}
         onMove={editor.moveQuestion}
       />
-      {deletedId !== undefined && (
+      {idToDelete !== undefined && (
         <ConfirmDialog
           isOpen
           isDestructive
           title={t('assessmentBuilder.deleteTitle')}
           message={t('assessmentBuilder.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onClose={() => setDeletedId(undefined)}
+          onClose={() => setIdToDelete(undefined)}
           onConfirm={() => {
-            editor.removeQuestion(deletedId);
-            setDeletedId(undefined);
+            editor.removeQuestion(idToDelete);
+            setIdToDelete(undefined);
           }}
         />
       )}

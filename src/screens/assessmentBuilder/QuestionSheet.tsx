@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AcceptedAnswers } from '../../components/AnswerReview/AcceptedAnswers';
 import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
 import { Columns } from '../../components/Columns';
@@ -16,6 +17,7 @@ import {
   type QuestionDraft,
 } from './assessmentDraft';
 import { CorrectionSheet } from './CorrectionSheet';
+import { describeQuestion } from './describeAssessment';
 import { OptionsField } from './OptionsField';
 import { findQuestionErrors } from './questionErrors';
 import { QuestionImageField } from './QuestionImageField';
@@ -41,6 +43,7 @@ export function QuestionSheet({
   const { t } = useTranslation();
   const correction = useDisclosure();
   const [validatedId, setValidatedId] = useState<string>();
+  const index = editor.draft.questions.indexOf(question);
   const allErrors = findQuestionErrors(question);
   const errors = isNew && validatedId !== question.id ? {} : allErrors;
 
@@ -59,9 +62,8 @@ export function QuestionSheet({
     <Sheet
       isOpen
       onClose={onClose}
-      title={t('assessments.questionNumber', {
-        number: editor.draft.questions.indexOf(question) + 1,
-      })}
+      title={t('assessments.questionNumber', { number: index + 1 })}
+      subtitle={editor.isLocked ? describeQuestion(question) : undefined}
       footer={
         <Columns>
           {onAddNext && (
@@ -95,12 +97,23 @@ export function QuestionSheet({
           error={errors.prompt}
           onChangeText={prompt => updateQuestion({ prompt })}
         />
+        <QuestionImageField editor={editor} question={question} />
         {isChoiceType(question.type) && (
           <OptionsField
             question={question}
             isLocked={editor.isLocked}
             error={errors.answerKey}
             onChange={updateQuestion}
+          />
+        )}
+        {editor.isLocked && !isChoiceType(question.type) && (
+          <AcceptedAnswers
+            question={{
+              ...question,
+              assessmentId: editor.assessmentId,
+              order: index,
+            }}
+            answerKey={question}
           />
         )}
         {editor.isLocked ? (
@@ -116,7 +129,6 @@ export function QuestionSheet({
             onChange={updateQuestion}
           />
         )}
-        <QuestionImageField editor={editor} question={question} />
       </View>
       {correction.isOpen && (
         <CorrectionSheet

@@ -112,3 +112,11 @@ export function buildQuestionContent(question: QuestionDraft): QuestionContent {
     tolerance: type === 'numeric' ? question.tolerance : null,
   };
 }
+
+/** Whether removing `question` loses nothing that the teacher entered. */
+export function isQuestionBlank(question: QuestionDraft): boolean {
+  const { prompt, options, correct, imageId } = buildQuestionContent(question);
+  return (
+    !prompt.trim() && options.length === 0 && correct.length === 0 && !imageId
+  );
+}

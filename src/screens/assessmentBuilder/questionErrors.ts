@@ -1,6 +1,9 @@
 import i18next from 'i18next';
 
-import type { QuestionContent } from '../../services/api/schema';
+import type {
+  AssessmentDetail,
+  QuestionContent,
+} from '../../services/api/schema';
 import { isNumber } from '../../utils/numbers';
 import { isChoiceType } from '../../utils/questions';
 import {
@@ -40,4 +43,18 @@ export function findQuestionErrors(question: QuestionDraft): QuestionErrors {
       : i18next.t('assessmentBuilder.missing.prompt'),
     answerKey: findAnswerKeyError(buildQuestionContent(question)),
   };
+}
+
+export function findFirstQuestionError(
+  question: QuestionDraft,
+): string | undefined {
+  const { prompt, answerKey } = findQuestionErrors(question);
+  return prompt ?? answerKey;
+}
+
+export function isAssessmentComplete({ questions }: AssessmentDetail): boolean {
+  return (
+    questions.some(({ points }) => points > 0) &&
+    !questions.some(findFirstQuestionError)
+  );
 }

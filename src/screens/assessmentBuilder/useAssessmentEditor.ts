@@ -1,20 +1,12 @@
-import {
-  useFetchAssessment,
-  useSaveAssessment,
-} from '../../hooks/queries/useAssessments';
-import { type AutosaveResult, useAutosave } from '../../hooks/useAutosave';
+import type { AutosaveResult } from '../../hooks/useAutosave';
 import {
   type MediaUploads,
   useMediaUploads,
 } from '../../hooks/useMediaUploads';
 import type { AssessmentDetail } from '../../services/api/schema';
 import { moveItem } from '../../utils/moveItem';
-import {
-  type AssessmentDraft,
-  buildQuestionContent,
-  createAssessmentDraft,
-  type QuestionDraft,
-} from './assessmentDraft';
+import type { AssessmentDraft, QuestionDraft } from './assessmentDraft';
+import { useAssessmentAutosave } from './useAssessmentAutosave';
 
 export interface AssessmentEditorState
   extends AutosaveResult<AssessmentDraft, AssessmentDetail>, MediaUploads {
@@ -31,19 +23,7 @@ export interface AssessmentEditorState
 export function useAssessmentEditor(
   assessment: AssessmentDetail,
 ): AssessmentEditorState {
-  const { mutateAsync: saveAssessment } = useSaveAssessment(assessment.id);
-  const autosaveResult = useAutosave({
-    draftKey: `assessment:${assessment.id}`,
-    saved: assessment,
-    createDraft: saved => createAssessmentDraft(saved ?? assessment),
-    saveDraft: (draft, stamp) =>
-      saveAssessment({
-        ...draft,
-        ...stamp,
-        questions: draft.questions.map(buildQuestionContent),
-      }),
-    fetchSaved: useFetchAssessment(assessment.id),
-  });
+  const autosaveResult = useAssessmentAutosave(assessment);
   const { autosave } = autosaveResult;
 
   function updateQuestions(

@@ -48,6 +48,7 @@ export function ChangeDatesSheet({
       isOpen
       onClose={onClose}
       title={t('assign.changeDates')}
+      subtitle={assignment.title}
       mutation={change}
       onSubmit={submitForm}
     >

@@ -19,7 +19,7 @@ import { useSearchText } from '../../hooks/useSearchText';
 import type { MainScreenProps } from '../../navigation/types';
 import type { AssignablePlan } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
-import { joinDetails } from '../../utils/format';
+import { describeSubjectAndGrade } from '../../utils/describePlan';
 import { AssignPlanSheet } from './AssignPlanSheet';
 
 export function ChoosePlanScreen({
@@ -54,10 +54,7 @@ export function ChoosePlanScreen({
                   />
                 }
                 title={plan.title}
-                subtitle={joinDetails(
-                  plan.subject,
-                  plan.grade && t('common.gradeName', { grade: plan.grade }),
-                )}
+                subtitle={describeSubjectAndGrade(plan)}
                 onPress={() => setSelectedPlan(plan)}
               />
             )}

@@ -2,14 +2,16 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActivityTile } from '../../components/ActivityTile';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { SortableList } from '../../components/SortableList';
 import { Text } from '../../components/Text';
+import { TypeGrid } from '../../components/TypeGrid';
 import { ActivityRow } from './ActivityRow';
-import { ActivityTypeGrid } from './ActivityTypeGrid';
 import {
+  ACTIVITY_TYPES,
   type ActivityDraft,
   createActivityDraft,
   MAX_ACTIVITY_COUNT,
@@ -34,12 +36,14 @@ export function ActivitiesPane({
       <Section
         title={t('planEditor.activities')}
         trailing={
-          <Text variant="caption" color="secondaryText">
-            {t('planEditor.phaseCounts', {
-              homeCount,
-              classCount: activities.length - homeCount,
-            })}
-          </Text>
+          activities.length > 0 && (
+            <Text variant="caption" color="secondaryText">
+              {t('planEditor.phaseCounts', {
+                homeCount,
+                classCount: activities.length - homeCount,
+              })}
+            </Text>
+          )
         }
       >
         {activities.length === 0 ? (
@@ -66,7 +70,10 @@ export function ActivitiesPane({
       </Section>
       <Section title={t('planEditor.addActivity')}>
         {activities.length < MAX_ACTIVITY_COUNT ? (
-          <ActivityTypeGrid
+          <TypeGrid
+            types={ACTIVITY_TYPES}
+            getLabel={type => t(`common.activityTypes.${type}`)}
+            renderTile={type => <ActivityTile type={type} />}
             onSelect={type => onOpenActivity(createActivityDraft(type))}
           />
         ) : (

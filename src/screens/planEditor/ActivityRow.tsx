@@ -2,25 +2,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ActivityTile } from '../../components/ActivityTile';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { UploadActions } from '../../components/MediaField/UploadActions';
-import { UploadProgress } from '../../components/MediaField/UploadProgress';
 import { PhaseBadge } from '../../components/PhaseBadge';
-import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
-import { formatDuration, joinDetails } from '../../utils/format';
-import {
-  type ActivityDraft,
-  hasActivityContent,
-  isActivityBlank,
-} from './planDraft';
+import { ActivityRowDetails } from './ActivityRowDetails';
+import { type ActivityDraft, isActivityBlank } from './planDraft';
 import type { PlanEditorState } from './usePlanEditor';
 
 interface ActivityRowProps {
@@ -39,20 +31,11 @@ export function ActivityRow({
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const removeDialog = useDisclosure();
-  const { id, type, phase, durationSec } = activity;
+  const { id, type, phase } = activity;
   const title = activity.title || t('planEditor.untitledActivity');
   const upload = editor.uploads[id];
-  const details = joinDetails(
-    t(`common.activityTypes.${type}`),
-    activity.media?.kind === 'pdf' && t('planEditor.pdf'),
-    durationSec !== null && formatDuration(durationSec),
-  );
-  const isUnpublished = editor.unpublishedActivities.includes(activity);
-  const isComplete =
-    activity.title.trim() !== '' && hasActivityContent(activity);
-  const warning = joinDetails(
-    !upload && !isComplete && t('planEditor.incomplete'),
-    isUnpublished && t('planEditor.unpublished'),
+  const isPublished = editor.saved?.activities.some(
+    saved => saved.id === id && saved.isPublished,
   );
 
   function cancelUpload(): void {
@@ -94,39 +77,25 @@ export function ActivityRow({
         action={action}
         onPress={onOpen}
       >
-        <View style={styles.details}>
-          {!isWide && <PhaseBadge phase={phase} />}
-          {!upload && (
-            <Text variant="caption" color="secondaryText">
-              {details}
-            </Text>
-          )}
-        </View>
-        {upload && <UploadProgress upload={upload} />}
-        {warning !== '' && (
-          <Text variant="smallLabel" tone="amber">
-            {warning}
-          </Text>
-        )}
+        <ActivityRowDetails
+          editor={editor}
+          activity={activity}
+          hasPhaseBadge={!isWide}
+        />
       </ListRow>
       <ConfirmDialog
         isOpen={removeDialog.isOpen}
         onClose={removeDialog.close}
         isDestructive
         title={t('planEditor.removeTitle', { title })}
-        message={t('planEditor.removeMessage')}
+        message={t(
+          isPublished
+            ? 'planEditor.removeMessage'
+            : 'planEditor.removeUnpublishedMessage',
+        )}
         confirmLabel={t('common.remove')}
         onConfirm={() => editor.removeActivity(id)}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-});

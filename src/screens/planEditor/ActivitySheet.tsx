@@ -34,6 +34,7 @@ export function ActivitySheet({
 }: ActivitySheetProps): ReactElement {
   const { t } = useTranslation();
   const upload = editor.uploads[activity.id];
+  const isAssessment = activity.type === 'assessment';
 
   function changeActivity(changes: Partial<ActivityDraft>): void {
     editor.addActivity(activity);
@@ -58,7 +59,22 @@ export function ActivitySheet({
       isOpen
       onClose={closeSheet}
       title={t(`common.activityTypes.${activity.type}`)}
-      footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      footer={
+        <>
+          {isAssessment && (
+            <OpenBuilderButton
+              editor={editor}
+              activity={activity}
+              onOpen={onClose}
+            />
+          )}
+          <Button
+            variant={isAssessment ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={closeSheet}
+          />
+        </>
+      }
     >
       <TextField
         label={t('planEditor.activityTitle')}
@@ -87,13 +103,6 @@ export function ActivitySheet({
           onCancelUpload: () => editor.cancelUpload(activity.id),
         }}
       />
-      {activity.type === 'assessment' && (
-        <OpenBuilderButton
-          editor={editor}
-          activity={activity}
-          onOpen={onClose}
-        />
-      )}
     </Sheet>
   );
 }

@@ -15,7 +15,6 @@ interface OpenBuilderButtonProps {
   onOpen: () => void;
 }
 
-/** Saves the plan, which creates the assessment of a new `activity`, and opens the builder. */
 export function OpenBuilderButton({
   editor,
   activity,
@@ -23,10 +22,18 @@ export function OpenBuilderButton({
 }: OpenBuilderButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const save = useMutation({ mutationFn: editor.savePlan });
+  const save = useMutation({ mutationFn: saveActivity });
+
+  // Saving the plan creates a new assessment. An existing one opens even if the save fails.
+  function saveActivity(): Promise<unknown> {
+    if (editor.isActivitySaved(activity.id)) {
+      return editor.autosave.flush();
+    }
+    editor.addActivity(activity);
+    return editor.savePlan();
+  }
 
   function openBuilder(): void {
-    editor.addActivity(activity);
     save.mutate(undefined, {
       onSuccess: () => {
         onOpen();

@@ -7,10 +7,12 @@ import { Banner } from '../../components/Banner';
 import { SaveStatus } from '../../components/SaveStatus';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { isRetryableError } from '../../services/api/ApiError';
+import { usePlatform } from '../../platform/context';
 import type { PlanDetail } from '../../services/api/schema';
+import { getPlanTitle } from '../../utils/describePlan';
 import { joinDetails } from '../../utils/format';
 import { AssignPlanSheet } from '../assign/AssignPlanSheet';
+import { UnsavedDrafts } from '../plans/UnsavedDrafts';
 import { SharePlanSheet } from '../planSharing/SharePlanSheet';
 import { ActivitiesPane } from './ActivitiesPane';
 import { ActivitySheet } from './ActivitySheet';
@@ -30,20 +32,23 @@ interface PlanEditorProps {
 
 export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { KeepAwake } = usePlatform();
   const editor = usePlanEditor(planId, plan);
   const publishStep = usePublishStep(editor);
   const shareSheet = useDisclosure();
   const assignSheet = useDisclosure();
   const [selectedActivity, setSelectedActivity] = useState<ActivityDraft>();
   const { draft, saved, status } = editor;
-  const openActivity =
+  const editedActivity =
     draft.activities.find(({ id }) => id === selectedActivity?.id) ??
     selectedActivity;
-  const saveError = isRetryableError(editor.error) ? null : editor.error;
+  const isUploading = Object.values(editor.uploads).some(
+    upload => !upload?.error,
+  );
 
   return (
     <StackScreen
-      title={draft.title.trim() || t('plans.untitled')}
+      title={getPlanTitle(draft)}
       subtitle={joinDetails(
         t(`plans.statuses.${saved?.status ?? 'draft'}`),
         saved?.isInLibrary && t('plans.inLibrary'),
@@ -52,7 +57,10 @@ export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
         (saved !== null || status !== 'saved') && <SaveStatus status={status} />
       }
       toolbar={
-        <PlanErrorBanner error={publishStep.error ?? saveError} draft={draft} />
+        <>
+          <PlanErrorBanner editor={editor} publishError={publishStep.error} />
+          <UnsavedDrafts isListed={editor.isActivitySaved} />
+        </>
       }
       mainAction={
         <PlanEditorActions
@@ -81,15 +89,17 @@ export function PlanEditor({ planId, plan }: PlanEditorProps): ReactElement {
           }
         />
       </ScreenScrollView>
+      {/* Locking the screen suspends the app, which ends an upload. */}
+      {isUploading && <KeepAwake />}
       <AutosaveDialogs
         autosave={editor.autosave}
         hasUploads={editor.hasUploads}
       />
-      {openActivity && (
+      {editedActivity && (
         <ActivitySheet
           key={`sheet-${editor.resetCount}`}
           editor={editor}
-          activity={openActivity}
+          activity={editedActivity}
           onClose={() => setSelectedActivity(undefined)}
         />
       )}

@@ -2,44 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { Card } from '../../components/Card';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { createScreenFallback } from '../../components/Screen';
-import {
-  ListSkeleton,
-  Skeleton,
-  SkeletonBlock,
-} from '../../components/Skeleton';
+import { ListSkeleton } from '../../components/Skeleton';
 import { usePlan } from '../../hooks/queries/usePlans';
 import type { MainScreenProps } from '../../navigation/types';
-import { sizes } from '../../theme';
 import { PlanPreview } from '../planPreview/PlanPreview';
 import { isPlanEditable } from '../plans/isPlanEditable';
 import { EditorPanes } from './EditorPanes';
 import { PlanEditor } from './PlanEditor';
 import { useStoredPlanDrafts } from './usePlanAutosave';
 
-function PlanEditorSkeleton(): ReactElement {
-  const details = (
-    <Skeleton>
-      <Card>
-        <SkeletonBlock height={sizes.field} />
-        <SkeletonBlock height={sizes.field} />
-        <SkeletonBlock height={3 * sizes.field} />
-      </Card>
-    </Skeleton>
-  );
-  return <EditorPanes details={details} activities={<ListSkeleton />} />;
-}
-
 export function PlanEditorScreen({
   route,
 }: MainScreenProps<'PlanEditor'>): ReactElement {
   const { t } = useTranslation();
   const [planId] = useState(() => route.params?.planId ?? generateUuid());
-  const storedDraft = useStoredPlanDrafts().find(
-    stored => stored.planId === planId,
-  );
+  const storedDraft = useStoredPlanDrafts().get(planId);
   // Null for a plan that the server does not have yet, and undefined if only the server has it.
   const [localPlan] = useState(route.params ? storedDraft?.saved : null);
   const planQuery = usePlan(planId, { isNew: localPlan === null });
@@ -47,7 +27,9 @@ export function PlanEditorScreen({
   return (
     <QueryBoundary
       query={{ ...planQuery, data: planQuery.data ?? localPlan }}
-      skeleton={<PlanEditorSkeleton />}
+      skeleton={
+        <EditorPanes details={<FormSkeleton />} activities={<ListSkeleton />} />
+      }
       renderFallback={createScreenFallback(t('planEditor.screenTitle'))}
     >
       {plan =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildActivity,
@@ -9,9 +9,11 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressDialogButton,
   renderScreen,
 } from '../../../test/render';
 import { server } from '../../../test/server';
+import { setWindowSize, TABLET_WINDOW } from '../../../test/window';
 
 const plan = buildPlan({
   status: 'published',
@@ -104,4 +106,25 @@ it("previews an activity's content", async () => {
   expect(
     await screen.findByText('Two quarters make a half.'),
   ).toBeOnTheScreen();
+});
+
+it('keeps a nested sheet and its text on rotation', async () => {
+  await pressButton(/^Halves/);
+  await pressDialogButton('Pre-read', 'Add link');
+  await fillField('Web address', 'example.org');
+
+  await act(async () => setWindowSize(TABLET_WINDOW));
+
+  expect(screen.getByDisplayValue('example.org')).toBeOnTheScreen();
+});
+
+it('warns that removing an unpublished activity deletes it', async () => {
+  await pressButton('Image');
+  await fillField('Activity title', 'Pizza slices');
+  await pressButton('Done');
+  await pressButton('More actions for Pizza slices');
+
+  await pressButton('Remove');
+
+  expect(await screen.findByText(/content will be deleted/)).toBeOnTheScreen();
 });

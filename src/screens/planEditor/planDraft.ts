@@ -28,6 +28,14 @@ export interface PlanDraft extends Pick<
   activities: ActivityDraft[];
 }
 
+export const ACTIVITY_TYPES: ActivityType[] = [
+  'video',
+  'preread',
+  'assessment',
+  'image',
+  'link',
+  'snapshot',
+];
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_ACTIVITY_COUNT = 100;
 

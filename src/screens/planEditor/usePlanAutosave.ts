@@ -1,17 +1,14 @@
-import { useStore } from 'zustand';
-
 import { useFetchPlan, useSavePlan } from '../../hooks/queries/usePlans';
-import { type AutosaveResult, useAutosave } from '../../hooks/useAutosave';
-import { useSession } from '../../hooks/useSession';
+import {
+  type AutosaveResult,
+  useAutosave,
+  useStoredDrafts,
+} from '../../hooks/useAutosave';
 import type { PlanDetail } from '../../services/api/schema';
 import type { StoredDraft } from '../../services/sync/DraftStore';
 import { buildPlanContent, createPlanDraft, type PlanDraft } from './planDraft';
 
 const DRAFT_KEY_PREFIX = 'plan:';
-
-export interface StoredPlanDraft extends StoredDraft<PlanDraft, PlanDetail> {
-  planId: string;
-}
 
 /** `plan` is null for a new plan, which its first edit creates on the server. */
 export function usePlanAutosave(
@@ -29,13 +26,9 @@ export function usePlanAutosave(
   });
 }
 
-/** The plans with edits that exist only on this device. */
-export function useStoredPlanDrafts(): StoredPlanDraft[] {
-  const draftsByKey = useStore(useSession().services.drafts.store);
-  return Object.entries(draftsByKey)
-    .filter(([draftKey]) => draftKey.startsWith(DRAFT_KEY_PREFIX))
-    .map(([draftKey, stored]) => ({
-      ...(stored as StoredDraft<PlanDraft, PlanDetail>),
-      planId: draftKey.slice(DRAFT_KEY_PREFIX.length),
-    }));
+export function useStoredPlanDrafts(): Map<
+  string,
+  StoredDraft<PlanDraft, PlanDetail>
+> {
+  return useStoredDrafts(DRAFT_KEY_PREFIX);
 }

@@ -10,9 +10,9 @@ import { usePlanAutosave } from './usePlanAutosave';
 
 export interface PlanEditorState
   extends AutosaveResult<PlanDraft, PlanDetail>, MediaUploads {
-  hasUploads: boolean;
   /** The activities of a published plan that students cannot see yet. */
   unpublishedActivities: ActivityDraft[];
+  isActivitySaved: (activityId: string) => boolean;
   updateDetails: (changes: Partial<PlanDraft>) => void;
   /** Does nothing if the draft already has an activity with this id. */
   addActivity: (activity: ActivityDraft) => void;
@@ -104,11 +104,14 @@ export function usePlanEditor(
   return {
     ...autosaveResult,
     ...mediaUploads,
-    hasUploads: Object.keys(mediaUploads.uploads).length > 0,
     unpublishedActivities: listUnpublishedActivities(
       autosaveResult.draft,
       autosaveResult.saved,
     ),
+    isActivitySaved: activityId =>
+      Boolean(
+        autosaveResult.saved?.activities.some(({ id }) => id === activityId),
+      ),
     updateDetails,
     addActivity,
     updateActivity,

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -27,10 +28,13 @@ export function usePublishStep({
     mutationFn: () => savePlan().then(plan => validatePlan(plan.id)),
   });
 
+  // The builder completes a question without changing `draft`.
+  useFocusEffect(validation.reset);
+
   return {
     open: () =>
       hasUploads
-        ? showToast(t('planEditor.waitForUploads'))
+        ? showToast(t('planEditor.waitForUploads'), 'error')
         : validation.mutate(draft),
     close: validation.reset,
     isOpen: validation.isSuccess,

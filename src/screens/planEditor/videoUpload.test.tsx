@@ -22,7 +22,7 @@ async function pickVideo(sizeBytes = 4 * MEGABYTE) {
   await pressButton('Library');
 }
 
-async function startEndlessUpload() {
+async function startPendingUpload() {
   platform.files.uploadFile.mockImplementation(
     ({ onProgress }) => new Promise(() => onProgress(MEGABYTE)),
   );
@@ -54,13 +54,13 @@ it("opens the device's settings after a denied permission", async () => {
 });
 
 it('shows the progress in the activity list', async () => {
-  await startEndlessUpload();
+  await startPendingUpload();
 
   expect(await screen.findByText('Uploading 1 MB of 4 MB')).toBeOnTheScreen();
 });
 
 it('aborts a cancelled upload', async () => {
-  await startEndlessUpload();
+  await startPendingUpload();
 
   await pressButton('Cancel upload');
 
@@ -91,11 +91,30 @@ it("shows the server's duration for a file that was picked without one", async (
 });
 
 it('does not publish during an upload', async () => {
-  await startEndlessUpload();
+  await startPendingUpload();
 
   await pressButton('Publish');
 
   expect(
     await screen.findByText('Finish or cancel the uploads before you publish.'),
   ).toBeOnTheScreen();
+});
+
+it('keeps the screen awake during an upload', async () => {
+  await startPendingUpload();
+
+  expect(screen.getByTestId('keep-awake')).toBeOnTheScreen();
+});
+
+it('offers no retry for a file that the server refused', async () => {
+  const error = { code: 'corrupt_file', message: '', fieldErrors: [] };
+  platform.files.uploadFile.mockResolvedValue({
+    status: 422,
+    body: JSON.stringify(error),
+  });
+
+  await pickVideo();
+
+  await screen.findAllByText(/The file is damaged/);
+  expect(screen.queryByRole('button', { name: 'Retry upload' })).toBeNull();
 });

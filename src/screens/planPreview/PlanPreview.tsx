@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ScreenScrollView, StackScreen } from '../../components/Screen';
 import type { PlanDetail } from '../../services/api/schema';
-import { joinDetails } from '../../utils/format';
+import {
+  describeSubjectAndGrade,
+  getPlanTitle,
+} from '../../utils/describePlan';
 import { PlanOutline } from '../assignment/PlanOutline';
 import { useDuplicateAction, useRestoreAction } from '../plans/planActions';
 import { PlanAccessNotice } from './PlanAccessNotice';
@@ -23,11 +26,8 @@ export function PlanPreview({ plan }: { plan: PlanDetail }): ReactElement {
 
   return (
     <StackScreen
-      title={plan.title || t('plans.untitled')}
-      subtitle={joinDetails(
-        plan.subject,
-        plan.grade && t('common.gradeName', { grade: plan.grade }),
-      )}
+      title={getPlanTitle(plan)}
+      subtitle={describeSubjectAndGrade(plan)}
       mainAction={mainAction && <Button variant="accent" {...mainAction} />}
     >
       <ScreenScrollView>

@@ -5,6 +5,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useDeletePlan } from '../../hooks/queries/usePlans';
 import type { PlanSummary } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
+import { getPlanTitle } from '../../utils/describePlan';
 
 interface DeletePlanDialogProps {
   plan: PlanSummary;
@@ -32,7 +33,7 @@ export function DeletePlanDialog({
       isOpen
       isDestructive
       title={t('plans.deleteTitle', {
-        title: plan.title || t('plans.untitled'),
+        title: getPlanTitle(plan),
       })}
       message={t('plans.deleteMessage')}
       confirmLabel={t('common.delete')}

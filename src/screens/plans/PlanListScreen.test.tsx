@@ -100,3 +100,18 @@ it('restores an archived plan', async () => {
     await screen.findByText('Plan restored to My plans'),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['tab', 'Shared with me', 'Nothing shared with you yet'],
+  ['tab', 'School library', 'The library is empty'],
+  ['button', 'Archived plans', 'No archived plans'],
+])(
+  'shows guidance under the %s %s without plans',
+  async (role, name, expected) => {
+    await renderPlans({});
+
+    await pressControl(role, name);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);

@@ -14,7 +14,7 @@ import { useSearchText } from '../../hooks/useSearchText';
 import type { PlanScope } from '../../services/api/schema';
 import { spacing } from '../../theme';
 import { PlanList } from './PlanList';
-import { UnsavedPlans } from './UnsavedPlans';
+import { UnsavedDrafts } from './UnsavedDrafts';
 
 const TAB_SCOPES: PlanScope[] = ['mine', 'shared', 'library'];
 
@@ -49,7 +49,7 @@ export function PlanListScreen(): ReactElement {
           )}
         </View>
       </View>
-      <UnsavedPlans />
+      <UnsavedDrafts />
     </>
   );
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import type { PlanSummary } from '../../services/api/schema';
+import { getPlanTitle } from '../../utils/describePlan';
 import { isPlanEditable } from './isPlanEditable';
 import { useDuplicateAction, useRestoreAction } from './planActions';
 import type { PlanMenuSelection } from './PlanMenuSheet';
@@ -23,7 +24,7 @@ export function PlanMenu({ plan, onSelect }: PlanMenuProps): ReactElement {
   const duplicateAction = useDuplicateAction(plan);
   const restoreAction = useRestoreAction(plan);
   const isEditable = isPlanEditable(plan);
-  const title = plan.title || t('plans.untitled');
+  const title = getPlanTitle(plan);
 
   return (
     <ActionMenu

@@ -11,6 +11,7 @@ import { Tile } from '../../components/Tile';
 import { useLayout } from '../../hooks/useLayout';
 import type { PlanSummary } from '../../services/api/schema';
 import { getSubjectTone, spacing } from '../../theme';
+import { getPlanTitle } from '../../utils/describePlan';
 import { joinDetails } from '../../utils/format';
 import { isPlanEditable } from './isPlanEditable';
 
@@ -46,7 +47,7 @@ export function PlanRow({ plan, byline, action }: PlanRowProps): ReactElement {
   return (
     <ListRow
       leading={<Tile icon={NotebookPen} tone={getSubjectTone(plan.subject)} />}
-      title={plan.title || t('plans.untitled')}
+      title={getPlanTitle(plan)}
       subtitle={joinDetails(
         byline !== undefined && plan.subject,
         plan.grade && t('common.gradeName', { grade: plan.grade }),

@@ -9,7 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import { usePlans } from '../../hooks/queries/usePlans';
 import { NoPlansState } from './NoPlansState';
 import { PlanRow } from './PlanRow';
-import { UnsavedPlans } from './UnsavedPlans';
+import { UnsavedDrafts } from './UnsavedDrafts';
 
 const RECENT_PLAN_COUNT = 4;
 
@@ -28,7 +28,7 @@ export function RecentPlansSection(): ReactElement {
         />
       }
     >
-      <UnsavedPlans />
+      <UnsavedDrafts />
       <QueryBoundary isCompact query={plansQuery}>
         {plans =>
           plans.length === 0 ? (

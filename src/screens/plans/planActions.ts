@@ -7,6 +7,7 @@ import type { MenuAction } from '../../components/ActionMenu';
 import { useDuplicatePlan, useRestorePlan } from '../../hooks/queries/usePlans';
 import type { PlanDetail, PlanSummary } from '../../services/api/schema';
 import { showErrorToast, showToast } from '../../store/toastStore';
+import { getPlanTitle } from '../../utils/describePlan';
 import { MAX_TITLE_LENGTH } from '../planEditor/planDraft';
 
 /** Serves as an item of an `ActionMenu` and as the props of a `Button`. */
@@ -19,7 +20,7 @@ export function useDuplicateAction(plan: PlanSummary): PlanAction {
   const navigation = useNavigation();
   const duplication = useDuplicatePlan(plan.id);
   const copyTitle = t('plans.copyTitle', {
-    title: plan.title || t('plans.untitled'),
+    title: getPlanTitle(plan),
   });
   const title =
     plan.permission === 'owner' && copyTitle.length <= MAX_TITLE_LENGTH

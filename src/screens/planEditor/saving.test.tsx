@@ -1,21 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildActivity, buildPlan } from '../../../test/builders/plans';
+import { buildPlan } from '../../../test/builders/plans';
 import {
   fillField,
   pressButton,
-  pressControl,
-  pressDialogButton,
   renderScreen,
+  setOnline,
 } from '../../../test/render';
 import { server } from '../../../test/server';
 
 beforeEach(async () => {
-  server.setResponse(
-    'get',
-    '/plans/{plan_id}',
-    buildPlan({ activities: [buildActivity({ isPublished: false })] }),
-  );
+  server.setResponse('get', '/plans/{plan_id}', buildPlan());
   await renderScreen('teacher', 'PlanEditor', { planId: 'plan-1' });
 });
 
@@ -57,36 +53,6 @@ it("loads the other device's version from the conflict prompt", async () => {
   expect(await screen.findByDisplayValue('Percentages')).toBeOnTheScreen();
 });
 
-it('names the activity that blocks publishing', async () => {
-  server.setError('post', '/plans/{plan_id}/validate', 422, 'plan_incomplete', [
-    { field: 'activities.activity-1.content', message: 'Required' },
-  ]);
-
-  await pressButton('Publish');
-
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    '“Halves and quarters” needs something to read.',
-  );
-});
-
-it('adds the plan to the library from the Publish step', async () => {
-  server.setResponse('post', '/plans/{plan_id}/validate', undefined);
-  server.setResponse(
-    'post',
-    '/plans/{plan_id}/publish',
-    buildPlan({ status: 'published' }),
-  );
-  await pressButton('Publish');
-
-  await pressControl('switch', /School library/);
-  await pressDialogButton('Publish plan', 'Publish');
-
-  await screen.findByText('Plan published');
-  expect(server.listRequests('post', '/plans/{plan_id}/publish')).toMatchObject(
-    [{ body: { version: 1, isInLibrary: true } }],
-  );
-});
-
 it('reopens an edit that was left on the device', async () => {
   await fillField('Title', 'Decimals');
   await pressButton('Back');
@@ -106,4 +72,50 @@ it('discards a refused edit when the user leaves', async () => {
 
   await screen.findByText('Hello, Meera');
   expect(screen.queryByText('Decimals')).toBeNull();
+});
+
+it('reopens a dismissed conflict prompt', async () => {
+  server.setError('put', '/plans/{plan_id}', 409, 'stale_version');
+  await fillField('Title', 'Decimals');
+  await pressButton('Close');
+
+  await pressButton('Choose a version');
+
+  expect(await screen.findByText('Keep my version')).toBeOnTheScreen();
+});
+
+it('restores the saved plan when a refused edit is discarded', async () => {
+  server.setError('put', '/plans/{plan_id}', 422, 'invalid_input');
+  await fillField('Title', 'Decimals');
+  await pressButton('Discard changes');
+
+  await pressButton('Discard');
+
+  expect(screen.getByDisplayValue('Fractions')).toBeOnTheScreen();
+});
+
+it('saves an offline edit on reconnect', async () => {
+  await screen.findByDisplayValue('Fractions');
+  await setOnline(false);
+  await fillField('Title', 'Decimals');
+  await screen.findByText('Saved on device');
+  server.setResponse('put', '/plans/{plan_id}', buildPlan({ version: 2 }));
+
+  await setOnline(true);
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+});
+
+describe('in the background', () => {
+  afterAll(() => focusManager.setFocused(undefined));
+
+  it('saves without the autosave delay', async () => {
+    await fillField('Title', 'Decimals');
+
+    await act(async () => focusManager.setFocused(false));
+
+    expect(server.listRequests('put', '/plans/{plan_id}')[0].body.title).toBe(
+      'Decimals',
+    );
+  });
 });
