@@ -81,6 +81,7 @@ def delete_plan(plan: LessonPlan) -> PlanDeletion:
     except IntegrityError:
         plan.status = PlanStatus.ARCHIVED
         plan.is_in_library = False
+        plan.updated_at = get_current_time()
         return PlanDeletion(is_archived=True)
     return PlanDeletion(is_archived=False)
 

@@ -21,6 +21,17 @@ def test_plan_with_assignments_is_archived(teacher_client, teacher, school_class
     assert teacher_client.get(f"/plans/{plan.id}").json["status"] == "archived"
 
 
+def test_last_archived_plan_is_listed_first(teacher_client, teacher, school_class):
+    older_plan, newer_plan = create_published_plan(teacher), create_published_plan(teacher)
+    for plan in (newer_plan, older_plan):
+        create_assignment(plan, school_class)
+        teacher_client.delete(f"/plans/{plan.id}")
+
+    archived_plans = teacher_client.get("/plans?scope=archived").json["items"]
+
+    assert archived_plans[0]["id"] == str(older_plan.id)
+
+
 def test_archived_plan_stays_readable_by_students(
     teacher_client, student_client, teacher, school_class
 ):

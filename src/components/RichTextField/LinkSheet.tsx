@@ -6,9 +6,8 @@ import { z } from 'zod';
 
 import { WEB_URL_INPUT_PROPS, webUrlSchema } from '../../utils/webUrl';
 import { Button } from '../Button';
-import { Columns } from '../Columns';
+import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
-import { Sheet } from '../Sheet';
 
 const linkSchema = z.object({ text: z.string(), url: webUrlSchema });
 
@@ -29,7 +28,7 @@ export function LinkSheet({
   onClose,
 }: LinkSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(linkSchema),
     defaultValues: link,
   });
@@ -46,23 +45,7 @@ export function LinkSheet({
   }
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title={t('common.richText.link')}
-      footer={
-        <Columns>
-          {!isNew && (
-            <Button
-              variant="secondary"
-              label={t('common.richText.removeLink')}
-              onPress={removeLink}
-            />
-          )}
-          <Button label={t('common.save')} onPress={submitForm} />
-        </Columns>
-      }
-    >
+    <FormSheet isOpen isDirty={formState.isDirty} onClose={onClose} title={t('common.richText.link')} mutation={{ error: null, isPending: false }} onSubmit={submitForm}>
       <FormTextField
         {...WEB_URL_INPUT_PROPS}
         autoFocus
@@ -80,6 +63,6 @@ export function LinkSheet({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-    </Sheet>
+{!isNew && <Button variant="secondary" label={t('common.richText.removeLink')} onPress={removeLink} />}</FormSheet>
   );
 }

@@ -2,18 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TimeWindow } from '../../services/api/schema';
-import { DateFormatter } from '../../utils/DateFormatter';
 import { ErrorText } from '../ErrorText';
 import { TimestampField } from '../TimestampField';
-
-const INITIAL_WINDOW_DAYS = 2;
-
-export function createInitialWindow(dates: DateFormatter): TimeWindow {
-  return {
-    opensAt: dates.buildTimestamp(dates.getDate(), '00:00'),
-    closesAt: dates.buildTimestamp(dates.getDate(INITIAL_WINDOW_DAYS), '23:59'),
-  };
-}
 
 interface WindowFieldsProps {
   value: TimeWindow;

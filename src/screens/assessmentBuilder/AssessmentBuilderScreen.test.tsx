@@ -154,3 +154,14 @@ it('shows guidance for an assessment without questions', async () => {
 
   expect(screen.getByText('No questions yet')).toBeOnTheScreen();
 });
+
+it('asks before closing an unsaved correction', async () => {
+  await openBuilder({ hasAttempts: true });
+  await pressButton(/ladder/);
+  await pressButton('Change answer or points');
+  await fillField('Points', '3');
+
+  await pressDialogButton('Change answer or points', 'Close');
+
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});

@@ -40,7 +40,7 @@ export function AssessmentBuilderScreen({
             title={getAssessmentTitle(assessment)}
             subtitle={summariseQuestions(assessment.questions)}
           >
-            <AnswerKeyList questions={assessment.questions} />
+            <AnswerKeyList assessment={assessment} />
           </StackScreen>
         )
       }

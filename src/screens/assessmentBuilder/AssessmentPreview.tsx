@@ -15,7 +15,7 @@ export function AssessmentPreview({
       query={useAssessment(activity.id)}
       renderFallback={renderInScrollView}
     >
-      {({ questions }) => <AnswerKeyList questions={questions} />}
+      {assessment => <AnswerKeyList assessment={assessment} />}
     </QueryBoundary>
   );
 }

@@ -8,10 +8,11 @@ import { NumberField } from '../../components/NumberField';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
-  createInitialWindow,
   WindowFields,
 } from '../../components/WindowFields';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { TimeWindow } from '../../services/api/schema';
+import type { DateFormatter } from '../../utils/DateFormatter';
 import type { AssessmentEditorState } from './useAssessmentEditor';
 
 const MAX_TIME_LIMIT_MIN = 600;
@@ -19,6 +20,14 @@ const ATTEMPT_OPTIONS = [1, 2, 3].map(value => ({
   value,
   label: String(value),
 }));
+const INITIAL_WINDOW_DAYS = 2;
+
+function createInitialWindow(dates: DateFormatter): TimeWindow {
+  return {
+    opensAt: dates.buildTimestamp(dates.getDate(), '00:00'),
+    closesAt: dates.buildTimestamp(dates.getDate(INITIAL_WINDOW_DAYS), '23:59'),
+  };
+}
 
 export function AssessmentSettingsSection({
   editor: { draft, updateSettings },

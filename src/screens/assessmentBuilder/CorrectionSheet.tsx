@@ -5,19 +5,17 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Field } from '../../components/Field';
-import { ListCard } from '../../components/ListCard';
-import { OptionRow } from '../../components/OptionRow';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { useCorrection } from '../../hooks/queries/useAssessments';
 import type { RegradeOutcome } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
-import { isChoiceType, toggleOption } from '../../utils/questions';
+import { isChoiceType } from '../../utils/questions';
 import { buildQuestionContent, type QuestionDraft } from './assessmentDraft';
+import { CorrectOptionsField } from './CorrectOptionsField';
 import { findQuestionErrors } from './questionErrors';
 import { ScoringFields } from './ScoringFields';
+import type { QuestionFieldProps } from './types';
 import type { AssessmentEditorState } from './useAssessmentEditor';
 
 interface CorrectionSheetProps {
@@ -46,16 +44,17 @@ export function CorrectionSheet({
   onClose,
 }: CorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(question);
+  const [changes, setChanges] = useState<Partial<QuestionDraft>>();
+  const draft = { ...question, ...changes };
   const { preview, save } = useCorrection(editor.assessmentId, question.id);
   const error = findQuestionErrors(draft).answerKey;
   const { correct, tolerance, points, options } = buildQuestionContent(draft);
   const scoring = { correct, tolerance, points };
-
-  function updateDraft(changes: Partial<QuestionDraft>): void {
-    setDraft({ ...draft, ...changes });
-    preview.reset();
-  }
+  const fieldProps: QuestionFieldProps = {
+    question: { ...draft, options },
+    error,
+    onChange: newChanges => { setChanges({ ...changes, ...newChanges }); preview.reset(); },
+  };
 
   function previewRegrade(): void {
     preview.mutate(scoring, {
@@ -77,64 +76,30 @@ export function CorrectionSheet({
     });
   }
 
-  const action = preview.data ? (
-    <>
-      <Banner tone="amber" message={describeOutcome(preview.data)} />
-      <Button
-        variant="accent"
-        label={t('assessmentBuilder.correction.save')}
-        isBusy={save.isPending}
-        onPress={saveAndRegrade}
-      />
-    </>
-  ) : (
-    <Button
-      label={t('assessmentBuilder.correction.preview')}
-      isDisabled={error !== undefined}
-      isBusy={preview.isPending}
-      onPress={previewRegrade}
-    />
-  );
-
   return (
-    <Sheet
+    <FormSheet
       isOpen
+      isDirty={changes !== undefined}
       onClose={onClose}
       title={t('assessmentBuilder.correction.title')}
       subtitle={question.prompt}
-      footer={
-        <>
-          <ErrorBanner error={preview.error ?? save.error} />
-          {action}
-        </>
-      }
+      mutation={preview.data ? save : preview}
+      submitLabel={t(preview.data ? 'assessmentBuilder.correction.save' : 'assessmentBuilder.correction.preview')}
+      isSubmitDisabled={changes === undefined || error !== undefined}
+      onSubmit={preview.data ? saveAndRegrade : previewRegrade}
     >
-      {isChoiceType(draft.type) && (
-        <Field
-          label={t('assessments.correctAnswer', { count: correct.length })}
-          error={error}
-        >
-          <ListCard>
-            {options.map(option => (
-              <OptionRow
-                key={option.id}
-                role={draft.type === 'mcq' ? 'radio' : 'checkbox'}
-                title={option.text}
-                isSelected={correct.includes(option.id)}
-                onPress={() =>
-                  updateDraft({
-                    correct: toggleOption(draft.type, correct, option.id),
-                  })
-                }
-              />
-            ))}
-          </ListCard>
-        </Field>
+      {preview.data ? (
+        <>
+          <Banner tone="amber" message={describeOutcome(preview.data)} />
+          <Text color="secondaryText">{t('assessmentBuilder.correction.hint')}</Text>
+          <Button variant="secondary" label={t('common.autosave.stay')} onPress={preview.reset} />
+        </>
+      ) : (
+        <>
+          {isChoiceType(draft.type) && <CorrectOptionsField {...fieldProps} />}
+          <ScoringFields {...fieldProps} />
+        </>
       )}
-      <ScoringFields question={draft} error={error} onChange={updateDraft} />
-      <Text variant="caption" color="secondaryText">
-        {t('assessmentBuilder.correction.hint')}
-      </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,14 +16,11 @@ import {
   createOption,
   MAX_OPTION_COUNT,
   MIN_OPTION_COUNT,
-  type QuestionDraft,
 } from './assessmentDraft';
+import type { QuestionFieldProps } from './types';
 
-interface OptionsFieldProps {
-  question: QuestionDraft;
+interface OptionsFieldProps extends QuestionFieldProps {
   isLocked: boolean;
-  error: string | undefined;
-  onChange: (changes: Partial<QuestionDraft>) => void;
 }
 
 export function OptionsField({

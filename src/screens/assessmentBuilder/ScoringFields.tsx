@@ -10,23 +10,18 @@ import { Columns } from '../../components/Columns';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { NumberField } from '../../components/NumberField';
-import { MAX_OPTION_COUNT, type QuestionDraft } from './assessmentDraft';
+import { MAX_OPTION_COUNT } from './assessmentDraft';
+import type { QuestionFieldProps } from './types';
 
 const MAX_POINTS = 1000;
 const MAX_TOLERANCE = 1_000_000_000;
-
-interface ScoringFieldsProps {
-  question: QuestionDraft;
-  error: string | undefined;
-  onChange: (changes: Partial<QuestionDraft>) => void;
-}
 
 /** A question's points, and the accepted answers and tolerance of the types that have them. */
 export function ScoringFields({
   question,
   error,
   onChange,
-}: ScoringFieldsProps): ReactElement {
+}: QuestionFieldProps): ReactElement {
   const { t } = useTranslation();
   const { type } = question;
   const answers = question.correct.length > 0 ? question.correct : [''];

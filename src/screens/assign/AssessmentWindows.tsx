@@ -10,7 +10,6 @@ import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
-  createInitialWindow,
   WindowFields,
 } from '../../components/WindowFields';
 import { usePlanAssessments } from '../../hooks/queries/useAssessments';
@@ -22,12 +21,14 @@ import { describeRules } from '../../utils/describeRules';
 interface AssessmentWindowCardProps {
   assessment: PlanAssessment;
   classWindow: TimeWindow | undefined;
+  createWindow: () => TimeWindow;
   onChange: (classWindow: TimeWindow | undefined) => void;
 }
 
 function AssessmentWindowCard({
   assessment,
   classWindow,
+  createWindow,
   onChange,
 }: AssessmentWindowCardProps): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ function AssessmentWindowCard({
             subtitle={t('assessments.window.followsAssignment')}
             isOn={classWindow !== undefined}
             onChange={isOn =>
-              onChange(isOn ? createInitialWindow(dates) : undefined)
+              onChange(isOn ? createWindow() : undefined)
             }
           />
         )}
@@ -73,12 +74,15 @@ interface AssessmentWindowsProps {
   planId: string;
   /** The windows that the teacher has changed, by assessment id. */
   windows: Record<string, TimeWindow>;
+  /** Returns the initial value of a window that the teacher switches on. */
+  createWindow: () => TimeWindow;
   onChange: (windows: Record<string, TimeWindow>) => void;
 }
 
 export function AssessmentWindows({
   planId,
   windows,
+  createWindow,
   onChange,
 }: AssessmentWindowsProps): ReactElement {
   function changeWindow(
@@ -97,6 +101,7 @@ export function AssessmentWindows({
             key={assessment.id}
             assessment={assessment}
             classWindow={windows[assessment.id]}
+            createWindow={createWindow}
             onChange={classWindow => changeWindow(assessment.id, classWindow)}
           />
         ))

@@ -10,7 +10,7 @@ import type { PlanSummary, TimeWindow } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
 import { AssessmentWindows } from './AssessmentWindows';
 import { AssignmentDateFields } from './AssignmentDateFields';
-import { assignmentFormSchema, buildAssignmentDates } from './assignmentForm';
+import { assignmentFormSchema, buildAssignmentDates, buildAssignmentWindow } from './assignmentForm';
 import { ClassChecklist } from './ClassChecklist';
 
 const DEFAULT_DAYS_UNTIL_DUE = 2;
@@ -66,6 +66,7 @@ export function AssignPlanSheet({
   return (
     <FormSheet
       isOpen
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       title={t('assign.title')}
       subtitle={plan.title}
@@ -80,6 +81,7 @@ export function AssignPlanSheet({
       <AssessmentWindows
         planId={plan.id}
         windows={assessmentWindows}
+        createWindow={() => buildAssignmentWindow(form.getValues(), dates)}
         onChange={setAssessmentWindows}
       />
     </FormSheet>

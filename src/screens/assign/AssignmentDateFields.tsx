@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '../../components/Columns';
+import { DateField } from '../../components/DateField';
 import { FormDateField } from '../../components/FormDateField';
-import type { DatesForm } from './assignmentForm';
+import { calculateDueDate, type DatesForm } from './assignmentForm';
 
 /** Needs the `FormProvider` of a form that has the fields of `DatesForm`. */
 export function AssignmentDateFields(): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<DatesForm>();
+  const { control, getValues, setValue } = useFormContext<DatesForm>();
+  const startDate = useWatch({ control, name: 'startDate' });
+
+  function changeStartDate(newStartDate: string): void {
+    const dueDate = calculateDueDate(getValues(), newStartDate);
+    setValue('startDate', newStartDate, { shouldDirty: true });
+    setValue('dueDate', dueDate, { shouldValidate: true });
+  }
+
   return (
     <>
-      <FormDateField
-        control={control}
-        name="startDate"
+      <DateField
+        value={startDate}
+        onChange={changeStartDate}
         mode="date"
         label={t('assign.startDate')}
         hint={t('assign.startDateHint')}

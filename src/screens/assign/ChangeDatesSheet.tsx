@@ -13,12 +13,14 @@ import { buildAssignmentDates, datesFormSchema } from './assignmentForm';
 
 interface ChangeDatesSheetProps {
   assignment: AssignmentSummary;
+  subtitle?: string;
   onClose: () => void;
 }
 
 /** Mount it to open it, so that each use starts from the saved dates. */
 export function ChangeDatesSheet({
   assignment,
+  subtitle,
   onClose,
 }: ChangeDatesSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +50,7 @@ export function ChangeDatesSheet({
       isOpen
       onClose={onClose}
       title={t('assign.changeDates')}
-      subtitle={assignment.title}
+      subtitle={subtitle}
       mutation={change}
       onSubmit={submitForm}
     >

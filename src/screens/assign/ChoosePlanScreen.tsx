@@ -37,7 +37,8 @@ export function ChoosePlanScreen({
     <StackScreen
       title={t('assign.choosePlan')}
       subtitle={overview?.schoolClass.name}
-      toolbar={<SearchField label={t('assign.searchPlans')} {...fieldProps} />}
+      mainAction={<NewPlanButton variant="secondary" />}
+      toolbar={<SearchField label={t('plans.search')} {...fieldProps} />}
     >
       <QueryBoundary query={plansQuery} renderFallback={renderInScrollView}>
         {plans => (
@@ -61,11 +62,9 @@ export function ChoosePlanScreen({
             emptyState={
               <EmptyState
                 icon={NotebookPen}
-                title={t(search === '' ? 'assign.noPlans' : 'assign.noMatches')}
+                title={t(search === '' ? 'assign.noPlans' : 'plans.empty.search.title')}
                 message={t('assign.noPlansMessage')}
-              >
-                <NewPlanButton variant="primary" />
-              </EmptyState>
+/>
             }
           />
         )}

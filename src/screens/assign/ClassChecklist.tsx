@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,9 +15,10 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { usePlanAssignments } from '../../hooks/queries/useAssigning';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { ClassOverview } from '../../services/api/schema';
+import type { AssignmentSummary, ClassOverview } from '../../services/api/schema';
 import { toggleItem } from '../../utils/toggleItem';
 import type { AssignmentForm } from './assignmentForm';
+import { ChangeDatesSheet } from './ChangeDatesSheet';
 
 interface ClassChecklistProps {
   control: Control<AssignmentForm>;
@@ -33,6 +34,7 @@ export function ClassChecklist({
   const classesQuery = useClasses();
   const { data: assignments = [] } = usePlanAssignments(planId);
   const { field, fieldState } = useController({ control, name: 'classIds' });
+  const [editedRow, setEditedRow] = useState<{ assignment: AssignmentSummary; className: string }>();
   const selectedIds = field.value;
 
   function renderRow({
@@ -56,6 +58,7 @@ export function ClassChecklist({
         trailing={
           <Badge tone="green" icon={Check} label={t('assign.assigned')} />
         }
+ onPress={() => setEditedRow({ assignment, className: schoolClass.name })}
       />
     ) : (
       <OptionRow
@@ -86,6 +89,6 @@ export function ClassChecklist({
           )
         }
       </QueryBoundary>
-    </Field>
+{editedRow && <ChangeDatesSheet assignment={editedRow.assignment} subtitle={editedRow.className} onClose={() => setEditedRow(undefined)} />}</Field>
   );
 }

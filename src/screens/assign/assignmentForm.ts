@@ -1,6 +1,7 @@
+import moment from 'moment';
 import { z } from 'zod';
 
-import type { AssignmentDates } from '../../services/api/schema';
+import type { AssignmentDates, TimeWindow } from '../../services/api/schema';
 import type { DateFormatter } from '../../utils/DateFormatter';
 import { translateIssue } from '../../utils/validation';
 
@@ -27,4 +28,21 @@ export function buildAssignmentDates(
   dates: DateFormatter,
 ): AssignmentDates {
   return { startDate, dueAt: dates.buildTimestamp(dueDate, dueTime) };
+}
+
+/** Returns the time from the start of `startDate` to the due time. */
+export function buildAssignmentWindow(values: DatesForm, dates: DateFormatter): TimeWindow {
+  return {
+    opensAt: dates.buildTimestamp(values.startDate, '00:00'),
+    closesAt: buildAssignmentDates(values, dates).dueAt,
+  };
+}
+
+/** Keeps `dueDate`, or if `newStartDate` passes it, the number of days between the two dates. */
+export function calculateDueDate({ startDate, dueDate }: DatesForm, newStartDate: string): string {
+  if (newStartDate <= dueDate) {
+    return dueDate;
+  }
+  const dayCount = Math.max(0, moment.utc(dueDate).diff(moment.utc(startDate), 'days'));
+  return moment.utc(newStartDate).add(dayCount, 'days').format(moment.HTML5_FMT.DATE);
 }

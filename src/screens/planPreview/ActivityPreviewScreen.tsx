@@ -8,11 +8,14 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { MainScreenProps } from '../../navigation/types';
 import type { PlanDetail } from '../../services/api/schema';
 import { ActivityContent } from '../activityViewer/ActivityContent';
 import { hasActivityContent } from '../planEditor/planDraft';
 import { PlanBoundary } from './PlanBoundary';
+
+const SKELETON_HEIGHT = 300;
 
 export function ActivityPreviewScreen({
   route,
@@ -80,5 +83,5 @@ export function ActivityPreviewScreen({
     );
   }
 
-  return <PlanBoundary planId={planId}>{renderActivity}</PlanBoundary>;
+  return <PlanBoundary planId={planId} skeleton={<Skeleton><SkeletonBlock height={SKELETON_HEIGHT} /></Skeleton>}>{renderActivity}</PlanBoundary>;
 }

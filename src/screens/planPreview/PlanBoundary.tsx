@@ -8,12 +8,14 @@ import type { PlanDetail } from '../../services/api/schema';
 
 interface PlanBoundaryProps {
   planId: string;
+  skeleton: ReactNode;
   children: (plan: PlanDetail) => ReactNode;
 }
 
 /** Loads a plan for a screen, and fills that screen until the plan is available. */
 export function PlanBoundary({
   planId,
+  skeleton,
   children,
 }: PlanBoundaryProps): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function PlanBoundary({
   return (
     <QueryBoundary
       query={planQuery}
+      skeleton={skeleton}
       renderFallback={createScreenFallback(t('plans.preview.open'))}
     >
       {children}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Panes } from '../../components/Panes';
+import { ListSkeleton } from '../../components/Skeleton';
 import type { MainScreenProps } from '../../navigation/types';
 import { PlanBoundary } from './PlanBoundary';
 import { PlanPreview } from './PlanPreview';
@@ -8,7 +10,7 @@ export function PlanPreviewScreen({
   route,
 }: MainScreenProps<'PlanPreview'>): ReactElement {
   return (
-    <PlanBoundary planId={route.params.planId}>
+    <PlanBoundary planId={route.params.planId} skeleton={<Panes start={<ListSkeleton rowCount={2} />} end={<ListSkeleton />} />}>
       {plan => <PlanPreview plan={plan} />}
     </PlanBoundary>
   );

@@ -20,6 +20,7 @@ interface ColleagueListProps {
   shares: PlanShareDetail[];
   /** Unsaved changes, which take precedence over `shares`. */
   changes: PlanShareChange[];
+  isInLibrary: boolean;
   header: ReactElement | null;
   onChange: (change: PlanShareChange) => void;
 }
@@ -39,6 +40,7 @@ export function ColleagueList({
   search,
   shares,
   changes,
+  isInLibrary,
   header,
   onChange,
 }: ColleagueListProps): ReactElement {
@@ -58,7 +60,7 @@ export function ColleagueList({
           }
           renderItem={({ item }) => (
             <ColleagueRow
-              colleague={item}
+              colleague={item} isInLibrary={isInLibrary}
               permission={permissionsById.get(item.id) ?? null}
               onChange={permission => onChange({ toId: item.id, permission })}
             />

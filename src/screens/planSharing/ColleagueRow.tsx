@@ -15,12 +15,14 @@ interface ColleagueRowProps {
   colleague: Colleague;
   /** Null if the plan is not shared with `colleague`. */
   permission: SharePermission | null;
+  isInLibrary: boolean;
   onChange: (permission: SharePermission | null) => void;
 }
 
 export function ColleagueRow({
   colleague,
   permission,
+  isInLibrary,
   onChange,
 }: ColleagueRowProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ export function ColleagueRow({
           <ChoiceField
             isLabelHidden
             label={t('plans.sharing.permissionOf', { name: displayName })}
+            hint={isInLibrary && permission === 'view' ? t('plans.sharing.viewInLibraryHint') : undefined}
             options={PERMISSIONS.map(value => ({
               value,
               label: t(`plans.permissions.${value}`),

@@ -14,8 +14,8 @@ import {
 } from '../../../test/render';
 import { server } from '../../../test/server';
 
-async function openShareSheet(shares) {
-  server.setResponse('get', '/plans/{plan_id}', buildPlan());
+async function openShareSheet(shares, plan = buildPlan()) {
+  server.setResponse('get', '/plans/{plan_id}', plan);
   server.setResponse('get', '/colleagues', buildPage([buildColleague()]));
   server.setResponse('get', '/plans/{plan_id}/shares', { items: shares });
   server.setResponse('patch', '/plans/{plan_id}/shares', { items: [] });
@@ -61,4 +61,10 @@ it('marks a share with another school as paused while group sharing is off', asy
   expect(
     await screen.findByText('Paused while group sharing is off'),
   ).toBeOnTheScreen();
+});
+
+it('says that the library overrides a view permission', async () => {
+  await openShareSheet([buildPlanShare()], buildPlan({ status: 'published', isInLibrary: true }));
+
+  expect(await screen.findByText('They can still copy it from the library.')).toBeOnTheScreen();
 });

@@ -30,6 +30,8 @@ export function SharePlanSheet({
   const { search, fieldProps } = useSearchText();
   const [changes, setChanges] = useState<PlanShareChange[]>([]);
   const [isInLibrary, setIsInLibrary] = useState<boolean>();
+  const hasChanges = changes.length > 0 || isInLibrary !== undefined;
+  const isLibrarySelected = isInLibrary ?? plan.isInLibrary;
   const isShared = plan.isInLibrary || Boolean(sharesQuery.data?.items.length);
 
   function recordChange(change: PlanShareChange): void {
@@ -51,7 +53,7 @@ export function SharePlanSheet({
   const librarySwitch =
     plan.status === 'published' && search === '' ? (
       <LibrarySwitch
-        isOn={isInLibrary ?? plan.isInLibrary}
+        isOn={isLibrarySelected}
         onChange={setIsInLibrary}
       />
     ) : null;
@@ -65,7 +67,8 @@ export function SharePlanSheet({
       subtitle={plan.title}
       mutation={update}
       submitLabel={t(isShared ? 'common.save' : 'plans.sharing.share')}
-      isSubmitDisabled={changes.length === 0 && isInLibrary === undefined}
+      isDirty={hasChanges}
+ isSubmitDisabled={!hasChanges}
       onSubmit={saveChanges}
     >
       <SearchField label={t('plans.sharing.search')} {...fieldProps} />
@@ -75,6 +78,7 @@ export function SharePlanSheet({
             search={search}
             shares={items}
             changes={changes}
+            isInLibrary={isLibrarySelected}
             header={librarySwitch}
             onChange={recordChange}
           />
