@@ -5,12 +5,10 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import type { SheetControlProps } from '../Sheet';
 
 interface DiscardDraftDialogProps extends SheetControlProps {
-  recordTitle: string;
   onDiscard: () => void;
 }
 
 export function DiscardDraftDialog({
-  recordTitle,
   onDiscard,
   ...sheetProps
 }: DiscardDraftDialogProps): ReactElement {
@@ -19,9 +17,9 @@ export function DiscardDraftDialog({
     <ConfirmDialog
       {...sheetProps}
       isDestructive
-      title={t('plans.unsaved.discardTitle')}
-      message={t('plans.unsaved.discardMessage', { title: recordTitle })}
-      confirmLabel={t('common.sync.discard')}
+      title={t('common.discardPrompt.title')}
+      message={t('plans.unsaved.discardMessage')}
+      confirmLabel={t('common.discardPrompt.confirm')}
       onConfirm={() => {
         sheetProps.onClose();
         onDiscard();

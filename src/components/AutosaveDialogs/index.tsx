@@ -7,6 +7,7 @@ import {
   isRefusedStatus,
   type VersionedRecord,
 } from '../../services/sync/Autosave';
+import { showToast } from '../../store/toastStore';
 import { LeaveDialog } from '../LeaveDialog';
 import { ConflictSheet } from './ConflictSheet';
 
@@ -26,12 +27,14 @@ export function AutosaveDialogs<Draft, Saved extends VersionedRecord>({
   const messages = [
     hasUploads && t('common.autosave.leaveUploadMessage'),
     isRefused && t('common.autosave.leaveMessage'),
-    status === 'retrying' && t('common.autosave.leaveOfflineMessage'),
   ];
 
   async function trySaving(): Promise<boolean> {
     const result = await autosave.flush();
-    return result.status === 'saved' && !hasUploads;
+    if (result.status === 'retrying') {
+      showToast(t('common.autosave.savedOnDevice'));
+    }
+    return !isRefusedStatus(result.status) && !hasUploads;
   }
 
   return (

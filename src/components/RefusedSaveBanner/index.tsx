@@ -11,14 +11,12 @@ import { Banner } from '../Banner';
 
 interface RefusedSaveBannerProps<Draft, Saved extends VersionedRecord> {
   autosave: Autosave<Draft, Saved>;
-  recordTitle: string;
   describeError?: (error: unknown) => string;
 }
 
 /** Says why the server refused the last save, and offers to resolve or discard the draft. */
 export function RefusedSaveBanner<Draft, Saved extends VersionedRecord>({
   autosave,
-  recordTitle,
   describeError = getErrorMessage,
 }: RefusedSaveBannerProps<Draft, Saved>): ReactElement | null {
   const { t } = useTranslation();
@@ -40,7 +38,6 @@ export function RefusedSaveBanner<Draft, Saved extends VersionedRecord>({
       <DiscardDraftDialog
         isOpen={discardDialog.isOpen}
         onClose={discardDialog.close}
-        recordTitle={recordTitle}
         onDiscard={() => autosave.discardChanges()}
       />
     </>

@@ -45,7 +45,14 @@ export function LinkSheet({
   }
 
   return (
-    <FormSheet isOpen isDirty={formState.isDirty} onClose={onClose} title={t('common.richText.link')} mutation={{ error: null, isPending: false }} onSubmit={submitForm}>
+    <FormSheet
+      isOpen
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      title={t('common.richText.link')}
+      mutation={{ error: null, isPending: false }}
+      onSubmit={submitForm}
+    >
       <FormTextField
         {...WEB_URL_INPUT_PROPS}
         autoFocus
@@ -63,6 +70,13 @@ export function LinkSheet({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-{!isNew && <Button variant="secondary" label={t('common.richText.removeLink')} onPress={removeLink} />}</FormSheet>
+      {!isNew && (
+        <Button
+          variant="secondary"
+          label={t('common.richText.removeLink')}
+          onPress={removeLink}
+        />
+      )}
+    </FormSheet>
   );
 }

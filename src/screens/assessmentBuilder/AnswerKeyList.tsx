@@ -11,7 +11,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScreenList } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import type { AssessmentDetail, QuestionDetail } from '../../services/api/schema';
+import type {
+  AssessmentDetail,
+  QuestionDetail,
+} from '../../services/api/schema';
 import { spacing } from '../../theme';
 import { describeRules } from '../../utils/describeRules';
 
@@ -20,7 +23,10 @@ function renderQuestion(question: QuestionDetail): ReactElement {
     <Card style={styles.card}>
       <QuestionHeader question={question} />
       {question.options.length > 0 && (
-        <AnswerValue question={question} value={question.options.map(({ id }) => id)} />
+        <AnswerValue
+          question={question}
+          value={question.options.map(({ id }) => id)}
+        />
       )}
       <AcceptedAnswers question={question} answerKey={question} />
     </Card>
@@ -28,7 +34,11 @@ function renderQuestion(question: QuestionDetail): ReactElement {
 }
 
 /** The questions with their answers, for a teacher who reads and does not edit. */
-export function AnswerKeyList({ assessment }: { assessment: AssessmentDetail }): ReactElement {
+export function AnswerKeyList({
+  assessment,
+}: {
+  assessment: AssessmentDetail;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenList
@@ -40,13 +50,24 @@ export function AnswerKeyList({ assessment }: { assessment: AssessmentDetail }):
       header={
         <Section
           title={t('assessmentBuilder.questions')}
-          trailing={<Text variant="caption" color="secondaryText">{describeRules(assessment)}</Text>}
+          trailing={
+            <Text variant="caption" color="secondaryText">
+              {describeRules(assessment)}
+            </Text>
+          }
         >
-          <Text variant="caption" color="secondaryText">{t('assessmentBuilder.readOnlyHint')}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t('assessmentBuilder.readOnlyHint')}
+          </Text>
         </Section>
       }
       emptyState={
-        <EmptyState isCompact icon={ListChecks} title={t('assessmentBuilder.empty')} message={t('plans.preview.noContentMessage')} />
+        <EmptyState
+          isCompact
+          icon={ListChecks}
+          title={t('assessmentBuilder.empty')}
+          message={t('plans.preview.noContentMessage')}
+        />
       }
     />
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   buildAssessment,
@@ -161,7 +161,20 @@ it('asks before closing an unsaved correction', async () => {
   await pressButton('Change answer or points');
   await fillField('Points', '3');
 
-  await pressDialogButton('Change answer or points', 'Close');
+  await userEvent.press(
+    screen.getAllByRole('button', { name: 'Close' }).at(-1),
+  );
 
   expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+it('keeps an accepted answer when the type is changed and changed back', async () => {
+  await openBuilder();
+  await pressButton('Short answer');
+  await fillField('Accepted answer 1', 'hypotenuse');
+  await pressControl('tab', 'Single choice');
+
+  await pressControl('tab', 'Short answer');
+
+  expect(screen.getByDisplayValue('hypotenuse')).toBeOnTheScreen();
 });

@@ -28,13 +28,12 @@ export function AssessmentEditor({
   const navigation = useNavigation();
   const editor = useAssessmentEditor(assessment);
   const { autosave, isLocked } = editor;
-  const title = getAssessmentTitle(assessment);
   return (
     <StackScreen
-      title={title}
+      title={getAssessmentTitle(assessment)}
       subtitle={summariseQuestions(editor.draft.questions)}
       actions={<SaveStatus status={editor.status} />}
-      toolbar={<RefusedSaveBanner autosave={autosave} recordTitle={title} />}
+      toolbar={<RefusedSaveBanner autosave={autosave} />}
       mainAction={
         <Button
           variant="accent"

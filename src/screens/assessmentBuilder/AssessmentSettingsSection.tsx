@@ -7,9 +7,7 @@ import { ChoiceField } from '../../components/ChoiceField';
 import { NumberField } from '../../components/NumberField';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
-import {
-  WindowFields,
-} from '../../components/WindowFields';
+import { WindowFields } from '../../components/WindowFields';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { TimeWindow } from '../../services/api/schema';
 import type { DateFormatter } from '../../utils/DateFormatter';

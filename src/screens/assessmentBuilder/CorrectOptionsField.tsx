@@ -15,7 +15,10 @@ export function CorrectOptionsField({
 }: QuestionFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Field label={t('assessments.correctAnswer', { count: correct.length })} error={error}>
+    <Field
+      label={t('assessments.correctAnswer', { count: correct.length })}
+      error={error}
+    >
       <ListCard>
         {options.map(({ id, text }) => (
           <OptionRow
@@ -23,7 +26,9 @@ export function CorrectOptionsField({
             role={type === 'mcq' ? 'radio' : 'checkbox'}
             title={text}
             isSelected={correct.includes(id)}
-            onPress={() => onChange({ correct: toggleOption(type, correct, id) })}
+            onPress={() =>
+              onChange({ correct: toggleOption(type, correct, id) })
+            }
           />
         ))}
       </ListCard>

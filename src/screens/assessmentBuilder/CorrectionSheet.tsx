@@ -53,7 +53,10 @@ export function CorrectionSheet({
   const fieldProps: QuestionFieldProps = {
     question: { ...draft, options },
     error,
-    onChange: newChanges => { setChanges({ ...changes, ...newChanges }); preview.reset(); },
+    onChange: newChanges => {
+      setChanges({ ...changes, ...newChanges });
+      preview.reset();
+    },
   };
 
   function previewRegrade(): void {
@@ -84,15 +87,25 @@ export function CorrectionSheet({
       title={t('assessmentBuilder.correction.title')}
       subtitle={question.prompt}
       mutation={preview.data ? save : preview}
-      submitLabel={t(preview.data ? 'assessmentBuilder.correction.save' : 'assessmentBuilder.correction.preview')}
+      submitLabel={t(
+        preview.data
+          ? 'assessmentBuilder.correction.save'
+          : 'assessmentBuilder.correction.preview',
+      )}
       isSubmitDisabled={changes === undefined || error !== undefined}
       onSubmit={preview.data ? saveAndRegrade : previewRegrade}
     >
       {preview.data ? (
         <>
           <Banner tone="amber" message={describeOutcome(preview.data)} />
-          <Text color="secondaryText">{t('assessmentBuilder.correction.hint')}</Text>
-          <Button variant="secondary" label={t('common.autosave.stay')} onPress={preview.reset} />
+          <Text color="secondaryText">
+            {t('assessmentBuilder.correction.hint')}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t('common.autosave.stay')}
+            onPress={preview.reset}
+          />
         </>
       ) : (
         <>

@@ -21,7 +21,13 @@ export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 10;
 const INITIAL_OPTION_COUNT = 4;
 
-export type QuestionDraft = Omit<QuestionDetail, 'assessmentId' | 'order'>;
+export interface QuestionDraft extends Omit<
+  QuestionDetail,
+  'assessmentId' | 'order'
+> {
+  /** The answer key from before the last change between a choice and a typed answer. */
+  inactiveAnswerKey?: string[];
+}
 
 export interface AssessmentDraft extends Pick<
   AssessmentDetail,
@@ -72,13 +78,15 @@ export function copyQuestion(question: QuestionDraft): QuestionDraft {
   return { ...question, id: generateUuid() };
 }
 
-/** Keeps as much of the answer key as `type` can use. */
+/** Keeps the options and accepted answers that `type` does not use, for a change back. */
 export function changeQuestionType(
   question: QuestionDraft,
   type: QuestionType,
 ): QuestionDraft {
-  const correct =
-    isChoiceType(type) === isChoiceType(question.type) ? question.correct : [];
+  const [correct, inactiveAnswerKey] =
+    isChoiceType(type) === isChoiceType(question.type)
+      ? [question.correct, question.inactiveAnswerKey]
+      : [question.inactiveAnswerKey ?? [], question.correct];
   return {
     ...question,
     type,
@@ -87,6 +95,7 @@ export function changeQuestionType(
         ? question.options
         : createQuestionDraft(type).options,
     correct: type === 'mcq' ? correct.slice(0, 1) : correct,
+    inactiveAnswerKey,
   };
 }
 

@@ -9,9 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SwitchRow } from '../../components/SwitchRow';
-import {
-  WindowFields,
-} from '../../components/WindowFields';
+import { WindowFields } from '../../components/WindowFields';
 import { usePlanAssessments } from '../../hooks/queries/useAssessments';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { PlanAssessment, TimeWindow } from '../../services/api/schema';
@@ -49,9 +47,7 @@ function AssessmentWindowCard({
             title={t('assessments.window.custom')}
             subtitle={t('assessments.window.followsAssignment')}
             isOn={classWindow !== undefined}
-            onChange={isOn =>
-              onChange(isOn ? createWindow() : undefined)
-            }
+            onChange={isOn => onChange(isOn ? createWindow() : undefined)}
           />
         )}
       </View>

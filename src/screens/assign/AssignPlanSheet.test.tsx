@@ -5,7 +5,12 @@ import { buildAssignment } from '../../../test/builders/assignments';
 import { buildClassOverview } from '../../../test/builders/classes';
 import { buildPage } from '../../../test/builders/pages';
 import { buildActivity, buildPlan } from '../../../test/builders/plans';
-import { pressButton, pressControl, pressDialogButton, renderScreen } from '../../../test/render';
+import {
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderScreen,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 
 async function pickDate(fieldName: RegExp, date: string) {
@@ -120,7 +125,10 @@ describe('a plan with an assessment', () => {
     await pressControl('switch', /Open at set times/);
 
     expect((await submitAndGetBody()).assessmentWindows).toEqual({
-      'assessment-1': { opensAt: '2099-02-28T18:30:00.000Z', closesAt: '2099-03-04T18:29:00.000Z' },
+      'assessment-1': {
+        opensAt: '2099-02-28T18:30:00.000Z',
+        closesAt: '2099-03-04T18:29:00.000Z',
+      },
     });
   });
 
@@ -146,12 +154,16 @@ it('postpones the due date when the start date passes it', async () => {
 
   await pickDate(/^Start date/, '2099-03-01');
 
-  expect(await submitAndGetBody()).toMatchObject({ dueAt: '2099-03-03T18:29:00.000Z' });
+  expect(await submitAndGetBody()).toMatchObject({
+    dueAt: '2099-03-03T18:29:00.000Z',
+  });
 });
 
 it('changes the dates of a class that already has the plan', async () => {
   const assignment = buildAssignment();
-  server.setResponse('get', '/plans/{plan_id}/assignments', { items: [assignment] });
+  server.setResponse('get', '/plans/{plan_id}/assignments', {
+    items: [assignment],
+  });
   server.setResponse('put', '/assignments/{assignment_id}/dates', assignment);
   await openSheet();
   await pressButton(/Maths 8A/);

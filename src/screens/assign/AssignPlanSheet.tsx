@@ -10,7 +10,11 @@ import type { PlanSummary, TimeWindow } from '../../services/api/schema';
 import { showToast } from '../../store/toastStore';
 import { AssessmentWindows } from './AssessmentWindows';
 import { AssignmentDateFields } from './AssignmentDateFields';
-import { assignmentFormSchema, buildAssignmentDates, buildAssignmentWindow } from './assignmentForm';
+import {
+  assignmentFormSchema,
+  buildAssignmentDates,
+  buildAssignmentWindow,
+} from './assignmentForm';
 import { ClassChecklist } from './ClassChecklist';
 
 const DEFAULT_DAYS_UNTIL_DUE = 2;

@@ -62,9 +62,11 @@ export function ChoosePlanScreen({
             emptyState={
               <EmptyState
                 icon={NotebookPen}
-                title={t(search === '' ? 'assign.noPlans' : 'plans.empty.search.title')}
+                title={t(
+                  search === '' ? 'assign.noPlans' : 'plans.empty.search.title',
+                )}
                 message={t('assign.noPlansMessage')}
-/>
+              />
             }
           />
         )}

@@ -15,7 +15,10 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { usePlanAssignments } from '../../hooks/queries/useAssigning';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { AssignmentSummary, ClassOverview } from '../../services/api/schema';
+import type {
+  AssignmentSummary,
+  ClassOverview,
+} from '../../services/api/schema';
 import { toggleItem } from '../../utils/toggleItem';
 import type { AssignmentForm } from './assignmentForm';
 import { ChangeDatesSheet } from './ChangeDatesSheet';
@@ -34,7 +37,10 @@ export function ClassChecklist({
   const classesQuery = useClasses();
   const { data: assignments = [] } = usePlanAssignments(planId);
   const { field, fieldState } = useController({ control, name: 'classIds' });
-  const [editedRow, setEditedRow] = useState<{ assignment: AssignmentSummary; className: string }>();
+  const [editedRow, setEditedRow] = useState<{
+    assignment: AssignmentSummary;
+    className: string;
+  }>();
   const selectedIds = field.value;
 
   function renderRow({
@@ -58,7 +64,9 @@ export function ClassChecklist({
         trailing={
           <Badge tone="green" icon={Check} label={t('assign.assigned')} />
         }
- onPress={() => setEditedRow({ assignment, className: schoolClass.name })}
+        onPress={() =>
+          setEditedRow({ assignment, className: schoolClass.name })
+        }
       />
     ) : (
       <OptionRow
@@ -89,6 +97,13 @@ export function ClassChecklist({
           )
         }
       </QueryBoundary>
-{editedRow && <ChangeDatesSheet assignment={editedRow.assignment} subtitle={editedRow.className} onClose={() => setEditedRow(undefined)} />}</Field>
+      {editedRow && (
+        <ChangeDatesSheet
+          assignment={editedRow.assignment}
+          subtitle={editedRow.className}
+          onClose={() => setEditedRow(undefined)}
+        />
+      )}
+    </Field>
   );
 }

@@ -31,7 +31,10 @@ export function buildAssignmentDates(
 }
 
 /** Returns the time from the start of `startDate` to the due time. */
-export function buildAssignmentWindow(values: DatesForm, dates: DateFormatter): TimeWindow {
+export function buildAssignmentWindow(
+  values: DatesForm,
+  dates: DateFormatter,
+): TimeWindow {
   return {
     opensAt: dates.buildTimestamp(values.startDate, '00:00'),
     closesAt: buildAssignmentDates(values, dates).dueAt,
@@ -39,10 +42,19 @@ export function buildAssignmentWindow(values: DatesForm, dates: DateFormatter): 
 }
 
 /** Keeps `dueDate`, or if `newStartDate` passes it, the number of days between the two dates. */
-export function calculateDueDate({ startDate, dueDate }: DatesForm, newStartDate: string): string {
+export function calculateDueDate(
+  { startDate, dueDate }: DatesForm,
+  newStartDate: string,
+): string {
   if (newStartDate <= dueDate) {
     return dueDate;
   }
-  const dayCount = Math.max(0, moment.utc(dueDate).diff(moment.utc(startDate), 'days'));
-  return moment.utc(newStartDate).add(dayCount, 'days').format(moment.HTML5_FMT.DATE);
+  const dayCount = Math.max(
+    0,
+    moment.utc(dueDate).diff(moment.utc(startDate), 'days'),
+  );
+  return moment
+    .utc(newStartDate)
+    .add(dayCount, 'days')
+    .format(moment.HTML5_FMT.DATE);
 }

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: spacing.xs,
     columnGap: spacing.sm,
   },
 });

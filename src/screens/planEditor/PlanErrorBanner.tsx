@@ -4,7 +4,6 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { RefusedSaveBanner } from '../../components/RefusedSaveBanner';
 import { isRefusedStatus } from '../../services/sync/Autosave';
-import { getPlanTitle } from '../../utils/describePlan';
 import { describePlanError } from './describePlanError';
 import type { PlanEditorState } from './usePlanEditor';
 
@@ -28,7 +27,6 @@ export function PlanErrorBanner({
   return (
     <RefusedSaveBanner
       autosave={autosave}
-      recordTitle={getPlanTitle(draft)}
       describeError={error => describePlanError(error, draft)}
     />
   );

@@ -31,7 +31,8 @@ it('saves an edit before leaving', async () => {
   ]);
 });
 
-it('asks before leaving with an edit that could not be saved', async () => {
+it('asks before leaving with a refused edit', async () => {
+  server.setError('put', '/plans/{plan_id}', 422, 'invalid_input');
   await fillField('Title', 'Decimals');
 
   await pressButton('Back');
@@ -56,7 +57,6 @@ it("loads the other device's version from the conflict prompt", async () => {
 it('reopens an edit that was left on the device', async () => {
   await fillField('Title', 'Decimals');
   await pressButton('Back');
-  await pressButton('Leave');
 
   await pressButton(/^Decimals/);
 

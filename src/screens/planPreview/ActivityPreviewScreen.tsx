@@ -83,5 +83,16 @@ export function ActivityPreviewScreen({
     );
   }
 
-  return <PlanBoundary planId={planId} skeleton={<Skeleton><SkeletonBlock height={SKELETON_HEIGHT} /></Skeleton>}>{renderActivity}</PlanBoundary>;
+  return (
+    <PlanBoundary
+      planId={planId}
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock height={SKELETON_HEIGHT} />
+        </Skeleton>
+      }
+    >
+      {renderActivity}
+    </PlanBoundary>
+  );
 }

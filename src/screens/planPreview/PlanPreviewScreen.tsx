@@ -10,7 +10,12 @@ export function PlanPreviewScreen({
   route,
 }: MainScreenProps<'PlanPreview'>): ReactElement {
   return (
-    <PlanBoundary planId={route.params.planId} skeleton={<Panes start={<ListSkeleton rowCount={2} />} end={<ListSkeleton />} />}>
+    <PlanBoundary
+      planId={route.params.planId}
+      skeleton={
+        <Panes start={<ListSkeleton rowCount={2} />} end={<ListSkeleton />} />
+      }
+    >
       {plan => <PlanPreview plan={plan} />}
     </PlanBoundary>
   );

@@ -60,7 +60,8 @@ export function ColleagueList({
           }
           renderItem={({ item }) => (
             <ColleagueRow
-              colleague={item} isInLibrary={isInLibrary}
+              colleague={item}
+              isInLibrary={isInLibrary}
               permission={permissionsById.get(item.id) ?? null}
               onChange={permission => onChange({ toId: item.id, permission })}
             />

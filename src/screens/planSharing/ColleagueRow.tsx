@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ChoiceField } from '../../components/ChoiceField';
 import { OptionRow } from '../../components/OptionRow';
+import { useLayout } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import type { Colleague, SharePermission } from '../../services/api/schema';
 import { sizes, spacing } from '../../theme';
@@ -26,6 +27,7 @@ export function ColleagueRow({
   onChange,
 }: ColleagueRowProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { schoolId, organisation } = useMembership();
   const { displayName, school } = colleague;
   const isPaused = school.id !== schoolId && !organisation.groupSharing;
@@ -42,11 +44,15 @@ export function ColleagueRow({
         onPress={() => onChange(permission ? null : 'view')}
       />
       {permission && !isPaused && (
-        <View style={styles.permissions}>
+        <View style={[styles.permissions, !hasLargeText && styles.indented]}>
           <ChoiceField
             isLabelHidden
             label={t('plans.sharing.permissionOf', { name: displayName })}
-            hint={isInLibrary && permission === 'view' ? t('plans.sharing.viewInLibraryHint') : undefined}
+            hint={
+              isInLibrary && permission === 'view'
+                ? t('plans.sharing.viewInLibraryHint')
+                : undefined
+            }
             options={PERMISSIONS.map(value => ({
               value,
               label: t(`plans.permissions.${value}`),
@@ -61,5 +67,6 @@ export function ColleagueRow({
 }
 
 const styles = StyleSheet.create({
-  permissions: { paddingLeft: sizes.button, paddingBottom: spacing.sm },
+  permissions: { paddingBottom: spacing.sm },
+  indented: { paddingLeft: sizes.button },
 });

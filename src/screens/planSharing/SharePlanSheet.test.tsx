@@ -64,7 +64,12 @@ it('marks a share with another school as paused while group sharing is off', asy
 });
 
 it('says that the library overrides a view permission', async () => {
-  await openShareSheet([buildPlanShare()], buildPlan({ status: 'published', isInLibrary: true }));
+  await openShareSheet(
+    [buildPlanShare()],
+    buildPlan({ status: 'published', isInLibrary: true }),
+  );
 
-  expect(await screen.findByText('They can still copy it from the library.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('They can still copy it from the library.'),
+  ).toBeOnTheScreen();
 });

@@ -52,10 +52,7 @@ export function SharePlanSheet({
 
   const librarySwitch =
     plan.status === 'published' && search === '' ? (
-      <LibrarySwitch
-        isOn={isLibrarySelected}
-        onChange={setIsInLibrary}
-      />
+      <LibrarySwitch isOn={isLibrarySelected} onChange={setIsInLibrary} />
     ) : null;
 
   return (
@@ -68,7 +65,7 @@ export function SharePlanSheet({
       mutation={update}
       submitLabel={t(isShared ? 'common.save' : 'plans.sharing.share')}
       isDirty={hasChanges}
- isSubmitDisabled={!hasChanges}
+      isSubmitDisabled={!hasChanges}
       onSubmit={saveChanges}
     >
       <SearchField label={t('plans.sharing.search')} {...fieldProps} />

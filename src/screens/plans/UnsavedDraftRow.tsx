@@ -51,7 +51,6 @@ export function UnsavedDraftRow({
       <DiscardDraftDialog
         isOpen={discardDialog.isOpen}
         onClose={discardDialog.close}
-        recordTitle={title}
         onDiscard={onDiscard}
       />
     </>
