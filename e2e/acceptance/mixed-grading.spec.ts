@@ -29,7 +29,7 @@ async function buildAndAssignAssessment(page: Page) {
   await fillField(page, 'Option B', '12 m');
   await page.getByRole('radio', { name: 'B is correct' }).click();
   await fillField(page, 'Points', '2');
-  await pressButton(page, 'Add another');
+  await pressButton(page, 'New question');
   await page.getByRole('tab', { name: 'Long answer' }).click();
   await fillField(page, 'Question', 'Is 6, 8, 11 right-angled?');
   await fillField(page, 'Points', '3');

@@ -50,7 +50,6 @@ export function LinkSheet({
       isDirty={formState.isDirty}
       onClose={onClose}
       title={t('common.richText.link')}
-      mutation={{ error: null, isPending: false }}
       onSubmit={submitForm}
     >
       <FormTextField
