@@ -14,3 +14,8 @@ body,
 svg {
   flex-shrink: 0;
 }
+
+/* A phone keeps each SVG view as a bitmap. A browser would repaint every stroke under the pen. */
+[data-testid='page-layer'] {
+  will-change: opacity;
+}

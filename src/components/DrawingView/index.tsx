@@ -1,29 +1,19 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
 
 import type { Drawing, Stroke, StrokeTool } from '../../services/api/schema';
 import { getFrameStyle } from './imageStyle';
-import { PageSvg } from './PageSvg';
-import { getPathProps } from './pathProps';
 import { StoredImage } from './StoredImage';
-import { getStrokePath } from './strokePath';
+import { StrokeLayer } from './StrokeLayer';
 import { TextStroke } from './TextStroke';
+
+/** The latest lines have a layer of their own, so that a new one does not repaint a full page. */
+const MAX_RECENT_LINE_COUNT = 100;
 
 interface DrawingViewProps {
   drawing: Drawing;
   /** The width of the parent, which must be 16:10. */
   width: number;
-}
-
-const StrokePath = memo(function StrokePath({ stroke }: { stroke: Stroke }) {
-  return (
-    <Path testID="stroke" d={getStrokePath(stroke)} {...getPathProps(stroke)} />
-  );
-});
-
-function renderPath(stroke: Stroke): ReactElement {
-  return <StrokePath key={stroke.id} stroke={stroke} />;
 }
 
 /** Fills its parent with a page's image, highlights, lines and texts, in that order. */
@@ -34,6 +24,9 @@ export const DrawingView = memo(function DrawingView({
   const { strokes, image, imageFrame } = drawing;
   const filterStrokes = (...tools: StrokeTool[]): Stroke[] =>
     strokes.filter(stroke => tools.includes(stroke.tool));
+  const lines = filterStrokes('pen', 'shape');
+  const firstRecentIndex =
+    lines.length - (lines.length % MAX_RECENT_LINE_COUNT);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.drawing]}>
@@ -42,10 +35,13 @@ export const DrawingView = memo(function DrawingView({
           <StoredImage key={image.id} image={image} />
         </View>
       )}
-      <PageSvg>
-        {filterStrokes('highlighter').map(renderPath)}
-        {filterStrokes('pen', 'shape').map(renderPath)}
-      </PageSvg>
+      <StrokeLayer
+        strokes={[
+          ...filterStrokes('highlighter'),
+          ...lines.slice(0, firstRecentIndex),
+        ]}
+      />
+      <StrokeLayer strokes={lines.slice(firstRecentIndex)} />
       {filterStrokes('text').map(stroke => (
         <TextStroke key={stroke.id} stroke={stroke} pageWidth={width} />
       ))}

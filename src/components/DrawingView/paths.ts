@@ -6,24 +6,38 @@ import { listShapePoints } from '../../services/whiteboard/shapes';
 /** How much pressure changes a pen's width, from 0 to 1. */
 export const PEN_THINNING = 0.6;
 
-function formatPoint(x: number, y: number): string {
+/** Paths are in integer tenths of a page unit, which format and parse faster than decimals. */
+export const PATH_SCALE = 10;
+
+/** Rounds to an even number, so that the midpoint of two coordinates is an integer too. */
+function scaleCoordinate(coordinate: number): number {
   'worklet';
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return 2 * Math.round((coordinate * PATH_SCALE) / 2);
 }
 
 function joinPoints(points: Point[]): string {
   'worklet';
-  return points.map(({ x, y }) => formatPoint(x, y)).join(' ');
+  return points
+    .map(({ x, y }) => `${scaleCoordinate(x)} ${scaleCoordinate(y)}`)
+    .join(' ');
 }
 
-/** Returns the first of `points`, then curves through the midpoints of the segments between them. */
+/**
+ * Returns the first of `points`, then curves through the midpoints of the segments between them.
+ * The `t` command takes the offsets between the midpoints, and infers `points` as control points.
+ */
 function joinWithCurves(points: Point[]): string {
   'worklet';
-  const curves = points.map(({ x, y }, index) => {
-    const next = points[index + 1] ?? { x, y };
-    return `Q${formatPoint(x, y)} ${formatPoint((x + next.x) / 2, (y + next.y) / 2)}`;
+  const offsets: number[] = [];
+  points.forEach((point, index) => {
+    const previous = points[index - 1] ?? point;
+    const next = points[index + 1] ?? point;
+    offsets.push(
+      (scaleCoordinate(next.x) - scaleCoordinate(previous.x)) / 2,
+      (scaleCoordinate(next.y) - scaleCoordinate(previous.y)) / 2,
+    );
   });
-  return joinPoints(points.slice(0, 1)) + curves.join('');
+  return `${joinPoints(points.slice(0, 1))}t${offsets.join(' ')}`;
 }
 
 export function buildSmoothPath(points: Point[]): string {
@@ -49,7 +63,7 @@ export function buildDraftOutline(samples: Sample[], width: number): string {
   rightEdge.reverse();
   // SVG enlarges an arc's radius to reach its end point, which makes each cap a semicircle.
   const buildCap = (edge: Point[]): string =>
-    `A.1 .1 0 0 1 ${joinPoints(edge.slice(0, 1))}`;
+    `A1 1 0 0 1 ${joinPoints(edge.slice(0, 1))}`;
   return `M${joinWithCurves(leftEdge)}${buildCap(rightEdge)}L${joinWithCurves(rightEdge)}${buildCap(leftEdge)}Z`;
 }
 
