@@ -1,9 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing } from '../../services/api/schema';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import { DrawingPreview } from '../DrawingView/DrawingPreview';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -47,6 +48,9 @@ export function PageThumbnail({
           { backgroundColor: isSelected ? colors.primary : colors.fill },
         ]}
       >
+        {role === 'checkbox' && isSelected && (
+          <Check size={sizes.smallIcon} color={colors.onPrimary} />
+        )}
         <Text
           variant="badge"
           color={isSelected ? 'onPrimary' : 'secondaryText'}
@@ -69,6 +73,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.pill,

@@ -26,16 +26,15 @@ export function SeekBar({
       <Scrubber
         isOnInverseSurface
         label={t('viewer.player.position')}
-        aria-valuetext={timeText}
+        valueText={timeText}
         value={Math.min(shownSec, durationSec)}
         maximumValue={Math.max(durationSec, 1)}
-
         style={styles.slider}
         onSlidingStart={setDraggedSec}
         onValueChange={value =>
           draggedSec !== undefined && setDraggedSec(value)
         }
-        onSlidingComplete={value => {
+        onSeek={value => {
           setDraggedSec(undefined);
           seekTo(value);
         }}

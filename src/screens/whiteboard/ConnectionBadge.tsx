@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Badge } from '../../components/Badge';
@@ -20,8 +20,15 @@ export function ConnectionBadge({
 }: ConnectionBadgeProps): ReactElement {
   const { t } = useTranslation();
   const status = useStore(connection.store, state => state.status);
+
+  useEffect(() => {
+    if (status === 'reconnecting') {
+      AccessibilityInfo.announceForAccessibility(reconnectingMessage);
+    }
+  }, [status, reconnectingMessage]);
+
   return (
-    <View aria-live="polite" style={styles.overlay}>
+    <View style={styles.overlay}>
       {status === 'connecting' && <Badge label={t('whiteboard.connecting')} />}
       {status === 'reconnecting' && (
         <Badge tone="amber" icon={WifiOff} label={reconnectingMessage} />

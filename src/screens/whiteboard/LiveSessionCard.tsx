@@ -27,7 +27,7 @@ export function LiveSessionCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const dates = useDateFormatter();
   const isOwnSession = useMembership().id === session.teacherId;
   const { data: preview } = useLivePreview(session.id);
@@ -40,10 +40,11 @@ export function LiveSessionCard({
 
   const ownDetails = joinDetails(
     presence && t('whiteboard.presence.connectedCount', { ...presence }),
-    t('whiteboard.pages.position', {
-      number: currentPage + 1,
-      total: pageCount,
-    }),
+    (isWide || !presence) &&
+      t('whiteboard.pages.position', {
+        number: currentPage + 1,
+        total: pageCount,
+      }),
   );
   const returnLabel = t(
     isWide ? 'whiteboard.returnToWhiteboard' : 'whiteboard.return',
@@ -63,7 +64,7 @@ export function LiveSessionCard({
     >
       <View style={styles.details}>
         <LiveBadge />
-        <View>
+        <View style={styles.texts}>
           <Text
             role="heading"
             variant={isWide ? 'subtitle' : 'heading'}
@@ -91,7 +92,9 @@ export function LiveSessionCard({
           }
         />
       </View>
-      <DrawingPreview drawing={preview?.page} style={styles.preview} />
+      {(isWide || !hasLargeText) && (
+        <DrawingPreview drawing={preview?.page} style={styles.preview} />
+      )}
     </View>
   );
 }
@@ -104,5 +107,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  texts: { alignSelf: 'stretch' },
   preview: { width: '46%' },
 });

@@ -4,18 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Grid } from '../../components/Grid';
 import { IconButton } from '../../components/IconButton';
-import {
-  type PageSelectorProps,
-  PageThumbnail,
-} from '../../components/PageThumbnail';
-import { Sheet } from '../../components/Sheet';
+import type { PageSelectorProps } from '../../components/PageThumbnail';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { sizes } from '../../theme';
-import { whiteboardSizes } from '../../theme/whiteboard';
+import { PagesSheet } from './PagesSheet';
 import { ToolPanel } from './ToolPanel';
 import { useWhiteboardLayout } from './useWhiteboardLayout';
 
@@ -33,24 +28,17 @@ export function PageNavigator({
   const { t } = useTranslation();
   const { isPhoneLandscape } = useWhiteboardLayout();
   const sheet = useDisclosure();
-
-  function selectFromSheet(index: number): void {
-    sheet.close();
-    onSelectPage(index);
-  }
+  const position = `${pageIndex + 1} / ${pages.length}`;
 
   const counter = (
     <Touchable
-      aria-label={t('whiteboard.pages.position', {
-        number: pageIndex + 1,
-        total: pages.length,
-      })}
+      aria-label={t('whiteboard.pages.number', { number: position })}
       onPress={sheet.open}
       style={styles.counter}
     >
-      <Text
-        variant={isPhoneLandscape ? 'smallLabel' : 'label'}
-      >{`${pageIndex + 1} / ${pages.length}`}</Text>
+      <Text variant={isPhoneLandscape ? 'smallLabel' : 'label'}>
+        {position}
+      </Text>
     </Touchable>
   );
 
@@ -73,23 +61,13 @@ export function PageNavigator({
       />
       {isPhoneLandscape && counter}
       {children}
-      <Sheet
+      <PagesSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={t('whiteboard.pages.title')}
-      >
-        <Grid minColumnWidth={whiteboardSizes.thumbnailWidth}>
-          {pages.map((page, index) => (
-            <PageThumbnail
-              key={index}
-              page={page}
-              index={index}
-              isSelected={index === pageIndex}
-              onPress={() => selectFromSheet(index)}
-            />
-          ))}
-        </Grid>
-      </Sheet>
+        pages={pages}
+        pageIndex={pageIndex}
+        onSelectPage={onSelectPage}
+      />
     </ToolPanel>
   );
 }

@@ -7,55 +7,66 @@ import {
 } from '../../components/PageThumbnail';
 import { whiteboardSizes } from '../../theme/whiteboard';
 
-/** A row of thumbnails that keeps the selected one in view. */
+interface PageStripProps extends PageSelectorProps {
+  /** The indexes of the pages to show. The default is every page. */
+  visibleIndexes?: number[];
+  /** Makes the thumbnails checkboxes. */
+  checkedIndexes?: number[];
+}
+
+/** A row of thumbnails that keeps the one of `pageIndex` in view. */
 export function PageStrip({
   pages,
   pageIndex,
   onSelectPage,
-}: PageSelectorProps): ReactElement {
-  const list = useRef<FlatList>(null);
+  visibleIndexes = [...pages.keys()],
+  checkedIndexes,
+}: PageStripProps): ReactElement {
+  const list = useRef<FlatList<number>>(null);
+  const itemIndex = visibleIndexes.indexOf(pageIndex);
 
   function scrollToSelection(): void {
     list.current?.scrollToOffset({
-      offset: Math.max(0, pageIndex - 1) * whiteboardSizes.thumbnailWidth,
+      offset: Math.max(0, itemIndex - 1) * whiteboardSizes.thumbnailWidth,
     });
   }
 
-  useEffect(scrollToSelection, [pageIndex]);
+  useEffect(scrollToSelection, [itemIndex]);
 
   return (
     <FlatList
       ref={list}
       horizontal
       showsHorizontalScrollIndicator={false}
-      data={pages}
-      keyExtractor={(_page, index) => String(index)}
+      data={visibleIndexes}
+      keyExtractor={index => String(index)}
       initialNumToRender={4}
       windowSize={3}
       onContentSizeChange={scrollToSelection}
-      getItemLayout={(_pages, index) => ({
+      getItemLayout={(_items, index) => ({
         index,
         length: whiteboardSizes.thumbnailWidth,
         offset: index * whiteboardSizes.thumbnailWidth,
       })}
-      renderItem={({ index }) => (
+      renderItem={({ item: index }) => (
         <View style={styles.item}>
           <PageThumbnail
+            role={checkedIndexes ? 'checkbox' : 'radio'}
             page={pages[index]}
             index={index}
-            isSelected={index === pageIndex}
+            isSelected={(checkedIndexes ?? [pageIndex]).includes(index)}
             onPress={() => onSelectPage(index)}
           />
         </View>
       )}
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={!checkedIndexes && styles.centred}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   item: { width: whiteboardSizes.thumbnailWidth },
 });

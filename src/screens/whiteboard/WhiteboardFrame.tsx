@@ -10,7 +10,7 @@ import { LiveBadge } from '../../components/LiveBadge';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../platform/context';
 import { WhiteboardConnection } from '../../services/whiteboard/WhiteboardConnection';
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { whiteboardSizes } from '../../theme/whiteboard';
 import { ConnectionBadge } from './ConnectionBadge';
 import { TOOL_RAIL_WIDTH } from './ToolPanel';
@@ -55,15 +55,12 @@ export function WhiteboardFrame({
   const insets = useSafeAreaInsets();
   const gap = isTablet && !isPhoneLandscape ? spacing.md : spacing.sm;
 
-  const headerStart = (
-    <>
-      <IconButton
-        icon={ArrowLeft}
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <LiveBadge />
-    </>
+  const backButton = (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
   );
 
   return (
@@ -84,13 +81,16 @@ export function WhiteboardFrame({
       <KeepAwake />
       {isPhoneLandscape ? (
         <ScrollView style={styles.rail} contentContainerStyle={styles.stack}>
-          <View style={styles.railHeader}>{headerStart}</View>
+          <View style={styles.railHeader}>
+            {backButton}
+            <LiveBadge />
+          </View>
           {tools ?? pageControls}
         </ScrollView>
       ) : (
         <View style={styles.stack}>
           <View style={styles.header}>
-            {headerStart}
+            {backButton}
             <WhiteboardTitle session={connection.session} />
             {isTablet && actions}
             {mainAction}
@@ -131,7 +131,9 @@ export function WhiteboardFrame({
       )}
       {!isPhoneLandscape && (
         <View style={styles.footer}>
-          {tools}
+          {tools !== undefined && (
+            <View style={!isTablet && styles.fullWidth}>{tools}</View>
+          )}
           {pageControls}
         </View>
       )}
@@ -144,9 +146,11 @@ const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row' },
   stack: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // The page controls wrap upwards, to below the thumbnails.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
@@ -161,7 +165,13 @@ const styles = StyleSheet.create({
   // Removing the thumbnails would move the page under the pen.
   hidden: { opacity: 0, pointerEvents: 'none' },
   pollContent: { flexGrow: 1, justifyContent: 'center' },
-  pollBelow: { flexGrow: 0, maxHeight: '55%' },
+  pollBelow: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    maxHeight: '62%',
+  },
   pollBeside: {
     flexGrow: 0,
     width: whiteboardSizes.pollWidth,

@@ -1,9 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveBadge } from '../../components/LiveBadge';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import type { WhiteboardSummary } from '../../services/api/schema';
+import { spacing } from '../../theme';
 import { formatClock, joinDetails } from '../../utils/format';
 
 const CLOCK_INTERVAL_MS = 1000;
@@ -21,21 +23,42 @@ export function WhiteboardTitle({
     return () => clearInterval(timer);
   }, []);
 
+  const heading = (
+    <Text
+      role="heading"
+      variant="heading"
+      numberOfLines={1}
+      style={styles.heading}
+    >
+      {session.schoolClass.name}
+    </Text>
+  );
+
   return (
     <View style={styles.title}>
-      <Text role="heading" variant="heading" numberOfLines={1}>
-        {session.schoolClass.name}
-      </Text>
-      <Text variant="caption" color="secondaryText" numberOfLines={1}>
-        {joinDetails(
-          formatClock((nowMs - Date.parse(session.startedAt)) / 1000),
-          isTablet && session.title,
-        )}
-      </Text>
+      {!isTablet && heading}
+      <View style={styles.row}>
+        <LiveBadge />
+        {isTablet && heading}
+        <Text
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          style={styles.details}
+        >
+          {joinDetails(
+            formatClock((nowMs - Date.parse(session.startedAt)) / 1000),
+            isTablet && session.title,
+          )}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flexShrink: 1 },
+  details: { flex: 1, minWidth: 2 * spacing.xl },
 });

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   number: { minWidth: spacing.xl },
-  word: { minWidth: 3 * spacing.xl },
+  word: { width: '35%' },
   bar: { flex: 1, height: spacing.md },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -30,6 +30,11 @@ export function StudentPollCard({
     state => state.ownVotes[poll.id],
   );
   const selectedIndex = vote.isPending ? vote.variables : sentIndex;
+  const announcement = `${t('whiteboard.poll.title')}: ${t(`whiteboard.poll.prompts.${poll.kind}`)}`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   return (
     <PollCard poll={poll}>

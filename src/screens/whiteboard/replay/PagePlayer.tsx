@@ -15,23 +15,26 @@ import { buildTimeline, getReplayFrame } from './timeline';
 import { usePlayback } from './usePlayback';
 
 const SIDE_PANE_WIDTH = 300;
+const FOOTER_CONTROLS_WIDTH = 400;
 
 interface PagePlayerProps {
   page: Drawing;
   shouldAutoplay: boolean;
-  /** Content below the controls. */
-  children: ReactNode;
+  thumbnails: ReactNode;
+  polls: ReactElement[];
 }
 
 /** Shows a page, and replays it stroke by stroke. */
 export function PagePlayer({
   page,
   shouldAutoplay,
-  children,
+  thumbnails,
+  polls,
 }: PagePlayerProps): ReactElement {
   const { t } = useTranslation();
   const { gutter } = useLayout();
-  const { isPortrait } = useWhiteboardLayout();
+  const { isPortrait, isPhoneLandscape } = useWhiteboardLayout();
+  const isTabletLandscape = !isPortrait && !isPhoneLandscape;
   const insets = useSafeAreaInsets();
   const timeline = useMemo(() => buildTimeline(page.strokes), [page.strokes]);
   const playback = usePlayback(timeline, shouldAutoplay);
@@ -43,39 +46,62 @@ export function PagePlayer({
     () => ({ ...page, strokes: page.strokes.slice(0, finishedCount) }),
     [page, finishedCount],
   );
+  const controls = timeline.durationMs > 0 && (
+    <ReplayControls playback={playback} />
+  );
 
   return (
     <View
       style={[
         styles.player,
-        !isPortrait && styles.horizontal,
+        isPhoneLandscape && styles.horizontal,
         {
           paddingHorizontal: gutter,
           paddingBottom: Math.max(insets.bottom, spacing.md),
         },
       ]}
     >
-      <ZoomablePage label={t('whiteboard.title')}>
-        {width => (
-          <>
-            <DrawingView drawing={finishedPart} width={width} />
-            <DrawingView
-              drawing={{
-                ...EMPTY_PAGE,
-                strokes: partialStroke ? [partialStroke] : [],
-              }}
-              width={width}
-            />
-          </>
+      <View style={[styles.player, styles.horizontal]}>
+        <ZoomablePage label={t('whiteboard.title')}>
+          {width => (
+            <>
+              <DrawingView drawing={finishedPart} width={width} />
+              <DrawingView
+                drawing={{
+                  ...EMPTY_PAGE,
+                  strokes: partialStroke ? [partialStroke] : [],
+                }}
+                width={width}
+              />
+            </>
+          )}
+        </ZoomablePage>
+        {isTabletLandscape && polls.length > 0 && (
+          <ScrollView
+            style={styles.paneBeside}
+            contentContainerStyle={[styles.paneContent, styles.centred]}
+          >
+            {polls}
+          </ScrollView>
         )}
-      </ZoomablePage>
-      <ScrollView
-        style={isPortrait ? styles.paneBelow : styles.paneBeside}
-        contentContainerStyle={styles.paneContent}
-      >
-        {timeline.durationMs > 0 && <ReplayControls playback={playback} />}
-        {children}
-      </ScrollView>
+      </View>
+      {isTabletLandscape ? (
+        <View style={styles.footer}>
+          <View style={styles.footerControls}>{controls}</View>
+          {thumbnails && (
+            <View style={styles.footerThumbnails}>{thumbnails}</View>
+          )}
+        </View>
+      ) : (
+        <ScrollView
+          style={isPortrait ? styles.paneBelow : styles.paneBeside}
+          contentContainerStyle={styles.paneContent}
+        >
+          {controls}
+          {thumbnails}
+          {polls}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -86,4 +112,13 @@ const styles = StyleSheet.create({
   paneBelow: { flexGrow: 0, maxHeight: '55%' },
   paneBeside: { flexGrow: 0, width: SIDE_PANE_WIDTH },
   paneContent: { gap: spacing.md },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  footerControls: { width: FOOTER_CONTROLS_WIDTH },
+  footerThumbnails: { flexShrink: 1 },
 });

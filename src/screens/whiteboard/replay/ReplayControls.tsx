@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { Scrubber } from '../../../components/Scrubber';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
@@ -20,7 +19,9 @@ export function ReplayControls({
 }): ReactElement {
   const { t } = useTranslation();
   const { durationMs, positionMs, isPlaying, speed } = playback;
-  const timeText = `${formatClock(positionMs / 1000)} / ${formatClock(durationMs / 1000)}`;
+  const timeText = [positionMs, durationMs]
+    .map(timeMs => formatClock(Math.ceil(timeMs / 1000)))
+    .join(' / ');
   const playLabel = t(
     positionMs < durationMs
       ? 'whiteboard.replay.play'
@@ -29,30 +30,38 @@ export function ReplayControls({
 
   return (
     <Card style={styles.card}>
-      <Scrubber
-        label={t('whiteboard.replay.position')}
-        aria-valuetext={timeText}
-        value={positionMs}
-        maximumValue={durationMs}
-
-        onValueChange={playback.seekTo}
-      />
+      <View style={styles.row}>
+        <Scrubber
+          label={t('whiteboard.replay.position')}
+          valueText={timeText}
+          value={positionMs}
+          maximumValue={durationMs}
+          onValueChange={playback.seekTo}
+          onSeek={playback.seekTo}
+          style={styles.scrubber}
+        />
+        <Text
+          variant="caption"
+          color="secondaryText"
+          align="right"
+          style={styles.time}
+        >
+          {timeText}
+        </Text>
+      </View>
       <View style={styles.row}>
         <Button
           variant="accent"
           icon={isPlaying ? Pause : Play}
           label={isPlaying ? t('whiteboard.replay.pause') : playLabel}
           onPress={playback.togglePlaying}
+          style={styles.playButton}
         />
-        <Text
-          variant="caption"
-          color="secondaryText"
-          align="center"
-          style={styles.time}
-        >
-          {timeText}
-        </Text>
-        <Chip label={`${speed}×`} onPress={playback.cycleSpeed} />
+        <Button
+          variant="secondary"
+          label={t('whiteboard.replay.speed', { speed })}
+          onPress={playback.cycleSpeed}
+        />
       </View>
     </Card>
   );
@@ -60,6 +69,13 @@ export function ReplayControls({
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.md, paddingTop: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  time: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  scrubber: { flex: 1 },
+  time: { minWidth: 3 * spacing.xl },
+  playButton: { flexGrow: 1 },
 });

@@ -3,17 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { Grid } from '../../../components/Grid';
-import { PageThumbnail } from '../../../components/PageThumbnail';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { ScreenScrollView } from '../../../components/Screen';
 import { useWhiteboardPages } from '../../../hooks/queries/useWhiteboards';
 import type { WhiteboardDetail } from '../../../services/api/schema';
 import { PageSkeleton } from '../PageSkeleton';
+import { PageStrip } from '../PageStrip';
 import { PollCard } from '../polls/PollCard';
 import { PagePlayer } from './PagePlayer';
-
-const THUMBNAIL_MIN_WIDTH = 96;
 
 interface SessionPagesProps {
   whiteboard: WhiteboardDetail;
@@ -56,17 +53,11 @@ export function SessionPages({
   }
 
   const thumbnails = pageQueries.length > 1 && (
-    <Grid minColumnWidth={THUMBNAIL_MIN_WIDTH}>
-      {pageQueries.map((query, index) => (
-        <PageThumbnail
-          key={index}
-          page={query.data}
-          index={index}
-          isSelected={query === pageQuery}
-          onPress={() => setSelectedIndex(index)}
-        />
-      ))}
-    </Grid>
+    <PageStrip
+      pages={pageQueries.map(query => query.data)}
+      pageIndex={selectedIndex}
+      onSelectPage={setSelectedIndex}
+    />
   );
 
   return (
@@ -81,10 +72,12 @@ export function SessionPages({
       )}
     >
       {page => (
-        <PagePlayer page={page} shouldAutoplay={shouldAutoplay}>
-          {thumbnails}
-          {renderPolls(page.index)}
-        </PagePlayer>
+        <PagePlayer
+          page={page}
+          shouldAutoplay={shouldAutoplay}
+          thumbnails={thumbnails}
+          polls={renderPolls(page.index)}
+        />
       )}
     </QueryBoundary>
   );

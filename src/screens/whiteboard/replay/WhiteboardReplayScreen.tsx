@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../../components/QueryBoundary';
-import { renderInScrollView, StackScreen } from '../../../components/Screen';
+import { ScreenScrollView, StackScreen } from '../../../components/Screen';
 import { useWhiteboard } from '../../../hooks/queries/useWhiteboards';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { MainScreenProps } from '../../../navigation/types';
@@ -33,7 +33,9 @@ export function WhiteboardReplayScreen({
       <QueryBoundary
         query={whiteboardQuery}
         skeleton={<PageSkeleton />}
-        renderFallback={renderInScrollView}
+        renderFallback={fallback => (
+          <ScreenScrollView isNarrow>{fallback}</ScreenScrollView>
+        )}
       >
         {whiteboard => (
           <SessionPages

@@ -131,5 +131,5 @@ export function ReadOnlyWhiteboard({
 }
 
 const styles = StyleSheet.create({
-  following: { padding: spacing.xs },
+  following: { maxWidth: '100%', padding: spacing.xs },
 });

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import type { PageSelectorProps } from '../../../components/PageThumbnail';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -13,6 +12,7 @@ import { PageNavigator } from '../PageNavigator';
 import { PageStrip } from '../PageStrip';
 import { TeacherPollCard } from '../polls/TeacherPollCard';
 import { WhiteboardFrame } from '../WhiteboardFrame';
+import { EndSessionButton } from './EndSessionButton';
 import { ImageSheet } from './ImageSheet';
 import { SessionActions } from './SessionActions';
 import { type SessionSheetName, SessionSheets } from './SessionSheets';
@@ -44,6 +44,11 @@ export function EditableWhiteboard({
   const optionsBar = useDisclosure();
   const imageSheet = useDisclosure();
   const [openSheetName, setOpenSheetName] = useState<SessionSheetName>();
+  const hasImage = Boolean(pages[currentPage]?.image);
+
+  if (settings.tool === 'image' && !hasImage) {
+    setSettings({ ...settings, tool: 'pen' });
+  }
 
   const settingsProps: ToolSettingsProps = {
     settings,
@@ -58,10 +63,7 @@ export function EditableWhiteboard({
   };
 
   function selectTool(tool: Tool): void {
-    if (
-      tool === 'image' &&
-      (settings.tool === 'image' || !writer.editor.getCurrentPage().image)
-    ) {
+    if (tool === 'image' && (settings.tool === 'image' || !hasImage)) {
       imageSheet.open();
       return;
     }
@@ -87,13 +89,7 @@ export function EditableWhiteboard({
       actions={
         <SessionActions writer={writer} onOpenSheet={setOpenSheetName} />
       }
-      mainAction={
-        <Button
-          variant="destructive"
-          label={t('whiteboard.end.action')}
-          onPress={onEnd}
-        />
-      }
+      mainAction={<EndSessionButton onPress={onEnd} />}
       tools={
         <Toolbar
           {...settingsProps}

@@ -58,6 +58,7 @@ export function ImageSheet({
       )}
     >
       <MediaField
+        isLabelHidden
         label={t('whiteboard.tools.image')}
         kind="image"
         media={null}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Field } from '../../../components/Field';
 import { OptionRow } from '../../../components/OptionRow';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { SearchField } from '../../../components/SearchField';
@@ -14,8 +15,8 @@ import { getSubjectTone } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 
 interface PlanChoiceProps {
-  /** Null stands for a new plan, and undefined for no choice yet. */
-  planId: string | null | undefined;
+  /** Null stands for a new plan. */
+  planId: string | null;
   onChange: (planId: string | null) => void;
 }
 
@@ -28,7 +29,7 @@ export function PlanChoice({
   const plansQuery = usePlans('mine', search);
 
   return (
-    <>
+    <Field label={t('whiteboard.save.choosePlan')}>
       <SearchField label={t('whiteboard.save.searchPlans')} {...fieldProps} />
       <View role="radiogroup">
         <OptionRow
@@ -62,6 +63,6 @@ export function PlanChoice({
           }
         </QueryBoundary>
       </View>
-    </>
+    </Field>
   );
 }

@@ -1,18 +1,18 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '../../../components/EmptyState';
+import { Field } from '../../../components/Field';
 import { FormSheet } from '../../../components/FormSheet';
-import { Grid } from '../../../components/Grid';
-import { PageThumbnail } from '../../../components/PageThumbnail';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { useSaveToPlan } from '../../../hooks/queries/useSnapshots';
 import type { PlanDetail } from '../../../services/api/schema';
 import { hasContent } from '../../../services/whiteboard/operations';
 import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
 import { showToast } from '../../../store/toastStore';
-import { whiteboardSizes } from '../../../theme/whiteboard';
 import { toggleItem } from '../../../utils/toggleItem';
+import { PageStrip } from '../PageStrip';
 import { PlanChoice } from './PlanChoice';
 
 const MAX_NAME_LENGTH = 180;
@@ -28,14 +28,15 @@ export function SaveToPlanSheet({
 }: SaveToPlanSheetProps): ReactElement {
   const { t } = useTranslation();
   const whiteboard = writer.getWhiteboard();
-  const [selectedIndexes, setSelectedIndexes] = useState([
-    whiteboard.currentPage,
-  ]);
-  const [planId, setPlanId] = useState<string | null>();
-  const saving = useSaveToPlan(writer);
   const contentIndexes = whiteboard.pages.flatMap((page, index) =>
     hasContent(page) ? [index] : [],
   );
+  const initialIndex = contentIndexes.includes(whiteboard.currentPage)
+    ? whiteboard.currentPage
+    : (contentIndexes.at(-1) ?? 0);
+  const [selectedIndexes, setSelectedIndexes] = useState([initialIndex]);
+  const [planId, setPlanId] = useState<string | null>(null);
+  const saving = useSaveToPlan(writer);
   const name =
     writer.session.title.slice(0, MAX_NAME_LENGTH) || t('whiteboard.title');
   const pages = contentIndexes
@@ -60,7 +61,12 @@ export function SaveToPlanSheet({
   if (contentIndexes.length === 0) {
     return (
       <Sheet {...sheetProps}>
-        <Text color="secondaryText">{t('whiteboard.save.nothingToSave')}</Text>
+        <EmptyState
+          isCompact
+          icon={BookmarkPlus}
+          title={t('whiteboard.save.empty')}
+          message={t('whiteboard.save.emptyMessage')}
+        />
       </Sheet>
     );
   }
@@ -70,28 +76,22 @@ export function SaveToPlanSheet({
       {...sheetProps}
       mutation={saving}
       submitLabel={t('whiteboard.save.confirm', { count: pages.length })}
-      isSubmitDisabled={pages.length === 0 || planId === undefined}
+      isSubmitDisabled={pages.length === 0}
       onSubmit={() =>
-        saving.mutate(
-          { planId: planId ?? null, pages },
-          { onSuccess: reportSuccess },
-        )
+        saving.mutate({ planId, pages }, { onSuccess: reportSuccess })
       }
     >
-      <Grid minColumnWidth={whiteboardSizes.thumbnailWidth}>
-        {contentIndexes.map(index => (
-          <PageThumbnail
-            key={index}
-            role="checkbox"
-            page={whiteboard.pages[index]}
-            index={index}
-            isSelected={selectedIndexes.includes(index)}
-            onPress={() =>
-              setSelectedIndexes(toggleItem(selectedIndexes, index))
-            }
-          />
-        ))}
-      </Grid>
+      <Field label={t('whiteboard.save.choosePages')}>
+        <PageStrip
+          pages={whiteboard.pages}
+          pageIndex={initialIndex}
+          visibleIndexes={contentIndexes}
+          checkedIndexes={selectedIndexes}
+          onSelectPage={index =>
+            setSelectedIndexes(toggleItem(selectedIndexes, index))
+          }
+        />
+      </Field>
       <PlanChoice planId={planId} onChange={setPlanId} />
     </FormSheet>
   );

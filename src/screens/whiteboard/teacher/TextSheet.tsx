@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import type { StrokeStyle } from '../../../services/api/schema';
 import type { Point } from '../../../services/whiteboard/geometry';
@@ -21,7 +20,7 @@ interface TextSheetProps {
   onClose: () => void;
 }
 
-/** Edits the text at `position`, or adds one there. */
+/** Edits the text at `position`, or adds one there. An emptied text is removed. */
 export function TextSheet({
   editor,
   style,
@@ -35,30 +34,30 @@ export function TextSheet({
       stroke.tool === 'text' &&
       isStrokeTouched(stroke, [position, position], 0),
   );
-  const [text, setText] = useState(existing?.text ?? '');
+  const initialText = existing?.text ?? '';
+  const [text, setText] = useState(initialText);
 
   function saveText(): void {
     const [topLeft = { x: position.x, y: position.y - style.width / 2 }] =
       existing ? listSamples(existing) : [];
-    const stroke = createTextStroke(existing ?? style, topLeft, text.trim());
-    editor.changePage({
-      strokes: [...strokes.filter(other => other !== existing), stroke],
-    });
+    const otherStrokes = strokes.filter(stroke => stroke !== existing);
+    if (text.trim()) {
+      const stroke = createTextStroke(existing ?? style, topLeft, text.trim());
+      editor.changePage({ strokes: [...otherStrokes, stroke] });
+    } else if (existing) {
+      editor.changePage({ strokes: otherStrokes });
+    }
     onClose();
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen
       onClose={onClose}
       title={t(existing ? 'whiteboard.text.edit' : 'whiteboard.text.add')}
-      footer={
-        <Button
-          label={t('common.done')}
-          isDisabled={text.trim() === ''}
-          onPress={saveText}
-        />
-      }
+      submitLabel={t('common.done')}
+      isDirty={text !== initialText}
+      onSubmit={saveText}
     >
       <TextField
         autoFocus
@@ -69,6 +68,6 @@ export function TextSheet({
         value={text}
         onChangeText={setText}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -11,16 +11,19 @@ import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../../components/IconButton';
 import type { Disclosure } from '../../../hooks/useDisclosure';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   EMPTY_PAGE,
   getPage,
   hasContent,
 } from '../../../services/whiteboard/operations';
 import { WhiteboardWriter } from '../../../services/whiteboard/WhiteboardWriter';
+import { spacing, useTheme } from '../../../theme';
 import { ToolPanel } from '../ToolPanel';
 import { useWhiteboardLayout } from '../useWhiteboardLayout';
 import { ColorSwatches } from './ColorSwatches';
@@ -48,58 +51,95 @@ export function Toolbar({
   ...settingsProps
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isTablet } = useLayout();
   const { isPhoneLandscape } = useWhiteboardLayout();
   const { editor } = writer;
   const page = useStore(writer.store, state => getPage(state.whiteboard));
 
-  return (
+  const toolButtons = (
     <>
-      <ToolPanel>
-        {TOOLS.map(({ tool, icon }) => (
-          <IconButton
-            key={tool}
-            variant="plain"
-            icon={icon}
-            label={t(`whiteboard.tools.${tool}`)}
-            isSelected={tool === settingsProps.settings.tool}
-            onPress={() => onSelectTool(tool)}
-          />
-        ))}
+      {TOOLS.map(({ tool, icon }) => (
         <IconButton
+          key={tool}
           variant="plain"
-          icon={SlidersHorizontal}
-          label={t('whiteboard.tools.options')}
-          onPress={optionsBar.isOpen ? optionsBar.close : optionsBar.open}
+          icon={icon}
+          label={t(`whiteboard.tools.${tool}`)}
+          isSelected={tool === settingsProps.settings.tool}
+          onPress={() => onSelectTool(tool)}
         />
-      </ToolPanel>
-      {!isPhoneLandscape && (
-        <ToolPanel>
-          <ColorSwatches {...settingsProps} />
-        </ToolPanel>
-      )}
-      <ToolPanel>
-        <IconButton
-          variant="plain"
-          icon={Undo2}
-          label={t('whiteboard.tools.undo')}
-          isDisabled={!editor.canUndo()}
-          onPress={() => editor.undoChange()}
-        />
-        <IconButton
-          variant="plain"
-          icon={Redo2}
-          label={t('whiteboard.tools.redo')}
-          isDisabled={!editor.canRedo()}
-          onPress={() => editor.redoChange()}
-        />
-        <IconButton
-          variant="plain"
-          icon={Trash}
-          label={t('whiteboard.tools.clear')}
-          isDisabled={!hasContent(page)}
-          onPress={() => editor.changePage(EMPTY_PAGE)}
-        />
-      </ToolPanel>
+      ))}
+      <IconButton
+        variant="plain"
+        icon={SlidersHorizontal}
+        label={t('whiteboard.tools.options')}
+        onPress={optionsBar.isOpen ? optionsBar.close : optionsBar.open}
+      />
     </>
   );
+  const historyButtons = (
+    <>
+      <IconButton
+        variant="plain"
+        icon={Undo2}
+        label={t('whiteboard.tools.undo')}
+        isDisabled={!editor.canUndo()}
+        onPress={() => editor.undoChange()}
+      />
+      <IconButton
+        variant="plain"
+        icon={Redo2}
+        label={t('whiteboard.tools.redo')}
+        isDisabled={!editor.canRedo()}
+        onPress={() => editor.redoChange()}
+      />
+    </>
+  );
+  const clearButton = (
+    <IconButton
+      variant="plain"
+      icon={Trash}
+      label={t('whiteboard.tools.clear')}
+      isDisabled={!hasContent(page)}
+      onPress={() => editor.changePage(EMPTY_PAGE)}
+    />
+  );
+
+  if (isPhoneLandscape) {
+    return (
+      <ToolPanel>
+        {toolButtons}
+        {clearButton}
+        {historyButtons}
+      </ToolPanel>
+    );
+  }
+
+  const groupStyle = [styles.group, !isTablet && styles.fullWidth];
+  const divider = (
+    <View style={[styles.divider, { backgroundColor: colors.border }]} />
+  );
+  return (
+    <ToolPanel>
+      <View style={groupStyle}>{toolButtons}</View>
+      {isTablet && divider}
+      <View style={groupStyle}>
+        <ColorSwatches {...settingsProps} />
+        {isTablet && divider}
+        {historyButtons}
+        {clearButton}
+      </View>
+    </ToolPanel>
+  );
 }
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+  },
+  fullWidth: { width: '100%' },
+  divider: { width: 1, height: spacing.xl, marginHorizontal: spacing.xs },
+});

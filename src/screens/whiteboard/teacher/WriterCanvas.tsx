@@ -90,9 +90,9 @@ export function WriterCanvas({
           </>
         )}
       </ZoomablePage>
-      {tool === 'text' && (
+      {(tool === 'text' || tool === 'image') && (
         <View style={styles.hint}>
-          <Badge label={t('whiteboard.text.hint')} />
+          <Badge tone="indigo" label={t(`whiteboard.${tool}.hint`)} />
         </View>
       )}
       {textPosition && (
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: spacing.sm,
     alignSelf: 'center',
+    maxWidth: '100%',
     pointerEvents: 'none',
   },
 });
