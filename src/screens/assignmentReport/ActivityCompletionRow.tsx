@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActivityTile } from '../../components/ActivityTile';
 import { Avatar } from '../../components/Avatar';
@@ -13,7 +14,7 @@ import type {
   ActivitySummary,
   StudentProgress,
 } from '../../services/api/schema';
-import type { Tone } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { formatPercent } from '../../utils/format';
 
 interface ActivityCompletionRowProps {
@@ -50,11 +51,13 @@ export function ActivityCompletionRow({
         onPress={incomplete.length > 0 ? sheet.open : undefined}
       >
         {students.length > 0 && (
-          <ProgressBar
-            label={t('classes.report.completion')}
-            percent={(100 * completedCount) / students.length}
-            tone={tone}
-          />
+          <View style={styles.bar}>
+            <ProgressBar
+              label={t('classes.report.completion')}
+              percent={(100 * completedCount) / students.length}
+              tone={tone}
+            />
+          </View>
         )}
       </ListRow>
       <Sheet
@@ -72,15 +75,13 @@ export function ActivityCompletionRow({
               leading={<Avatar name={student.displayName} />}
               title={student.displayName}
               trailing={
-                percent > 0 ? (
+                percent > 0 && (
                   <Badge
                     tone="amber"
                     label={t('viewer.watched', {
                       percent: formatPercent(percent),
                     })}
                   />
-                ) : (
-                  <Badge label={t('classes.report.notStarted')} />
                 )
               }
             />
@@ -90,3 +91,7 @@ export function ActivityCompletionRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginTop: spacing.xs },
+});

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { buildGradebook } from '../../../test/builders/assessments';
 import { buildAssignment } from '../../../test/builders/assignments';
 import { buildClass } from '../../../test/builders/classes';
 import { buildActivity } from '../../../test/builders/plans';
-import { pressButton, renderScreen } from '../../../test/render';
+import { pressButton, renderScreen, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
 
 const DATES_ROUTE = '/assignments/{assignment_id}/dates';
@@ -16,23 +17,35 @@ function buildStudentProgress(displayName: string, percent: number) {
   };
 }
 
-beforeEach(async () => {
+function setReportResponse() {
   server.setResponse('get', '/assignments/{assignment_id}/report', {
     assignment: buildAssignment(),
     schoolClass: buildClass(),
     completionPercent: 50,
-    activities: [buildActivity({ type: 'video', title: 'Proof' })],
+    activities: [
+      buildActivity({ type: 'video', title: 'Proof' }),
+      buildActivity({ id: 'assessment-1', type: 'assessment' }),
+    ],
     students: [
       buildStudentProgress('Anaya Rao', 100),
       buildStudentProgress('Dev Kumar', 40),
     ],
   });
-  await renderScreen('teacher', 'AssignmentReport', {
+}
+
+function renderReport() {
+  return renderScreen('teacher', 'AssignmentReport', {
     assignmentId: 'assignment-1',
   });
-});
+}
+
+function openReport() {
+  setReportResponse();
+  return renderReport();
+}
 
 it('lists only the students who have not done an activity', async () => {
+  await openReport();
   await pressButton(/Proof/);
 
   expect(
@@ -41,6 +54,7 @@ it('lists only the students who have not done an activity', async () => {
 });
 
 it('keeps the due time when the due date is changed', async () => {
+  await openReport();
   server.setResponse('put', DATES_ROUTE, buildAssignment());
   await pressButton('Change dates');
   await pressButton(/^Homework due/);
@@ -53,4 +67,35 @@ it('keeps the due time when the due date is changed', async () => {
     startDate: '2020-01-06',
     dueAt: '2099-03-03T18:29:00.000Z',
   });
+});
+
+it("leads to the gradebook of the assignment's assessment", async () => {
+  server.setResponse(
+    'get',
+    '/classes/{class_id}/gradebook',
+    buildGradebook([{}]),
+  );
+  await openReport();
+
+  await pressButton('Gradebook');
+
+  expect(await screen.findByText('Right triangles')).toBeOnTheScreen();
+});
+
+it('loads the report on Retry after a failure', async () => {
+  await renderReport();
+  await screen.findByText("That didn't load");
+  setReportResponse();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('1 of 2 finished')).toBeOnTheScreen();
+});
+
+it('says that an uncached report is not available offline', async () => {
+  await setOnline(false);
+
+  await renderReport();
+
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
 });

@@ -2,11 +2,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { AdaptiveButton } from '../../components/AdaptiveButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { renderInScrollView, StackScreen } from '../../components/Screen';
 import { useAssignmentReport } from '../../hooks/queries/useAssignments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useLayout } from '../../hooks/useLayout';
 import type { MainScreenProps } from '../../navigation/types';
 import { ChangeDatesSheet } from '../assign/ChangeDatesSheet';
 import { ClassDetailSkeleton } from '../classes/ClassDetailSkeleton';
@@ -19,6 +20,7 @@ export function AssignmentReportScreen({
   route,
 }: MainScreenProps<'AssignmentReport'>): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const reportQuery = useAssignmentReport(route.params.assignmentId);
   const datesSheet = useDisclosure();
   const { data } = reportQuery;
@@ -29,21 +31,21 @@ export function AssignmentReportScreen({
       title={data?.assignment.title ?? t('study.screenTitle')}
       subtitle={data?.schoolClass.name}
       actions={
+        data && (
+          <AdaptiveButton
+            icon={CalendarClock}
+            label={t('assign.changeDates')}
+            isLabelVisible={isTablet}
+            onPress={datesSheet.open}
+          />
+        )
+      }
+      mainAction={
         data &&
         assessment && (
           <GradebookButton
             classId={data.schoolClass.id}
             assessmentId={assessment.id}
-          />
-        )
-      }
-      mainAction={
-        data && (
-          <Button
-            variant="secondary"
-            icon={CalendarClock}
-            label={t('assign.changeDates')}
-            onPress={datesSheet.open}
           />
         )
       }

@@ -20,7 +20,7 @@ export function SummarySection({
   const finishedLabel = t('classes.report.finishedCount', {
     finishedCount: students.filter(student => student.completionPercent === 100)
       .length,
-    count: students.length,
+    studentCount: students.length,
   });
 
   return (

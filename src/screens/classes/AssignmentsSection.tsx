@@ -16,7 +16,8 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassCompletion } from '../../services/api/schema';
 import { getSubjectTone } from '../../theme';
 
-const PAGE_SIZE = 6;
+const INITIAL_ROW_COUNT = 4;
+const PAGE_SIZE = 20;
 
 export function AssignmentsSection({
   completion,
@@ -27,7 +28,7 @@ export function AssignmentsSection({
   const dates = useDateFormatter();
   const tone = getSubjectTone(completion.schoolClass.subject);
   const navigation = useNavigation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   const assignLink = (
     <TextLink
       color="text"

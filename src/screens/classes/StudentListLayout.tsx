@@ -77,7 +77,6 @@ export function StudentListLayout({
         onPress={() => setSelectedStudent(row.student)}
       />
     ),
-    emptyState: <></>,
   };
 
   // `children` have the same parent in both layouts, so that their sheets survive a rotation.
