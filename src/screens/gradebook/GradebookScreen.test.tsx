@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGradebook } from '../../../test/builders/assessments';
 import { GRADEBOOK_ROUTE, openGradebook } from '../../../test/gradebook';
@@ -95,4 +95,29 @@ it('opens a submission that arrives after the first load', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Anaya Rao' }),
   ).toBeVisible();
+});
+
+it('exports a file named after the class', async () => {
+  const { platform } = await openGradebook();
+
+  await pressButton('Export CSV');
+
+  expect(platform.files.shareDownload).toHaveBeenCalledWith(
+    expect.objectContaining({ fileName: 'Gradebook Maths 8A.csv' }),
+  );
+});
+
+it("changes an assessment's closing date from its column header", async () => {
+  const route =
+    '/assignments/{assignment_id}/assessments/{assessment_id}/window';
+  await openGradebook();
+  await pressButton('Right triangles');
+  await pressButton(/^Closes on/);
+  fireEvent.changeText(screen.getByLabelText('Date picker'), '2099-03-03');
+
+  await pressButton('Save');
+
+  expect(server.listRequests('put', route)).toMatchObject([
+    { body: { closesAt: '2099-03-03T18:29:00.000Z' } },
+  ]);
 });

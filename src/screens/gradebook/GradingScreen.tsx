@@ -34,7 +34,7 @@ export function GradingScreen({
       title={located?.row.student.displayName ?? t('gradebook.grading')}
       subtitle={joinDetails(
         located?.column.title,
-        toGradeCount > 0 && t('gradebook.remaining', { count: toGradeCount }),
+        toGradeCount > 0 && t('gradebook.toGrade', { count: toGradeCount }),
       )}
       actions={
         located?.cell.submissionId ? (

@@ -9,7 +9,7 @@ import { QuestionHeader } from '../../../components/AnswerReview/QuestionHeader'
 import { TextField } from '../../../components/TextField';
 import { TextLink } from '../../../components/TextLink';
 import type { AnswerGrade, ReviewedAnswer } from '../../../services/api/schema';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { MAX_COMMENT_LENGTH } from './FeedbackField';
 import { LateAnswers } from './LateAnswers';
 import { PointsField } from './PointsField';
@@ -30,6 +30,7 @@ export function AnswerGrader({
   onChange,
 }: AnswerGraderProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { question, autoPoints } = item;
   const [hasPointsField, setHasPointsField] = useState(
     autoPoints === null || grade.points !== null,
@@ -37,7 +38,7 @@ export function AnswerGrader({
   const [isEditingComment, setIsEditingComment] = useState(false);
   const hasCommentField = isEditingComment || Boolean(grade.comment);
   return (
-    <View style={styles.answer}>
+    <View style={[styles.answer, { borderColor: colors.border }]}>
       <QuestionHeader
         question={question}
         trailing={
@@ -102,6 +103,6 @@ export function AnswerGrader({
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: spacing.md },
-  links: { flexDirection: 'row', gap: spacing.xl },
+  answer: { gap: spacing.md, paddingBottom: spacing.md, borderBottomWidth: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl },
 });

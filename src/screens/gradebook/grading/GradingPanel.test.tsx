@@ -18,7 +18,7 @@ const SEEN_ROUTE = '/submissions/{submission_id}/seen';
 
 beforeEach(() => setWindowSize(TABLET_WINDOW));
 
-it('saves the points and a recent comment', async () => {
+it('saves the points and recent feedback', async () => {
   await openGradebook();
   await pressControl('radio', '1');
   await pressButton('Check the units');
@@ -28,6 +28,18 @@ it('saves the points and a recent comment', async () => {
   expect(server.listRequests('put', REVIEW_ROUTE)[0].body).toMatchObject({
     feedback: 'Check the units',
     answers: [{ points: null }, { points: 1 }],
+  });
+});
+
+it('saves points that are not a preset', async () => {
+  await openGradebook();
+  await pressControl('radio', 'Other');
+  await fillField('Points out of 3', '2.5');
+
+  await pressButton('Save and next');
+
+  expect(server.listRequests('put', REVIEW_ROUTE)[0].body).toMatchObject({
+    answers: [{ points: null }, { points: 2.5 }],
   });
 });
 

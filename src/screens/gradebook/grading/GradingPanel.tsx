@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { listCellsToGrade } from '../selection';
 import { CellDetails, type CellDetailsProps } from './CellDetails';
@@ -13,6 +14,7 @@ import { OverrideButton } from './OverrideButton';
 /** `CellDetails` under a header of its own, for the pane beside the grid. */
 export function GradingPanel(props: CellDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { gradebook, located, onOverride } = props;
   const { row, column, cell } = located;
   const toGradeCount = listCellsToGrade(gradebook).length;
@@ -28,8 +30,8 @@ export function GradingPanel(props: CellDetailsProps): ReactElement {
             {column.title}
           </Text>
         </View>
-        {toGradeCount > 0 && (
-          <Badge label={t('gradebook.remaining', { count: toGradeCount })} />
+        {toGradeCount > 0 && !hasLargeText && (
+          <Badge label={t('gradebook.toGrade', { count: toGradeCount })} />
         )}
         {cell.submissionId !== null && (
           <OverrideButton located={located} onPress={onOverride} />

@@ -34,12 +34,12 @@ export function PointsField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const presets = listPresets(maxPoints);
-  const [isCustom, setIsCustom] = useState(
-    value !== null && !presets.includes(value),
-  );
+  const [isEditingCustom, setIsEditingCustom] = useState(false);
+  const isCustom =
+    isEditingCustom || (value !== null && !presets.includes(value));
 
   function selectPreset(points: number): void {
-    setIsCustom(false);
+    setIsEditingCustom(false);
     onChange(points);
   }
 
@@ -81,12 +81,14 @@ export function PointsField({
           ),
         )}
         {renderOption(t('gradebook.otherPoints'), isCustom, () =>
-          setIsCustom(true),
+          setIsEditingCustom(true),
         )}
       </View>
       {isCustom && (
         <NumberField
           isLabelHidden
+          autoFocus={isEditingCustom}
+          onFocus={() => setIsEditingCustom(true)}
           label={t('gradebook.pointsOutOf', { maxPoints })}
           placeholder={t('gradebook.pointsOutOf', { maxPoints })}
           max={maxPoints}

@@ -17,26 +17,30 @@ export function UnsavedNotice({
   const { t } = useTranslation();
   const dialog = useDisclosure();
   return (
-    <View style={styles.notice}>
-      <Badge
-        isFilled={false}
-        tone="amber"
-        icon={PencilLine}
-        label={t('gradebook.draft.unsaved')}
-      />
-      <View>
-        <TextLink label={t('gradebook.draft.discard')} onPress={dialog.open} />
-        <ConfirmDialog
-          isDestructive
-          isOpen={dialog.isOpen}
-          onClose={dialog.close}
-          title={t('gradebook.draft.discardTitle')}
-          message={t('gradebook.draft.discardMessage')}
-          confirmLabel={t('gradebook.draft.discard')}
-          onConfirm={onDiscard}
+    <>
+      <View style={styles.notice}>
+        <Badge
+          isFilled={false}
+          tone="amber"
+          icon={PencilLine}
+          label={t('gradebook.unsaved')}
+        />
+        <TextLink
+          label={t('common.discardPrompt.confirm')}
+          onPress={dialog.open}
         />
       </View>
-    </View>
+      <ConfirmDialog
+        isDestructive
+        isOpen={dialog.isOpen}
+        onClose={dialog.close}
+        title={t('common.discardPrompt.title')}
+        message={t('gradebook.discardMessage')}
+        confirmLabel={t('common.discardPrompt.confirm')}
+        cancelLabel={t('common.discardPrompt.cancel')}
+        onConfirm={onDiscard}
+      />
+    </>
   );
 }
 

@@ -51,6 +51,10 @@ export function ColumnSheet({
       onClose={onClose}
       title={column.title}
       subtitle={describeRules(column)}
+      isDirty={
+        timeWindow.opensAt !== column.opensAt ||
+        timeWindow.closesAt !== column.closesAt
+      }
       mutation={save}
       onSubmit={() => save.mutate(timeWindow, { onSuccess: confirmSave })}
     >

@@ -7,9 +7,9 @@ import { useScrollProps } from '../../../components/Screen/useScrollProps';
 import type { Gradebook } from '../../../services/api/schema';
 import { useTheme } from '../../../theme';
 import { useUnsavedCellKeys } from '../grading/useGradeDraft';
-import { type CellSelection, getCellKey } from '../selection';
+import type { CellSelection } from '../selection';
 import { GridHeader } from './GridHeader';
-import { ScoreCell } from './ScoreCell';
+import { ScoreRow } from './ScoreRow';
 import { StudentRow } from './StudentRow';
 import { useGridAxis } from './useGridAxis';
 import { useGridMetrics } from './useGridMetrics';
@@ -51,35 +51,6 @@ export function GradeGrid({
     revealedIndex: selectedColumnIndex,
   });
 
-  const cells = rowAxis.mountedItems.flatMap(({ item: row, index: rowIndex }) =>
-    columnAxis.mountedItems.map(({ item: column, index: columnIndex }) => {
-      const cell = row.cells[columnIndex];
-      const cellKey = getCellKey({
-        studentId: row.student.id,
-        assessmentId: column.assessmentId,
-      });
-      return (
-        cell && (
-          <ScoreCell
-            key={cellKey}
-            cell={cell}
-            student={row.student}
-            column={column}
-            top={rowIndex * metrics.rowHeight}
-            left={columnIndex * metrics.columnWidth}
-            metrics={metrics}
-            isSelected={
-              rowIndex === selectedRowIndex &&
-              columnIndex === selectedColumnIndex
-            }
-            isUnsaved={unsavedCellKeys.includes(cellKey)}
-            onSelect={onSelect}
-          />
-        )
-      );
-    }),
-  );
-
   return (
     <Card style={styles.card}>
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
@@ -104,6 +75,7 @@ export function GradeGrid({
         ))}
         <Animated.ScrollView
           {...columnAxis.scrollProps}
+          snapToInterval={metrics.columnWidth}
           style={{
             marginLeft: metrics.nameWidth,
             marginRight: metrics.averageWidth,
@@ -113,7 +85,20 @@ export function GradeGrid({
             height: rows.length * metrics.rowHeight,
           }}
         >
-          {cells}
+          {rowAxis.mountedItems.map(({ item: row, index }) => (
+            <ScoreRow
+              key={row.student.id}
+              row={row}
+              columns={columnAxis.mountedItems}
+              top={index * metrics.rowHeight}
+              metrics={metrics}
+              selectedAssessmentId={
+                index === selectedRowIndex ? selection.assessmentId : undefined
+              }
+              unsavedCellKeys={unsavedCellKeys}
+              onSelect={onSelect}
+            />
+          ))}
         </Animated.ScrollView>
       </Animated.ScrollView>
       {metrics.hasOverflow && (

@@ -12,15 +12,16 @@ import { spacing, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import type { CellSelection } from '../selection';
 import { getCellAppearance, listCellNotes } from './cellAppearance';
-import { type GridMetrics, gridTextProps } from './useGridMetrics';
+import { gridTextProps } from './useGridMetrics';
+
+const MAX_PILL_WIDTH = 160;
 
 interface ScoreCellProps {
   cell: GradebookCell;
   student: MembershipName;
   column: GradebookColumn;
-  top: number;
   left: number;
-  metrics: GridMetrics;
+  width: number;
   isSelected: boolean;
   isUnsaved: boolean;
   onSelect: (selection: CellSelection) => void;
@@ -30,9 +31,8 @@ export const ScoreCell = memo(function ScoreCell({
   cell,
   student,
   column,
-  top,
   left,
-  metrics,
+  width,
   isSelected,
   isUnsaved,
   onSelect,
@@ -55,10 +55,7 @@ export const ScoreCell = memo(function ScoreCell({
           submissionId: cell.submissionId,
         })
       }
-      style={[
-        styles.cell,
-        { top, left, width: metrics.columnWidth, height: metrics.rowHeight },
-      ]}
+      style={[styles.cell, { left, width }]}
     >
       <View
         style={[
@@ -79,6 +76,7 @@ export const ScoreCell = memo(function ScoreCell({
             {...gridTextProps}
             variant="badge"
             color="secondaryText"
+            tone={isUnsaved ? 'amber' : undefined}
             style={styles.note}
           >
             {notes[0]}
@@ -92,11 +90,15 @@ export const ScoreCell = memo(function ScoreCell({
 const styles = StyleSheet.create({
   cell: {
     position: 'absolute',
+    height: '100%',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
   pill: {
     flex: 1,
+    width: '100%',
+    maxWidth: MAX_PILL_WIDTH,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: spacing.sm,

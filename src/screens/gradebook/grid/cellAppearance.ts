@@ -22,15 +22,15 @@ export function getCellAppearance({
       isFilled: true,
     };
   }
+  if (state === 'graded' || state === 'released') {
+    return {
+      label: formatScorePercent(percent),
+      tone: getScoreTone(percent),
+      isFilled: state === 'released',
+    };
+  }
   const stateName = i18next.t(`gradebook.states.${state}`);
   switch (state) {
-    case 'graded':
-    case 'released':
-      return {
-        label: formatScorePercent(percent),
-        tone: getScoreTone(percent),
-        isFilled: state === 'released',
-      };
     case 'submitted':
       return { label: stateName, tone: 'indigo', isFilled: true };
     case 'inProgress':
@@ -50,7 +50,7 @@ export function listCellNotes(
 ): string[] {
   const isBeforeSubmission = state === 'notStarted' || state === 'inProgress';
   return [
-    isUnsaved && i18next.t('gradebook.draft.unsaved'),
+    isUnsaved && i18next.t('gradebook.unsaved'),
     isLate && i18next.t('assessments.late'),
     state === 'graded' && i18next.t('gradebook.states.graded'),
     override && isBeforeSubmission && i18next.t('gradebook.extended'),

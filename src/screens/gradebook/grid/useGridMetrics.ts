@@ -4,7 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 
 const ROW_HEIGHT = 58;
-const MIN_COLUMN_WIDTH = 98;
+const MIN_COLUMN_WIDTH = 96;
+/** The part of the next column that stays in view: enough to show that the grid scrolls. */
+const NEXT_COLUMN_VISIBLE_WIDTH = 14;
 const NAME_WIDTH = 200;
 const COMPACT_NAME_WIDTH = 120;
 const AVERAGE_WIDTH = 84;
@@ -29,6 +31,22 @@ export const gridTextProps = {
   numberOfLines: 1,
 };
 
+function calculateColumnWidth(
+  freeWidth: number,
+  columnCount: number,
+  minWidth: number,
+): number {
+  if (columnCount * minWidth <= freeWidth) {
+    return Math.floor(freeWidth / columnCount);
+  }
+  const wholeColumnsWidth = Math.max(
+    minWidth,
+    freeWidth - NEXT_COLUMN_VISIBLE_WIDTH,
+  );
+  const wholeColumnCount = Math.floor(wholeColumnsWidth / minWidth);
+  return Math.floor(wholeColumnsWidth / wholeColumnCount);
+}
+
 /** Cells have fixed sizes, so that the separately scrolling parts of the grid stay aligned. */
 export function useGridMetrics(
   gridWidth: number,
@@ -43,8 +61,10 @@ export function useGridMetrics(
     const nameWidth = (isCompact ? COMPACT_NAME_WIDTH : NAME_WIDTH) * scale;
     const averageWidth = isCompact ? 0 : AVERAGE_WIDTH * scale;
     const freeWidth = gridWidth - nameWidth - averageWidth;
-    const columnWidth = Math.floor(
-      Math.max(MIN_COLUMN_WIDTH * scale, freeWidth / columnCount),
+    const columnWidth = calculateColumnWidth(
+      freeWidth,
+      columnCount,
+      MIN_COLUMN_WIDTH * scale,
     );
     return {
       isCompact,
