@@ -8,7 +8,7 @@ from sunslate.config import Settings
 from sunslate.errors import register_error_handlers
 from sunslate.extensions import AsyncMode, init_extensions
 from sunslate.features import register_features
-from sunslate.http import add_privacy_headers
+from sunslate.http import OrjsonResponseProvider, add_privacy_headers
 from sunslate.jobs import configure_jobs
 from sunslate.logs import configure_logging
 from sunslate.openapi import configure_openapi
@@ -27,6 +27,7 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     settings = settings or Settings()
     app = create_unconfigured_app()
     app.config.update(settings.build_flask_config())
+    app.json = OrjsonResponseProvider(app)
     configure_logging(app, settings.log_level)
     init_extensions(app, settings, async_mode)
     configure_jobs(app, settings)
