@@ -128,7 +128,7 @@ export function useAttempt(submissionId: string): UseQueryResult<LocalAttempt> {
   return query;
 }
 
-export type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;
+type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;
 
 export function useAttemptSyncStatus(submissionId: string): AttemptSyncStatus {
   const isOnline = useIsOnline();
