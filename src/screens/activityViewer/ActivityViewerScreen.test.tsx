@@ -104,6 +104,19 @@ describe('video', () => {
     expect(screen.getByText('0:12 / 0:20')).toBeOnTheScreen();
   });
 
+  it('seeks when a screen reader adjusts the seek bar', async () => {
+    await loadVideo();
+    const seekBar = screen.getByRole('adjustable', {
+      name: 'Position in the video',
+    });
+
+    await fireEventAsync(seekBar, 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(seekBar).toHaveAccessibilityValue({ text: '0:01 / 0:20' });
+  });
+
   it('changes speed', async () => {
     const video = await loadVideo();
 
@@ -183,6 +196,12 @@ it('completes an image once it is shown', async () => {
   );
 
   await fireEventAsync(await screen.findByLabelText('Ladder'), 'load');
+
+  expect(await screen.findByText('Completed')).toBeOnTheScreen();
+});
+
+it('completes a snapshot once it is opened', async () => {
+  await openActivity(buildActivity({ type: 'snapshot' }));
 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
 });

@@ -97,6 +97,14 @@ it('removes a download after confirmation', async () => {
   expect(await screen.findByText('Download for offline')).toBeOnTheScreen();
 });
 
+it('leads to Classes when nothing is downloaded', async () => {
+  await renderScreen('student', 'Downloads');
+
+  await pressButton('Open Classes');
+
+  expect(await screen.findByRole('heading', { name: 'Classes' })).toBeVisible();
+});
+
 it('deletes the downloads on sign-out', async () => {
   const platform = await downloadAssignment();
 
