@@ -88,6 +88,7 @@ export function buildImportPreview(
       accessCodeCount: 0,
       newClassCount: 0,
       newClassMemberCount: 1,
+      newExternalIdCount: 0,
       unchangedRowCount: 0,
       rejectedRowCount: 0,
     },

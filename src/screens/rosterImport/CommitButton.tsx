@@ -14,7 +14,8 @@ export function CommitButton({
 }: CommitButtonProps): ReactElement {
   const { t } = useTranslation();
   const count = summary.invitationCount + summary.accessCodeCount;
-  if (count === 0 && summary.newClassMemberCount === 0) {
+  const updateCount = summary.newClassMemberCount + summary.newExternalIdCount;
+  if (count === 0 && updateCount === 0) {
     return (
       <Button
         {...buttonProps}
@@ -31,7 +32,7 @@ export function CommitButton({
       label={
         count > 0
           ? t('rosterImport.preview.commit', { count })
-          : t('rosterImport.preview.updateClasses')
+          : t('rosterImport.preview.updateRoster')
       }
     />
   );

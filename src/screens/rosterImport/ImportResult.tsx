@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Mail from 'lucide-react-native/icons/mail';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import School from 'lucide-react-native/icons/school';
@@ -22,6 +23,7 @@ const RESULT_ROWS = [
   { key: 'accessCodeCount', icon: QrCode, tone: 'indigo' },
   { key: 'newClassCount', icon: School, tone: 'teal' },
   { key: 'newClassMemberCount', icon: UserRoundPlus, tone: 'coral' },
+  { key: 'newExternalIdCount', icon: IdCard, tone: 'teal' },
 ] as const;
 
 interface ImportResultProps {

@@ -12,6 +12,7 @@ import { describeRowErrors, findRowRole } from './rowText';
 const TONES_BY_OUTCOME: Record<RowOutcome, Tone> = {
   newMember: 'green',
   newClassMember: 'indigo',
+  newExternalId: 'teal',
   unchanged: 'neutral',
   rejected: 'red',
 };

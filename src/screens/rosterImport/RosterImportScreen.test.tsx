@@ -107,6 +107,21 @@ it('counts the enrolments of a file that adds no member', async () => {
   expect(await screen.findByText('26')).toBeOnTheScreen();
 });
 
+it('commits a file that adds only student ids', async () => {
+  const summary = {
+    ...buildImportPreview().summary,
+    invitationCount: 0,
+    newClassMemberCount: 0,
+    newExternalIdCount: 26,
+  };
+  await openPreview({ summary });
+  setUploadResponse(summary);
+
+  await pressButton('Update roster');
+
+  expect(await screen.findByText('26 student IDs saved')).toBeOnTheScreen();
+});
+
 it('sends the picked column and the role for the whole file', async () => {
   await openPreview();
 

@@ -17,17 +17,18 @@ export function SummaryCard({
     invitationCount,
     accessCodeCount,
     newClassMemberCount,
+    newExternalIdCount,
     unchangedRowCount,
     rejectedRowCount,
   } = summary;
-  const newMemberCount = invitationCount + accessCodeCount;
-  const changesOnlyClasses = newMemberCount === 0 && newClassMemberCount > 0;
+  const changes = [
+    { key: 'newMembers', count: invitationCount + accessCodeCount },
+    { key: 'newClassMembers', count: newClassMemberCount },
+    { key: 'newExternalIds', count: newExternalIdCount },
+  ] as const;
+  const mainChange = changes.find(({ count }) => count > 0) ?? changes[0];
   const statistics = [
-    {
-      key: changesOnlyClasses ? 'newClassMembers' : 'newMembers',
-      count: changesOnlyClasses ? newClassMemberCount : newMemberCount,
-      tone: 'green',
-    },
+    { ...mainChange, tone: 'green' },
     { key: 'unchangedRows', count: unchangedRowCount, tone: 'neutral' },
     { key: 'rejectedRows', count: rejectedRowCount, tone: 'red' },
   ] as const;

@@ -38,6 +38,8 @@ class ImportChanges:
 
     def accept_row(self, row: ImportRow, identity: Identity) -> None:
         row.outcome = RowOutcome.UNCHANGED
+        if identity.has_new_external_id():
+            row.outcome = RowOutcome.NEW_EXTERNAL_ID
         if self.has_unknown_class(row):
             self.new_class_codes.setdefault(row.class_key, row.class_code)
         if row.class_key and row.class_key not in identity.class_keys:
@@ -61,6 +63,9 @@ class ImportChanges:
             access_code_count=len(self.new_identities) - invitation_count,
             new_class_count=len(self.new_class_codes),
             new_class_member_count=len(self.new_class_members),
+            new_external_id_count=sum(
+                identity.has_new_external_id() for identity in self.accepted_identities
+            ),
             unchanged_row_count=outcomes.count(RowOutcome.UNCHANGED),
             rejected_row_count=outcomes.count(RowOutcome.REJECTED),
         )

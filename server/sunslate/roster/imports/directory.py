@@ -31,6 +31,10 @@ class Identity:
     def has_name(self, name: str) -> bool:
         return build_match_key(name) == build_match_key(self.name)
 
+    def has_new_external_id(self) -> bool:
+        """Return whether the import adds `external_id` to an existing membership."""
+        return self.membership is not None and self.external_id != self.membership.external_id
+
 
 class Directory:
     def __init__(self) -> None:

@@ -1,4 +1,4 @@
-"""Matches each row to an identity: by `email`, else by `external_id`, else by `name`."""
+"""Matches each row to an identity: by `email`, else by a known `external_id`, else by `name`."""
 
 from sunslate.roster.imports.directory import Directory, Identity
 from sunslate.roster.imports.name_matching import match_rows_by_name
@@ -10,15 +10,12 @@ def match_rows(
     rows: list[ImportRow], directory: Directory, name_answers: dict[str, NameAnswer]
 ) -> list[RepeatedName]:
     """Give each of `rows` an identity or an error. Return the names that need an answer."""
-    rows_without_email = [row for row in rows if not row.email]
     for row in rows:
         if row.email:
             match_by_email(row, directory)
-    for row in rows_without_email:
-        if row.external_id:
-            match_by_external_id(row, directory)
+    match_known_external_ids([row for row in rows if row.external_id and not row.email], directory)
     return match_rows_by_name(
-        [row for row in rows_without_email if not row.external_id],
+        [row for row in rows if not row.identity and not row.errors],
         directory,
         name_answers,
         excluded={row.identity for row in rows if row.identity},
@@ -42,16 +39,16 @@ def match_by_email(row: ImportRow, directory: Directory) -> None:
         directory.students_by_external_id[row.external_id] = row.identity
 
 
-def match_by_external_id(row: ImportRow, directory: Directory) -> None:
-    owner = directory.students_by_external_id.get(row.external_id)
-    if owner and owner.has_name(row.name):
-        row.identity = owner
-    elif owner:
-        reject_conflict(row, RowErrorCode.EXTERNAL_ID_CONFLICT, owner)
-    elif row.allows_access_code:
-        row.identity = directory.add_identity(row.build_identity())
-    else:
-        row.errors.append(RowErrorCode.MISSING_EMAIL)
+def match_known_external_ids(rows: list[ImportRow], directory: Directory) -> None:
+    """A row with a new id stays unmatched, or is rejected if that id already has another name."""
+    new_owners: dict[str, Identity] = {}
+    for row in rows:
+        known_owner = directory.students_by_external_id.get(row.external_id)
+        owner = known_owner or new_owners.setdefault(row.external_id, row.build_identity())
+        if owner.has_name(row.name):
+            row.identity = known_owner
+        else:
+            reject_conflict(row, RowErrorCode.EXTERNAL_ID_CONFLICT, owner)
 
 
 def reject_conflict(row: ImportRow, code: RowErrorCode, owner: Identity) -> None:

@@ -1,9 +1,10 @@
-"""Matches the rows that have only a name. The manager decides wherever the name is repeated."""
+"""Matches the rows without an address or a known id. The manager decides repeated names."""
 
 from collections import Counter, defaultdict
 
 from sunslate.roster.imports.directory import Directory, Identity, build_match_key
-from sunslate.roster.imports.rows import ImportRow
+from sunslate.roster.imports.external_id_matching import match_new_external_ids
+from sunslate.roster.imports.rows import ImportRow, reject_rows
 from sunslate.roster.imports.schemas import NameAnswer, RepeatedName, RowErrorCode
 
 
@@ -20,18 +21,41 @@ def match_rows_by_name(
         rows_by_name[build_match_key(row.name)].append(row)
     repeated_names = []
     for name_key, name_rows in rows_by_name.items():
-        students = directory.existing_students_by_name[name_key]
-        group = NameGroup(name_rows, [student for student in students if student not in excluded])
-        if group.needs_answer():
-            repeated_names.append(group.build_question())
-            group.apply_answer(answers.get(name_key))
-        else:
-            group.match_single_rows()
+        namesakes = directory.existing_students_by_name[name_key]
+        students = [student for student in namesakes if student not in excluded]
+        if uncertain_rows := match_namesakes(name_rows, students, answers.get(name_key)):
+            repeated_names.append(build_question(uncertain_rows, students))
     return repeated_names
 
 
+def match_namesakes(
+    rows: list[ImportRow], students: list[Identity], answer: NameAnswer | None
+) -> list[ImportRow]:
+    """Match the `rows` of one name, and return the ones that depend on `answer`."""
+    uncertain_rows = match_new_external_ids(rows, students, answer)
+    matched_students = {row.identity for row in rows}
+    group = NameGroup(
+        [row for row in rows if not row.external_id],
+        [student for student in students if student not in matched_students],
+    )
+    if group.needs_answer():
+        group.apply_answer(answer)
+        return uncertain_rows + group.rows
+    group.match_single_rows()
+    return uncertain_rows
+
+
+def build_question(rows: list[ImportRow], students: list[Identity]) -> RepeatedName:
+    return RepeatedName(
+        name=rows[0].name,
+        line_numbers=sorted(row.line_number for row in rows),
+        class_codes=sorted({row.class_code for row in rows if row.class_code}),
+        existing_count=len(students),
+    )
+
+
 class NameGroup:
-    """The `rows` of the file and the existing `students` that share one name."""
+    """The `rows` that have only a name, and the existing `students` of that name."""
 
     def __init__(self, rows: list[ImportRow], students: list[Identity]) -> None:
         self.rows = rows
@@ -52,21 +76,13 @@ class NameGroup:
             for class_key, row_count in row_counts.items()
         )
 
-    def build_question(self) -> RepeatedName:
-        return RepeatedName(
-            name=self.rows[0].name,
-            line_numbers=[row.line_number for row in self.rows],
-            class_codes=sorted({row.class_code for row in self.rows if row.class_code}),
-            existing_count=len(self.students),
-        )
-
     def apply_answer(self, answer: NameAnswer | None) -> None:
         if answer is NameAnswer.SAME_STUDENT:
             self.match_same_student()
         elif answer is NameAnswer.DIFFERENT_STUDENTS:
             self.match_different_students()
         else:
-            self.reject_rows(RowErrorCode.REPEATED_NAME)
+            reject_rows(self.rows, RowErrorCode.REPEATED_NAME)
 
     def match_single_rows(self) -> None:
         for row in self.rows:
@@ -78,7 +94,7 @@ class NameGroup:
         classmates = [student for student in self.students if student.class_keys & class_keys]
         candidates = classmates or self.students or [self.rows[0].build_identity()]
         if len(candidates) > 1:
-            self.reject_rows(RowErrorCode.AMBIGUOUS_NAME)
+            reject_rows(self.rows, RowErrorCode.AMBIGUOUS_NAME)
             return
         for row in self.rows:
             assign_identity(row, candidates[0])
@@ -92,10 +108,6 @@ class NameGroup:
             student = next(unmatched, None) or row.build_identity()
             matched_students.add(student)
             assign_identity(row, student)
-
-    def reject_rows(self, code: RowErrorCode) -> None:
-        for row in self.rows:
-            row.errors.append(code)
 
 
 def assign_identity(row: ImportRow, student: Identity) -> None:

@@ -44,6 +44,11 @@ class ImportRow:
         return Identity(self.name, Role(self.role), self.email or None, self.external_id or None)
 
 
+def reject_rows(rows: list[ImportRow], code: RowErrorCode) -> None:
+    for row in rows:
+        row.errors.append(code)
+
+
 def apply_options(parsed_rows: list[RosterRow], options: ImportOptions) -> Iterator[ImportRow]:
     corrections = {item.line_number: RosterRow(**dict(item)) for item in options.corrections}
     for row in parsed_rows:

@@ -49,11 +49,13 @@ class RowErrorCode(StrEnum):
     EXTERNAL_ID_CONFLICT = "externalIdConflict"
     REPEATED_NAME = "repeatedName"
     AMBIGUOUS_NAME = "ambiguousName"
+    AMBIGUOUS_EXTERNAL_ID = "ambiguousExternalId"
 
 
 class RowOutcome(StrEnum):
     NEW_MEMBER = "newMember"
     NEW_CLASS_MEMBER = "newClassMember"
+    NEW_EXTERNAL_ID = "newExternalId"
     UNCHANGED = "unchanged"
     REJECTED = "rejected"
 
@@ -126,6 +128,7 @@ class ImportSummary(ResponseModel):
     access_code_count: int
     new_class_count: int
     new_class_member_count: int
+    new_external_id_count: int
     unchanged_row_count: int
     rejected_row_count: int
 

@@ -54,6 +54,8 @@ def commit_import(
 ) -> ImportSummary:
     parsed_rows = parse_roster_file(data, options.column_mapping, options.encoding)
     changes = calculate_changes(manager, school, parsed_rows, options)
+    # The summary compares with the stored ids, which `update_members` overwrites.
+    summary = changes.build_summary()
     new_classes = {key: build_class(school, code) for key, code in changes.new_class_codes.items()}
     db.session.add_all(new_classes.values())
     classes = changes.existing_classes | new_classes
@@ -61,7 +63,7 @@ def commit_import(
     add_class_members(
         [(classes[key], members[identity]) for key, identity in changes.new_class_members]
     )
-    return changes.build_summary()
+    return summary
 
 
 def update_members(changes: ImportChanges) -> dict[Identity, Membership]:
