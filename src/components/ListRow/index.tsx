@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
-import { sizes, spacing, type Tone, useTheme } from '../../theme';
+import { radii, sizes, spacing, type Tone, useTheme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 
@@ -24,6 +24,8 @@ export interface ListRowProps extends Pick<
   indicator?: ReactNode;
   /** A button beside the pressable area. It replaces the chevron. */
   action?: ReactNode;
+  /** Marks the row whose detail is open in the pane beside its list. */
+  isSelected?: boolean;
   onPress?: () => void;
   hasChevron?: boolean;
 }
@@ -37,6 +39,7 @@ export function ListRow({
   children,
   indicator,
   action,
+  isSelected,
   onPress,
   hasChevron = !indicator && !action,
   ...touchableProps
@@ -69,9 +72,17 @@ export function ListRow({
 
   return (
     <View style={styles.row}>
+      {isSelected && (
+        <View style={[styles.selection, { backgroundColor: colors.highlight }]}>
+          <View
+            style={[styles.selectionBar, { backgroundColor: colors.primary }]}
+          />
+        </View>
+      )}
       {onPress ? (
         <Touchable
           onPress={() => onPress()}
+          accessibilityState={{ selected: isSelected }}
           style={styles.content}
           {...touchableProps}
         >
@@ -101,6 +112,16 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  selection: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: -spacing.md,
+    right: -spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+  },
+  selectionBar: { flex: 1, width: spacing.xs, borderRadius: radii.pill },
   text: { flex: 1, gap: 2 },
   action: { flexDirection: 'row', marginRight: -spacing.md },
 });

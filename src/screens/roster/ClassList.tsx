@@ -48,6 +48,7 @@ export function ClassList({
             <Badge tone="amber" label={t('roster.class.noTeacher')} />
           )
         }
+        isSelected={id === selectedId}
         onPress={() => onSelect({ kind: 'class', id })}
       />
     );
@@ -64,7 +65,6 @@ export function ClassList({
           tab={tab}
           items={classes}
           getSearchFields={getClassSearchFields}
-          selectedId={selectedId}
           renderRow={renderRow}
           emptyIcon={isArchived ? Archive : School}
           header={isArchived ? undefined : header}

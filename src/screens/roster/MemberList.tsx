@@ -44,11 +44,11 @@ export function MemberList({
           tab={tab}
           items={members}
           getSearchFields={getMemberSearchFields}
-          selectedId={selectedId}
           renderRow={member => (
             <MemberRow
               member={member}
               showsRole={isInvitedTab || tab === 'otherRoles'}
+              isSelected={member.id === selectedId}
               onSelect={onSelect}
             />
           )}

@@ -12,12 +12,14 @@ import type { SelectionProps } from './selection';
 interface MemberRowProps extends Pick<SelectionProps, 'onSelect'> {
   member: MemberSummary;
   showsRole?: boolean;
+  isSelected?: boolean;
 }
 
 /** Memoised, so that scrolling a long list renders only the rows that it adds. */
 export const MemberRow = memo(function MemberRow({
   member,
   showsRole = false,
+  isSelected,
   onSelect,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export const MemberRow = memo(function MemberRow({
         )
       }
       hasChevron={!isInvited(member)}
+      isSelected={isSelected}
       onPress={() => onSelect({ kind: 'member', id: member.id })}
     >
       {showsRole && (

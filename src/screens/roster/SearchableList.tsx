@@ -9,7 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useSearch } from '../../hooks/useSearch';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import type { SearchFields } from '../../utils/SearchIndex';
 import { AddButton } from './AddButton';
 import { NoMatchesState } from './NoMatchesState';
@@ -19,7 +19,6 @@ interface SearchableListProps<Item> {
   tab: RosterTab;
   items: Item[];
   getSearchFields: (item: Item) => SearchFields;
-  selectedId?: string;
   renderRow: (item: Item) => ReactElement;
   emptyIcon: LucideIcon;
   /** Shown above the rows while nothing is searched for. */
@@ -31,13 +30,11 @@ export function SearchableList<Item extends { id: string }>({
   tab,
   items,
   getSearchFields,
-  selectedId,
   renderRow,
   emptyIcon,
   header,
 }: SearchableListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { gutter } = useLayout();
   const search = useSearch(items, getSearchFields);
 
@@ -67,18 +64,7 @@ export function SearchableList<Item extends { id: string }>({
         key={search.query}
         items={search.results}
         getKey={item => item.id}
-        renderRow={item => (
-          <View
-            style={
-              item.id === selectedId && [
-                styles.selected,
-                { backgroundColor: colors.highlight },
-              ]
-            }
-          >
-            {renderRow(item)}
-          </View>
-        )}
+        renderRow={renderRow}
         header={
           <View style={styles.header}>
             {search.query === '' && header}
@@ -96,9 +82,4 @@ export function SearchableList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   search: { paddingBottom: spacing.md },
   header: { gap: spacing.lg },
-  selected: {
-    marginHorizontal: -spacing.lg,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.card,
-  },
 });

@@ -48,6 +48,7 @@ export const ScoreCell = memo(function ScoreCell({
         label,
         ...notes,
       )}
+      accessibilityState={{ selected: isSelected }}
       onPress={() =>
         onSelect({
           studentId: student.id,
