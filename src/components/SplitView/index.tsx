@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 
 interface SplitViewProps {
   children: ReactNode;
-  /** Shown beside `children` on a tablet, and not at all on a phone. */
+  /** Shown only on a tablet. Once shown it stays mounted, so that its sheets survive a rotation. */
   secondaryPane: ReactNode;
 }
 
@@ -15,11 +15,21 @@ export function SplitView({
   secondaryPane,
 }: SplitViewProps): ReactElement {
   const { isTablet, gutter } = useLayout();
+  const [isSecondaryMounted, setIsSecondaryMounted] = useState(isTablet);
+  if (isTablet && !isSecondaryMounted) {
+    setIsSecondaryMounted(true);
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.pane}>{children}</View>
-      {isTablet && (
-        <View style={[styles.pane, { marginLeft: -gutter }]}>
+      {isSecondaryMounted && (
+        <View
+          aria-hidden={!isTablet}
+          style={
+            isTablet ? [styles.pane, { marginLeft: -gutter }] : styles.offscreen
+          }
+        >
           {secondaryPane}
         </View>
       )}
@@ -28,6 +38,13 @@ export function SplitView({
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
+  row: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   pane: { flex: 1 },
+  // `display: 'none'` would remove the pane's native views, and with them an open modal.
+  offscreen: {
+    position: 'absolute',
+    right: '100%',
+    width: '100%',
+    height: '100%',
+  },
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -16,9 +16,15 @@ import {
   setOnline,
 } from '../../../test/render';
 import { server } from '../../../test/server';
-import { setWindowSize, TABLET_WINDOW } from '../../../test/window';
+import {
+  LANDSCAPE_PHONE_WINDOW,
+  PHONE_WINDOW,
+  setWindowSize,
+  TABLET_WINDOW,
+} from '../../../test/window';
 
 const CLASSES = '/schools/{school_id}/classes';
+const CLASS = '/schools/{school_id}/classes/{class_id}';
 const INVITATIONS = '/schools/{school_id}/invitations';
 const MEMBERS = '/schools/{school_id}/members';
 const MEMBER = '/schools/{school_id}/members/{membership_id}';
@@ -28,6 +34,18 @@ const teacher = buildMember({
   displayName: 'Meera Iyer',
   role: 'teacher',
 });
+
+async function openClassInLandscape() {
+  setWindowSize(LANDSCAPE_PHONE_WINDOW);
+  server.setResponse('get', CLASS, {
+    schoolClass: buildRosterClass(),
+    timetable: [],
+    members: [],
+  });
+  await renderTab('schoolManager', 'Roster');
+  await pressButton(/Maths 8A/);
+  await screen.findByRole('button', { name: 'Edit class' });
+}
 
 beforeEach(() => {
   server.setResponse('get', CLASSES, buildCountedPage([buildRosterClass()]));
@@ -107,6 +125,36 @@ it('opens a member beside the list on a tablet', async () => {
 
   expect(await screen.findByText('Has an account')).toBeOnTheScreen();
   expect(screen.getByLabelText('Search teachers')).toBeVisible();
+});
+
+it('marks the row of the open class as selected', async () => {
+  await openClassInLandscape();
+
+  expect(
+    screen.getByRole('button', { name: /Maths 8A/, selected: true }),
+  ).toBeOnTheScreen();
+});
+
+it('hides the detail pane when the phone rotates to portrait', async () => {
+  await openClassInLandscape();
+
+  act(() => setWindowSize(PHONE_WINDOW));
+
+  expect(screen.queryByRole('button', { name: 'Edit class' })).toBeNull();
+});
+
+it("keeps the input of the detail pane's sheet when the phone rotates", async () => {
+  await openClassInLandscape();
+  await pressButton(/More actions.*Maths 8A/);
+  await pressButton('Copy to next term');
+  await fillField('Next term', 'Summer');
+
+  act(() => setWindowSize(PHONE_WINDOW));
+
+  // A modal has its own window on a device, but is a child of the hidden pane in this tree.
+  expect(
+    screen.getByDisplayValue('Summer', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 it('lists the archived classes of every page', async () => {

@@ -51,7 +51,7 @@ function SchoolRoster(): ReactElement {
   const detailPane = selection ? (
     <RosterDetail
       selection={selection}
-      onSelect={setSelection}
+      onSelect={selectionProps.onSelect}
       onRemoved={() => setSelection(undefined)}
     />
   ) : (

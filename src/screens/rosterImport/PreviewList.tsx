@@ -29,7 +29,7 @@ export function PreviewList(props: PreviewProps): ReactElement {
   const { isTablet } = useLayout();
   const [filter, setFilter] = useState<RowFilter>('all');
   const [editedRow, setEditedRow] = useState<PreviewRow>();
-  // Rotation moves `overview` to the other pane and remounts it, so it cannot own its sheets.
+  // Rotation unmounts the `overview` in `header`, so it cannot own its sheets.
   const repeatedNamesSheet = useDisclosure();
   const columnSheet = useDisclosure();
   const encodingSheet = useDisclosure();
