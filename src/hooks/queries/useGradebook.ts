@@ -1,4 +1,5 @@
 import {
+  type QueryKey,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -31,10 +32,11 @@ export const gradebookKeys = {
     [...gradebookKeys.all, 'review', submissionId] as const,
 };
 
-export function useInvalidateGradebook(): () => Promise<void> {
+export function useInvalidateGradebook(
+  queryKey: QueryKey = gradebookKeys.summaries(),
+): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () =>
-    queryClient.invalidateQueries({ queryKey: gradebookKeys.summaries() });
+  return () => queryClient.invalidateQueries({ queryKey });
 }
 
 export function useGradebook(classId: string): UseQueryResult<Gradebook> {
@@ -108,7 +110,7 @@ export function useSaveOverride(
           body,
         },
       ),
-    onSuccess: useInvalidateGradebook(),
+    onSuccess: useInvalidateGradebook(gradebookKeys.all),
   });
 }
 
@@ -128,6 +130,6 @@ export function useSaveWindow(
           body,
         },
       ),
-    onSuccess: useInvalidateGradebook(),
+    onSuccess: useInvalidateGradebook(gradebookKeys.all),
   });
 }

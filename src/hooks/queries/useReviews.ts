@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  notifyManager,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -14,7 +15,11 @@ import type {
   SubmissionReview,
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
-import { gradebookKeys, useInvalidateGradebook } from './useGradebook';
+import {
+  gradebookKeys,
+  LIVE_REFETCH_INTERVAL_MS,
+  useInvalidateGradebook,
+} from './useGradebook';
 
 /** Also tells the server once the submission's late answers are on screen. */
 export function useReview(
@@ -25,6 +30,8 @@ export function useReview(
   const query = useQuery({
     queryKey: gradebookKeys.review(submissionId),
     queryFn: () => api.get('/submissions/{submission_id}/review', { path }),
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'inProgress' ? LIVE_REFETCH_INTERVAL_MS : false,
   });
   const { mutate: markSeen } = useMutation({
     mutationFn: (version: number) =>
@@ -73,6 +80,7 @@ export function useSaveGrades(
   submissionId: string,
 ): UseMutationResult<SubmissionReview, Error, SaveGradesVariables> {
   const api = useApi();
+  const queryClient = useQueryClient();
   const path = { submission_id: submissionId };
   return useReviewMutation(
     submissionId,
@@ -81,7 +89,9 @@ export function useSaveGrades(
         path,
         body: save,
       });
-      onSaved();
+      queryClient.setQueryData(gradebookKeys.review(submissionId), review);
+      // Runs after the form has received `review`, so that it never shows the previous grades.
+      notifyManager.schedule(onSaved);
       return shouldRelease
         ? api.post('/submissions/{submission_id}/release', {
             path,

@@ -13,7 +13,10 @@ import {
   setWindowSize,
   TABLET_WINDOW,
 } from '../../../../test/window';
+import { LIVE_REFETCH_INTERVAL_MS } from '../../../hooks/queries/useGradebook';
 
+const OVERRIDE_ROUTE =
+  '/assignments/{assignment_id}/assessments/{assessment_id}/overrides/{student_id}';
 const SEEN_ROUTE = '/submissions/{submission_id}/seen';
 
 beforeEach(() => setWindowSize(TABLET_WINDOW));
@@ -146,12 +149,9 @@ it('gives one student extra time', async () => {
 
   await pressButton('Save');
 
-  expect(
-    server.listRequests(
-      'put',
-      '/assignments/{assignment_id}/assessments/{assessment_id}/overrides/{student_id}',
-    ),
-  ).toMatchObject([{ body: { extraTimeMin: 5 } }]);
+  expect(server.listRequests('put', OVERRIDE_ROUTE)).toMatchObject([
+    { body: { extraTimeMin: 5 } },
+  ]);
 });
 
 it("warns of a closing time before the class's", async () => {
@@ -177,4 +177,43 @@ it('keeps the extra time sheet open when the window narrows', async () => {
   await act(async () => setWindowSize(PHONE_WINDOW));
 
   expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
+});
+
+describe('an attempt in progress', () => {
+  const review = buildReview({ status: 'inProgress', submittedAt: null });
+
+  async function openAttempt() {
+    await openGradebook(buildGradebook([{ state: 'inProgress' }]), review);
+    await pressButton(/^Anaya Rao/);
+    await screen.findByText(/^In progress until.*09:40$/);
+  }
+
+  it('shows its new deadline after extra time', async () => {
+    await openAttempt();
+    server.setResponse('put', OVERRIDE_ROUTE, {
+      extraTimeMin: 5,
+      extraAttempts: 0,
+      closesAt: null,
+    });
+    server.setResponse('get', REVIEW_ROUTE, {
+      ...review,
+      deadlineAt: '2027-01-11T04:15:00Z',
+    });
+    await pressButton('Extra time or attempts');
+    await fillField('Extra minutes', '5');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^In progress until.*09:45$/)).toBeVisible();
+  });
+
+  it('can be graded once the student submits', async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    await openAttempt();
+    server.setResponse('get', REVIEW_ROUTE, buildReview());
+
+    await act(() => jest.advanceTimersByTimeAsync(LIVE_REFETCH_INTERVAL_MS));
+
+    expect(await screen.findByLabelText('Feedback')).toBeVisible();
+  });
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildGradebook,
@@ -79,6 +79,27 @@ it('keeps the feedback when the server refuses the save', async () => {
   expect(screen.getByDisplayValue('Good start.')).toBeVisible();
 });
 
+it('shows the saved feedback while its release is in flight', async () => {
+  await openGradebook();
+  server.setResponse(
+    'put',
+    REVIEW_ROUTE,
+    buildReview({ feedback: 'Good start.' }),
+  );
+  server.setResponse(
+    'post',
+    '/submissions/{submission_id}/release',
+    () => new Promise(() => undefined),
+  );
+  await pressControl('radio', '1');
+  await fillField('Feedback', 'Good start.');
+
+  await pressButton('Release');
+
+  await waitFor(() => expect(screen.queryByText('Discard')).toBeNull());
+  expect(screen.getByDisplayValue('Good start.')).toBeVisible();
+});
+
 it('keeps feedback that is typed while a save is in flight', async () => {
   await openGradebook(buildGradebook([{}]));
   const sendResponse = deferSaveResponse();
@@ -100,5 +121,7 @@ it('removes the draft when its save ends after another cell was opened', async (
 
   await sendResponse();
 
-  expect(screen.queryByRole('button', UNSAVED_CELL)).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', UNSAVED_CELL)).toBeNull(),
+  );
 });

@@ -13,7 +13,7 @@ interface StoredGradeDraft {
   draft: GradeDraft;
 }
 
-export interface GradeDraftState {
+interface GradeDraftState {
   draft: GradeDraft;
   hasChanges: boolean;
   writeDraft: (draft: GradeDraft) => void;
