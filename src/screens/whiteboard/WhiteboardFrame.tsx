@@ -161,6 +161,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    rowGap: spacing.sm,
   },
   // Removing the thumbnails would move the page under the pen.
   hidden: { opacity: 0, pointerEvents: 'none' },

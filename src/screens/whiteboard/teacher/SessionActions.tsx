@@ -32,6 +32,7 @@ export function SessionActions({
     state => state.whiteboard.isScrollLocked,
   );
   const Action = hasButtonLabels ? Chip : IconButton;
+  const countKey = isPhoneLandscape ? 'shortCount' : 'count';
 
   return (
     <View style={styles.actions}>
@@ -40,7 +41,7 @@ export function SessionActions({
           icon={isPhoneLandscape ? undefined : Users}
           label={
             presence
-              ? t('whiteboard.presence.count', { ...presence })
+              ? t(`whiteboard.presence.${countKey}`, { ...presence })
               : t('whiteboard.presence.title')
           }
           onPress={() => onOpenSheet('presence')}
