@@ -114,3 +114,11 @@ def test_two_ids_for_one_student_are_rejected(roster, class_code):
     errors = preview_errors(roster, *lines, nameAnswers={"Ann": "sameStudent"})
 
     assert errors == [["ambiguousExternalId"], ["ambiguousExternalId"]]
+
+
+def test_ambiguous_id_blocks_the_enrolment_of_a_namesake(roster):
+    lines = ("Ann,,student,8B,1", "Ann,,student,8C,2", "Ann,,student,8D")
+
+    students = import_students(roster, *lines, nameAnswers={"Ann": "sameStudent"})
+
+    assert students == [("", ["8A"])]

@@ -38,10 +38,14 @@ def match_namesakes(
         [row for row in rows if not row.external_id],
         [student for student in students if student not in matched_students],
     )
-    if group.needs_answer():
+    if not group.needs_answer():
+        group.match_single_rows()
+    elif any(RowErrorCode.AMBIGUOUS_EXTERNAL_ID in row.errors for row in rows):
+        # An enrolment would change which student the rejected id matches in the next import.
+        reject_rows(group.rows, RowErrorCode.AMBIGUOUS_NAME)
+    else:
         group.apply_answer(answer)
-        return uncertain_rows + group.rows
-    group.match_single_rows()
+        uncertain_rows += group.rows
     return uncertain_rows
 
 
