@@ -31,7 +31,11 @@ export function PreviewListRow({
   return (
     <ListRow
       title={row.name || t('rosterImport.preview.noName')}
-      subtitle={row.email || row.externalId}
+      subtitle={joinDetails(
+        row.email,
+        row.externalId &&
+          t('rosterImport.preview.externalId', { externalId: row.externalId }),
+      )}
       trailing={
         <Badge
           tone={TONES_BY_OUTCOME[row.outcome]}
