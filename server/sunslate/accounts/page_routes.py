@@ -10,10 +10,16 @@ from sunslate.accounts.passwords import MIN_PASSWORD_LENGTH
 from sunslate.accounts.rate_limits import limit_failures_per_token
 from sunslate.accounts.schemas import EmailTokenRedemption
 from sunslate.auth.access import allow_anonymous
+from sunslate.auth.models import Language
 from sunslate.errors import InvalidInputError, NotFoundError
 from sunslate.pages import render_page, select_language
 
 blueprint = APIBlueprint("email_token_pages", __name__, enable_openapi=False)
+
+
+def select_form_language() -> Language:
+    """An error page keeps the language of the form that was submitted, if there is one."""
+    return select_language(request.form.get("language", type=Language))
 
 
 def render_form(token: str, status_code: int = 200) -> Response:
@@ -49,9 +55,9 @@ def submit_form(token: str) -> Response:
 
 @blueprint.errorhandler(NotFoundError)
 def render_invalid_token(error: NotFoundError) -> Response:
-    return render_page("email_token_invalid", select_language(), error.status_code)
+    return render_page("email_token_invalid", select_form_language(), error.status_code)
 
 
 @blueprint.errorhandler(TooManyRequests)
 def render_rate_limit(_error: TooManyRequests) -> Response:
-    return render_page("rate_limited", select_language(), 429)
+    return render_page("rate_limited", select_form_language(), 429)

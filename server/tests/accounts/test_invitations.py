@@ -74,6 +74,16 @@ def test_page_and_api_share_the_limit_on_incorrect_passwords(anonymous_client, s
     assert anonymous_client.post(f"/links/{token}", data={"password": PASSWORD}).status_code == 429
 
 
+def test_rate_limit_page_keeps_the_language_of_the_form(anonymous_client, second_membership):
+    token = send_invitation(second_membership)
+    for _ in range(10):
+        redeem_token(anonymous_client, token)
+
+    response = anonymous_client.post(f"/links/{token}", data={"language": "hi"})
+
+    assert "बहुत ज़्यादा कोशिशें" in response.text
+
+
 @pytest.mark.usefixtures("second_membership", "invitee")
 def test_signed_in_user_accepts_only_their_own_invitations(teacher_client):
     assert list_roles(teacher_client.post("/auth/accept-invitations")) == ["teacher", "viewer"]
