@@ -43,7 +43,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={styles.root}>
         <SheetPanel {...panelProps} />
-        <ToastOutlet />
+        <ToastOutlet edge="top" />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -25,8 +25,15 @@ function useIsLastMountedOutlet(): boolean {
   return useOutletStore(({ ids }) => ids.at(-1) === id);
 }
 
+interface ToastOutletProps {
+  /** A sheet uses `top`, where the toast does not cover its content. */
+  edge?: 'top' | 'bottom';
+}
+
 /** Shows the toast. A modal covers the root's outlet, so it mounts its own, which takes over. */
-export function ToastOutlet(): ReactElement | null {
+export function ToastOutlet({
+  edge = 'bottom',
+}: ToastOutletProps): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
@@ -38,9 +45,12 @@ export function ToastOutlet(): ReactElement | null {
   const Icon = toast.kind === 'error' ? CircleAlert : CircleCheck;
   return (
     <KeyboardStickyView
+      enabled={edge === 'bottom'}
       style={[
         styles.host,
-        { bottom: insets.bottom + sizes.tabBarHeight + spacing.xl },
+        edge === 'top'
+          ? { top: insets.top + spacing.sm }
+          : { bottom: insets.bottom + sizes.tabBarHeight + spacing.xl },
       ]}
     >
       <FadeIn
