@@ -13,6 +13,7 @@ import { useControlStyle } from '../Field/useControlStyle';
 import { useHtmlStyle, wrapInHtmlElement } from '../RichText/html';
 import { FormatToolbar } from './FormatToolbar';
 import { LinkSheet } from './LinkSheet';
+import { useMaxInputHeight } from './useMaxInputHeight';
 
 const MARKUP_PATTERN = /<[^>]*>|&nbsp;/g;
 
@@ -43,6 +44,10 @@ export function RichTextField({
   const [formatState, setFormatState] = useState<OnChangeStateEvent>();
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle(fieldProps.error, isFocused);
+  const maxHeight = useMaxInputHeight();
+  const [inputHeight, setInputHeight] = useState(0);
+  // On Android a scrollable input captures every drag, even if its text fits.
+  const isScrollable = Math.ceil(inputHeight) >= maxHeight;
 
   function reportHtml(html: string): void {
     // The input also reports its own normalisation of `defaultValue`, which is not an edit.
@@ -71,34 +76,39 @@ export function RichTextField({
           }}
           onEditLink={openLinkSheet}
         />
-        <EnrichedTextInput
-          ref={input}
-          accessibilityLabel={fieldProps.label}
-          defaultValue={defaultValue}
-          placeholder={placeholder}
-          placeholderTextColor={colors.secondaryText}
-          scrollEnabled={false}
-          htmlStyle={htmlStyle}
-          style={{
-            ...fontStyle,
-            ...styles.input,
-            minHeight,
-            color: colors.text,
-          }}
-          onChangeState={event => setFormatState(event.nativeEvent)}
-          onChangeHtml={event => reportHtml(event.nativeEvent.value)}
-          onChangeSelection={({ nativeEvent: { start, end, text } }) => {
-            selection.current = { start, end, text };
-          }}
-          onLinkDetected={link => {
-            detectedLink.current = link;
-          }}
-          onFocus={() => {
-            wasFocused.current = true;
-            setIsFocused(true);
-          }}
-          onBlur={() => setIsFocused(false)}
-        />
+        <View
+          onLayout={event => setInputHeight(event.nativeEvent.layout.height)}
+        >
+          <EnrichedTextInput
+            ref={input}
+            accessibilityLabel={fieldProps.label}
+            defaultValue={defaultValue}
+            placeholder={placeholder}
+            placeholderTextColor={colors.secondaryText}
+            scrollEnabled={isScrollable}
+            htmlStyle={htmlStyle}
+            style={{
+              ...fontStyle,
+              ...styles.input,
+              minHeight: Math.min(minHeight, maxHeight),
+              maxHeight,
+              color: colors.text,
+            }}
+            onChangeState={event => setFormatState(event.nativeEvent)}
+            onChangeHtml={event => reportHtml(event.nativeEvent.value)}
+            onChangeSelection={({ nativeEvent: { start, end, text } }) => {
+              selection.current = { start, end, text };
+            }}
+            onLinkDetected={link => {
+              detectedLink.current = link;
+            }}
+            onFocus={() => {
+              wasFocused.current = true;
+              setIsFocused(true);
+            }}
+            onBlur={() => setIsFocused(false)}
+          />
+        </View>
       </View>
       {editedLink && (
         <LinkSheet

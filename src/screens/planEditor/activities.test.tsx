@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildActivity,
@@ -13,7 +13,11 @@ import {
   renderScreen,
 } from '../../../test/render';
 import { server } from '../../../test/server';
-import { setWindowSize, TABLET_WINDOW } from '../../../test/window';
+import {
+  PHONE_WINDOW,
+  setWindowSize,
+  TABLET_WINDOW,
+} from '../../../test/window';
 
 const plan = buildPlan({
   status: 'published',
@@ -116,6 +120,20 @@ it('keeps a nested sheet and its text on rotation', async () => {
   await act(async () => setWindowSize(TABLET_WINDOW));
 
   expect(screen.getByDisplayValue('example.org')).toBeOnTheScreen();
+});
+
+it.each([
+  [180, false],
+  [PHONE_WINDOW.height, true],
+])('sets scrollEnabled of a %d dp pre-read to %s', async (height, expected) => {
+  await pressButton(/^Halves/);
+  const input = screen.getByPlaceholderText(
+    'Write or paste what students should read',
+  );
+
+  fireEvent(input, 'layout', { nativeEvent: { layout: { height } } });
+
+  expect(input).toHaveProp('scrollEnabled', expected);
 });
 
 it('warns that removing an unpublished activity deletes it', async () => {
