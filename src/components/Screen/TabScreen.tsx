@@ -15,6 +15,8 @@ interface TabScreenProps {
   title: string;
   /** The line above the title. The default is the school's name. */
   overline?: string;
+  /** Follows the overline on a tablet. A phone shows it below the title. */
+  statusText?: string;
   actions?: ReactNode;
   /** Controls that stay below the title, such as tabs or a search field. */
   toolbar?: ReactNode;
@@ -25,6 +27,7 @@ interface TabScreenProps {
 export function TabScreen({
   title,
   overline,
+  statusText,
   actions,
   toolbar,
   children,
@@ -32,9 +35,22 @@ export function TabScreen({
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
 
+  const status = statusText ? (
+    <Text
+      variant="caption"
+      color="secondaryText"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+    >
+      {isTablet ? `· ${statusText}` : statusText}
+    </Text>
+  ) : null;
+
   const header = (
     <View style={styles.titles}>
-      <Overline text={overline} />
+      <View style={styles.overline}>
+        <Overline text={overline} />
+        {isTablet && status}
+      </View>
       <Text
         role="heading"
         variant="title"
@@ -45,6 +61,7 @@ export function TabScreen({
       >
         {title}
       </Text>
+      {!isTablet && status}
     </View>
   );
 
@@ -69,4 +86,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   besideRail: { paddingLeft: spacing.lg + sizes.railWidth },
   titles: { flex: 1 },
+  overline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
 });

@@ -46,11 +46,13 @@ export function useFilterOptions(
 
 export function usePerformanceDashboard(
   query: DashboardQuery,
+  { enabled = true } = {},
 ): UseQueryResult<PerformanceDashboard> {
   const api = useApi();
   return useQuery({
     queryKey: buildReportKey('performance', query),
     queryFn: () => api.get('/analytics/performance', { query }),
+    enabled,
   });
 }
 
@@ -66,11 +68,13 @@ export function useAtRiskCounts(
 
 export function useUsageSummary(
   query: DashboardQuery,
+  { enabled = true } = {},
 ): UseQueryResult<UsageSummary> {
   const api = useApi();
   return useQuery({
     queryKey: buildReportKey('usage', query),
     queryFn: () => api.get('/analytics/usage', { query }),
+    enabled,
   });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import School from 'lucide-react-native/icons/school';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
@@ -13,7 +13,7 @@ import {
 } from '../../components/Report/reportFormats';
 import { buildPerformanceColumns } from '../../components/Report/table/performanceColumns';
 import { ReportTable } from '../../components/Report/table/ReportTable';
-import { SORT_BY_NAME, sortRows } from '../../components/Report/table/sorting';
+import { sortRows } from '../../components/Report/table/sorting';
 import type {
   RowSummary,
   TableColumn,
@@ -35,6 +35,8 @@ interface ComparisonTableProps {
   comparison: Comparison;
   atRisk: AtRiskCounts | undefined;
   filters: DashboardFilters;
+  sort: TableSort;
+  onChangeSort: (sort: TableSort) => void;
   children: ReactNode;
 }
 
@@ -43,11 +45,12 @@ export function ComparisonTable({
   comparison,
   atRisk,
   filters,
+  sort,
+  onChangeSort,
   children,
 }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
   const atRiskCounts = atRisk?.countsById ?? {};
   const atRiskSum = Object.values(atRiskCounts).reduce(
     (sum, count) => sum + count,
@@ -128,7 +131,7 @@ export function ComparisonTable({
       rows={sortRows(comparison.rows, columns, sort, row => row.name)}
       columns={columns}
       sort={sort}
-      onChangeSort={setSort}
+      onChangeSort={onChangeSort}
       summariseRow={summariseRow}
       footnote={
         atRiskSum > (atRisk?.count ?? 0) ? t('dashboard.atRiskNote') : undefined

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildClass } from '../../../test/builders/classes';
 import {
@@ -7,7 +7,12 @@ import {
   buildDashboard,
   buildSummary,
 } from '../../../test/builders/reports';
-import { pressButton, pressControl, renderTab } from '../../../test/render';
+import {
+  pressButton,
+  pressControl,
+  renderTab,
+  setOnline,
+} from '../../../test/render';
 import { server } from '../../../test/server';
 import { setWindowSize, TABLET_WINDOW } from '../../../test/window';
 
@@ -128,6 +133,57 @@ it('sorts by a pressed column, with rows without data last', async () => {
     'Riverside',
     'Hillview',
   ]);
+});
+
+it('keeps the sort when a filter changes', async () => {
+  server.setResponse(
+    'get',
+    '/analytics/performance',
+    buildDashboard([buildComparisonRow('Hillview')]),
+  );
+  await renderTab('groupManager', 'Dashboard');
+  await selectFilter('Sorted by Name, ascending', 'Students');
+
+  await selectFilter('All grades', 'Grade 8');
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Sorted by Students, descending',
+    }),
+  ).toBeOnTheScreen();
+});
+
+describe('update time', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('says that loaded figures are current', async () => {
+    await renderTab('viewer', 'Dashboard');
+
+    expect(
+      await screen.findByText(/Updated a few seconds ago/),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the age of the cached figures while offline', async () => {
+    await renderTab('viewer', 'Dashboard');
+    await screen.findByText('71.4%');
+    await setOnline(false);
+
+    await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+
+    expect(screen.getByText(/Updated 2 minutes ago/)).toBeOnTheScreen();
+  });
+
+  it('is absent offline for a tab without cached figures', async () => {
+    await renderTab('viewer', 'Dashboard');
+    await screen.findByText('71.4%');
+    await setOnline(false);
+
+    await pressControl('tab', 'Teacher usage');
+
+    expect(screen.queryByText(/Updated/)).toBeNull();
+  });
 });
 
 it('keeps the filters when it opens a school', async () => {

@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { DEFAULT_DATE_RANGE } from '../../components/Report/dateRanges';
 import { SORT_BY_NAME } from '../../components/Report/table/sorting';
 import { TabScreen } from '../../components/Screen';
+import {
+  usePerformanceDashboard,
+  useUsageSummary,
+} from '../../hooks/queries/useReports';
 import { useMembership } from '../../hooks/useSession';
 import { DashboardFilterChips } from './DashboardFilterChips';
 import { DashboardToolbar } from './DashboardToolbar';
 import { PerformanceExportButton, UsageExportButton } from './exportButtons';
-import type { DashboardFilters } from './filters';
+import { buildDashboardQuery, type DashboardFilters } from './filters';
 import { PerformanceReport } from './PerformanceReport';
 import type { UsageSort } from './usageMetrics';
 import { UsageReport } from './UsageReport';
+import { useUpdateLabel } from './useUpdateLabel';
 
 const TABS = ['performance', 'usage'] as const;
 
@@ -23,10 +28,19 @@ export function DashboardScreen(): ReactElement {
     dateRange: DEFAULT_DATE_RANGE,
   });
   const [usageSort, setUsageSort] = useState<UsageSort>(SORT_BY_NAME);
+  const query = buildDashboardQuery(filters);
+  const queriesByTab = {
+    performance: usePerformanceDashboard(query, {
+      enabled: tab === 'performance',
+    }),
+    usage: useUsageSummary(query, { enabled: tab === 'usage' }),
+  };
+  const updateLabel = useUpdateLabel(queriesByTab[tab]);
 
   return (
     <TabScreen
       overline={(school ?? organisation).name}
+      statusText={updateLabel}
       title={t('common.tabs.Dashboard')}
       actions={
         tab === 'performance' ? (

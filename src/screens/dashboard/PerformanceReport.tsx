@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardPair } from '../../components/Report/CardPair';
@@ -11,6 +11,8 @@ import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { ReportCard } from '../../components/Report/ReportCard';
 import { formatCount } from '../../components/Report/reportFormats';
 import { StatCard } from '../../components/Report/StatCard';
+import { SORT_BY_NAME } from '../../components/Report/table/sorting';
+import type { TableSort } from '../../components/Report/table/types';
 import { TrendCard } from '../../components/Report/TrendCard';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TextLink } from '../../components/TextLink';
@@ -33,6 +35,7 @@ export function PerformanceReport({
   filters: DashboardFilters;
 }): ReactElement {
   const { t } = useTranslation();
+  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
   const dashboardQuery = usePerformanceDashboard(buildDashboardQuery(filters));
   const atRiskQuery = useAtRiskCounts(buildDashboardQuery(filters));
 
@@ -43,6 +46,8 @@ export function PerformanceReport({
           comparison={comparison}
           atRisk={atRiskQuery.data}
           filters={filters}
+          sort={sort}
+          onChangeSort={setSort}
         >
           <PerformanceStats summary={summary}>
             <AtRiskStat query={atRiskQuery} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardPair } from '../../components/Report/CardPair';
@@ -9,6 +9,8 @@ import { PerformanceStats } from '../../components/Report/PerformanceStats';
 import { ReportBoundary } from '../../components/Report/ReportBoundary';
 import { formatCount } from '../../components/Report/reportFormats';
 import { StatCard } from '../../components/Report/StatCard';
+import { SORT_BY_NAME } from '../../components/Report/table/sorting';
+import type { TableSort } from '../../components/Report/table/types';
 import { TrendCard } from '../../components/Report/TrendCard';
 import { useClassReport } from '../../hooks/queries/useReports';
 import { AssessmentAveragesCard } from './AssessmentAveragesCard';
@@ -28,6 +30,7 @@ export function ClassReportBody({
 }: ClassReportBodyProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
   const reportQuery = useClassReport(classId, dateRange);
 
   function openStudent(studentId: string): void {
@@ -35,9 +38,14 @@ export function ClassReportBody({
   }
 
   return (
-    <ReportBoundary query={reportQuery}>
+    <ReportBoundary key={classId} query={reportQuery}>
       {report => (
-        <StudentTable students={report.students} onOpenStudent={openStudent}>
+        <StudentTable
+          students={report.students}
+          sort={sort}
+          onChangeSort={setSort}
+          onOpenStudent={openStudent}
+        >
           <PerformanceStats summary={report.summary}>
             <StatCard
               isLowerBetter

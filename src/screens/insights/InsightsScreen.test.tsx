@@ -44,6 +44,21 @@ it('gives the reasons for which a student is at risk', async () => {
   ).toHaveTextContent(/2 missed quizzes.*45.0% of due homework done/);
 });
 
+it('keeps the sort when the date range changes', async () => {
+  await renderInsights({ students: [buildStanding()] });
+  await pressButton('Sorted by Name, ascending');
+  await pressControl('radio', 'Average score');
+
+  await pressButton('Last 90 days');
+  await pressControl('radio', 'Last 30 days');
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Sorted by Average score, descending',
+    }),
+  ).toBeOnTheScreen();
+});
+
 it('says so when nobody is at risk', async () => {
   await renderInsights({ students: [buildStanding()] });
 

@@ -50,11 +50,7 @@ export function InsightsScreen(): ReactElement {
       <ReportBoundary query={classesQuery}>
         {() =>
           classId ? (
-            <ClassReportBody
-              key={classId}
-              classId={classId}
-              dateRange={dateRange}
-            />
+            <ClassReportBody classId={classId} dateRange={dateRange} />
           ) : (
             <ScreenScrollView>
               <EmptyState

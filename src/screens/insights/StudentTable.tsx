@@ -1,5 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
@@ -10,7 +10,7 @@ import {
 } from '../../components/Report/reportFormats';
 import { buildPerformanceColumns } from '../../components/Report/table/performanceColumns';
 import { ReportTable } from '../../components/Report/table/ReportTable';
-import { SORT_BY_NAME, sortRows } from '../../components/Report/table/sorting';
+import { sortRows } from '../../components/Report/table/sorting';
 import type {
   RowSummary,
   TableColumn,
@@ -23,16 +23,19 @@ import { describeMissedAssessments } from './riskDescription';
 interface StudentTableProps {
   students: ClassStudentStanding[];
   onOpenStudent: (studentId: string) => void;
+  sort: TableSort;
+  onChangeSort: (sort: TableSort) => void;
   children: ReactNode;
 }
 
 export function StudentTable({
   students,
   onOpenStudent,
+  sort,
+  onChangeSort,
   children,
 }: StudentTableProps): ReactElement {
   const { t } = useTranslation();
-  const [sort, setSort] = useState<TableSort>(SORT_BY_NAME);
   const columns: TableColumn<ClassStudentStanding>[] = [
     ...buildPerformanceColumns(t),
     {
@@ -78,7 +81,7 @@ export function StudentTable({
       )}
       columns={columns}
       sort={sort}
-      onChangeSort={setSort}
+      onChangeSort={onChangeSort}
       summariseRow={summariseRow}
       emptyState={
         <EmptyState
