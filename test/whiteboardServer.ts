@@ -1,4 +1,4 @@
-import type { JoinRequest } from '../src/services/api/schema';
+import type { JoinRequest, StrokeBatch } from '../src/services/api/schema';
 import type { Operation } from '../src/services/whiteboard/operations';
 import { socketServer } from './socketServer';
 
@@ -20,6 +20,14 @@ export function serveOperationLog() {
   const log = { operations: [] as Operation[], isOpen: false };
   const getSequence = () => log.operations.at(-1)?.sequence ?? 0;
 
+  function appendOperation(operation: Operation) {
+    if (!log.isOpen || operation.sequence > getSequence() + 1) {
+      return buildRefusal(log.isOpen ? 'sequence_gap' : 'join_required');
+    }
+    log.operations[operation.sequence - 1] ??= operation;
+    return {};
+  }
+
   socketServer.setHandler('session:join', ({ sequence }: JoinRequest) => {
     log.isOpen = true;
     const operations = log.operations.filter(
@@ -31,14 +39,11 @@ export function serveOperationLog() {
     log.isOpen ? { sequence: getSequence() } : buildRefusal('join_required'),
   );
   socketServer.setHandler('stroke:draw', () => ({}));
+  socketServer.setHandler('stroke:batch', ({ additions }: StrokeBatch) =>
+    additions.map(appendOperation).at(-1),
+  );
   for (const event of OPERATION_EVENTS) {
-    socketServer.setHandler(event, (operation: Operation) => {
-      if (!log.isOpen || operation.sequence > getSequence() + 1) {
-        return buildRefusal(log.isOpen ? 'sequence_gap' : 'join_required');
-      }
-      log.operations[operation.sequence - 1] ??= operation;
-      return {};
-    });
+    socketServer.setHandler(event, appendOperation);
   }
   return log;
 }

@@ -10,6 +10,7 @@ import type {
   ScrollLock,
   SessionNotice,
   StrokeAddition,
+  StrokeBatch,
   StrokeRemoval,
 } from './api/schema';
 
@@ -24,6 +25,7 @@ export interface ServerEventPayloads {
   'session:end': SessionNotice;
   'stroke:draw': DraftBatch;
   'stroke:add': StrokeAddition;
+  'stroke:batch': StrokeBatch;
   'stroke:remove': StrokeRemoval;
   'image:change': ImageChange;
   'page:add': PageChange;

@@ -8,6 +8,7 @@ import type {
   JoinResult,
   LogPosition,
   SocketRefusal,
+  StrokeBatch,
 } from './api/schema';
 import type { Operation } from './whiteboard/operations';
 
@@ -18,6 +19,7 @@ type SocketRequests = {
   'session:join': { payload: JoinRequest; result: JoinResult };
   'session:heartbeat': { payload: EmptyPayload; result: LogPosition };
   'stroke:draw': { payload: DraftBatch; result: object };
+  'stroke:batch': { payload: StrokeBatch; result: object };
 } & Record<Operation['type'], { payload: Operation; result: object }>;
 
 /** Sends `event` and resolves to its acknowledgement. Every failure is an `ApiError`. */

@@ -33,6 +33,15 @@ def relay_draft_batch(sid: str, batch: protocol.DraftBatch) -> None:
     emit_to_session("stroke:draw", batch, participant.session_id, skip_sid=sid)
 
 
+@register_socket_event("stroke:batch", protocol.StrokeBatch)
+def relay_stroke_batch(sid: str, batch: protocol.StrokeBatch) -> None:
+    participant = get_participant(sid)
+    writer_id = participant.require_writer_id()
+    log = OperationLog(participant.session_id)
+    batch.additions = [addition for addition in batch.additions if log.append(writer_id, addition)]
+    emit_to_session("stroke:batch", batch, participant.session_id, skip_sid=sid)
+
+
 @register_socket_event("stroke:add", protocol.StrokeAddition)
 @register_socket_event("stroke:remove", protocol.StrokeRemoval)
 @register_socket_event("page:add", protocol.PageChange)

@@ -97,6 +97,13 @@ class DraftBatch(RelayedModel):
         return self
 
 
+class StrokeBatch(RelayedModel):
+    """Events of the pen that waited together: finished strokes, then samples of the next one."""
+
+    additions: list[StrokeAddition] = Field(max_length=MAX_ADDED_STROKE_COUNT)
+    draft: DraftBatch | None
+
+
 class JoinRequest(RequestModel):
     """`sequence` is that of the client's last operation. Only the writer sends `writerId`."""
 

@@ -18,6 +18,7 @@ INVALID_EVENTS = {
     "several arguments": ("stroke:draw", (1, 2, 3)),
     "partial sample": ("stroke:draw", {"deltas": [1, 2]}),
     "oversized batch": ("stroke:draw", {"deltas": [1] * 60_000}),
+    "too many additions": ("stroke:batch", {"additions": [build_addition(1)] * 21, "draft": None}),
     "oversized stroke": (
         "stroke:add",
         build_addition(1, points=[0.5] * 4002, pressures=[50] * 2001),
@@ -49,7 +50,11 @@ def test_invalid_event_gets_an_error_and_disturbs_no_one(writer, student_device,
 
 @pytest.mark.parametrize(
     ("event", "payload"),
-    [("stroke:add", build_addition(1)), ("stroke:draw", {"deltas": [1, 2, 3]})],
+    [
+        ("stroke:add", build_addition(1)),
+        ("stroke:draw", {"deltas": [1, 2, 3]}),
+        ("stroke:batch", {"additions": [], "draft": {"deltas": [1, 2, 3]}}),
+    ],
 )
 def test_student_cannot_draw(student_device, event, payload):
     assert student_device.socket.request(event, payload)["status"] == 403
@@ -83,6 +88,31 @@ def test_repeated_sequence_number_is_acknowledged_and_ignored(writer):
 
     assert writer.send_operation(build_addition(1, id="repeated")) == {}
     assert writer.request_join()["operations"] == writer.operations
+
+
+def test_batch_reaches_students_as_one_event(writer, student_device):
+    batch = {"additions": [build_addition(1), build_addition(2)], "draft": {"deltas": [1, 2, 3]}}
+
+    writer.socket.request("stroke:batch", batch)
+
+    assert student_device.socket.wait_for_event("stroke:batch") == batch
+
+
+def test_additions_of_a_batch_are_logged(writer):
+    additions = [build_addition(1), build_addition(2)]
+
+    writer.socket.request("stroke:batch", {"additions": additions, "draft": None})
+
+    assert writer.request_join()["operations"] == additions
+
+
+def test_repeated_addition_of_a_batch_is_not_relayed(writer, student_device):
+    writer.draw_stroke()
+    additions = [build_addition(1), build_addition(2)]
+
+    writer.socket.request("stroke:batch", {"additions": additions, "draft": None})
+
+    assert student_device.socket.wait_for_event("stroke:batch")["additions"] == additions[1:]
 
 
 def test_gap_in_the_sequence_numbers_is_refused(writer):

@@ -2,6 +2,7 @@ import type { Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 
 import type {
+  DraftBatch,
   JoinResult,
   SavedWhiteboard,
   WhiteboardSummary,
@@ -51,11 +52,13 @@ export class WhiteboardViewer extends WhiteboardConnection<ViewerJoin> {
         this.receiveOperation(operation),
       );
     }
-    this.addDeferredListener('stroke:draw', batch =>
-      this.draftStore.setState(({ draft }) => ({
-        draft: applyDraftBatch(draft, batch),
-      })),
-    );
+    this.addDeferredListener('stroke:draw', batch => this.receiveDraft(batch));
+    this.addDeferredListener('stroke:batch', ({ additions, draft }) => {
+      additions.forEach(addition => this.receiveOperation(addition));
+      if (draft) {
+        this.receiveDraft(draft);
+      }
+    });
     this.addDeferredListener('poll:change', poll => this.receivePoll(poll));
   }
 
@@ -89,9 +92,15 @@ export class WhiteboardViewer extends WhiteboardConnection<ViewerJoin> {
   }
 
   protected checkServerSequence(sequence: number): void {
-    if (sequence > this.store.getState().whiteboard.sequence) {
+    if (this.isLive() && sequence > this.store.getState().whiteboard.sequence) {
       this.joinSession();
     }
+  }
+
+  private receiveDraft(batch: DraftBatch): void {
+    this.draftStore.setState(({ draft }) => ({
+      draft: applyDraftBatch(draft, batch),
+    }));
   }
 
   private receiveOperation(operation: Operation): void {

@@ -1,7 +1,11 @@
 import type { Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 
-import type { DraftBatch, JoinResult, WritableWhiteboard } from '../api/schema';
+import type {
+  JoinResult,
+  StrokeBatch,
+  WritableWhiteboard,
+} from '../api/schema';
 import { sendSocketRequest } from '../socketRequests';
 import {
   applyOperation,
@@ -11,6 +15,7 @@ import {
 } from './operations';
 import { PageEditor } from './PageEditor';
 import type { Edit } from './pageEdits';
+import { StrokeBatcher } from './StrokeBatcher';
 import { StrokeRecorder } from './StrokeRecorder';
 import { WhiteboardConnection } from './WhiteboardConnection';
 
@@ -20,7 +25,9 @@ import { WhiteboardConnection } from './WhiteboardConnection';
  */
 export class WhiteboardWriter extends WhiteboardConnection {
   readonly writerId: string;
-  readonly recorder = new StrokeRecorder(batch => this.sendDraftBatch(batch));
+  readonly recorder = new StrokeRecorder(draft =>
+    this.batcher.enqueueDraft(draft),
+  );
   readonly editor = new PageEditor(
     () => this.getWhiteboard(),
     edit => this.submitEdit(edit),
@@ -29,6 +36,7 @@ export class WhiteboardWriter extends WhiteboardConnection {
     operations: [],
   }));
   protected readonly heartbeatIntervalMs = 5_000;
+  private readonly batcher = new StrokeBatcher(batch => this.sendBatch(batch));
 
   constructor(socket: Socket, { writerId, whiteboard }: WritableWhiteboard) {
     super(socket, whiteboard.session, createWhiteboard(whiteboard));
@@ -46,7 +54,7 @@ export class WhiteboardWriter extends WhiteboardConnection {
       operations: [...operations, operation],
     }));
     if (this.isLive()) {
-      this.sendOperation(operation);
+      this.dispatchOperation(operation);
     }
     this.store.setState({ whiteboard: applyOperation(whiteboard, operation) });
   }
@@ -62,9 +70,15 @@ export class WhiteboardWriter extends WhiteboardConnection {
   async flushOperations(): Promise<number> {
     const { sequence } = this.getWhiteboard();
     if (this.isLive()) {
+      void this.batcher.flushBatch();
       await sendSocketRequest(this.socket, 'session:heartbeat', {});
     }
     return sequence;
+  }
+
+  override close(): void {
+    void this.batcher.flushBatch();
+    super.close();
   }
 
   protected addListeners(): void {
@@ -102,18 +116,42 @@ export class WhiteboardWriter extends WhiteboardConnection {
     return operations.filter(operation => operation.sequence > sequence);
   }
 
+  /** A single stroke waits for the next batch. Any other operation follows that batch at once. */
+  private dispatchOperation(operation: Operation): void {
+    if (operation.type === 'stroke:add' && operation.strokes.length === 1) {
+      this.batcher.enqueueAddition(operation);
+    } else {
+      void this.batcher.flushBatch();
+      this.sendOperation(operation);
+    }
+  }
+
   private sendOperation(operation: Operation): void {
     this.watchRequest(
       sendSocketRequest(this.socket, operation.type, operation),
     );
   }
 
-  private async sendDraftBatch(batch: DraftBatch): Promise<void> {
+  /** A lost draft needs no retry, and a join sends lost additions again. */
+  private async sendBatch(batch: StrokeBatch): Promise<void> {
     if (this.isLive()) {
-      // A lost batch needs no retry: the finished stroke replaces the draft.
-      await sendSocketRequest(this.socket, 'stroke:draw', batch).catch(
-        () => undefined,
-      );
+      const request = sendBatchRequest(this.socket, batch);
+      if (batch.additions.length > 0) {
+        this.watchRequest(request);
+      }
+      await Promise.allSettled([request]);
     }
   }
+}
+
+/** A batch of one event is sent as that event. */
+function sendBatchRequest(socket: Socket, batch: StrokeBatch): Promise<object> {
+  const { additions, draft } = batch;
+  if (draft && additions.length === 0) {
+    return sendSocketRequest(socket, 'stroke:draw', draft);
+  }
+  if (!draft && additions[0] && additions.length === 1) {
+    return sendSocketRequest(socket, 'stroke:add', additions[0]);
+  }
+  return sendSocketRequest(socket, 'stroke:batch', batch);
 }

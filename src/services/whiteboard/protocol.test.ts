@@ -106,6 +106,28 @@ describe('WhiteboardWriter', () => {
     expect(socketServer.listPayloads('stroke:add')).toHaveLength(1);
   });
 
+  it('sends a waiting stroke before a later operation', async () => {
+    const writer = await openWriter();
+    writer.editor.addStroke(buildStroke(1));
+    writer.editor.addStroke(buildStroke(2));
+
+    writer.submitEdit({ type: 'page:add', pageIndex: 1 });
+    await advanceTime();
+
+    expect(log.operations.map(({ sequence }) => sequence)).toEqual([1, 2, 3]);
+  });
+
+  it('sends a waiting stroke when it closes', async () => {
+    const writer = await openWriter();
+    writer.editor.addStroke(buildStroke(1));
+    writer.editor.addStroke(buildStroke(2));
+
+    writer.close();
+    await advanceTime();
+
+    expect(log.operations).toEqual([buildAddition(1), buildAddition(2)]);
+  });
+
   it('stops when another device has become the writer', async () => {
     const writer = await openWriter();
     socketServer.setHandler('session:join', () =>
@@ -209,6 +231,19 @@ describe('WhiteboardViewer', () => {
     await advanceTime();
 
     expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
+  });
+
+  it("applies a batch's strokes and then its draft", async () => {
+    const viewer = await openViewer();
+    const style = { tool: 'pen', color: '#000000', width: 6 } as const;
+
+    socketServer.emitEvent('stroke:batch', {
+      additions: [buildAddition(1), buildAddition(2)],
+      draft: { start: { pageIndex: 0, style }, deltas: [1, 2, 50] },
+    });
+
+    expect(listStrokeIds(viewer)).toEqual(['stroke-1', 'stroke-2']);
+    expect(viewer.draftStore.getState().draft.samples).toHaveLength(1);
   });
 
   it('learns of a missed last operation from its heartbeat', async () => {

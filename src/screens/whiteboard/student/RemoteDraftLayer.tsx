@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { DraftLayer } from '../../../components/DrawingView/DraftLayer';
 import type { StrokeStyle } from '../../../services/api/schema';
 import type { Sample } from '../../../services/whiteboard/geometry';
-import { BATCH_INTERVAL_MS } from '../../../services/whiteboard/StrokeRecorder';
+import { BATCH_INTERVAL_MS } from '../../../services/whiteboard/StrokeBatcher';
 import { WhiteboardViewer } from '../../../services/whiteboard/WhiteboardViewer';
 
 const REVEAL_TIMING = {
