@@ -87,5 +87,5 @@ function NameGroup({
 
 const styles = StyleSheet.create({
   student: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
