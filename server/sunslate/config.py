@@ -47,10 +47,9 @@ class Settings(BaseSettings):
             "SETTINGS": self,
             "SECRET_KEY": self.secret_key.get_secret_value(),
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
-            "SQLALCHEMY_DATABASE_URI": parse_database_url(self.database_url),
+            "SQLALCHEMY_DATABASE_URI": disable_jit(parse_database_url(self.database_url)),
             "SQLALCHEMY_ENGINE_OPTIONS": {
-                # PostgreSQL's JIT adds over 100 ms to a statement whose cost it overestimates.
-                "connect_args": {"options": "-c jit=off", **DATABASE_TIMEOUTS},
+                "connect_args": DATABASE_TIMEOUTS,
                 "pool_pre_ping": True,
                 "json_serializer": json_codec.dumps,
                 "json_deserializer": json_codec.loads,
@@ -75,6 +74,11 @@ class Settings(BaseSettings):
 def parse_database_url(database_url: str) -> URL:
     """Return `database_url` with the psycopg driver, whichever PostgreSQL scheme it has."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def disable_jit(url: URL) -> URL:
+    """PostgreSQL's JIT adds over 100 ms to a statement whose cost it overestimates."""
+    return url.update_query_dict({"options": f"-c jit=off {url.query.get('options', '')}"})
 
 
 def get_settings() -> Settings:
