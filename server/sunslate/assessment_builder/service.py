@@ -70,7 +70,7 @@ def save_assessment(owner: Membership, target: AssessmentInPlan, save: Assessmen
     assessment.last_save_id = save.save_id
     target.activity.duration_sec = assessment.time_limit_sec
     target.plan.updated_at = get_current_time()
-    extend_deadlines(Submission.assessment_id == assessment.id)
+    extend_deadlines(Assessment.id == assessment.id)
 
 
 def apply_settings(assessment: Assessment, save: AssessmentSave) -> None:

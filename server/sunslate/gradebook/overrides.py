@@ -8,7 +8,6 @@ from sunslate.assignments.schemas import TimeWindow
 from sunslate.extensions import db
 from sunslate.gradebook.schemas import OverrideSave
 from sunslate.schools.models import Membership
-from sunslate.submissions.models import Submission
 from sunslate.submissions.rules import extend_deadlines
 
 
@@ -23,10 +22,10 @@ def save_override(
             **dict(save),
         )
     )
-    extend_deadlines(Submission.assignment_id == assignment.id, Submission.student_id == student.id)
+    extend_deadlines(Assignment.id == assignment.id, Assessment.id == assessment.id)
     return override
 
 
 def save_window(assignment: Assignment, assessment: Assessment, window: TimeWindow) -> None:
     set_class_window(assignment, assessment, window)
-    extend_deadlines(Submission.assignment_id == assignment.id)
+    extend_deadlines(Assignment.id == assignment.id, Assessment.id == assessment.id)

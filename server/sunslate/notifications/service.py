@@ -44,6 +44,7 @@ def notify_memberships(
         insert(Notification)
         .values(
             id=func.gen_random_uuid(),
+            # Two `unnest` calls advance together, which makes one row per recipient.
             membership_id=func.unnest(literal(inbox_ids, ARRAY(Uuid))),
             subject_id=func.unnest(literal(subject_ids, ARRAY(Uuid))),
             kind=kind,

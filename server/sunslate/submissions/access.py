@@ -19,7 +19,6 @@ def is_result_of(student: Membership) -> ColumnElement[bool]:
 
 
 def get_assigned_assessment(assignment: Assignment, assessment_id: UUID) -> Assessment:
-    """Return the assessment under a shared lock, which keeps the builder from changing it."""
     assessment = db.session.scalar(
         select(Assessment)
         .join(Activity)
@@ -28,7 +27,6 @@ def get_assigned_assessment(assignment: Assignment, assessment_id: UUID) -> Asse
             Activity.plan_id == assignment.plan_id,
             Activity.published_at.is_not(None),
         )
-        .with_for_update(of=Assessment, read=True)
     )
     if assessment is None:
         raise NotFoundError("Assessment not found")

@@ -9,6 +9,7 @@ from sunslate.schools.access import get_current_membership, require_role
 from sunslate.schools.models import Role
 from sunslate.submissions import access, answers, results, service
 from sunslate.submissions.ending import end_attempt_if_expired
+from sunslate.submissions.rules import lock_attempt_rules
 from sunslate.submissions.schemas import (
     MAX_ANSWER_LENGTH,
     AssessmentOverview,
@@ -39,9 +40,9 @@ def read_assessment_overview(assignment_id: UUID, assessment_id: UUID) -> Assess
 @blueprint.output(Attempt, status_code=201)
 def start_attempt(start: AttemptStart) -> Attempt:
     """Start an attempt, or return the one in progress."""
-    target = get_student_assessment(
-        get_current_membership(), start.assignment_id, start.assessment_id, has_lock=True
-    )
+    student = get_current_membership()
+    lock_attempt_rules(start.assessment_id)
+    target = get_student_assessment(student, start.assignment_id, start.assessment_id)
     return service.start_attempt(target)
 
 

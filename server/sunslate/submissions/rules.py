@@ -1,8 +1,10 @@
 """When a student may start an attempt, and when it ends."""
 
 from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.assessment_models import AssessmentOverride
@@ -38,11 +40,32 @@ def calculate_deadline(
     return min(started_at + timedelta(minutes=time_limit_min), closes_at)
 
 
-def extend_deadlines(*conditions: ColumnElement[bool]) -> None:
-    """Apply changed rules to the matching attempts in progress, and tell their students.
+@cache
+def build_shared_lock() -> Select[UUID]:
+    return select(Assessment.id).filter_by(id=bindparam("id")).with_for_update(read=True)
 
-    A deadline never moves earlier: the student has planned with the time that they were shown.
+
+def lock_attempt_rules(assessment_id: UUID) -> None:
+    """Wait for any running change to the questions or rules, and block others until the commit.
+
+    This is a separate statement, since one that waits for a lock reads rows from before the wait.
     """
+    db.session.connection().execute(build_shared_lock(), {"id": assessment_id})
+
+
+def extend_deadlines(*conditions: ColumnElement[bool]) -> None:
+    """Apply changed rules to the attempts in progress, and tell their students.
+
+    `conditions` match the changed `Assignment` or `Assessment` rows. A deadline never moves
+    earlier: the student has planned with the time that they were shown.
+    """
+    # This conflicts with `lock_attempt_rules`, so no attempt starts unseen under the old rules.
+    db.session.execute(
+        join_assigned_assessments(select(Assessment.id))
+        .where(*conditions)
+        .order_by(Assessment.id)
+        .with_for_update(of=Assessment, key_share=True)
+    )
     statement = select(Submission, STUDENT_TIME_LIMIT_MIN, STUDENT_CLOSES_AT)
     rows = db.session.execute(
         join_assigned_assessments(statement)

@@ -36,7 +36,7 @@ class StudentAssessment:
 
 
 @cache
-def select_student_assessment(*, has_lock: bool) -> Executable:
+def select_student_assessment() -> Executable:
     extra_attempts = func.coalesce(AssessmentOverride.extra_attempts, 0)
     is_withdrawn = or_(Activity.removed_at.is_not(None), Class.archived_at.is_not(None))
     columns = select(
@@ -48,7 +48,7 @@ def select_student_assessment(*, has_lock: bool) -> Executable:
         (Assessment.attempts_allowed + extra_attempts).label("attempts_allowed"),
         is_withdrawn.label("is_withdrawn"),
     )
-    statement = (
+    return (
         join_assigned_assessments(columns)
         .join(Assignment.school_class)
         .join(Enrolment, Enrolment.class_id == Assignment.class_id)
@@ -61,19 +61,17 @@ def select_student_assessment(*, has_lock: bool) -> Executable:
             Enrolment.unenrolled_at.is_(None),
         )
     )
-    return statement.with_for_update(of=Assessment, read=True) if has_lock else statement
 
 
 def get_student_assessment(
-    student: Membership, assignment_id: UUID, assessment_id: UUID, *, has_lock: bool = False
+    student: Membership, assignment_id: UUID, assessment_id: UUID
 ) -> StudentAssessment:
-    """With `has_lock`, a shared lock keeps the builder from changing the assessment."""
     key = AttemptKey(
         student_id=student.id, assignment_id=assignment_id, assessment_id=assessment_id
     )
     if student.role is Role.STUDENT:
         today = get_current_date(student.require_school().timezone)
-        statement = select_student_assessment(has_lock=has_lock)
+        statement = select_student_assessment()
         if row := db.session.execute(statement, {**key, "today": today}).one_or_none():
             return StudentAssessment(
                 key, row.Assessment, row.Class, AttemptRules.model_validate(row)

@@ -1,16 +1,21 @@
 """In each race, the second request starts while the first still holds its locks."""
 
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
+from datetime import datetime, timedelta
 from threading import Event
 
 from sqlalchemy import event, func, select, text
 
 from sunslate.extensions import db
+from sunslate.submissions.models import Submission
 from sunslate.submissions.tasks import submit_expired_attempts
 from sunslate.usage.models import UsageEvent, UsageEventKind
 from tests.support.assessment_factories import build_question
-from tests.support.assessment_requests import build_assessment_save, build_question_content
+from tests.support.assessment_requests import (
+    build_assessment_save,
+    build_question_content,
+    build_window,
+)
 
 TIMEOUT_SECONDS = 20
 HAS_BLOCKED_BACKEND = text(
@@ -116,3 +121,27 @@ def test_submit_during_a_correction_is_graded_by_the_new_key(assessment, attempt
     )
 
     assert attempt.read_review()["totalScore"] == 2
+
+
+def test_extra_time_during_a_start_extends_the_attempt(assessment, student, teacher_client):
+    path = f"{assessment.path}/overrides/{student.id}"
+
+    run_overlapping(
+        assessment.request_start, lambda: teacher_client.put(path, json={"extraTimeMin": 5})
+    )
+
+    submission = db.session.scalars(select(Submission)).one()
+    assert submission.deadline_at - submission.started_at == timedelta(minutes=15)
+
+
+def test_start_during_a_window_change_gets_the_new_closing_time(assign_assessment, teacher_client):
+    assessment = assign_assessment()
+    window = build_window(closes_in_hours=1000)
+
+    _, response = run_overlapping(
+        lambda: teacher_client.put(f"{assessment.path}/window", json=window),
+        assessment.request_start,
+    )
+
+    deadline = datetime.fromisoformat(response.json["deadlineAt"])
+    assert deadline == datetime.fromisoformat(window["closesAt"])

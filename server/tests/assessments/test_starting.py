@@ -71,11 +71,11 @@ def test_new_attempt_has_a_blank_answer_for_each_question(assessment):
     assert (attempt["answers"], attempt["revisions"]) == ({question_id: []}, {question_id: 0})
 
 
-def test_start_runs_five_statements_after_authentication(assessment):
+def test_start_runs_six_statements_after_authentication(assessment):
     with record_statements() as statements:
         assessment.request_start()
 
-    assert len(statements) == 6
+    assert len(statements) == 7
 
 
 def test_starting_again_resumes_with_the_saved_answers(assessment, attempt):
@@ -92,6 +92,15 @@ def test_attempts_are_limited(assign_assessment):
     assessment.submit_attempt()
 
     assert assessment.request_start().json["code"] == "no_attempts_left"
+
+
+def test_start_after_an_expired_attempt_begins_the_next_one(assign_assessment, clock):
+    assessment = assign_assessment(time_limit_min=10, attempts_allowed=2)
+    assessment.start_attempt()
+
+    clock.shift(timedelta(minutes=10))
+
+    assert assessment.request_start().json["attempt"] == 2
 
 
 def test_override_grants_another_attempt(assessment, student):
