@@ -5,7 +5,9 @@ export interface DeepLink {
   secret: string;
 }
 
-const DEEP_LINK_PATTERN = /^sunslate:\/\/(links|access-codes)\/([\w-]{1,60})$/;
+// Older printouts have `cards` in place of `access-codes`, and their codes remain valid.
+const DEEP_LINK_PATTERN =
+  /^sunslate:\/\/(links|access-codes|cards)\/([\w-]{1,60})$/;
 
 /** Returns null for any other URL, such as `sunslate://`, which only opens the app. */
 function parseDeepLink(url: string): DeepLink | null {

@@ -54,6 +54,15 @@ beforeEach(() => {
 });
 
 describe('while signed out', () => {
+  it.each([ACCESS_CODE_LINK, 'sunslate://cards/AB12-CD34-EF56'])(
+    'signs in with the scanned access code %s',
+    async url => {
+      await openLink(url);
+
+      expect(await screen.findByText('Hello, Anaya')).toBeOnTheScreen();
+    },
+  );
+
   it('resets the password and signs in', async () => {
     setEmailToken();
     await openLink(EMAIL_LINK);
