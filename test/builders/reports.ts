@@ -27,7 +27,7 @@ export function buildSummary(
   overrides: Partial<PerformanceSummary> = {},
 ): PerformanceSummary {
   return {
-    period: { ...DATE_RANGE, interval: 'week' },
+    dateRange: { ...DATE_RANGE, interval: 'week' },
     performance: PERFORMANCE,
     averageChange: null,
     completionChange: null,
@@ -65,7 +65,7 @@ export function buildDashboard(
 
 export function buildUsageSummary(): UsageSummary {
   return {
-    period: { ...DATE_RANGE, interval: 'week' },
+    dateRange: { ...DATE_RANGE, interval: 'week' },
     totals: USAGE_COUNTS,
     changes: null,
     trend: [{ ...DATE_RANGE, counts: USAGE_COUNTS }],

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, or_, select
 
+from sunslate.analytics.date_ranges import ReportDateRange
 from sunslate.analytics.labels import match_any_spelling
-from sunslate.analytics.parameters import DashboardQuery, PeriodQuery, StudentReportQuery
-from sunslate.analytics.periods import Period
+from sunslate.analytics.parameters import DashboardQuery, DateRangeQuery, StudentReportQuery
 from sunslate.analytics.scope import ReportScope
 from sunslate.assignments.access import get_assignment
 from sunslate.assignments.models import Assignment
@@ -48,16 +48,16 @@ def get_dashboard_scope(membership: Membership, query: DashboardQuery) -> Report
         for column, label in ((Class.grade, query.grade), (Class.subject, query.subject))
         if label
     ]
-    return ReportScope(schools, resolve_period(query, schools), class_conditions)
+    return ReportScope(schools, resolve_date_range(query, schools), class_conditions)
 
 
 def get_class_scope(
-    membership: Membership, class_id: UUID, query: PeriodQuery
+    membership: Membership, class_id: UUID, query: DateRangeQuery
 ) -> tuple[Class, ReportScope]:
     school_class = get_class(membership, class_id, can_read_class_report(membership))
     schools = [school_class.school]
     return school_class, ReportScope(
-        schools, resolve_period(query, schools), [Class.id == class_id]
+        schools, resolve_date_range(query, schools), [Class.id == class_id]
     )
 
 
@@ -77,15 +77,15 @@ def get_student_scope(
     class_conditions = [can_read_class_report(membership)]
     if query.class_id:
         class_conditions.append(Class.id == query.class_id)
-    return student, ReportScope(schools, resolve_period(query, schools), class_conditions)
+    return student, ReportScope(schools, resolve_date_range(query, schools), class_conditions)
 
 
 def get_reported_assignment(membership: Membership, assignment_id: UUID) -> Assignment:
     return get_assignment(membership, assignment_id, can_read_class_report(membership))
 
 
-def resolve_period(query: PeriodQuery, schools: Sequence[School]) -> Period:
+def resolve_date_range(query: DateRangeQuery, schools: Sequence[School]) -> ReportDateRange:
     if query.start_date and query.end_date:
-        return Period(query.start_date, query.end_date)
+        return ReportDateRange(query.start_date, query.end_date)
     today = max(get_current_date(school.timezone) for school in schools)
-    return Period.from_end_date(today, query.day_count)
+    return ReportDateRange.from_end_date(today, query.day_count)

@@ -32,7 +32,7 @@ def build_class_report(school_class: Class, scope: ReportScope) -> ClassReport:
 
 
 def list_class_standings(school_class: Class, scope: ReportScope) -> list[ClassStudentStanding]:
-    """List the current students, and the former ones who have results in the period."""
+    """List the current students, and the former ones who have results in the date range."""
     enrolled_ids = set(db.session.scalars(select_student_ids(school_class.id)))
     reported_ids = db.session.scalars(
         select(StudentRollup.student_id).where(scope.match_rollups(StudentRollup)).distinct()

@@ -99,7 +99,7 @@ def list_school_rows(scope: ReportScope, student_counts: dict[UUID, int]) -> lis
 
 
 def list_class_rows(scope: ReportScope) -> list[ComparisonRow]:
-    """List the active classes, and the archived ones that have data in the period."""
+    """List the active classes, and the archived ones that have data in the date range."""
     totals = sum_rollups(
         AssignmentRollup, AssignmentRollup.class_id, scope.match_rollups(AssignmentRollup)
     )

@@ -16,14 +16,14 @@ class TrendInterval(StrEnum):
 
 
 @dataclass(frozen=True)
-class Period:
+class ReportDateRange:
     """The days from `start_date` to `end_date`, both included."""
 
     start_date: date
     end_date: date
 
     @classmethod
-    def from_end_date(cls, end_date: date, day_count: int) -> "Period":
+    def from_end_date(cls, end_date: date, day_count: int) -> "ReportDateRange":
         return cls(end_date - timedelta(days=day_count - 1), end_date)
 
     @property
@@ -31,9 +31,9 @@ class Period:
         return (self.end_date - self.start_date).days + 1
 
     @property
-    def previous(self) -> "Period":
-        """The period of the same length that ends on the day before this one."""
-        return Period.from_end_date(self.start_date - timedelta(days=1), self.day_count)
+    def previous(self) -> "ReportDateRange":
+        """The date range of the same length that ends on the day before this one."""
+        return ReportDateRange.from_end_date(self.start_date - timedelta(days=1), self.day_count)
 
     @property
     def interval(self) -> TrendInterval:

@@ -39,9 +39,9 @@ def export_teacher_usage(query: parameters.TeacherQuery) -> Response:
 
 
 @blueprint.get("/classes/<uuid:class_id>/students.csv")
-@blueprint.input(parameters.PeriodQuery, location="query", arg_name="query")
+@blueprint.input(parameters.DateRangeQuery, location="query", arg_name="query")
 @blueprint.output(FileSchema(), content_type="text/csv")
-def export_class_students(class_id: UUID, query: parameters.PeriodQuery) -> Response:
+def export_class_students(class_id: UUID, query: parameters.DateRangeQuery) -> Response:
     reader = get_current_membership()
     school_class, scope = access.get_class_scope(reader, class_id, query)
     rows = exports.generate_student_rows(school_class, scope)
@@ -49,9 +49,9 @@ def export_class_students(class_id: UUID, query: parameters.PeriodQuery) -> Resp
 
 
 @blueprint.get("/classes/<uuid:class_id>/assessments.csv")
-@blueprint.input(parameters.PeriodQuery, location="query", arg_name="query")
+@blueprint.input(parameters.DateRangeQuery, location="query", arg_name="query")
 @blueprint.output(FileSchema(), content_type="text/csv")
-def export_class_assessments(class_id: UUID, query: parameters.PeriodQuery) -> Response:
+def export_class_assessments(class_id: UUID, query: parameters.DateRangeQuery) -> Response:
     reader = get_current_membership()
     school_class, scope = access.get_class_scope(reader, class_id, query)
     rows = exports.generate_assessment_rows(scope)

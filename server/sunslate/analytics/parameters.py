@@ -15,7 +15,7 @@ FilterLabel = Annotated[Label, Field(pattern=r"^[^\x00]*$")]
 ReportDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2200, 1, 1))]
 
 
-class PeriodQuery(RequestModel):
+class DateRangeQuery(RequestModel):
     """`startDate` to `endDate` if they are given, or else the `dayCount` days that end today."""
 
     day_count: int = Field(default=90, ge=1, le=MAX_DAY_COUNT)
@@ -37,12 +37,12 @@ class FilterOptionsQuery(RequestModel):
     school_id: UUID | None = None
 
 
-class DashboardQuery(FilterOptionsQuery, PeriodQuery):
+class DashboardQuery(FilterOptionsQuery, DateRangeQuery):
     grade: FilterLabel = ""
     subject: FilterLabel = ""
 
 
-class StudentReportQuery(PeriodQuery):
+class StudentReportQuery(DateRangeQuery):
     class_id: UUID | None = None
 
 

@@ -50,8 +50,8 @@ BY_SCHOOL = Grouping(StudentRollup.school_id, Class.school_id)
 BY_CLASS = Grouping(StudentRollup.class_id, Class.id)
 
 
-class CountsByPeriod(NamedTuple):
-    """Each has the id of every school or class that has data in that period."""
+class CountsByDateRange(NamedTuple):
+    """Each has the id of every school or class that has data in that date range."""
 
     current: dict[UUID, int]
     previous: dict[UUID, int]
@@ -110,9 +110,9 @@ def build_risk_flag(is_counted: ColumnElement[bool]) -> ColumnElement[int]:
     return cast(or_(*build_risk_conditions(is_counted).values()), Integer)
 
 
-def count_at_risk(scope: ReportScope, grouping: Grouping) -> CountsByPeriod:
-    """Count the students at risk within each school or class, for both periods in one scan."""
-    is_current = StudentRollup.start_date >= scope.period.start_date
+def count_at_risk(scope: ReportScope, grouping: Grouping) -> CountsByDateRange:
+    """Count the students at risk within each school or class, for both date ranges in one scan."""
+    is_current = StudentRollup.start_date >= scope.date_range.start_date
     students = (
         select(
             grouping.rollup_key.label("key"),
@@ -129,7 +129,7 @@ def count_at_risk(scope: ReportScope, grouping: Grouping) -> CountsByPeriod:
             students.c.key, func.sum(students.c.current), func.sum(students.c.previous)
         ).group_by(students.c.key)
     ).all()
-    return CountsByPeriod(
+    return CountsByDateRange(
         current={key: count for key, count, _ in rows if count is not None},
         previous={key: count for key, _, count in rows if count is not None},
     )

@@ -64,9 +64,9 @@ def list_teacher_usage(query: parameters.TeacherPageQuery) -> schemas.TeacherUsa
 
 
 @blueprint.get("/classes/<uuid:class_id>")
-@blueprint.input(parameters.PeriodQuery, location="query", arg_name="query")
+@blueprint.input(parameters.DateRangeQuery, location="query", arg_name="query")
 @blueprint.output(schemas.ClassReport)
-def read_class_report(class_id: UUID, query: parameters.PeriodQuery) -> schemas.ClassReport:
+def read_class_report(class_id: UUID, query: parameters.DateRangeQuery) -> schemas.ClassReport:
     return build_class_report(*access.get_class_scope(get_current_membership(), class_id, query))
 
 

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sunslate.analytics.periods import TrendInterval
+from sunslate.analytics.date_ranges import TrendInterval
 from sunslate.assignments.schemas import AssignmentSummary
 from sunslate.classes.schemas import ClassSummary
 from sunslate.schemas import Page, ResponseModel
@@ -22,7 +22,7 @@ class DateRange(ResponseModel):
     end_date: date
 
 
-class ReportPeriod(DateRange):
+class DateRangeDetail(DateRange):
     interval: TrendInterval
 
 
@@ -36,9 +36,9 @@ class PerformancePoint(DateRange):
 
 
 class PerformanceSummary(ResponseModel):
-    """A change is in percentage points, from the previous period of the same length."""
+    """A change is in percentage points, from the previous date range of the same length."""
 
-    period: ReportPeriod
+    date_range: DateRangeDetail
     performance: Performance
     average_change: float | None
     completion_change: float | None
@@ -202,7 +202,7 @@ class UsagePoint(DateRange):
 
 
 class UsageSummary(ResponseModel):
-    period: ReportPeriod
+    date_range: DateRangeDetail
     totals: UsageCounts
     changes: UsageCounts | None
     trend: list[UsagePoint]

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
 
+from sunslate.analytics.date_ranges import ReportDateRange
 from sunslate.analytics.models import PerformanceRollup
-from sunslate.analytics.periods import Period
 from sunslate.classes.models import Class
 from sunslate.clock import get_current_date
 from sunslate.schools.models import School
@@ -16,10 +16,10 @@ from sunslate.schools.models import School
 
 @dataclass(frozen=True)
 class ReportScope:
-    """The assignments that start in `period`, in the classes that match `class_conditions`."""
+    """The assignments that start in `date_range`, in classes that match `class_conditions`."""
 
     schools: Sequence[School]
-    period: Period
+    date_range: ReportDateRange
     class_conditions: Sequence[ColumnElement[bool]]
 
     @property
@@ -32,11 +32,16 @@ class ReportScope:
 
     @property
     def previous(self) -> "ReportScope":
-        return replace(self, period=self.period.previous)
+        return replace(self, date_range=self.date_range.previous)
 
     @property
     def with_previous(self) -> "ReportScope":
-        return replace(self, period=Period(self.period.previous.start_date, self.period.end_date))
+        return replace(
+            self,
+            date_range=ReportDateRange(
+                self.date_range.previous.start_date, self.date_range.end_date
+            ),
+        )
 
     def select_class_ids(self) -> Select[UUID]:
         return (
@@ -49,12 +54,12 @@ class ReportScope:
         """Match the scope's rows, except of assignments that have not started in their school."""
         school_ids_by_end_date = defaultdict(list)
         for school in self.schools:
-            end_date = min(self.period.end_date, get_current_date(school.timezone))
+            end_date = min(self.date_range.end_date, get_current_date(school.timezone))
             school_ids_by_end_date[end_date].append(school.id)
         date_conditions = [
             and_(
                 model.school_id.in_(school_ids),
-                model.start_date.between(self.period.start_date, end_date),
+                model.start_date.between(self.date_range.start_date, end_date),
             )
             for end_date, school_ids in school_ids_by_end_date.items()
         ]

@@ -60,7 +60,7 @@ def count_missed_assessments(scope: ReportScope, student_ids: Sequence[UUID]) ->
         .outerjoin(AssessmentOverride, is_override_of(Enrolment.student_id))
         .where(
             Assignment.class_id.in_(scope.select_class_ids()),
-            Assignment.start_date.between(scope.period.start_date, scope.period.end_date),
+            Assignment.start_date.between(scope.date_range.start_date, scope.date_range.end_date),
             Enrolment.student_id.in_(student_ids),
             Enrolment.unenrolled_at.is_(None),
             Activity.removed_at.is_(None),

@@ -17,7 +17,7 @@ def build_summary(
     )
     current, previous = add_totals(by_day.values()), add_totals(previous_by_day.values())
     return PerformanceSummary(
-        period=scope.period,
+        date_range=scope.date_range,
         performance=current,
         average_change=calculate_change(current.average_percent, previous.average_percent),
         completion_change=calculate_change(current.completion_percent, previous.completion_percent),
@@ -27,7 +27,7 @@ def build_summary(
                 end_date=days[-1],
                 performance=add_totals(by_day[day] for day in days if day in by_day),
             )
-            for days in scope.period.split_days()
+            for days in scope.date_range.split_days()
         ],
     )
 

@@ -35,7 +35,7 @@ def match_usage(scope: ReportScope, query: DashboardQuery) -> ColumnElement[bool
         UsageRollup.grade == func.lower(query.grade or ANY_LABEL),
         UsageRollup.subject == func.lower(query.subject or ANY_LABEL),
         UsageRollup.school_id.in_(scope.school_ids),
-        UsageRollup.day.between(scope.period.start_date, scope.period.end_date),
+        UsageRollup.day.between(scope.date_range.start_date, scope.date_range.end_date),
     )
 
 
@@ -46,7 +46,7 @@ def build_usage_summary(scope: ReportScope, query: DashboardQuery) -> UsageSumma
     previous_totals = dict(add_counts(previous_by_day.values()))
     changes = UsageCounts(**{name: count - previous_totals[name] for name, count in totals})
     return UsageSummary(
-        period=scope.period,
+        date_range=scope.date_range,
         totals=totals,
         changes=changes if previous_by_day else None,
         trend=[
@@ -55,7 +55,7 @@ def build_usage_summary(scope: ReportScope, query: DashboardQuery) -> UsageSumma
                 end_date=days[-1],
                 counts=add_counts(by_day[day] for day in days if day in by_day),
             )
-            for days in scope.period.split_days()
+            for days in scope.date_range.split_days()
         ],
     )
 

@@ -86,7 +86,7 @@ def test_filter_options_list_each_value_once_in_order(group_client, two_schools)
     assert read_report(group_client, "filters") == {"grades": ["8", "10"], "subjects": ["Maths"]}
 
 
-def test_change_compares_with_the_previous_period(manager_client, school_class, student):
+def test_change_compares_with_the_previous_date_range(manager_client, school_class, student):
     create_result(create_assessed_assignment(school_class, days_ago=29), student, 71.4)
     create_result(create_assessed_assignment(school_class, days_ago=30), student, 68.2)
     create_result(create_assessed_assignment(school_class, days_ago=60), student, 0)
@@ -111,7 +111,7 @@ def test_trend_places_a_result_on_its_assignments_start_date(manager_client, sch
 def test_preset_ends_on_the_schools_date(clock, manager):
     clock.move_to(datetime(2030, 1, 1, 20, tzinfo=UTC))
 
-    assert read_summary(create_client(manager))["period"]["endDate"] == "2030-01-02"
+    assert read_summary(create_client(manager))["dateRange"]["endDate"] == "2030-01-02"
 
 
 def test_assignment_that_has_not_started_is_not_counted(manager_client, school_class):

@@ -102,7 +102,7 @@ def test_school_total_judges_a_student_across_classes(
     assert report["countsById"] == {str(school_class.id): 1, str(science_class.id): 0}
 
 
-def test_change_compares_with_the_previous_period(
+def test_change_compares_with_the_previous_date_range(
     manager_client, school_class, assignment, student
 ):
     create_progress(create_assessed_assignment(school_class, days_ago=100), student)

@@ -118,7 +118,7 @@ def test_sort_applies_before_pagination(group_client, teacher, sister_class):
     assert first_page == {"Vikram Sethi": 1}
 
 
-def test_change_compares_with_the_previous_period(manager_client, teacher):
+def test_change_compares_with_the_previous_date_range(manager_client, teacher):
     for days_ago in (6, 7, 13, 14):
         create_usage_event(teacher, UsageEventKind.ASSESSMENT_GRADED, days_ago)
 

@@ -15,7 +15,7 @@ interface StatCardProps {
   label: string;
   /** The figure, or what replaces it while it loads. */
   value: ReactNode;
-  /** The difference from the previous period. */
+  /** The difference from the previous date range. */
   change?: number | null;
   isLowerBetter?: boolean;
   formatChange?: (amount: number) => string;

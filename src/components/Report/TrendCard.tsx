@@ -19,8 +19,8 @@ export function TrendCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dates = useDateFormatter();
-  const { period, trend } = summary;
-  const title = t(`reports.trend.${period.interval}`);
+  const { dateRange, trend } = summary;
+  const title = t(`reports.trend.${dateRange.interval}`);
   const series = [
     {
       name: t('reports.score'),
@@ -39,7 +39,7 @@ export function TrendCard({
     <ReportCard title={title} trailing={<ChartLegend series={series} />}>
       <LineChart
         title={title}
-        categories={buildTrendCategories(dates, trend, period.interval)}
+        categories={buildTrendCategories(dates, trend, dateRange.interval)}
         series={series}
         formatValue={formatScorePercent}
         formatTick={formatPercent}

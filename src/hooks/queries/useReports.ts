@@ -15,10 +15,10 @@ import type {
   AtRiskCounts,
   ClassReport,
   DashboardQuery,
+  DateRangeQuery,
   FilterOptions,
   FilterOptionsQuery,
   PerformanceDashboard,
-  PeriodQuery,
   QuestionAccuracyList,
   StudentReport,
   StudentReportQuery,
@@ -102,7 +102,7 @@ export function useTeacherUsage(
 
 export function useClassReport(
   classId: string,
-  query: PeriodQuery,
+  query: DateRangeQuery,
 ): UseQueryResult<ClassReport> {
   const api = useApi();
   return useQuery({

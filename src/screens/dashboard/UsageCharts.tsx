@@ -37,8 +37,8 @@ export function UsageCharts({
   const dates = useDateFormatter();
   const [selectedMetric = 'activeDays', setSelectedMetric] =
     useState<UsageMetric>();
-  const { period, totals, changes, trend } = summary;
-  const trendTitle = t(`reports.trend.${period.interval}`);
+  const { dateRange, totals, changes, trend } = summary;
+  const trendTitle = t(`reports.trend.${dateRange.interval}`);
   const getLabel = (metric: UsageMetric): string =>
     t(`dashboard.usage.${metric}`);
 
@@ -53,7 +53,7 @@ export function UsageCharts({
   const renderChart = (metric: UsageMetric): ReactElement => (
     <BarChart
       title={trendTitle}
-      categories={buildTrendCategories(dates, trend, period.interval)}
+      categories={buildTrendCategories(dates, trend, dateRange.interval)}
       series={{
         name: getLabel(metric),
         color: tones[TONES_BY_METRIC[metric]].foreground,

@@ -26,7 +26,7 @@ export function PerformanceExportButton({
         options={{ query }}
         scopeName={scopeName}
         tableName={t('dashboard.tabs.performance')}
-        dateRange={data.summary.period}
+        dateRange={data.summary.dateRange}
       />
     )
   );
@@ -52,7 +52,7 @@ export function UsageExportButton({
         options={{ query: { ...query, ...sort } }}
         scopeName={scopeName}
         tableName={t('dashboard.tabs.usage')}
-        dateRange={data.period}
+        dateRange={data.dateRange}
       />
     )
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import { ExpandableList } from '../../components/Report/ExpandableList';
 import { ExportButton } from '../../components/Report/ExportButton';
 import { LabelledMeter } from '../../components/Report/Meter';
-import type { DateRangeSelection } from '../../components/Report/dateRanges';
 import { ReportCard } from '../../components/Report/ReportCard';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ClassReport } from '../../services/api/schema';
@@ -35,7 +35,7 @@ export function AssessmentAveragesCard({
             options={{ path: { class_id: schoolClass.id }, query: dateRange }}
             scopeName={schoolClass.name}
             tableName={title}
-            dateRange={summary.period}
+            dateRange={summary.dateRange}
           />
         )
       }

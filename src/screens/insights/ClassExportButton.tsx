@@ -23,7 +23,7 @@ export function ClassExportButton({
         options={{ path: { class_id: classId }, query: dateRange }}
         scopeName={report.schoolClass.name}
         tableName={t('reports.students')}
-        dateRange={report.summary.period}
+        dateRange={report.summary.dateRange}
       />
     )
   );

@@ -44,7 +44,7 @@ export function StudentReportScreen({
             options={{ path: { student_id: studentId }, query }}
             scopeName={data.standing.student.displayName}
             tableName={t('insights.assignments')}
-            dateRange={data.summary.period}
+            dateRange={data.summary.dateRange}
           />
         )
       }
