@@ -3,10 +3,12 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import defer
 
 from sunslate.assignments.completion import (
+    IS_ACTIVITY_REQUIRED_OF_ENROLMENT,
+    IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
     IS_REQUIRED_OF_ENROLMENT,
     calculate_completion,
@@ -55,11 +57,14 @@ def build_assignment_report(assignment: Assignment) -> AssignmentReport:
 
 
 def load_activity_percentages(assignment: Assignment) -> defaultdict[UUID, dict[UUID, int]]:
-    """Return the recorded percentages, keyed by student id and then by activity id."""
+    """Return the progress of each required activity, by student id and then by activity id."""
     rows = db.session.execute(
-        select(
-            ActivityProgress.student_id, ActivityProgress.activity_id, ActivityProgress.percent
-        ).where(ActivityProgress.assignment_id == assignment.id)
+        select(Enrolment.student_id, Activity.id, func.coalesce(ActivityProgress.percent, 0))
+        .select_from(Assignment)
+        .join(Activity, IS_REQUIRED_ACTIVITY)
+        .join(Enrolment, IS_ACTIVITY_REQUIRED_OF_ENROLMENT)
+        .outerjoin(ActivityProgress, IS_PROGRESS_OF_ENROLMENT)
+        .where(Assignment.id == assignment.id)
     )
     percentages: defaultdict[UUID, dict[UUID, int]] = defaultdict(dict)
     for student_id, activity_id, percent in rows:

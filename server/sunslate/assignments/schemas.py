@@ -132,7 +132,7 @@ class StudentCompletion(ResponseModel):
 
 
 class StudentProgress(StudentCompletion):
-    """An activity that the student has not opened is absent from `percentByActivity`."""
+    """`percentByActivity` has exactly the activities that are required of the student."""
 
     percent_by_activity: dict[UUID, int]
 

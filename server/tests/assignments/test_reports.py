@@ -1,6 +1,8 @@
 from datetime import timedelta
 
+from sunslate.clock import get_current_time
 from sunslate.schools.models import Role
+from tests.support.assessment_factories import create_assessment
 from tests.support.factories import (
     create_assignment,
     create_class,
@@ -30,7 +32,7 @@ def test_report_shows_who_has_not_done_an_activity(
 
     assert {row["student"]["displayName"]: row["percentByActivity"] for row in students} == {
         "Anaya Rao": {str(preread.id): 100},
-        "Dev Kumar": {},
+        "Dev Kumar": {str(preread.id): 0},
     }
 
 
@@ -42,6 +44,18 @@ def test_report_omits_a_student_enrolled_after_the_due_time(teacher_client, scho
     )
 
     assert len(list_report_students(teacher_client, assignment)) == 1
+
+
+def test_report_omits_an_assessment_that_closed_before_enrolment(
+    teacher_client, school, assignment, preread
+):
+    create_assessment(assignment.plan, closes_at=get_current_time() - timedelta(hours=1))
+    new_student = create_membership(school, Role.STUDENT, display_name="Dev Kumar")
+    create_enrolment(assignment.school_class, new_student, enrolled_at=get_current_time())
+
+    _, new_student_row = list_report_students(teacher_client, assignment)
+
+    assert new_student_row["percentByActivity"] == {str(preread.id): 0}
 
 
 def test_teacher_gets_due_activities_of_their_own_class_only(

@@ -31,13 +31,12 @@ export function ActivityCompletionRow({
 }: ActivityCompletionRowProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const incomplete = students
-    .map(({ student, percentByActivity }) => ({
-      student,
-      percent: percentByActivity[activity.id] ?? 0,
-    }))
-    .filter(({ percent }) => percent < 100);
-  const completedCount = students.length - incomplete.length;
+  const required = students.flatMap(({ student, percentByActivity }) => {
+    const percent = percentByActivity[activity.id];
+    return percent === undefined ? [] : [{ student, percent }];
+  });
+  const incomplete = required.filter(({ percent }) => percent < 100);
+  const completedCount = required.length - incomplete.length;
 
   return (
     <>
@@ -46,15 +45,15 @@ export function ActivityCompletionRow({
         title={activity.title}
         subtitle={t('study.doneCount', {
           completedCount,
-          requiredCount: students.length,
+          requiredCount: required.length,
         })}
         onPress={incomplete.length > 0 ? sheet.open : undefined}
       >
-        {students.length > 0 && (
+        {required.length > 0 && (
           <View style={styles.bar}>
             <ProgressBar
               label={t('classes.report.completion')}
-              percent={(100 * completedCount) / students.length}
+              percent={(100 * completedCount) / required.length}
               tone={tone}
             />
           </View>

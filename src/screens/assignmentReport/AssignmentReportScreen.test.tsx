@@ -6,6 +6,7 @@ import { buildClass } from '../../../test/builders/classes';
 import { buildActivity } from '../../../test/builders/plans';
 import { pressButton, renderScreen, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
+import type { StudentProgress } from '../../services/api/schema';
 
 const DATES_ROUTE = '/assignments/{assignment_id}/dates';
 
@@ -17,7 +18,7 @@ function buildStudentProgress(displayName: string, percent: number) {
   };
 }
 
-function setReportResponse() {
+function setReportResponse(...otherStudents: StudentProgress[]) {
   server.setResponse('get', '/assignments/{assignment_id}/report', {
     assignment: buildAssignment(),
     schoolClass: buildClass(),
@@ -29,6 +30,7 @@ function setReportResponse() {
     students: [
       buildStudentProgress('Anaya Rao', 100),
       buildStudentProgress('Dev Kumar', 40),
+      ...otherStudents,
     ],
   });
 }
@@ -52,6 +54,21 @@ it('lists only the students who have not done an activity', async () => {
     within(screen.getByLabelText('Proof')).getByRole('group'),
   ).toHaveTextContent(/Dev Kumar.*40% watched/);
 });
+
+it.each(['1 of 2 done', '1 of 2 finished'])(
+  'leaves an exempt student out of "%s"',
+  async expectedText => {
+    setReportResponse({
+      student: { id: 'new-student', displayName: 'Zoya Khan' },
+      completionPercent: null,
+      percentByActivity: {},
+    });
+
+    await renderReport();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('keeps the due time when the due date is changed', async () => {
   await openReport();

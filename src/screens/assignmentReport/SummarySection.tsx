@@ -20,7 +20,8 @@ export function SummarySection({
   const finishedLabel = t('classes.report.finishedCount', {
     finishedCount: students.filter(student => student.completionPercent === 100)
       .length,
-    studentCount: students.length,
+    studentCount: students.filter(student => student.completionPercent !== null)
+      .length,
   });
 
   return (
