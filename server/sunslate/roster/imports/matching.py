@@ -1,9 +1,13 @@
 """Matches each row to an identity: by `email`, else by a known `external_id`, else by `name`."""
 
-from sunslate.roster.imports.directory import Directory, Identity
+from collections import defaultdict
+
+from sunslate.roster.imports.directory import Directory, Identity, build_match_key
+from sunslate.roster.imports.external_id_matching import filter_by_class
 from sunslate.roster.imports.name_matching import match_rows_by_name
-from sunslate.roster.imports.rows import ImportRow
+from sunslate.roster.imports.rows import ImportRow, reject_rows
 from sunslate.roster.imports.schemas import NameAnswer, RepeatedName, RowErrorCode
+from sunslate.schools.models import Role
 
 
 def match_rows(
@@ -14,12 +18,14 @@ def match_rows(
         if row.email:
             match_by_email(row, directory)
     match_known_external_ids([row for row in rows if row.external_id and not row.email], directory)
-    return match_rows_by_name(
+    repeated_names = match_rows_by_name(
         [row for row in rows if not row.identity and not row.errors],
         directory,
         name_answers,
         excluded={row.identity for row in rows if row.identity},
     )
+    reject_possible_duplicates(rows, directory)
+    return repeated_names
 
 
 def match_by_email(row: ImportRow, directory: Directory) -> None:
@@ -49,6 +55,28 @@ def match_known_external_ids(rows: list[ImportRow], directory: Directory) -> Non
             row.identity = known_owner
         else:
             reject_conflict(row, RowErrorCode.EXTERNAL_ID_CONFLICT, owner)
+
+
+def reject_possible_duplicates(rows: list[ImportRow], directory: Directory) -> None:
+    """Reject a new `email` that may belong to a namesake in its class who has no `email` yet.
+
+    A match would give the owner of that address the student's results, on the evidence of a name.
+    """
+    matched_identities = {row.identity for row in rows}
+    rows_by_new_student = defaultdict(list)
+    for row in rows:
+        if row.email and row.role == Role.STUDENT and row.identity and not row.identity.membership:
+            rows_by_new_student[row.identity].append(row)
+    for new_student, student_rows in rows_by_new_student.items():
+        candidates = [
+            student
+            for student in directory.existing_students_by_name[build_match_key(new_student.name)]
+            if not student.email
+            and student not in matched_identities
+            and not (student.external_id and new_student.external_id)
+        ]
+        if filter_by_class(candidates, student_rows):
+            reject_rows(student_rows, RowErrorCode.AMBIGUOUS_EMAIL)
 
 
 def reject_conflict(row: ImportRow, code: RowErrorCode, owner: Identity) -> None:

@@ -50,6 +50,7 @@ class RowErrorCode(StrEnum):
     REPEATED_NAME = "repeatedName"
     AMBIGUOUS_NAME = "ambiguousName"
     AMBIGUOUS_EXTERNAL_ID = "ambiguousExternalId"
+    AMBIGUOUS_EMAIL = "ambiguousEmail"
 
 
 class RowOutcome(StrEnum):
