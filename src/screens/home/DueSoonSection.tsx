@@ -8,13 +8,61 @@ import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TextLink } from '../../components/TextLink';
 import { useDueActivities } from '../../hooks/queries/useAssignments';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayout } from '../../hooks/useLayout';
+import type { DueActivity } from '../../services/api/schema';
 import { DueActivityRow, getDueActivityKey } from './DueActivityRow';
 import { NothingDueState } from './NothingDueState';
 
-export function DueSoonSection(): ReactElement {
+interface DueSoonListProps {
+  dueActivities: DueActivity[];
+  rowCount: number;
+}
+
+/** Upcoming activities take up to `rowCount` rows. Overdue ones take the rest, and at least one. */
+function DueSoonList({
+  dueActivities,
+  rowCount,
+}: DueSoonListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dates = useDateFormatter();
+  const isOverdue = ({ dueAt }: DueActivity): boolean =>
+    dates.parse(dueAt).isBefore();
+  const upcomingRows = dueActivities
+    .filter(item => !isOverdue(item))
+    .slice(0, rowCount);
+  const overdueRows = dueActivities
+    .filter(isOverdue)
+    .slice(0, Math.max(1, rowCount - upcomingRows.length));
+  const rows = [...upcomingRows, ...overdueRows];
+
+  return (
+    <Section
+      title={t('home.dueSoon')}
+      trailing={
+        dueActivities.length > rows.length && (
+          <TextLink
+            label={t('common.seeAll')}
+            onPress={() => navigation.navigate('DueActivities')}
+          />
+        )
+      }
+    >
+      <ListCard>
+        {rows.map(dueActivity => (
+          <DueActivityRow
+            key={getDueActivityKey(dueActivity)}
+            dueActivity={dueActivity}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function DueSoonSection(): ReactElement {
+  const { t } = useTranslation();
   const dueQuery = useDueActivities();
   const rowCount = useLayout().isTablet ? 6 : 3;
 
@@ -31,26 +79,7 @@ export function DueSoonSection(): ReactElement {
         dueActivities.length === 0 ? (
           <NothingDueState />
         ) : (
-          <Section
-            title={t('home.dueSoon')}
-            trailing={
-              dueActivities.length > rowCount && (
-                <TextLink
-                  label={t('common.seeAll')}
-                  onPress={() => navigation.navigate('DueActivities')}
-                />
-              )
-            }
-          >
-            <ListCard>
-              {dueActivities.slice(0, rowCount).map(dueActivity => (
-                <DueActivityRow
-                  key={getDueActivityKey(dueActivity)}
-                  dueActivity={dueActivity}
-                />
-              ))}
-            </ListCard>
-          </Section>
+          <DueSoonList dueActivities={dueActivities} rowCount={rowCount} />
         )
       }
     </QueryBoundary>

@@ -12,9 +12,17 @@ import { buildActivity } from '../../../test/builders/plans';
 import { pressButton, renderTab, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
 
+const PAST_DUE_AT = '2020-01-08T18:29:00Z';
+
 async function renderHome(dueActivities) {
   server.setResponse('get', '/due-activities', buildPage(dueActivities));
   await renderTab('student', 'Home');
+}
+
+function buildDueActivities(titles: string[], dueAt = '2099-01-08T18:29:00Z') {
+  return titles.map(title =>
+    buildDueActivity({ activity: buildActivity({ id: title, title }), dueAt }),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -39,13 +47,27 @@ it('shows the time left in a partly watched video', async () => {
 });
 
 it('marks work after its due time as overdue', async () => {
-  await renderHome([
-    buildDueActivity({
-      dueAt: '2020-01-08T18:29:00Z',
-    }),
-  ]);
+  await renderHome([buildDueActivity({ dueAt: PAST_DUE_AT })]);
 
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
+it('shows upcoming work however much is overdue', async () => {
+  await renderHome([
+    ...buildDueActivities(['First', 'Second', 'Third'], PAST_DUE_AT),
+    ...buildDueActivities(['Upcoming']),
+  ]);
+
+  expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
+});
+
+it('shows one overdue activity however much is upcoming', async () => {
+  await renderHome([
+    ...buildDueActivities(['First', 'Second', 'Third']),
+    ...buildDueActivities(['Latest', 'Oldest'], PAST_DUE_AT),
+  ]);
+
+  expect(await screen.findAllByText('Overdue')).toHaveLength(1);
 });
 
 it('updates the date on a return from the background', async () => {
@@ -60,11 +82,7 @@ it('updates the date on a return from the background', async () => {
 });
 
 it('lists the rest of the due activities under See all', async () => {
-  await renderHome(
-    ['First', 'Second', 'Third', 'Fourth'].map(title =>
-      buildDueActivity({ activity: buildActivity({ id: title, title }) }),
-    ),
-  );
+  await renderHome(buildDueActivities(['First', 'Second', 'Third', 'Fourth']));
   await screen.findByText('First');
   expect(screen.queryByText('Fourth')).toBeNull();
 
