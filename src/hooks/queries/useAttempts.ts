@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -13,11 +14,10 @@ import type {
 } from '../../services/api/schema';
 import {
   applyAttemptEntry,
-  applyAttemptSave,
   createLocalAttempt,
   filterAttemptEntries,
-  listAnswerSaves,
   type LocalAttempt,
+  mergeLocalEdits,
 } from '../../services/sync/attempts';
 import type { AutosaveStatus } from '../../services/sync/Autosave';
 import { useIsOnline } from '../useIsOnline';
@@ -29,14 +29,15 @@ import { assignmentKeys } from './useAssignments';
 export const attemptKeys = {
   overview: ({ assignmentId, assessmentId }: AttemptStart) =>
     [...assignmentKeys.all, 'assessment', assignmentId, assessmentId] as const,
-  detail: (submissionId: string) => ['attempts', submissionId] as const,
+  detail: (submissionId: string | undefined) =>
+    ['attempts', submissionId] as const,
 };
 
 export function useAssessmentOverview(
   target: AttemptStart,
 ): UseQueryResult<AssessmentOverview> {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     queryKey: attemptKeys.overview(target),
     queryFn: () =>
       api.get('/assignments/{assignment_id}/assessments/{assessment_id}', {
@@ -47,6 +48,8 @@ export function useAssessmentOverview(
       }),
     refetchInterval: ({ state }) => getOpeningDelayMs(state.data),
   });
+  useSocketEvent('attempt:change', () => void query.refetch());
+  return query;
 }
 
 const MAX_OPENING_DELAY_MS = 60 * 60 * 1000;
@@ -94,38 +97,40 @@ export function useStartAttempt(
   });
 }
 
-export function useAttempt(submissionId: string): UseQueryResult<LocalAttempt> {
-  const { api, syncQueue } = useSession().services;
-  const query = useQuery({
-    queryKey: attemptKeys.detail(submissionId),
-    queryFn: async ({ client, queryKey }) => {
-      // The response can lack what was queued before the request and what was edited during it.
-      await syncQueue.restored;
-      const entries = filterAttemptEntries(
-        syncQueue.store.getState().entries,
-        submissionId,
-      );
-      const fetched = await api.get('/submissions/{submission_id}', {
-        path: { submission_id: submissionId },
-      });
-      const cached = client.getQueryData<LocalAttempt>(queryKey);
-      const attempt = entries.reduce(
-        applyAttemptEntry,
-        createLocalAttempt(fetched),
-      );
-      return {
-        ...applyAttemptSave(attempt, {
-          answers: cached && listAnswerSaves(cached),
-        }),
-        isConfirmed: attempt.isConfirmed || Boolean(cached?.isConfirmed),
-      };
-    },
+/** The query is disabled while `submissionId` is undefined. */
+export function useAttempt(
+  submissionId: string | undefined,
+): UseQueryResult<LocalAttempt> {
+  const { api, queryClient, syncQueue } = useSession().services;
+  const queryKey = attemptKeys.detail(submissionId);
+
+  async function fetchAttempt(id: string): Promise<LocalAttempt> {
+    const previous = queryClient.getQueryData<LocalAttempt>(queryKey);
+    await syncQueue.restored;
+    // Read before the request, since an entry can be acknowledged and still miss the response.
+    const entries = filterAttemptEntries(
+      syncQueue.store.getState().entries,
+      id,
+    );
+    const response = await api.get('/submissions/{submission_id}', {
+      path: { submission_id: id },
+    });
+    const fetched = entries.reduce(
+      applyAttemptEntry,
+      createLocalAttempt(response),
+    );
+    const current = queryClient.getQueryData<LocalAttempt>(queryKey);
+    return current
+      ? mergeLocalEdits(fetched, previous ?? fetched, current)
+      : fetched;
+  }
+
+  return useQuery({
+    queryKey,
+    queryFn: submissionId ? () => fetchAttempt(submissionId) : skipToken,
     // The device's clock may have been changed while the app was in the background.
     refetchOnWindowFocus: 'always',
   });
-  useSocketEvent('attempt:change', () => void query.refetch());
-  useSocketEvent('connect', () => void query.refetch());
-  return query;
 }
 
 type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;

@@ -34,11 +34,15 @@ async function openAttempt(overrides: Partial<Attempt> = {}) {
   await screen.findByRole('timer');
 }
 
-async function changeAttemptOnServer(overrides: Partial<Attempt>) {
-  server.setResponse('get', ATTEMPT_ROUTE, buildAttempt(overrides));
+async function emitAttemptChange() {
   await act(async () =>
     socketServer.emitEvent('attempt:change', { submissionId: 'submission-1' }),
   );
+}
+
+async function changeAttemptOnServer(overrides: Partial<Attempt>) {
+  server.setResponse('get', ATTEMPT_ROUTE, buildAttempt(overrides));
+  await emitAttemptChange();
 }
 
 async function submitAttempt() {
@@ -78,6 +82,31 @@ it('keeps a newer answer when a response has an older one', async () => {
 
   await screen.findByText('Refetched');
   expect(screen.getByRole('radio', { name: '12 m' })).toBeChecked();
+});
+
+it('keeps a flag that is set during a refetch', async () => {
+  await openAttempt();
+  let resolveRefetch;
+  server.setResponse(
+    'get',
+    ATTEMPT_ROUTE,
+    () => new Promise(resolve => (resolveRefetch = resolve)),
+  );
+  await emitAttemptChange();
+  await pressControl('switch', 'Flag');
+
+  await act(async () => resolveRefetch(buildAttempt({ title: 'Refetched' })));
+
+  await screen.findByText('Refetched');
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+it('takes a flag that was set on another device', async () => {
+  await openAttempt();
+
+  await changeAttemptOnServer({ flaggedQuestionIds: ['choice'] });
+
+  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
 });
 
 it('hints that text is not a number', async () => {
@@ -218,6 +247,17 @@ it('says that a refused submission was not sent', async () => {
   await submitAttempt();
 
   expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+});
+
+it('resumes the attempt after its refused submission is discarded', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  server.setError('post', SUBMIT_ROUTE, 403, 'forbidden');
+  await submitAttempt();
+
+  await pressButton('Review');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('Question 2 of 2')).toBeVisible();
 });
 
 it('says that answers sent after the deadline are late', async () => {

@@ -10,12 +10,16 @@ import {
   useAttempt,
   useAttemptSyncStatus,
 } from '../../hooks/queries/useAttempts';
+import { usePolledValue } from '../../hooks/usePolledValue';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
 import type { MainScreenProps } from '../../navigation/types';
-import type { LocalAttempt } from '../../services/sync/attempts';
+import {
+  calculateRemainingSeconds,
+  type LocalAttempt,
+} from '../../services/sync/attempts';
 import { sizes } from '../../theme';
 import { EndedAttempt } from './EndedAttempt';
 import { RunningAttempt } from './RunningAttempt';
-import { useRemainingSeconds } from './useRemainingSeconds';
 
 const skeleton = (
   <Skeleton>
@@ -29,22 +33,24 @@ const skeleton = (
 
 function LoadedAttempt({ attempt }: { attempt: LocalAttempt }): ReactElement {
   const queryClient = useQueryClient();
-  const remainingSeconds = useRemainingSeconds(attempt);
+  const remainingSeconds = usePolledValue(() =>
+    calculateRemainingSeconds(attempt.deadlineAt, attempt.clockOffsetMs),
+  );
   const isSubmitted = attempt.isConfirmed || attempt.status !== 'inProgress';
-  const isTimeUp = remainingSeconds === 0;
+  const hasEnded = isSubmitted || remainingSeconds === 0;
   const isSynced = useAttemptSyncStatus(attempt.id) === 'saved';
 
-  // The server submits the attempt, or else responds with extra time that this device has missed.
-  // Only after it has received every answer does it report whether any was late.
+  // Once nothing is queued, the server's state is final. It can have late answers, or extra time
+  // that this device has missed, and it lacks a submission that was refused and then discarded.
   useEffect(() => {
-    if (isTimeUp) {
+    if (hasEnded && isSynced) {
       void queryClient.invalidateQueries({
         queryKey: attemptKeys.detail(attempt.id),
       });
     }
-  }, [isTimeUp, isSynced, queryClient, attempt.id]);
+  }, [hasEnded, isSynced, queryClient, attempt.id]);
 
-  return isSubmitted || isTimeUp ? (
+  return hasEnded ? (
     <EndedAttempt attempt={attempt} />
   ) : (
     <RunningAttempt attempt={attempt} remainingSeconds={remainingSeconds} />
@@ -55,9 +61,12 @@ export function AttemptScreen({
   route,
 }: MainScreenProps<'Attempt'>): ReactElement {
   const { t } = useTranslation();
+  const query = useAttempt(route.params.submissionId);
+  useSocketEvent('attempt:change', () => void query.refetch());
+  useSocketEvent('connect', () => void query.refetch());
   return (
     <QueryBoundary
-      query={useAttempt(route.params.submissionId)}
+      query={query}
       skeleton={skeleton}
       renderFallback={createScreenFallback(
         t('common.activityTypes.assessment'),

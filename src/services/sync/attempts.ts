@@ -14,6 +14,15 @@ export function createLocalAttempt(attempt: Attempt): LocalAttempt {
   };
 }
 
+/** Counts down to `deadlineAt` by the server's clock, and stops at 0. */
+export function calculateRemainingSeconds(
+  deadlineAt: string,
+  clockOffsetMs: number,
+): number {
+  const remainingMs = Date.parse(deadlineAt) - (Date.now() + clockOffsetMs);
+  return Math.max(0, Math.ceil(remainingMs / 1000));
+}
+
 /** `part` is a question's id, `flags` or `submit`. */
 export function buildAttemptEntryKey(submissionId: string, part = ''): string {
   return `attempt:${submissionId}:${part}`;
@@ -84,5 +93,21 @@ export function applyAttemptEntry(
     ...applyAttemptSave(attempt, request.body as AttemptSave),
     isConfirmed:
       attempt.isConfirmed || key === buildAttemptEntryKey(attempt.id, 'submit'),
+  };
+}
+
+/** A response can lack the edits that turned `previous` into `current` during its request. */
+export function mergeLocalEdits(
+  fetched: LocalAttempt,
+  previous: LocalAttempt,
+  current: LocalAttempt,
+): LocalAttempt {
+  const hasNewFlags =
+    current.flaggedQuestionIds !== previous.flaggedQuestionIds;
+  const isNewlyConfirmed = current.isConfirmed && !previous.isConfirmed;
+  return {
+    ...applyAttemptSave(fetched, { answers: listAnswerSaves(current) }),
+    flaggedQuestionIds: (hasNewFlags ? current : fetched).flaggedQuestionIds,
+    isConfirmed: fetched.isConfirmed || isNewlyConfirmed,
   };
 }

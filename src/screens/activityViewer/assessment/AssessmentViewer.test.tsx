@@ -8,7 +8,7 @@ import { buildStudentAssignment } from '../../../../test/builders/assignments';
 import { buildActivity } from '../../../../test/builders/plans';
 import { pressButton, renderScreen, setOnline } from '../../../../test/render';
 import { server } from '../../../../test/server';
-import type { AssessmentOverview } from '../../../services/api/schema';
+import type { AssessmentOverview, Attempt } from '../../../services/api/schema';
 
 async function openAssessment(overrides: Partial<AssessmentOverview> = {}) {
   const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
@@ -26,6 +26,28 @@ async function openAssessment(overrides: Partial<AssessmentOverview> = {}) {
   await screen.findByText('points');
 }
 
+async function openAttemptOffline(overrides: Partial<Attempt> = {}) {
+  server.setResponse(
+    'get',
+    '/submissions/{submission_id}',
+    buildAttempt(overrides),
+  );
+  await openAssessment({ attempts: [buildAttempt()] });
+  await pressButton('Continue quiz');
+  await screen.findByRole('timer');
+  server.reset();
+  await setOnline(false);
+}
+
+function advanceClock(minuteCount: number) {
+  const getTime = Date.now;
+  jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => getTime() + minuteCount * 60_000);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 it('starts an attempt', async () => {
   server.setResponse('post', '/submissions', buildAttempt());
   await openAssessment();
@@ -42,6 +64,28 @@ it('resumes an attempt in progress', async () => {
   await pressButton('Continue quiz');
 
   expect(await screen.findByText('Question 1 of 2')).toBeVisible();
+});
+
+it('does not offer to continue after time runs out offline', async () => {
+  await openAttemptOffline();
+  advanceClock(11);
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Finish' })).toBeVisible();
+  expect(screen.queryByText('In progress')).toBeNull();
+});
+
+it('offers to continue offline during extra time', async () => {
+  await openAttemptOffline({ deadlineAt: '2027-01-11T04:25:00Z' });
+  advanceClock(11);
+
+  await pressButton('Leave quiz');
+  await pressButton('Leave');
+
+  expect(
+    await screen.findByRole('button', { name: 'Continue quiz' }),
+  ).toBeVisible();
 });
 
 it.each(['Finish', 'Start another attempt'])(
@@ -103,4 +147,15 @@ it('offers no start after closing time', async () => {
   await openAssessment({ availability: 'closed' });
 
   expect(screen.queryByRole('button', { name: 'Start quiz' })).toBeNull();
+});
+
+it('offers to come back later before opening time', async () => {
+  await openAssessment({
+    availability: 'notOpen',
+    opensAt: '2027-01-11T05:00:00Z',
+  });
+
+  await pressButton('Come back later');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
 });

@@ -1,11 +1,13 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { ScreenScrollView } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useAssessmentOverview } from '../../../hooks/queries/useAttempts';
+import { findNextActivity } from '../../../utils/activityProgress';
 import { ActivityFrame } from '../ActivityFrame';
 import type { ActivityViewerProps } from '../types';
 import { useNextButtonProps } from '../useNextButtonProps';
@@ -17,6 +19,7 @@ import { useAttemptButtonProps } from './useAttemptButtonProps';
 
 /** An assessment's rules and attempts. A retake is not the main action, since one tap starts it. */
 export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
+  const { t } = useTranslation();
   const target = {
     assignmentId: props.assignment.id,
     assessmentId: props.activity.id,
@@ -29,15 +32,23 @@ export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
   );
   const attemptProps = startProps ?? resumeProps;
   const canAttempt = Boolean(attemptProps ?? retakeProps);
+  const isUpcoming = query.data?.availability === 'notOpen';
 
-  const mainAction = attemptProps ? (
-    <Button variant="accent" {...attemptProps} />
-  ) : (
-    !query.isLoading && <Button {...nextButtonProps} />
-  );
+  function renderMainAction(): ReactNode {
+    if (attemptProps) {
+      return <Button variant="accent" {...attemptProps} />;
+    }
+    // "Finish" would imply that nothing is left to do.
+    if (isUpcoming && !findNextActivity(props.assignment, props.activity.id)) {
+      return (
+        <Button {...nextButtonProps} label={t('assessments.start.later')} />
+      );
+    }
+    return !query.isLoading && <Button {...nextButtonProps} />;
+  }
 
   return (
-    <ActivityFrame {...props} mainAction={mainAction}>
+    <ActivityFrame {...props} mainAction={renderMainAction()}>
       <ScreenScrollView isNarrow>
         <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={5} />}>
           {overview => (
@@ -55,7 +66,7 @@ export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
                   )}
                 </AttemptsSection>
               )}
-              {(canAttempt || overview.availability === 'notOpen') && (
+              {(canAttempt || isUpcoming) && (
                 <RulesSection overview={overview} />
               )}
             </>

@@ -15,10 +15,24 @@ import type {
   SubmissionSummary,
 } from '../../../services/api/schema';
 import { joinDetails } from '../../../utils/format';
+import { useIsTimeUp } from './useIsTimeUp';
 
 interface AttemptRowProps {
   attempt: SubmissionSummary;
   result: ResultSummary | undefined;
+}
+
+function InProgressBadge({
+  attempt,
+}: {
+  attempt: SubmissionSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  return useIsTimeUp(attempt) ? (
+    <Badge tone="indigo" label={t('assessments.ended.timeUp')} />
+  ) : (
+    <Badge tone="teal" label={t('assessments.attempts.inProgress')} />
+  );
 }
 
 function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
@@ -34,7 +48,7 @@ function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
     return <Badge tone="amber" label={t('assessments.attempts.pending')} />;
   }
   return attempt.status === 'inProgress' ? (
-    <Badge tone="teal" label={t('assessments.attempts.inProgress')} />
+    <InProgressBadge attempt={attempt} />
   ) : (
     <Badge tone="indigo" label={t('assessments.attempts.submitted')} />
   );

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '../../../components/Button';
-import { useStartAttempt } from '../../../hooks/queries/useAttempts';
+import {
+  attemptKeys,
+  useStartAttempt,
+} from '../../../hooks/queries/useAttempts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSyncEntries } from '../../../hooks/useSyncQueue';
 import type {
@@ -12,6 +17,7 @@ import type {
 } from '../../../services/api/schema';
 import { buildAttemptEntryKey } from '../../../services/sync/attempts';
 import { showErrorToast } from '../../../store/toastStore';
+import { useIsTimeUp } from './useIsTimeUp';
 
 /** At most one is set. */
 interface AttemptButtonProps {
@@ -26,15 +32,26 @@ export function useAttemptButtonProps(
 ): AttemptButtonProps {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const start = useStartAttempt(target);
   const running = overview?.attempts.find(
     ({ status }) => status === 'inProgress',
   );
+  const isTimeUp = useIsTimeUp(running);
   const submitKey = running && buildAttemptEntryKey(running.id, 'submit');
   const isSubmitPending = useSyncEntries(entries =>
     entries.some(({ key }) => key === submitKey),
   );
+
+  // The server has then submitted the attempt, and may allow another.
+  useEffect(() => {
+    if (running && isTimeUp) {
+      void queryClient.invalidateQueries({
+        queryKey: attemptKeys.overview(running),
+      });
+    }
+  }, [running, isTimeUp, queryClient]);
 
   function openAttempt({ id }: SubmissionSummary): void {
     navigation.navigate('Attempt', { submissionId: id });
@@ -45,7 +62,7 @@ export function useAttemptButtonProps(
       label: t('assessments.start.resume'),
       onPress: () => openAttempt(running),
     };
-    return isSubmitPending ? {} : { resumeProps };
+    return isSubmitPending || isTimeUp ? {} : { resumeProps };
   }
   if (overview?.availability !== 'open') {
     return {};
