@@ -5,6 +5,7 @@ export const pageColors = {
   background: brandColors.white,
   selection: '#4338CA',
   eraserTrail: '#A9AAB8',
+  placeholder: '#A9AAB8',
 };
 
 export const penColors = [

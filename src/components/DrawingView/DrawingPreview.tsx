@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Drawing } from '../../services/api/schema';
@@ -11,12 +11,15 @@ interface DrawingPreviewProps {
   /** The page is blank while this is undefined. */
   drawing: Drawing | undefined;
   style?: StyleProp<ViewStyle>;
+  /** Shown on top of the page. */
+  children?: ReactNode;
 }
 
 /** A whole page, as wide as its parent or as `style` says. */
 export function DrawingPreview({
   drawing,
   style,
+  children,
 }: DrawingPreviewProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -27,6 +30,7 @@ export function DrawingPreview({
       style={[styles.page, { borderColor: colors.border }, style]}
     >
       {drawing && width > 0 && <DrawingView drawing={drawing} width={width} />}
+      {children}
     </View>
   );
 }

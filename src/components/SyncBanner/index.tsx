@@ -53,7 +53,7 @@ export function SyncBanner({
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={t('common.sync.refused')}
+        title={t('common.sync.refusedTitle')}
         footer={
           <Columns>
             <Button

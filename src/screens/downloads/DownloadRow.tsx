@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +15,7 @@ import { useStartDownload } from '../../hooks/queries/useDownloads';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSession } from '../../hooks/useSession';
 import type { Download } from '../../services/downloads/DownloadManager';
+import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { describeDownloadSize } from './describeDownloads';
 import { RemoveDownloadsDialog } from './RemoveDownloadsDialog';
@@ -85,6 +87,7 @@ export function DownloadRow({
           <ProgressBar
             label={t('study.downloads.statuses.downloading')}
             percent={(100 * storedBytes) / sizeBytes}
+            style={styles.progress}
           />
         )}
       </ListRow>
@@ -96,3 +99,7 @@ export function DownloadRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginVertical: spacing.xs },
+});

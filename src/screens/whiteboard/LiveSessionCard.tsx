@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,9 @@ import type {
   PresenceCount,
   WhiteboardSummary,
 } from '../../services/api/schema';
+import { hasContent } from '../../services/whiteboard/operations';
 import { radii, spacing, useTheme } from '../../theme';
+import { pageColors } from '../../theme/whiteboard';
 import { joinDetails } from '../../utils/format';
 
 export function LiveSessionCard({
@@ -32,6 +35,7 @@ export function LiveSessionCard({
   const isOwnSession = useMembership().id === session.teacherId;
   const { data: preview } = useLivePreview(session.id);
   const { currentPage, pageCount } = preview?.session ?? session;
+  const isPageBlank = !preview || !hasContent(preview.page);
   const [presence, setPresence] = useState<PresenceCount>();
   useSocketEvent(
     'presence:count',
@@ -93,7 +97,11 @@ export function LiveSessionCard({
         />
       </View>
       {(isWide || !hasLargeText) && (
-        <DrawingPreview drawing={preview?.page} style={styles.preview} />
+        <DrawingPreview drawing={preview?.page} style={styles.preview}>
+          {isPageBlank && (
+            <PenLine size={spacing.xxl} color={pageColors.placeholder} />
+          )}
+        </DrawingPreview>
       )}
     </View>
   );
@@ -108,5 +116,5 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   texts: { alignSelf: 'stretch' },
-  preview: { width: '46%' },
+  preview: { width: '46%', alignItems: 'center', justifyContent: 'center' },
 });
