@@ -48,11 +48,11 @@ def list_due_activities(
     """List the incomplete home activities of `school_class`, or else of every active class.
 
     Assessments of either phase are listed until they close, whenever the student was enrolled.
-    Upcoming activities come first, earliest first, and then the overdue ones, latest first.
     """
-    is_upcoming = get_current_time() < STUDENT_CLOSES_AT
     is_open_assessment = and_(
-        Activity.published_at.is_not(None), Activity.removed_at.is_(None), is_upcoming
+        Activity.published_at.is_not(None),
+        Activity.removed_at.is_(None),
+        get_current_time() < STUDENT_CLOSES_AT,
     )
     is_required = and_(IS_REQUIRED_ACTIVITY, IS_REQUIRED_OF_ENROLMENT)
     statement = (
@@ -77,12 +77,7 @@ def list_due_activities(
             joinedload(Assignment.plan),
             defer(Activity.body),
         )
-        .order_by(
-            case((is_upcoming, STUDENT_CLOSES_AT)).nulls_last(),
-            STUDENT_CLOSES_AT.desc(),
-            Assignment.id,
-            Activity.order,
-        )
+        .order_by(STUDENT_CLOSES_AT, Assignment.id, Activity.order)
     )
     rows, next_offset = query.split_rows(db.session.execute(query.limit_statement(statement)).all())
     items = [

@@ -19,7 +19,7 @@ interface DueSoonListProps {
   rowCount: number;
 }
 
-/** Upcoming activities take up to `rowCount` rows. Overdue ones take the rest, and at least one. */
+/** Upcoming activities take up to `rowCount` rows; the latest overdue ones the rest, at least one. */
 function DueSoonList({
   dueActivities,
   rowCount,
@@ -34,8 +34,8 @@ function DueSoonList({
     .slice(0, rowCount);
   const overdueRows = dueActivities
     .filter(isOverdue)
-    .slice(0, Math.max(1, rowCount - upcomingRows.length));
-  const rows = [...upcomingRows, ...overdueRows];
+    .slice(-Math.max(1, rowCount - upcomingRows.length));
+  const rows = [...overdueRows, ...upcomingRows];
 
   return (
     <Section

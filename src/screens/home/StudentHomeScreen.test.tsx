@@ -61,13 +61,14 @@ it('shows upcoming work however much is overdue', async () => {
   expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
 });
 
-it('shows one overdue activity however much is upcoming', async () => {
+it('shows only the latest overdue activity when upcoming ones fill the list', async () => {
   await renderHome([
+    ...buildDueActivities(['Oldest', 'Latest'], PAST_DUE_AT),
     ...buildDueActivities(['First', 'Second', 'Third']),
-    ...buildDueActivities(['Latest', 'Oldest'], PAST_DUE_AT),
   ]);
 
-  expect(await screen.findAllByText('Overdue')).toHaveLength(1);
+  expect(await screen.findByText('Latest')).toBeOnTheScreen();
+  expect(screen.queryByText('Oldest')).toBeNull();
 });
 
 it('updates the date on a return from the background', async () => {
