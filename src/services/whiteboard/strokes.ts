@@ -17,6 +17,8 @@ export const MAX_TEXT_LENGTH = 500;
 const MAX_STROKE_DURATION_MS = 60_000;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
 const MAX_TEXT_WIDTH = 0.9 * PAGE_WIDTH;
+/** The half of an emoji that a length limit can leave. The server cannot parse it. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
 /** 48 random bits. An id needs to be unique only on its page, and every student receives it. */
 function generateStrokeId(): string {
@@ -65,7 +67,7 @@ export function createTextStroke(
     tool: 'text',
     color,
     width: fontSize,
-    text,
+    text: text.replace(LONE_SURROGATE_PATTERN, '\uFFFD'),
     points: normalisePoints([
       { x, y },
       { x: x + width, y: y + height },
