@@ -10,6 +10,7 @@ from flask import Flask
 from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from sunslate.errors import ApiError, InvalidInputError, UnavailableError
 from sunslate.extensions import socketio
@@ -70,7 +71,7 @@ def run_handler(event: SocketEvent, sid: str, payload: object) -> ResponseModel 
         first_error = error.errors()[0]
         message = f"{event.name} is not valid at {first_error['loc']}: {first_error['msg']}"
         raise InvalidInputError("invalid_input", message) from error
-    except (OperationalError, RedisError) as error:
+    except (OperationalError, PoolTimeoutError, RedisError) as error:
         logger.error("%s failed: %s", event.name, error)
         raise UnavailableError("unavailable", "PostgreSQL or Redis is unavailable") from error
     return result
