@@ -34,6 +34,8 @@ export default defineConfig({
     command: 'npx tsx e2e/support/startStack.ts',
     url: previewUrl,
     timeout: 300_000,
+    // `concurrently` writes its commands' errors to stdout.
+    stdout: 'pipe',
     gracefulShutdown: { signal: 'SIGINT', timeout: 5_000 },
   },
 });
