@@ -43,10 +43,14 @@ export function ActivityCompletionRow({
       <ListRow
         leading={<ActivityTile type={activity.type} />}
         title={activity.title}
-        subtitle={t('study.doneCount', {
-          completedCount,
-          requiredCount: required.length,
-        })}
+        subtitle={
+          required.length > 0
+            ? t('study.doneCount', {
+                completedCount,
+                requiredCount: required.length,
+              })
+            : undefined
+        }
         onPress={incomplete.length > 0 ? sheet.open : undefined}
       >
         {required.length > 0 && (
