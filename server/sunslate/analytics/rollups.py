@@ -53,6 +53,11 @@ def has_source_changes() -> bool:
     return db.session.scalars(select(exists(SourceChange))).one()
 
 
+def has_full_batch() -> bool:
+    last_change_id = select(SourceChange.id).offset(CHANGE_BATCH_SIZE - 1).limit(1)
+    return db.session.scalar(last_change_id) is not None
+
+
 def try_acquire_writer_lock() -> bool:
     return bool(db.session.scalar(select(func.pg_try_advisory_xact_lock(WRITER_LOCK_KEY))))
 

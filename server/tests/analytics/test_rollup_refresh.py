@@ -78,6 +78,21 @@ def test_one_scan_applies_every_batch(assignment, monkeypatch):
     assert count_rows(SourceChange) == 0
 
 
+def test_change_during_a_refresh_waits_for_the_next_scan(result, monkeypatch):
+    scores = iter([90])
+
+    def change_score(_assignment_ids):
+        for score in scores:
+            with db.engine.begin() as writer:
+                writer.execute(update(Submission).values(auto_score=score, total_score=score))
+
+    monkeypatch.setattr(rollups, "replace_performance_rollups", change_score)
+
+    scan_source_changes()
+
+    assert count_rows(SourceChange) == 1
+
+
 def test_refresh_accepts_more_assignments_than_a_statement_has_parameters(result):
     assignment_ids = {result.assignment_id, *(uuid4() for _ in range(2**16))}
 
