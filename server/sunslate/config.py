@@ -45,7 +45,6 @@ class Settings(BaseSettings):
     def build_flask_config(self) -> dict[str, Any]:
         return {
             "SETTINGS": self,
-            "SECRET_KEY": self.secret_key.get_secret_value(),
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": disable_jit(parse_database_url(self.database_url)),
             "SQLALCHEMY_ENGINE_OPTIONS": {
