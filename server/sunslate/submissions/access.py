@@ -2,6 +2,7 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, false, select
+from sqlalchemy.orm import joinedload
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.models import Assignment
@@ -65,14 +66,23 @@ def lock_submission(
 def select_own_submission() -> Select[Submission]:
     return (
         select(Submission)
-        .filter_by(id=bindparam("submission_id"), student_id=bindparam("student_id"))
-        .with_for_update()
+        .filter_by(id=bindparam("own_submission_id"), student_id=bindparam("student_id"))
+        .with_for_update(of=Submission)
+    )
+
+
+@cache
+def select_own_submission_with_parents() -> Select[Submission]:
+    """Questions and answers are not joined, since they can change during a wait for the lock."""
+    return select_own_submission().options(
+        joinedload(Submission.assessment),
+        joinedload(Submission.assignment).joinedload(Assignment.school_class),
     )
 
 
 def lock_own_submission(membership: Membership, submission_id: UUID) -> Submission:
     """Ignores enrolment, so that the queued answers of a student who left the class arrive."""
-    parameters = {"submission_id": submission_id, "student_id": membership.id}
-    submission = db.session.scalar(select_own_submission(), parameters)
+    parameters = {"own_submission_id": submission_id, "student_id": membership.id}
+    submission = db.session.scalar(select_own_submission_with_parents(), parameters)
     # Every save runs this, so only a refusal builds the statement that chooses 403 or 404.
     return submission or lock_submission(membership, submission_id, is_allowed=false())

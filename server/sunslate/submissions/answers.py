@@ -2,13 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from functools import cache
-
-from sqlalchemy import Update, bindparam, update
 
 from sunslate.clock import get_current_time
-from sunslate.extensions import db
 from sunslate.submissions.answer_keys import find_last_reveal_times
+from sunslate.submissions.answer_updates import update_answers
 from sunslate.submissions.ending import end_attempt_if_expired, end_attempts
 from sunslate.submissions.models import (
     GRACE_PERIOD,
@@ -37,38 +34,6 @@ def submit_attempt(submission: Submission, save: AttemptSave) -> None:
     submission.is_confirmed = True
     if submission.is_in_progress:
         end_attempts([submission])
-
-
-@cache
-def build_answer_update() -> Update:
-    return (
-        update(Answer)
-        .where(
-            Answer.submission_id == bindparam("saved_submission_id"),
-            Answer.question_id == bindparam("saved_question_id"),
-            Answer.revision < bindparam("saved_revision"),
-        )
-        .values(
-            value=bindparam("saved_value"),
-            revision=bindparam("saved_revision"),
-            received_at=bindparam("now"),
-        )
-    )
-
-
-def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
-    """Write `saves` with a cached statement and no read: an exam sends hundreds a second."""
-    parameters = [
-        {
-            "saved_submission_id": submission.id,
-            "saved_question_id": save.question_id,
-            "saved_revision": save.revision,
-            "saved_value": save.value,
-            "now": get_current_time(),
-        }
-        for save in saves
-    ]
-    db.session.connection().execute(build_answer_update(), parameters)
 
 
 def amend_ended_attempt(submission: Submission, saves: Sequence[AnswerSave]) -> None:

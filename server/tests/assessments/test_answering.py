@@ -33,11 +33,19 @@ def test_flags_are_stored_for_another_device(attempt, student_client):
     assert attempt.read_attempt()["flaggedQuestionIds"] == attempt.question_ids
 
 
-def test_save_runs_two_statements_after_authentication(attempt):
+def test_flags_beside_a_single_answer_are_stored(attempt, student_client):
+    save = {**attempt.build_save(["b"]), "flaggedQuestionIds": attempt.question_ids}
+
+    student_client.put(f"{attempt.path}/answers", json=save)
+
+    assert attempt.read_attempt()["flaggedQuestionIds"] == attempt.question_ids
+
+
+def test_save_runs_one_statement_after_authentication(attempt):
     with record_statements() as statements:
         attempt.save_answers("b")
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_submit_carries_unsaved_answers(attempt):

@@ -81,6 +81,21 @@ def test_save_during_the_auto_submit_is_graded(attempt, clock):
     assert attempt.read_review()["totalScore"] == 2
 
 
+def test_save_during_the_submit_waits_for_the_teacher(attempt):
+    run_overlapping(lambda: attempt.submit_answers("a"), lambda: attempt.save_answers("b"))
+
+    review = attempt.read_review()
+    assert (review["totalScore"], review["items"][0]["lateAnswers"][0]["status"]) == (0, "pending")
+
+
+def test_older_revision_does_not_overwrite_a_simultaneous_newer_one(attempt):
+    run_overlapping(
+        lambda: attempt.save_answers("b", revision=2), lambda: attempt.save_answers("a", revision=1)
+    )
+
+    assert attempt.read_attempt()["answers"][attempt.question_ids[0]] == ["b"]
+
+
 def test_release_during_a_late_answer_skips_the_submission(assessment, attempt, clock):
     clock.shift(timedelta(minutes=15))
     submit_expired_attempts()

@@ -77,7 +77,7 @@ EXPECTED_COUNTS = {
         "/results": 2,
         "/revise": 6,
         "/revise/classes": 2,
-        "/submissions/{submission_id}": 5,
+        "/submissions/{submission_id}": 4,
         "/submissions/{submission_id}/result": 8,
         "/whiteboard-sessions": 3,
         "/whiteboard-sessions/{session_id}": 6,
