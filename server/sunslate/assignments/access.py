@@ -33,7 +33,7 @@ def is_assigned_to_student(membership: Membership) -> ColumnElement[bool]:
     )
 
 
-def was_activity_shown(school: School) -> ColumnElement[bool]:
+def was_activity_shown(timezone: str | ColumnElement[str]) -> ColumnElement[bool]:
     """Join an assignment to its published activities, including those removed after it began."""
     return and_(
         Activity.plan_id == Assignment.plan_id,
@@ -42,7 +42,7 @@ def was_activity_shown(school: School) -> ColumnElement[bool]:
             Activity.removed_at.is_(None),
             and_(
                 Activity.removed_at >= Assignment.created_at,
-                func.timezone(school.timezone, Activity.removed_at) >= Assignment.start_date,
+                func.timezone(timezone, Activity.removed_at) >= Assignment.start_date,
             ),
         ),
     )

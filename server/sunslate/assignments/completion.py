@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sunslate.assessments.models import Assessment
@@ -48,11 +48,16 @@ IS_ACTIVITY_OPEN_AT_ENROLMENT = or_(
 
 IS_ACTIVITY_REQUIRED_OF_ENROLMENT = and_(IS_REQUIRED_OF_ENROLMENT, IS_ACTIVITY_OPEN_AT_ENROLMENT)
 
-IS_PROGRESS_OF_ENROLMENT = and_(
-    ActivityProgress.assignment_id == Assignment.id,
-    ActivityProgress.activity_id == Activity.id,
-    ActivityProgress.student_id == Enrolment.student_id,
-)
+
+def is_progress_of(student_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return and_(
+        ActivityProgress.assignment_id == Assignment.id,
+        ActivityProgress.activity_id == Activity.id,
+        ActivityProgress.student_id == student_id,
+    )
+
+
+IS_PROGRESS_OF_ENROLMENT = is_progress_of(Enrolment.student_id)
 
 
 def calculate_completion(

@@ -1,9 +1,8 @@
 """Assignments as one student sees them."""
 
-from collections.abc import Sequence
-from uuid import UUID
+from functools import cache
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import Executable, Text, Uuid, and_, bindparam, case, func, select
 from sqlalchemy.orm import contains_eager, defer, joinedload, selectinload
 
 from sunslate.assessments.models import Assessment
@@ -16,9 +15,11 @@ from sunslate.assignments.assessment_windows import (
 )
 from sunslate.assignments.completion import (
     IS_ACTIVITY_OPEN_AT_ENROLMENT,
+    IS_ACTIVITY_REQUIRED_OF_ENROLMENT,
     IS_PROGRESS_OF_ENROLMENT,
     IS_REQUIRED_ACTIVITY,
     IS_REQUIRED_OF_ENROLMENT,
+    is_progress_of,
 )
 from sunslate.assignments.models import NEWEST_FIRST, ActivityProgress, Assignment
 from sunslate.assignments.schemas import (
@@ -36,10 +37,6 @@ from sunslate.plans.models import Activity
 from sunslate.plans.snapshots import load_snapshots
 from sunslate.schemas import PageQuery
 from sunslate.schools.models import Membership
-
-
-def is_required_of_student(student: Membership) -> ColumnElement[bool]:
-    return and_(IS_REQUIRED_OF_ENROLMENT, Enrolment.student_id == student.id)
 
 
 def list_due_activities(
@@ -98,7 +95,7 @@ def list_class_assignments(
 ) -> AssignmentProgressPage:
     statement = (
         select(Assignment, func.count(ActivityProgress.completed_at), func.count(Activity.id))
-        .outerjoin(Enrolment, is_required_of_student(student))
+        .outerjoin(Enrolment, and_(IS_REQUIRED_OF_ENROLMENT, Enrolment.student_id == student.id))
         .outerjoin(
             Activity,
             and_(IS_REQUIRED_ACTIVITY, Enrolment.id.is_not(None), IS_ACTIVITY_OPEN_AT_ENROLMENT),
@@ -119,35 +116,38 @@ def list_class_assignments(
     return AssignmentProgressPage(items=items, next_offset=next_offset)
 
 
-def list_exempt_activity_ids(student: Membership, assignment: Assignment) -> Sequence[UUID]:
-    return db.session.scalars(
-        select(Activity.id)
-        .join(Assignment, IS_REQUIRED_ACTIVITY)
-        .outerjoin(Enrolment, and_(is_required_of_student(student), IS_ACTIVITY_OPEN_AT_ENROLMENT))
-        .where(Assignment.id == assignment.id, Enrolment.id.is_(None))
-    ).all()
+@cache
+def select_student_activities() -> Executable:
+    """Build the statement only once, since a whole school opens an exam's assignment together."""
+    student_id = bindparam("student_id", type_=Uuid)
+    is_exempt = and_(IS_REQUIRED_ACTIVITY, Enrolment.id.is_(None))
+    return (
+        select(Activity, ActivityProgress, is_exempt.label("is_exempt"))
+        .join_from(Assignment, Activity, was_activity_shown(bindparam("timezone", type_=Text)))
+        .outerjoin(
+            Enrolment, and_(IS_ACTIVITY_REQUIRED_OF_ENROLMENT, Enrolment.student_id == student_id)
+        )
+        .outerjoin(ActivityProgress, is_progress_of(student_id))
+        .where(Assignment.id == bindparam("assignment_id"))
+        .order_by(Activity.order)
+    )
 
 
 def build_student_assignment(student: Membership, assignment: Assignment) -> StudentAssignment:
-    activities = db.session.scalars(
-        select(Activity)
-        .join(Assignment, was_activity_shown(student.require_school()))
-        .where(Assignment.id == assignment.id)
-        .order_by(Activity.order)
-    ).all()
-    progress = db.session.scalars(
-        select(ActivityProgress).where(
-            ActivityProgress.assignment_id == assignment.id,
-            ActivityProgress.student_id == student.id,
-        )
-    ).all()
+    parameters = {
+        "assignment_id": assignment.id,
+        "student_id": student.id,
+        "timezone": student.require_school().timezone,
+    }
+    rows = db.session.execute(select_student_activities(), parameters).all()
+    activities = [row.Activity for row in rows]
     load_snapshots(activities)
     return StudentAssignment(
         **dict(AssignmentSummary.model_validate(assignment)),
         school_class=assignment.school_class,
         objectives=assignment.plan.objectives,
         activities=[activity for activity in activities if activity.removed_at is None],
-        exempt_activity_ids=list_exempt_activity_ids(student, assignment),
+        exempt_activity_ids=[row.Activity.id for row in rows if row.is_exempt],
         removed_activities=[activity for activity in activities if activity.removed_at],
-        progress=progress,
+        progress=[row.ActivityProgress for row in rows if row.ActivityProgress],
     )

@@ -23,7 +23,7 @@ from sunslate.schools.models import Membership
 def select_entries(student: Membership, search: str) -> Select[UUID, UUID, datetime]:
     school = student.require_school()
     has_matching_activity = exists().where(
-        was_activity_shown(school),
+        was_activity_shown(school.timezone),
         or_(
             LessonPlan.title.icontains(search, autoescape=True),
             Activity.title.icontains(search, autoescape=True),
@@ -39,7 +39,7 @@ def select_entries(student: Membership, search: str) -> Select[UUID, UUID, datet
 def load_contents(student: Membership, ids: Sequence[UUID]) -> dict[UUID, ReviseAssignment]:
     rows = db.session.execute(
         select(Assignment, Activity)
-        .join(Activity, was_activity_shown(student.require_school()))
+        .join(Activity, was_activity_shown(student.require_school().timezone))
         .where(Assignment.id.in_(ids))
         .options(joinedload(Assignment.plan).defer(LessonPlan.objectives), defer(Activity.body))
         .order_by(Activity.removed_at.nulls_first(), Activity.order)

@@ -5,10 +5,9 @@ are therefore cached, and take their values as parameters.
 """
 
 from collections.abc import Sequence
-from decimal import Decimal
 from functools import cache
 
-from sqlalchemy import Executable, Select, Uuid, bindparam, func, select
+from sqlalchemy import Executable, Select, Uuid, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sunslate.assessments.models import Question
@@ -50,7 +49,7 @@ def start_attempt(target: StudentAssessment) -> Attempt:
     values = {
         **target.key,
         "attempt": len(attempts) + 1,
-        "max_score": target.assessment.max_score,
+        "max_score": target.max_score,
         "started_at": now,
         "deadline_at": calculate_deadline(now, rules.time_limit_min, rules.closes_at),
     }
@@ -106,24 +105,16 @@ def list_current_attempts(key: AttemptKey) -> Sequence[Submission]:
     return attempts
 
 
-@cache
-def select_question_totals() -> Select[int, Decimal]:
-    return select(func.count(), func.coalesce(func.sum(Question.points), 0)).where(
-        Question.assessment_id == bindparam("assessment_id")
-    )
-
-
 def build_overview(target: StudentAssessment) -> AssessmentOverview:
     now = get_current_time()
     attempts = list_current_attempts(target.key)
-    question_count, max_score = db.session.execute(select_question_totals(), target.key).one()
     return AssessmentOverview(
         **dict(target.rules),
         id=target.assessment.id,
         title=target.assessment.title,
         school_class=target.school_class,
-        question_count=question_count,
-        max_score=max_score,
+        question_count=target.question_count,
+        max_score=target.max_score,
         show_answers=target.assessment.show_answers,
         availability=get_availability(target.rules, len(attempts), now),
         server_time=now,

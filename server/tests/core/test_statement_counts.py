@@ -66,8 +66,8 @@ EXPECTED_COUNTS = {
         "/whiteboard-sessions/{session_id}/presence": 3,
     },
     Role.STUDENT: {
-        "/assignments/{assignment_id}": 7,
-        "/assignments/{assignment_id}/assessments/{assessment_id}": 5,
+        "/assignments/{assignment_id}": 5,
+        "/assignments/{assignment_id}/assessments/{assessment_id}": 4,
         "/classes/{class_id}/assignments": 4,
         "/classes/{class_id}/whiteboard": 4,
         "/due-activities": 2,
