@@ -32,15 +32,15 @@ def allow_request_size(
 
 
 class OrjsonResponseProvider(DefaultJSONProvider):
-    """Encodes responses with orjson, which is ten times faster for a page of strokes."""
+    """Encodes responses with orjson, which is ten times faster for a page of strokes.
+
+    orjson refuses lone surrogates and integers over 64 bits. Validation rejects both: every field
+    of a request has a limit, and pydantic accepts only valid Unicode for a string with one.
+    """
 
     def response(self, *args: object, **kwargs: object) -> BaseResponse:
         [body] = args
-        try:
-            return Response(orjson.dumps(body), mimetype=self.mimetype)
-        except orjson.JSONEncodeError:
-            # orjson refuses lone surrogates and integers of more than 64 bits.
-            return super().response(*args, **kwargs)
+        return Response(orjson.dumps(body), mimetype=self.mimetype)
 
 
 def add_privacy_headers(response: Response) -> Response:

@@ -1,5 +1,7 @@
 """Every value of a request or a socket payload has a limit, which the OpenAPI document states."""
 
+from math import inf
+
 from pydantic.json_schema import models_json_schema
 
 from sunslate.openapi import list_subclasses
@@ -9,14 +11,21 @@ from sunslate.schemas import RequestModel
 LIMITED_FORMATS = {"binary", "date", "date-time", "time", "uuid"}
 
 
+def get_max_magnitude(schema):
+    minimum = schema.get("minimum", schema.get("exclusiveMinimum", -inf))
+    maximum = schema.get("maximum", schema.get("exclusiveMaximum", inf))
+    return max(-minimum, maximum)
+
+
 def has_limit(schema):
     match schema.get("type"):
         case "string":
             keywords = {"maxLength", "enum", "const", "contentSchema", "$ref"}
             return schema.get("format") in LIMITED_FORMATS or bool(keywords & schema.keys())
-        case "integer" | "number":
-            has_minimum = "minimum" in schema or "exclusiveMinimum" in schema
-            return has_minimum and ("maximum" in schema or "exclusiveMaximum" in schema)
+        case "integer":
+            return get_max_magnitude(schema) < 2**63
+        case "number":
+            return get_max_magnitude(schema) < inf
         case "array":
             return "maxItems" in schema
         case "object":
