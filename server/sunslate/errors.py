@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from typing import cast
 
 from apiflask import APIFlask, HTTPError
+from flask import request
 from flask.typing import ResponseReturnValue
 from psycopg.errors import UniqueViolation
 from redis import RedisError
 from sqlalchemy.exc import DataError, IntegrityError, OperationalError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import BadRequest, HTTPException
 
 from sunslate.schemas import ResponseModel
 
@@ -114,6 +115,14 @@ def render_recursion_error(_error: RecursionError) -> ResponseReturnValue:
     return render_api_error(ApiError("bad_request", "The JSON body is nested too deeply"))
 
 
+def require_utf8_query_string() -> None:
+    """`request.args` would raise UnicodeDecodeError, which is answered with status 500."""
+    try:
+        request.query_string.decode()
+    except UnicodeDecodeError as error:
+        raise BadRequest from error
+
+
 def register_error_handlers(app: APIFlask) -> None:
     def render_operational_error(error: OperationalError) -> ResponseReturnValue:
         app.logger.error("Database operation failed: %s", error.orig)
@@ -123,6 +132,7 @@ def register_error_handlers(app: APIFlask) -> None:
         app.logger.error("Redis operation failed: %s", error)
         return render_api_error(UnavailableError("unavailable", "Redis is unavailable"))
 
+    app.before_request(require_utf8_query_string)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPError, render_validation_error)
     app.register_error_handler(HTTPException, render_http_exception)

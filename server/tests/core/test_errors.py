@@ -26,6 +26,13 @@ def test_unreadable_body_is_refused(anonymous_client, body, expected_status, exp
     assert (response.status_code, response.json["code"]) == (expected_status, expected_code)
 
 
+@pytest.mark.parametrize("path", ["/plans", "/links/unknown", "/access-codes/printouts/unknown"])
+def test_query_string_that_is_not_utf_8_is_refused(teacher_client, path):
+    response = teacher_client.get(path, environ_overrides={"QUERY_STRING": "offset=\xed\xa0\xbd"})
+
+    assert (response.status_code, response.json["code"]) == (400, "bad_request")
+
+
 def test_unknown_path_uses_the_error_shape(anonymous_client):
     response = anonymous_client.get("/unknown")
 
