@@ -1,8 +1,12 @@
-"""The `json` module of Socket.IO and SQLAlchemy. The standard one is slow on strokes' floats."""
+"""Socket.IO's `json` module. SQLAlchemy shares `dumps`: the standard one is slow on floats."""
+
+import json
 
 import orjson
 
-loads = orjson.loads
+# orjson refuses a lone surrogate, and Socket.IO never acknowledges a packet that it cannot decode.
+# The standard decoder leaves that value to validation, which answers with an error.
+loads = json.loads
 
 
 def dumps(value: object, **_options: object) -> str:

@@ -1,5 +1,6 @@
 """Runs the production realtime process on loopback, and connects Socket.IO clients to it."""
 
+import json
 import os
 import signal
 import socket
@@ -39,10 +40,17 @@ class RealtimeProcess:
         self.listener.close()
 
 
+class StandardJsonPacket(socketio.packet.Packet):
+    """Encodes any value, as the app does. The server sets its own codec on the base class."""
+
+    json = json
+
+
 class SocketClient(socketio.Client):
     def __init__(self):
         super().__init__(
             reconnection=False,
+            serializer=StandardJsonPacket,
             request_timeout=EVENT_TIMEOUT_SECONDS,
             websocket_extra_options={"origin": os.environ["PUBLIC_URL"]},
         )

@@ -28,6 +28,8 @@ INVALID_EVENTS = {
     "colour that is a URL": ("stroke:add", build_addition(1, color="url(#paint)")),
     "shape tool without a shape": ("stroke:add", build_addition(1, tool="shape")),
     "page beyond the limit": ("stroke:add", build_addition(1, page_index=50)),
+    "integer beyond the range of a float": ("stroke:add", build_addition(1, width=10**400)),
+    "text with a lone surrogate": ("stroke:add", build_addition(1, tool="text", text="\ud83d")),
 }
 
 
