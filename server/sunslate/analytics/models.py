@@ -7,7 +7,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Integer
+from sqlalchemy import BigInteger, Date, ForeignKey, Index, Integer
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -58,7 +58,7 @@ class PerformanceRollup(Base):
 
 class StudentRollup(PerformanceRollup):
     __tablename__ = "student_rollups"
-    __table_args__ = (Index(None, "school_id", "start_date"),)
+    __table_args__ = (Index(None, "school_id", "start_date"), Index(None, "due_at"))
 
     student_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
 
@@ -80,6 +80,37 @@ class AssessmentRollup(Base):
     result_count: Mapped[int]
     result_permille_sum: Mapped[int]
     distribution: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+
+
+class RiskRollup(Base):
+    """The running sums of a student's margins, which `margins.py` defines, up to each start date.
+
+    The sum over any date range is the difference of two elements. `start_dates` ascends from
+    `date.min`, whose sums are 0.
+    """
+
+    __abstract__ = True
+
+    student_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    is_enrolled: Mapped[bool]
+    start_dates: Mapped[list[date]] = mapped_column(ARRAY(Date))
+    average_margins: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    completion_margins: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+
+
+class ClassRiskRollup(RiskRollup):
+    __tablename__ = "class_risk_rollups"
+
+    class_id: Mapped[UUID] = mapped_column(primary_key=True)
+    school_id: Mapped[UUID]
+
+
+class SchoolRiskRollup(RiskRollup):
+    """Covers all of a student's classes. `is_enrolled` is true if it is for any of them."""
+
+    __tablename__ = "school_risk_rollups"
+
+    school_id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class UsageRollup(Base):

@@ -17,7 +17,6 @@ from sqlalchemy import (
     delete,
     exists,
     func,
-    insert,
     literal,
     or_,
     select,
@@ -30,15 +29,19 @@ from sunslate.analytics.models import (
     AssessmentRollup,
     AssignmentRollup,
     ChangeScope,
+    ClassRiskRollup,
+    SchoolRiskRollup,
     SourceChange,
     StudentRollup,
     UsageRollup,
 )
 from sunslate.analytics.planner import configure_planner
-from sunslate.analytics.rollup_queries import USAGE_EVENT_DAY, RollupQuery
+from sunslate.analytics.risk_rollup_queries import STUDENT_MARGINS, select_risk_rollups
+from sunslate.analytics.rollup_queries import USAGE_EVENT_DAY
+from sunslate.analytics.rollup_writes import merge_student_rollups, replace_rows
 from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Enrolment
 from sunslate.extensions import db
-from sunslate.orm import Base
 from sunslate.plans.models import Activity
 from sunslate.schools.models import School
 from sunslate.usage.models import UsageEvent
@@ -67,7 +70,9 @@ def rebuild_rollups() -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(WRITER_LOCK_KEY)))
     configure_planner()
     db.session.execute(delete(SourceChange))
-    replace_performance_rollups(None)
+    replace_rows(StudentRollup, true(), rollup_queries.select_student_rollups(true()))
+    replace_assignment_totals(None)
+    replace_risk_rollups(None)
     replace_rows(UsageRollup, true(), rollup_queries.select_usage_rollups(true()))
 
 
@@ -75,8 +80,13 @@ def apply_change_batch() -> None:
     """Recompute the rollups of the oldest changes. The caller must hold the writer lock."""
     configure_planner()
     record_ids = dequeue_changes()
+    student_ids = set()
     if assignment_ids := find_stale_assignment_ids(record_ids):
-        replace_performance_rollups(assignment_ids)
+        student_ids |= replace_performance_rollups(assignment_ids)
+    if class_ids := record_ids[ChangeScope.CLASS]:
+        student_ids |= find_student_ids(class_ids)
+    if student_ids:
+        replace_risk_rollups(student_ids)
     if event_ids := record_ids[ChangeScope.USAGE_EVENT]:
         replace_usage_days(event_ids)
     if school_ids := record_ids[ChangeScope.SCHOOL]:
@@ -110,15 +120,41 @@ def find_stale_assignment_ids(record_ids: dict[ChangeScope, set[UUID]]) -> set[U
     return record_ids[ChangeScope.ASSIGNMENT].union(affected_ids)
 
 
-def replace_performance_rollups(assignment_ids: Set[UUID] | None) -> None:
-    """Replace the rollups of `assignment_ids`, or of all assignments if it is None."""
+def find_student_ids(class_ids: Set[UUID]) -> set[UUID]:
+    """Return the current and former students of `class_ids`."""
+    student_ids = select(Enrolment.student_id).where(Enrolment.class_id.in_(class_ids))
+    return set(db.session.scalars(student_ids))
+
+
+def replace_performance_rollups(assignment_ids: Set[UUID]) -> set[UUID]:
+    """Replace the rollups of `assignment_ids`, and return the students whose rows changed."""
+    student_ids = merge_student_rollups(
+        match_ids(StudentRollup.assignment_id, assignment_ids),
+        rollup_queries.select_student_rollups(match_ids(Assignment.id, assignment_ids)),
+    )
+    replace_assignment_totals(assignment_ids)
+    return student_ids
+
+
+def replace_assignment_totals(assignment_ids: Set[UUID] | None) -> None:
+    """Replace the class-wide rollups of `assignment_ids`, or of all assignments if it is None."""
     is_selected = match_ids(Assignment.id, assignment_ids)
     for model, source in (
-        (StudentRollup, rollup_queries.select_student_rollups(is_selected)),
         (AssignmentRollup, rollup_queries.select_assignment_rollups(is_selected)),
         (AssessmentRollup, rollup_queries.select_assessment_rollups(is_selected)),
     ):
         replace_rows(model, match_ids(model.assignment_id, assignment_ids), source)
+
+
+def replace_risk_rollups(student_ids: Set[UUID] | None) -> None:
+    """Replace the rollups of `student_ids`, or of all students if it is None."""
+    is_selected = match_ids(STUDENT_MARGINS.c.student_id, student_ids)
+    for model, key in (
+        (SchoolRiskRollup, ("school_id", "student_id")),
+        (ClassRiskRollup, ("class_id", "school_id", "student_id")),
+    ):
+        source = select_risk_rollups(key, is_selected)
+        replace_rows(model, match_ids(model.student_id, student_ids), source)
 
 
 def match_ids(column: SQLColumnExpression[UUID], ids: Set[UUID] | None) -> ColumnElement[bool]:
@@ -140,8 +176,3 @@ def replace_usage_days(event_ids: Set[UUID]) -> None:
         tuple_(UsageRollup.teacher_id, UsageRollup.day).in_(stale_keys),
         rollup_queries.select_usage_rollups(tuple_(*event_key).in_(stale_keys)),
     )
-
-
-def replace_rows(model: type[Base], is_stale: ColumnElement[bool], source: RollupQuery) -> None:
-    db.session.execute(delete(model).where(is_stale).execution_options(synchronize_session=False))
-    db.session.execute(insert(model).from_select(source.selected_columns.keys(), source))

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
@@ -43,6 +44,13 @@ class ReportScope:
             ),
         )
 
+    def split_by_current_date(self) -> dict[date, "ReportScope"]:
+        """Return a scope of the schools that share each date, which depends on the time zone."""
+        schools_by_date = defaultdict(list)
+        for school in self.schools:
+            schools_by_date[get_current_date(school.timezone)].append(school)
+        return {today: replace(self, schools=schools) for today, schools in schools_by_date.items()}
+
     def select_class_ids(self) -> Select[UUID]:
         return (
             select(Class.id)
@@ -52,16 +60,13 @@ class ReportScope:
 
     def match_rollups(self, model: type[PerformanceRollup]) -> ColumnElement[bool]:
         """Match the scope's rows, except of assignments that have not started in their school."""
-        school_ids_by_end_date = defaultdict(list)
-        for school in self.schools:
-            end_date = min(self.date_range.end_date, get_current_date(school.timezone))
-            school_ids_by_end_date[end_date].append(school.id)
+        start_date, end_date = self.date_range.start_date, self.date_range.end_date
         date_conditions = [
             and_(
-                model.school_id.in_(school_ids),
-                model.start_date.between(self.date_range.start_date, end_date),
+                model.school_id.in_(part.school_ids),
+                model.start_date.between(start_date, min(end_date, today)),
             )
-            for end_date, school_ids in school_ids_by_end_date.items()
+            for today, part in self.split_by_current_date().items()
         ]
         return and_(
             or_(false(), *date_conditions),

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import and_, exists, func, select
 
+from sunslate.analytics.margins import is_work_due
 from sunslate.analytics.models import StudentRollup
-from sunslate.analytics.risk import find_risk_reasons, is_work_due
+from sunslate.analytics.risk import find_risk_reasons
 from sunslate.analytics.schemas import StudentStanding
 from sunslate.analytics.scope import ReportScope
 from sunslate.analytics.totals import Totals, sum_rollups
@@ -33,7 +34,7 @@ def list_standings(scope: ReportScope, students: Sequence[Membership]) -> list[S
     )
     totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected)
     due_totals = sum_rollups(StudentRollup, StudentRollup.student_id, is_selected, is_work_due())
-    risk_reasons = find_risk_reasons(scope, is_selected)
+    risk_reasons = find_risk_reasons(scope, student_ids)
     missed_counts = count_missed_assessments(scope, student_ids)
     return [
         StudentStanding(

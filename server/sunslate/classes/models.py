@@ -31,12 +31,6 @@ class Enrolment(Record):
             unique=True,
             postgresql_where=text("unenrolled_at IS NULL"),
         ),
-        Index(
-            "ix_enrolments_ended",
-            "class_id",
-            "student_id",
-            postgresql_where=text("unenrolled_at IS NOT NULL"),
-        ),
     )
 
     class_id: Mapped[UUID] = mapped_column(ForeignKey("classes.id"), index=True)

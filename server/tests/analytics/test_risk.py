@@ -3,13 +3,15 @@ from datetime import timedelta
 import pytest
 
 from sunslate.assignments.assessment_models import AssessmentOverride
-from sunslate.clock import get_current_time
+from sunslate.clock import get_current_date, get_current_time
+from sunslate.extensions import db
 from sunslate.submissions.models import SubmissionStatus
 from tests.analytics.reports import read_report
 from tests.support.analytics_factories import (
     create_assessed_assignment,
     create_progress,
     create_result,
+    enrol_new_student,
     get_assessment,
     unenrol_student,
 )
@@ -149,3 +151,40 @@ def test_student_who_changed_class_counts_for_the_school_only(
 
     assert report["count"] == 1
     assert report["countsById"] == {}
+
+
+def test_enrolment_in_a_class_without_work_makes_a_former_student_count_again(
+    manager_client, school, teacher, school_class, assignment, student
+):
+    create_result(assignment, student, 10)
+    unenrol_student(school_class, student)
+    read_report(manager_client, "at-risk")
+
+    create_class(school, [teacher], [student])
+
+    assert read_report(manager_client, "at-risk")["count"] == 1
+
+
+def test_deleted_assignment_is_no_longer_a_risk(read_standing, assignment):
+    read_standing()
+
+    db.session.delete(assignment)
+    db.session.commit()
+
+    assert read_standing()["riskReasons"] == []
+
+
+def test_count_has_the_work_that_has_started_in_each_time_zone(
+    group_client, school_class, student, sister_class
+):
+    # These zones are 25 hours apart, so their dates always differ.
+    school_class.school.timezone = "Pacific/Kiritimati"
+    sister_class.school.timezone = "Pacific/Pago_Pago"
+    start_date = get_current_date(school_class.school.timezone)
+    sister_student = enrol_new_student(sister_class)
+    create_result(create_assessed_assignment(school_class, 0, start_date=start_date), student, 10)
+    create_result(
+        create_assessed_assignment(sister_class, 0, start_date=start_date), sister_student, 10
+    )
+
+    assert read_report(group_client, "at-risk")["countsById"] == {str(school_class.school_id): 1}

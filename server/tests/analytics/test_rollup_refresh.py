@@ -4,7 +4,14 @@ import pytest
 from sqlalchemy import delete, func, select, update
 
 from sunslate.analytics import rollups
-from sunslate.analytics.models import AssignmentRollup, SourceChange, StudentRollup, UsageRollup
+from sunslate.analytics.models import (
+    AssignmentRollup,
+    ClassRiskRollup,
+    SchoolRiskRollup,
+    SourceChange,
+    StudentRollup,
+    UsageRollup,
+)
 from sunslate.analytics.tasks import refresh_rollups, scan_source_changes
 from sunslate.extensions import db
 from sunslate.submissions.models import Submission, SubmissionStatus
@@ -85,6 +92,7 @@ def test_change_during_a_refresh_waits_for_the_next_scan(result, monkeypatch):
         for score in scores:
             with db.engine.begin() as writer:
                 writer.execute(update(Submission).values(auto_score=score, total_score=score))
+        return set()
 
     monkeypatch.setattr(rollups, "replace_performance_rollups", change_score)
 
@@ -99,6 +107,10 @@ def test_refresh_accepts_more_assignments_than_a_statement_has_parameters(result
     rollups.replace_performance_rollups(assignment_ids)
 
     assert read_result_sum() == 700
+
+
+def test_refresh_reports_only_the_students_whose_rows_changed(classmate, result):
+    assert rollups.replace_performance_rollups({result.assignment_id}) == {result.student_id}
 
 
 def test_work_that_affects_no_figure_records_no_change(assignment, student):
@@ -128,3 +140,4 @@ def test_command_rebuilds_rollups_without_recorded_changes(app, result, teacher)
     app.test_cli_runner().invoke(args=["analytics", "rebuild-rollups"], catch_exceptions=False)
 
     assert (read_result_sum(), count_rows(UsageRollup)) == (700, 1)
+    assert count_rows(SchoolRiskRollup) == count_rows(ClassRiskRollup) == 1
