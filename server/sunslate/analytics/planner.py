@@ -9,6 +9,8 @@ PLANNER_SETTINGS = {
     "work_mem": "32MB",
     # The default assumes a spinning disk, and scans a whole rollup for one subject's classes.
     "random_page_cost": "1.1",
+    # The planner compares this with one school's share of a scan, however many schools it reads.
+    "min_parallel_index_scan_size": "128kB",
 }
 
 
