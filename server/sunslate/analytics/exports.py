@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_babel import gettext
 
 from sunslate.analytics import class_report, risk
-from sunslate.analytics.dashboard import build_comparison
+from sunslate.analytics.dashboard import build_comparison, list_subject_totals
 from sunslate.analytics.parameters import TeacherQuery
 from sunslate.analytics.questions import list_result_accuracy
 from sunslate.analytics.schemas import RiskReason
@@ -35,7 +35,7 @@ def generate_comparison_rows(scope: ReportScope) -> Rows:
         gettext("At risk"),
     ]
     at_risk_counts = risk.build_at_risk_counts(scope).counts_by_id
-    for row in build_comparison(scope).rows:
+    for row in build_comparison(scope, list_subject_totals(scope)).rows:
         teacher_names = ", ".join(teacher.display_name for teacher in row.teachers)
         yield [
             row.name,

@@ -11,11 +11,11 @@ from sunslate.analytics.totals import add_totals, sum_rollups
 def build_summary(
     model: type[PerformanceRollup], scope: ReportScope, *conditions: ColumnElement[bool]
 ) -> PerformanceSummary:
-    by_day = sum_rollups(model, model.start_date, scope.match_rollups(model), *conditions)
-    previous_by_day = sum_rollups(
-        model, model.start_date, scope.previous.match_rollups(model), *conditions
-    )
-    current, previous = add_totals(by_day.values()), add_totals(previous_by_day.values())
+    is_in_either_range = scope.with_previous.match_rollups(model)
+    by_day = sum_rollups(model, model.start_date, is_in_either_range, *conditions)
+    start_date = scope.date_range.start_date
+    current = add_totals(totals for day, totals in by_day.items() if day >= start_date)
+    previous = add_totals(totals for day, totals in by_day.items() if day < start_date)
     return PerformanceSummary(
         date_range=scope.date_range,
         performance=current,

@@ -10,6 +10,7 @@ from tests.support.analytics_factories import (
     create_progress,
     create_result,
     enrol_new_student,
+    unenrol_student,
 )
 from tests.support.client import create_client
 from tests.support.factories import create_class, create_membership, create_school
@@ -74,6 +75,17 @@ def test_student_count_follows_the_filter(group_client, two_schools, grade, expe
     comparison = read_report(group_client, "performance", grade=grade)["comparison"]
 
     assert comparison["studentCount"] == expected_count
+
+
+def test_filtered_student_count_has_each_enrolled_student_once(
+    manager_client, school, teacher, school_class, student, classmate
+):
+    create_class(school, [teacher], [student], subject="Science")
+    unenrol_student(school_class, classmate)
+
+    comparison = read_report(manager_client, "performance", grade="8")["comparison"]
+
+    assert comparison["studentCount"] == 1
 
 
 def test_subjects_that_differ_in_case_are_one_subject(group_client, two_schools):
