@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Any, Literal, cast
 
+import orjson
 from flask import current_app
 from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -51,7 +52,7 @@ class Settings(BaseSettings):
                 "connect_args": DATABASE_TIMEOUTS,
                 "pool_pre_ping": True,
                 "json_serializer": json_codec.dumps,
-                "json_deserializer": json_codec.loads,
+                "json_deserializer": orjson.loads,
                 # Parameters include password hashes and answers, which must not be logged.
                 "hide_parameters": True,
             },

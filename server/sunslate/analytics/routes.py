@@ -43,7 +43,7 @@ def read_performance(query: parameters.DashboardQuery) -> schemas.PerformanceDas
 @blueprint.input(parameters.DashboardQuery, location="query", arg_name="query")
 @blueprint.output(schemas.AtRiskCounts)
 def read_at_risk_counts(query: parameters.DashboardQuery) -> schemas.AtRiskCounts:
-    """This reads a rollup row per student and assignment, so the dashboard does not wait for it."""
+    """This reads a rollup row per student, so the dashboard does not wait for it."""
     return build_at_risk_counts(access.get_dashboard_scope(get_current_membership(), query))
 
 
