@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   act,
   renderAsync,
@@ -88,4 +88,11 @@ export async function fillField(label: string | RegExp, text: string) {
 
 export async function setOnline(isOnline: boolean) {
   await act(async () => onlineManager.setOnline(isOnline));
+}
+
+export async function returnFromBackground() {
+  await act(async () => {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  });
 }

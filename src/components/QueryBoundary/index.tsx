@@ -6,7 +6,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { ApiError } from '../../services/api/ApiError';
 import { recheckConnectivity } from '../../services/connectivity';
@@ -46,7 +45,6 @@ export function QueryBoundary<Data>({
   const { t } = useTranslation();
   const { data, error, isPaused, refetch } = query;
   const status = error instanceof ApiError ? error.status : undefined;
-  useRefetchOnReturn(refetch);
 
   if (status === 403 || status === 404) {
     return renderFallback(

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { CancelledError, useQueryClient } from '@tanstack/react-query';
 import { use, useState } from 'react';
 import { RefreshControl, type ScrollViewProps, StyleSheet } from 'react-native';
 
@@ -34,7 +34,11 @@ export function useScrollProps({
     setIsRefreshing(true);
     queryClient
       .refetchQueries({ type: 'active' }, { throwOnError: true })
-      .catch(showErrorToast)
+      .catch((error: unknown) => {
+        if (!(error instanceof CancelledError)) {
+          showErrorToast(error);
+        }
+      })
       .finally(() => setIsRefreshing(false));
   }
 

@@ -5,7 +5,7 @@ import type {
 
 import type { Page } from '../../services/api/schema';
 
-/** The options of `useInfiniteQuery` that every paginated list shares. */
+/** The options of `useScreenInfiniteQuery` that every paginated list shares. */
 export const offsetPagination = {
   initialPageParam: 0,
   getNextPageParam: <LastPage extends Page>(page: LastPage): number | null =>

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -15,6 +14,7 @@ import type {
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { useApi } from '../useSession';
 import { SECRET_QUERY_OPTIONS } from './secrets';
+import { useScreenQuery } from './useScreenQuery';
 
 export const accessCodeKeys = {
   all: ['accessCodes'] as const,
@@ -28,7 +28,7 @@ export function useAccessCodeHolders(
   classId: string,
 ): UseQueryResult<MembershipName[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: accessCodeKeys.holders(classId),
     queryFn: () =>
       api.get('/classes/{class_id}/access-code-holders', {
@@ -42,7 +42,7 @@ export function useAccessCode(
   studentId: string,
 ): UseQueryResult<AccessCodeDetail> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     ...SECRET_QUERY_OPTIONS,
     queryKey: accessCodeKeys.detail(studentId),
     queryFn: () =>

@@ -8,6 +8,8 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { useScreenQueryOptions } from './useScreenQuery';
+
 interface CountedPage<Item> {
   items: Item[];
   totalCount: number;
@@ -54,11 +56,13 @@ export function useAllPages<Item extends { id: string }>({
   fetchPage,
 }: AllPagesOptions<Item>): AllPagesResult<Item> {
   const queryClient = useQueryClient();
+  const screenOptions = useScreenQueryOptions({ queryKey });
 
   function buildPageOptions(
     pageIndex: number,
   ): UseQueryOptions<CountedPage<Item>> {
     return {
+      ...screenOptions,
       queryKey: [...queryKey, pageIndex],
       queryFn: () =>
         fetchPage({ offset: pageIndex * pageSize, limit: pageSize }),

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,6 +15,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { gradebookKeys } from './useGradebook';
+import { useScreenQuery } from './useScreenQuery';
 
 const assessmentKeys = {
   detail: (assessmentId: string) =>
@@ -37,7 +37,7 @@ export function useAssessment(
   assessmentId: string,
   { isEnabled = true } = {},
 ): UseQueryResult<AssessmentDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: assessmentKeys.detail(assessmentId),
     queryFn: useFetchAssessment(assessmentId),
     enabled: isEnabled,
@@ -50,7 +50,7 @@ export function usePlanAssessments(
   planId: string,
 ): UseQueryResult<PlanAssessment[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: assessmentKeys.ofPlan(planId),
     queryFn: async () =>
       (

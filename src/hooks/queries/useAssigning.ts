@@ -1,10 +1,8 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -20,13 +18,14 @@ import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
 import { assignmentKeys } from './useAssignments';
 import { classKeys } from './useClasses';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 export function useAssignablePlans(
   classId: string,
   search: string,
 ): UseInfiniteQueryResult<AssignablePlan[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: assignmentKeys.assignablePlans(classId, search),
     queryFn: ({ pageParam }) =>
       api.get('/classes/{class_id}/assignable-plans', {
@@ -43,7 +42,7 @@ export function usePlanAssignments(
   planId: string,
 ): UseQueryResult<AssignmentSummary[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: assignmentKeys.byPlan(planId),
     queryFn: () =>
       api.get('/plans/{plan_id}/assignments', { path: { plan_id: planId } }),

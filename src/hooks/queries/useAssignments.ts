@@ -1,7 +1,5 @@
 import {
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -16,6 +14,7 @@ import type {
 import { showErrorToast } from '../../store/toastStore';
 import { useApi, useSession } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 export const assignmentKeys = {
   all: ['assignments'] as const,
@@ -36,7 +35,7 @@ export const assignmentKeys = {
 
 export function useDueActivities(): UseInfiniteQueryResult<DueActivity[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: assignmentKeys.dueActivities(),
     queryFn: ({ pageParam }) =>
       api.get('/due-activities', { query: { offset: pageParam } }),
@@ -50,7 +49,7 @@ export function useStudentDueActivities(
   studentId: string,
 ): UseInfiniteQueryResult<DueActivity[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: assignmentKeys.studentDueActivities(classId, studentId),
     queryFn: ({ pageParam }) =>
       api.get('/classes/{class_id}/students/{student_id}/due-activities', {
@@ -66,7 +65,7 @@ export function useClassAssignments(
   classId: string,
 ): UseInfiniteQueryResult<AssignmentProgress[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: assignmentKeys.byClass(classId),
     queryFn: ({ pageParam }) =>
       api.get('/classes/{class_id}/assignments', {
@@ -83,7 +82,7 @@ export function useAssignment(
   assignmentId: string,
 ): UseQueryResult<StudentAssignment> {
   const { api, downloads } = useSession().services;
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: assignmentKeys.detail(assignmentId),
     queryFn: async ({ client, queryKey }) => {
       try {
@@ -116,7 +115,7 @@ export function useAssignmentReport(
   assignmentId: string,
 ): UseQueryResult<AssignmentReport> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: assignmentKeys.report(assignmentId),
     queryFn: () =>
       api.get('/assignments/{assignment_id}/report', {

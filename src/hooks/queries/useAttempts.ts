@@ -2,7 +2,6 @@ import {
   skipToken,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -25,6 +24,7 @@ import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { useSyncEntries } from '../useSyncQueue';
 import { assignmentKeys } from './useAssignments';
+import { useScreenQuery } from './useScreenQuery';
 
 export const attemptKeys = {
   overview: ({ assignmentId, assessmentId }: AttemptStart) =>
@@ -37,8 +37,14 @@ export function useAssessmentOverview(
   target: AttemptStart,
 ): UseQueryResult<AssessmentOverview> {
   const api = useApi();
-  const query = useQuery({
-    queryKey: attemptKeys.overview(target),
+  const queryClient = useQueryClient();
+  const queryKey = attemptKeys.overview(target);
+  useSocketEvent(
+    'attempt:change',
+    () => void queryClient.invalidateQueries({ queryKey }),
+  );
+  return useScreenQuery({
+    queryKey,
     queryFn: () =>
       api.get('/assignments/{assignment_id}/assessments/{assessment_id}', {
         path: {
@@ -48,8 +54,6 @@ export function useAssessmentOverview(
       }),
     refetchInterval: ({ state }) => getOpeningDelayMs(state.data),
   });
-  useSocketEvent('attempt:change', () => void query.refetch());
-  return query;
 }
 
 const MAX_OPENING_DELAY_MS = 60 * 60 * 1000;
@@ -125,7 +129,7 @@ export function useAttempt(
       : fetched;
   }
 
-  return useQuery({
+  return useScreenQuery({
     queryKey,
     queryFn: submissionId ? () => fetchAttempt(submissionId) : skipToken,
     // The device's clock may have been changed while the app was in the background.

@@ -1,8 +1,4 @@
-import {
-  skipToken,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
 
 import type {
   ClassCompletion,
@@ -10,6 +6,7 @@ import type {
   SchoolLabels,
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
+import { useScreenQuery } from './useScreenQuery';
 
 export const classKeys = {
   all: ['classes'] as const,
@@ -22,7 +19,7 @@ export const classKeys = {
 
 export function useClasses(): UseQueryResult<ClassOverview[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: classKeys.list(),
     queryFn: async () => (await api.get('/classes')).items,
   });
@@ -38,7 +35,7 @@ export function useClassCompletion(
   classId: string,
 ): UseQueryResult<ClassCompletion> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: classKeys.completion(classId),
     queryFn: () =>
       api.get('/classes/{class_id}/completion', {
@@ -51,7 +48,7 @@ export function useSchoolLabels(
   schoolId: string | null,
 ): UseQueryResult<SchoolLabels> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: classKeys.labels(schoolId),
     queryFn: schoolId
       ? () =>

@@ -2,7 +2,6 @@ import {
   type QueryKey,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,6 +18,7 @@ import type {
 } from '../../services/api/schema';
 import { showErrorToast } from '../../store/toastStore';
 import { useApi } from '../useSession';
+import { useScreenQuery } from './useScreenQuery';
 
 export const LIVE_REFETCH_INTERVAL_MS = 15_000;
 
@@ -41,7 +41,7 @@ export function useInvalidateGradebook(
 
 export function useGradebook(classId: string): UseQueryResult<Gradebook> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: gradebookKeys.grid(classId),
     queryFn: () =>
       api.get('/classes/{class_id}/gradebook', { path: { class_id: classId } }),
@@ -56,7 +56,7 @@ export function useGradebook(classId: string): UseQueryResult<Gradebook> {
 
 export function useGradingQueue(): UseQueryResult<GradingQueueItem[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: gradebookKeys.queue(),
     queryFn: async () => (await api.get('/grading-queue')).items,
   });

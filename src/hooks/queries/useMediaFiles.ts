@@ -1,12 +1,9 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Media } from '../../services/api/schema';
 import { useSession } from '../useSession';
+import { useScreenQuery } from './useScreenQuery';
 
 /** A local URI must not outlive its file, so it is neither persisted nor kept after unmounting. */
 const localUriOptions = {
@@ -20,7 +17,7 @@ export function useDownloadedMediaUri(
   media: Media,
 ): UseQueryResult<string | null> {
   const { downloads } = useSession().services;
-  return useQuery({
+  return useScreenQuery({
     ...localUriOptions,
     queryKey: ['downloadedMedia', media.id],
     queryFn: async () => (await downloads.findMediaUri(media)) ?? null,
@@ -36,7 +33,7 @@ interface StoredMedia {
 export function useStoredMedia(media: Media): StoredMedia {
   const { downloads, mediaCache } = useSession().services;
   const [receivedBytes, setReceivedBytes] = useState(0);
-  const uriQuery = useQuery({
+  const uriQuery = useScreenQuery({
     ...localUriOptions,
     // A new signature retries a transfer that failed with an expired one.
     queryKey: ['storedMedia', media.url],

@@ -1,6 +1,5 @@
 import {
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -17,6 +16,7 @@ import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { rosterKeys, useRosterMutation } from './roster';
 import { type AllPagesResult, useAllPages } from './useAllPages';
+import { useScreenQuery } from './useScreenQuery';
 
 const PAGE_SIZE = 1_000;
 
@@ -45,7 +45,7 @@ export function useMembers(
 export function useMember(membershipId: string): UseQueryResult<MemberDetail> {
   const api = useApi();
   const school = useActiveSchool();
-  return useQuery({
+  return useScreenQuery({
     queryKey: rosterKeys.member(school.id, membershipId),
     queryFn: () =>
       api.get('/schools/{school_id}/members/{membership_id}', {

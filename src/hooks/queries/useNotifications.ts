@@ -1,10 +1,8 @@
 import {
   type InfiniteData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,6 +15,7 @@ import type {
 import { useApi } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const notificationKeys = {
   inbox: ['notifications', 'inbox'] as const,
@@ -27,7 +26,7 @@ function useInbox<Selected>(
   select: (data: InfiniteData<NotificationPage>) => Selected,
 ): UseInfiniteQueryResult<Selected> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: notificationKeys.inbox,
     queryFn: ({ pageParam }) =>
       api.get('/notifications', { query: { offset: pageParam } }),
@@ -80,7 +79,7 @@ export function useMarkAsRead(): UseMutationResult<
 
 export function useNotificationToggles(): UseQueryResult<NotificationToggle[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: notificationKeys.toggles,
     queryFn: async () => (await api.get('/notification-toggles')).items,
   });

@@ -1,10 +1,8 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,6 +15,7 @@ import type {
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
 import { cachePlan, planKeys } from './usePlans';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const shareKeys = {
   list: (planId: string) => [...planKeys.all, 'shares', planId] as const,
@@ -33,7 +32,7 @@ export function useColleagues(
   search: string,
 ): UseInfiniteQueryResult<Colleague[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: shareKeys.colleagues(search),
     queryFn: ({ pageParam }) =>
       api.get('/colleagues', { query: { search, offset: pageParam } }),
@@ -45,7 +44,7 @@ export function useColleagues(
 
 export function usePlanShares(planId: string): UseQueryResult<PlanShareList> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: shareKeys.list(planId),
     queryFn: () =>
       api.get('/plans/{plan_id}/shares', { path: { plan_id: planId } }),

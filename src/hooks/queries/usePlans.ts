@@ -1,10 +1,8 @@
 import {
   type QueryClient,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -20,6 +18,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 export const planKeys = {
   all: ['plans'] as const,
@@ -29,16 +28,9 @@ export const planKeys = {
   detail: (planId: string) => [...planKeys.all, 'detail', planId] as const,
 };
 
-export function cachePlan(
-  queryClient: QueryClient,
-  plan: PlanDetail,
-  refetchType: 'active' | 'none' = 'active',
-): void {
+export function cachePlan(queryClient: QueryClient, plan: PlanDetail): void {
   queryClient.setQueryData(planKeys.detail(plan.id), plan);
-  void queryClient.invalidateQueries({
-    queryKey: planKeys.lists(),
-    refetchType,
-  });
+  void queryClient.invalidateQueries({ queryKey: planKeys.lists() });
 }
 
 export function usePlans(
@@ -46,7 +38,7 @@ export function usePlans(
   search = '',
 ): UseInfiniteQueryResult<PlanSummary[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: planKeys.list(scope, search),
     queryFn: ({ pageParam }) =>
       api.get('/plans', { query: { scope, search, offset: pageParam } }),
@@ -65,7 +57,7 @@ export function usePlan(
   planId: string,
   { isNew = false } = {},
 ): UseQueryResult<PlanDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: planKeys.detail(planId),
     queryFn: useFetchPlan(planId),
     enabled: query => !isNew || query.state.data !== undefined,
@@ -76,13 +68,9 @@ export function useSavePlan(
   planId: string,
 ): UseMutationResult<PlanDetail, Error, PlanSave> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: body =>
-      api.put('/plans/{plan_id}', { path: { plan_id: planId }, body }),
-    // The lists are behind the editor, and refetch when the user returns to them.
-    onSuccess: plan => cachePlan(queryClient, plan, 'none'),
-  });
+  return usePlanMutation(body =>
+    api.put('/plans/{plan_id}', { path: { plan_id: planId }, body }),
+  );
 }
 
 /** Returns a function that rejects with `plan_incomplete` if publishing would. */

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,6 +12,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { classKeys } from './useClasses';
+import { useScreenQuery } from './useScreenQuery';
 
 const readinessKeys = {
   detail: (classId: string) =>
@@ -23,7 +23,7 @@ export function useClassReadiness(
   classId: string,
 ): UseQueryResult<ClassReadinessSummary> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: readinessKeys.detail(classId),
     queryFn: () =>
       api.get('/classes/{class_id}/readiness', { path: { class_id: classId } }),

@@ -1,11 +1,9 @@
 import {
   hashKey,
   partialMatchKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -29,6 +27,7 @@ import type {
 import { showErrorToast } from '../../store/toastStore';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 function buildReportKey(name: string, ...parameters: unknown[]): unknown[] {
   return ['reports', name, ...parameters];
@@ -38,7 +37,7 @@ export function useFilterOptions(
   query: FilterOptionsQuery,
 ): UseQueryResult<FilterOptions> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('filters', query),
     queryFn: () => api.get('/analytics/filters', { query }),
   });
@@ -49,7 +48,7 @@ export function usePerformanceDashboard(
   { enabled = true } = {},
 ): UseQueryResult<PerformanceDashboard> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('performance', query),
     queryFn: () => api.get('/analytics/performance', { query }),
     enabled,
@@ -60,7 +59,7 @@ export function useAtRiskCounts(
   query: DashboardQuery,
 ): UseQueryResult<AtRiskCounts> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('atRisk', query),
     queryFn: () => api.get('/analytics/at-risk', { query }),
   });
@@ -71,7 +70,7 @@ export function useUsageSummary(
   { enabled = true } = {},
 ): UseQueryResult<UsageSummary> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('usage', query),
     queryFn: () => api.get('/analytics/usage', { query }),
     enabled,
@@ -85,7 +84,7 @@ export function useTeacherUsage(
 ): UseInfiniteQueryResult<TeacherUsage[]> {
   const api = useApi();
   const filterKey = buildReportKey('teachers', hashKey([query]));
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: [...filterKey, sort],
     queryFn: ({ pageParam }) =>
       api.get('/analytics/teachers', {
@@ -105,7 +104,7 @@ export function useClassReport(
   query: DateRangeQuery,
 ): UseQueryResult<ClassReport> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('class', classId, query),
     queryFn: () =>
       api.get('/analytics/classes/{class_id}', {
@@ -120,7 +119,7 @@ export function useQuestionAccuracy({
   assessmentId,
 }: AssessmentAverage): UseQueryResult<QuestionAccuracyList> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('questions', assignmentId, assessmentId),
     queryFn: () =>
       api.get(
@@ -137,7 +136,7 @@ export function useStudentReport(
   query: StudentReportQuery,
 ): UseQueryResult<StudentReport> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildReportKey('student', studentId, query),
     queryFn: () =>
       api.get('/analytics/students/{student_id}', {

@@ -1,13 +1,12 @@
 import {
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Result, ResultSummary } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const resultKeys = {
   list: () => ['results', 'list'] as const,
@@ -17,7 +16,7 @@ const resultKeys = {
 
 export function useResults(): UseInfiniteQueryResult<ResultSummary[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: resultKeys.list(),
     queryFn: ({ pageParam }) =>
       api.get('/results', { query: { offset: pageParam } }),
@@ -28,7 +27,7 @@ export function useResults(): UseInfiniteQueryResult<ResultSummary[]> {
 
 export function useResult(submissionId: string): UseQueryResult<Result> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: resultKeys.detail(submissionId),
     queryFn: () =>
       api.get('/submissions/{submission_id}/result', {

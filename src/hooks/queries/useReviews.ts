@@ -3,7 +3,6 @@ import {
   notifyManager,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -20,6 +19,7 @@ import {
   LIVE_REFETCH_INTERVAL_MS,
   useInvalidateGradebook,
 } from './useGradebook';
+import { useScreenQuery } from './useScreenQuery';
 
 /** Also tells the server once the submission's late answers are on screen. */
 export function useReview(
@@ -27,7 +27,7 @@ export function useReview(
 ): UseQueryResult<SubmissionReview> {
   const api = useApi();
   const path = { submission_id: submissionId };
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: gradebookKeys.review(submissionId),
     queryFn: () => api.get('/submissions/{submission_id}/review', { path }),
     refetchInterval: ({ state }) =>

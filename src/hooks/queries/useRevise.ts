@@ -1,8 +1,6 @@
 import {
   type InfiniteData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,6 +12,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 interface ReviseFilters {
   classId: string | undefined;
@@ -48,7 +47,7 @@ export function useReviseItems(
       : undefined;
   }
 
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: reviseKeys.items(filters),
     queryFn: ({ pageParam }) =>
       api.get('/revise', { query: { ...filters, offset: pageParam } }),
@@ -60,7 +59,7 @@ export function useReviseItems(
 
 export function useReviseClasses(): UseQueryResult<ClassSummary[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: reviseKeys.classes(),
     queryFn: async () => (await api.get('/revise/classes')).items,
   });

@@ -1,6 +1,5 @@
 import {
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -16,6 +15,7 @@ import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { rosterKeys, useRosterMutation } from './roster';
 import { type AllPagesResult, useAllPages } from './useAllPages';
+import { useScreenQuery } from './useScreenQuery';
 
 const PAGE_SIZE = 200;
 
@@ -43,7 +43,7 @@ export function useRosterClass(
 ): UseQueryResult<RosterClassDetail> {
   const api = useApi();
   const school = useActiveSchool();
-  return useQuery({
+  return useScreenQuery({
     queryKey: rosterKeys.class(school.id, classId),
     queryFn: () =>
       api.get('/schools/{school_id}/classes/{class_id}', {

@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useMutation,
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -15,6 +14,7 @@ import type {
 import { useActiveSchool } from '../useActiveSchool';
 import { useApi } from '../useSession';
 import { useRosterMutation } from './roster';
+import { useScreenQuery } from './useScreenQuery';
 
 /** Each fetch uploads `file`, so only a change of `options` causes one. */
 export function useImportPreview(
@@ -23,7 +23,7 @@ export function useImportPreview(
 ): UseQueryResult<ImportPreview> {
   const api = useApi();
   const school = useActiveSchool();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['importPreview', school.id, file.uri, options],
     queryFn: ({ signal }) =>
       api.uploadFile('/schools/{school_id}/imports/preview', {

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -17,6 +16,7 @@ import type {
 import { navigateWhenReady } from '../../store/navigationStore';
 import { updateAccount } from '../../store/sessionStore';
 import { useApi, useSession } from '../useSession';
+import { useScreenQuery } from './useScreenQuery';
 
 const schoolKeys = { overviews: ['schools', 'overviews'] as const };
 
@@ -51,7 +51,7 @@ export function useUpdateOrganisation(): UseMutationResult<
 
 export function useSchoolOverviews(): UseQueryResult<SchoolOverview[]> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: schoolKeys.overviews,
     queryFn: async () => (await api.get('/schools')).items,
   });

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -17,6 +16,7 @@ import type {
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { selectMembership, startSession } from '../../store/sessionStore';
 import { SECRET_QUERY_OPTIONS } from './secrets';
+import { useScreenQuery } from './useScreenQuery';
 
 const ROUTES_BY_PURPOSE = {
   signUp: '/auth/sign-up',
@@ -66,7 +66,7 @@ export function useRequestEmailToken(
 
 export function useEmailToken(token: string): UseQueryResult<EmailTokenDetail> {
   const api = useAnonymousApi();
-  return useQuery({
+  return useScreenQuery({
     ...SECRET_QUERY_OPTIONS,
     queryKey: ['emailTokens', token],
     queryFn: () => api.post('/auth/email-tokens/inspect', { body: { token } }),

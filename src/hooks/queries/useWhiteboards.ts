@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQueries,
-  useQuery,
   useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
@@ -20,6 +18,7 @@ import type {
 import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const LIVE_PREVIEW_INTERVAL_MS = 15_000;
 const PAST_PAGE_SIZE = 5;
@@ -64,7 +63,7 @@ function useStatusQuery<Data>(
 
   useSocketEvent('session:status', () => void refetchStatus());
   useSocketEvent('connect', () => void refetchStatus());
-  return useQuery({ ...options, ...uncachedOptions });
+  return useScreenQuery({ ...options, ...uncachedOptions });
 }
 
 export function useLiveWhiteboards(): UseQueryResult<WhiteboardSummary[]> {
@@ -93,7 +92,7 @@ export function useBackedUpSessionId(
   classId: string,
 ): UseQueryResult<string | null> {
   const { operationBackup } = useSession().services;
-  return useQuery({
+  return useScreenQuery({
     queryKey: whiteboardKeys.backup(classId),
     queryFn: () => operationBackup.findSessionId(classId),
     ...uncachedOptions,
@@ -105,7 +104,7 @@ export function usePastWhiteboards(
   classId?: string,
 ): UseInfiniteQueryResult<WhiteboardSummary[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  return useScreenInfiniteQuery({
     queryKey: whiteboardKeys.past(classId),
     queryFn: ({ pageParam }) =>
       api.get('/whiteboard-sessions', {
@@ -120,7 +119,7 @@ export function useWhiteboard(
   sessionId: string,
 ): UseQueryResult<WhiteboardDetail> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: whiteboardKeys.detail(sessionId),
     queryFn: () =>
       api.get('/whiteboard-sessions/{session_id}', {
@@ -150,10 +149,12 @@ export function useWhiteboardPages(
   pageIndexes = session.contentPageIndexes,
 ): UseQueryResult<WhiteboardPageDetail>[] {
   const api = useApi();
+  const isFocused = useIsFocused();
   return useQueries({
-    queries: pageIndexes.map(pageIndex =>
-      getPageQueryOptions(api, session, pageIndex),
-    ),
+    queries: pageIndexes.map(pageIndex => ({
+      ...getPageQueryOptions(api, session, pageIndex),
+      enabled: isFocused,
+    })),
   });
 }
 
@@ -176,7 +177,7 @@ interface LivePreview {
 export function useLivePreview(sessionId: string): UseQueryResult<LivePreview> {
   const api = useApi();
   const path = { session_id: sessionId };
-  return useQuery({
+  return useScreenQuery({
     queryKey: whiteboardKeys.preview(sessionId),
     queryFn: async () => {
       const { session } = await api.get('/whiteboard-sessions/{session_id}', {
@@ -189,14 +190,13 @@ export function useLivePreview(sessionId: string): UseQueryResult<LivePreview> {
       return { session, page };
     },
     ...uncachedOptions,
-    enabled: useIsFocused(),
     refetchInterval: LIVE_PREVIEW_INTERVAL_MS,
   });
 }
 
 export function usePresence(sessionId: string): UseQueryResult<PresenceList> {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: whiteboardKeys.presence(sessionId),
     queryFn: () =>
       api.get('/whiteboard-sessions/{session_id}/presence', {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../components/FilterChip';
 import { DateRangeFilter } from '../../components/Report/DateRangeFilter';
 import { useFilterOptions } from '../../hooks/queries/useReports';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { SchoolSummary } from '../../services/api/schema';
 import type { DashboardFilters } from './filters';
 
@@ -28,10 +27,9 @@ export function DashboardFilterChips({
   onChange,
 }: DashboardFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { data: options, refetch } = useFilterOptions({
+  const { data: options } = useFilterOptions({
     schoolId: filters.schoolId,
   });
-  useRefetchOnReturn(refetch);
 
   return (
     <>

@@ -20,7 +20,6 @@ import {
   useAtRiskCounts,
   usePerformanceDashboard,
 } from '../../hooks/queries/useReports';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type {
   AtRiskCounts,
   SubjectPerformance,
@@ -76,7 +75,6 @@ function AtRiskStat({
   query: UseQueryResult<AtRiskCounts>;
 }): ReactElement {
   const { t } = useTranslation();
-  useRefetchOnReturn(query.refetch);
 
   function renderValue(): ReactNode {
     if (query.data || query.isPaused) {

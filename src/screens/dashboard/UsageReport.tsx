@@ -14,7 +14,6 @@ import {
   useUsageSummary,
 } from '../../hooks/queries/useReports';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useMembership } from '../../hooks/useSession';
 import type { TeacherUsage } from '../../services/api/schema';
 import { joinDetails } from '../../utils/format';
@@ -38,7 +37,6 @@ export function UsageReport({
   const spansSchools = useMembership().schools.length > 1 && !filters.schoolId;
   const summaryQuery = useUsageSummary(buildDashboardQuery(filters));
   const teachersQuery = useTeacherUsage(buildDashboardQuery(filters), sort);
-  useRefetchOnReturn(teachersQuery.refetch);
 
   const columns = USAGE_METRICS.map(metric => ({
     key: metric,

@@ -1,6 +1,7 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import {
   type Query,
+  type QueryCacheNotifyEvent,
   QueryClient,
   type QueryPersister,
 } from '@tanstack/react-query';
@@ -12,8 +13,15 @@ import type { CappedStorage } from './CappedStorage';
 const CACHE_FORMAT_VERSION = '3';
 const STALE_TIME_MS = 5_000;
 
+/** React Query resumes a paused retry on reconnecting, even if no focused screen uses `query`. */
+function cancelInactiveRetry({ query }: QueryCacheNotifyEvent): void {
+  if (query.state.fetchStatus === 'paused' && !query.isActive()) {
+    void query.cancel({ revert: true });
+  }
+}
+
 export function createQueryClient(persister?: QueryPersister): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         persister,
@@ -27,6 +35,8 @@ export function createQueryClient(persister?: QueryPersister): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  queryClient.getQueryCache().subscribe(cancelInactiveRetry);
+  return queryClient;
 }
 
 /** Creates a client that stores each query of `membershipId` as one entry of `storage`. */

@@ -6,6 +6,7 @@ import {
 } from '../../../../test/builders/assessments';
 import { buildStudentAssignment } from '../../../../test/builders/assignments';
 import { buildActivity } from '../../../../test/builders/plans';
+import { advanceDeviceClock } from '../../../../test/clock';
 import { pressButton, renderScreen, setOnline } from '../../../../test/render';
 import { server } from '../../../../test/server';
 import type { AssessmentOverview, Attempt } from '../../../services/api/schema';
@@ -39,13 +40,6 @@ async function openAttemptOffline(overrides: Partial<Attempt> = {}) {
   await setOnline(false);
 }
 
-function advanceClock(minuteCount: number) {
-  const getTime = Date.now;
-  jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => getTime() + minuteCount * 60_000);
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 it('starts an attempt', async () => {
@@ -68,7 +62,7 @@ it('resumes an attempt in progress', async () => {
 
 it('does not offer to continue after time runs out offline', async () => {
   await openAttemptOffline();
-  advanceClock(11);
+  advanceDeviceClock(11);
 
   await pressButton('Done');
 
@@ -78,7 +72,7 @@ it('does not offer to continue after time runs out offline', async () => {
 
 it('offers to continue offline during extra time', async () => {
   await openAttemptOffline({ deadlineAt: '2027-01-11T04:25:00Z' });
-  advanceClock(11);
+  advanceDeviceClock(11);
 
   await pressButton('Leave quiz');
   await pressButton('Leave');
