@@ -34,6 +34,10 @@ class FakeServer {
 
   reset() {
     this.handlers = [];
+    this.clearRequests();
+  }
+
+  clearRequests() {
     this.requests = [];
   }
 
@@ -64,6 +68,10 @@ class FakeServer {
     return this.requests.filter(
       request => request.method === method && matchesRoute(request.path, route),
     );
+  }
+
+  listRequestLines() {
+    return this.requests.map(({ method, path }) => `${method} ${path}`);
   }
 
   async handleRequest(config: InternalAxiosRequestConfig) {

@@ -22,6 +22,13 @@ import { DraftStore } from '../sync/DraftStore';
 import { type SyncEntry, SyncQueue } from '../sync/SyncQueue';
 import { OperationBackup } from '../whiteboard/OperationBackup';
 
+/** Midnight is a multiple of it in every time zone, so each day's first use is recorded. */
+const RENEWAL_PERIOD_MS = 15 * 60_000;
+
+function getRenewalPeriodIndex(): number {
+  return Math.floor(Date.now() / RENEWAL_PERIOD_MS);
+}
+
 interface SessionIdentity {
   token: string;
   accountId: string;
@@ -44,6 +51,8 @@ export class SessionServices {
   private readonly cacheStorage: CappedStorage;
   private readonly files: AccountFiles;
   private isSignedOut = false;
+  /** The period of the last renewal, or null if that renewal failed. */
+  private renewalPeriodIndex: number | null = null;
 
   constructor(
     private readonly platform: DevicePlatform,
@@ -88,10 +97,16 @@ export class SessionServices {
     const stopFunctions = [
       this.syncQueue.start(),
       this.operationBackup.start(),
-      focusManager.subscribe(
-        isFocused => isFocused && void this.renewSession(),
-      ),
-      onlineManager.subscribe(isOnline => isOnline && void this.renewSession()),
+      focusManager.subscribe(isFocused => {
+        if (isFocused && this.isRenewalDue()) {
+          void this.renewSession();
+        }
+      }),
+      onlineManager.subscribe(isOnline => {
+        if (isOnline && this.renewalPeriodIndex === null) {
+          void this.renewSession();
+        }
+      }),
       () => this.queryClient.clear(),
       () => this.downloads.cancelAllDownloads(),
     ];
@@ -105,9 +120,12 @@ export class SessionServices {
 
   /** Postpones the token's expiry and reloads the account. On failure the stored account stays. */
   async renewSession(): Promise<void> {
+    this.renewalPeriodIndex = getRenewalPeriodIndex();
     const account = await this.api.post('/auth/renew').catch(() => null);
     if (account) {
       updateSession(this.identity.token, { account });
+    } else {
+      this.renewalPeriodIndex = null;
     }
   }
 
@@ -123,6 +141,14 @@ export class SessionServices {
     } finally {
       endSession(this.identity.token);
     }
+  }
+
+  /** A user without a membership is waiting for one, and has no socket that would announce it. */
+  private isRenewalDue(): boolean {
+    return (
+      !this.identity.membershipId ||
+      this.renewalPeriodIndex !== getRenewalPeriodIndex()
+    );
   }
 
   private createApiClient(membershipId: string | undefined): ApiClient {

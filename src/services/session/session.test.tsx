@@ -11,6 +11,7 @@ import {
   pressControl,
   pressDialogButton,
   renderApp,
+  returnFromBackground,
   setOnline,
 } from '../../../test/render';
 import { server } from '../../../test/server';
@@ -118,4 +119,46 @@ it("applies the chosen appearance to the system's views", async () => {
   await act(async () => usePreferencesStore.setState({ appearance: 'dark' }));
 
   expect(platform.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+describe('renewal', () => {
+  async function launchApp() {
+    await renderApp('student');
+    await screen.findByRole('tab', { name: 'Home' });
+    server.clearRequests();
+  }
+
+  beforeEach(() => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-11T18:29:00Z'));
+    server.setResponse('post', '/auth/renew', buildSignInResult('student'));
+  });
+
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+
+  it('is not repeated on a return from the background in the same period', async () => {
+    await launchApp();
+
+    await returnFromBackground();
+
+    expect(server.listRequests('post', '/auth/renew')).toEqual([]);
+  });
+
+  it("is repeated on a return from the background after the school's midnight", async () => {
+    await launchApp();
+    jest.mocked(Date.now).mockReturnValue(Date.parse('2027-01-11T18:30:00Z'));
+
+    await returnFromBackground();
+
+    expect(server.listRequests('post', '/auth/renew')).toHaveLength(1);
+  });
+
+  it('is retried on reconnecting after a failure', async () => {
+    server.reset();
+    await setOnline(false);
+    await launchApp();
+
+    await setOnline(true);
+
+    expect(server.listRequests('post', '/auth/renew')).toHaveLength(1);
+  });
 });
