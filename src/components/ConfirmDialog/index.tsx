@@ -1,20 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '../Button';
-import { Columns } from '../Columns';
 import { ErrorBanner } from '../ErrorBanner';
 import { Sheet, type SheetControlProps } from '../Sheet';
 import { Text } from '../Text';
+import { ConfirmButtons, type ConfirmButtonsProps } from './ConfirmButtons';
 
-interface ConfirmDialogProps extends SheetControlProps {
+interface ConfirmDialogProps
+  extends SheetControlProps, Omit<ConfirmButtonsProps, 'onCancel'> {
   title: string;
   message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  isDestructive?: boolean;
-  isBusy?: boolean;
   error?: unknown;
   /** Options of the action, shown below `message`. */
   children?: ReactNode;
@@ -31,24 +25,18 @@ export function ConfirmDialog({
   children,
   ...sheetProps
 }: ConfirmDialogProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
       footer={
-        <Columns>
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={sheetProps.onClose}
-          />
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
-        </Columns>
+        <ConfirmButtons
+          confirmLabel={confirmLabel}
+          cancelLabel={cancelLabel}
+          isDestructive={isDestructive}
+          isBusy={isBusy}
+          onConfirm={onConfirm}
+          onCancel={sheetProps.onClose}
+        />
       }
     >
       <Text color="secondaryText">{message}</Text>

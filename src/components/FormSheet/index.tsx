@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../Button';
-import { Columns } from '../Columns';
+import { ConfirmButtons } from '../ConfirmDialog/ConfirmButtons';
 import { ErrorBanner } from '../ErrorBanner';
 import { Sheet, type SheetControlProps } from '../Sheet';
 import { Text } from '../Text';
@@ -42,7 +42,8 @@ export function FormSheet({
     onClose();
   }
 
-  // The prompt reuses this modal, because iOS cannot dismiss a modal together with its child.
+  // The prompt reuses this modal. `ConfirmDialog` would mount another, and iOS can neither dismiss a
+  // modal together with its child nor present one while it dismisses a sibling.
   if (prompt.isOpen) {
     return (
       <Sheet
@@ -50,18 +51,13 @@ export function FormSheet({
         onClose={prompt.close}
         title={t('common.discardPrompt.title')}
         footer={
-          <Columns>
-            <Button
-              variant="secondary"
-              label={t('common.discardPrompt.cancel')}
-              onPress={prompt.close}
-            />
-            <Button
-              variant="destructive"
-              label={t('common.discardPrompt.confirm')}
-              onPress={discardChanges}
-            />
-          </Columns>
+          <ConfirmButtons
+            isDestructive
+            confirmLabel={t('common.discardPrompt.confirm')}
+            cancelLabel={t('common.discardPrompt.cancel')}
+            onConfirm={discardChanges}
+            onCancel={prompt.close}
+          />
         }
       >
         <Text color="secondaryText">{t('common.discardPrompt.message')}</Text>
