@@ -10,6 +10,7 @@ import type {
   DueActivity,
   Progress,
   StudentAssignment,
+  SubmissionSummary,
 } from '../../services/api/schema';
 import { countRequiredActivities } from '../../utils/activityProgress';
 import { assignmentKeys } from './useAssignments';
@@ -91,4 +92,20 @@ export function cacheProgress(
   if (assignment && percent === 100) {
     cacheCompletion(queryClient, assignment);
   }
+}
+
+/** Completes the activity of `attempt`, which the student has submitted or whose time is up. */
+export function cacheAttemptCompletion(
+  queryClient: QueryClient,
+  attempt: SubmissionSummary,
+): void {
+  cacheProgress(queryClient, {
+    assignmentId: attempt.assignmentId,
+    activityId: attempt.assessmentId,
+    studentId: attempt.studentId,
+    percent: 100,
+    completedAt: new Date().toISOString(),
+    playedRanges: [],
+    positionSec: 0,
+  });
 }

@@ -8,6 +8,7 @@ import { isRetryableError } from '../../services/api/ApiError';
 import type {
   AssignmentProgress,
   AssignmentReport,
+  AttemptStart,
   DueActivity,
   StudentAssignment,
 } from '../../services/api/schema';
@@ -23,6 +24,8 @@ export const assignmentKeys = {
     [...assignmentKeys.dueActivities(), classId, studentId] as const,
   detail: (assignmentId: string) =>
     [...assignmentKeys.all, 'detail', assignmentId] as const,
+  assessmentOverview: ({ assignmentId, assessmentId }: AttemptStart) =>
+    [...assignmentKeys.all, 'assessment', assignmentId, assessmentId] as const,
   report: (assignmentId: string) =>
     [...assignmentKeys.all, 'report', assignmentId] as const,
   byClass: (classId: string) =>

@@ -6,11 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type {
-  AssessmentOverview,
-  Attempt,
-  AttemptStart,
-} from '../../services/api/schema';
+import type { Attempt, AttemptStart } from '../../services/api/schema';
 import {
   applyAttemptEntry,
   createLocalAttempt,
@@ -21,61 +17,23 @@ import {
 import type { AutosaveStatus } from '../../services/sync/Autosave';
 import { useIsOnline } from '../useIsOnline';
 import { useApi, useSession } from '../useSession';
-import { useSocketEvent } from '../useSocketEvent';
 import { useSyncEntries } from '../useSyncQueue';
+import { cacheAttemptSummary } from './useAssessmentOverview';
 import { assignmentKeys } from './useAssignments';
 import { useScreenQuery } from './useScreenQuery';
 
 export const attemptKeys = {
-  overview: ({ assignmentId, assessmentId }: AttemptStart) =>
-    [...assignmentKeys.all, 'assessment', assignmentId, assessmentId] as const,
+  all: ['attempts'] as const,
   detail: (submissionId: string | undefined) =>
-    ['attempts', submissionId] as const,
+    [...attemptKeys.all, submissionId] as const,
 };
-
-export function useAssessmentOverview(
-  target: AttemptStart,
-): UseQueryResult<AssessmentOverview> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const queryKey = attemptKeys.overview(target);
-  useSocketEvent(
-    'attempt:change',
-    () => void queryClient.invalidateQueries({ queryKey }),
-  );
-  return useScreenQuery({
-    queryKey,
-    queryFn: () =>
-      api.get('/assignments/{assignment_id}/assessments/{assessment_id}', {
-        path: {
-          assignment_id: target.assignmentId,
-          assessment_id: target.assessmentId,
-        },
-      }),
-    refetchInterval: ({ state }) => getOpeningDelayMs(state.data),
-  });
-}
-
-const MAX_OPENING_DELAY_MS = 60 * 60 * 1000;
-
-/** Returns when to refetch, so that Start appears by itself for a class that is waiting. */
-function getOpeningDelayMs(
-  overview: AssessmentOverview | undefined,
-): number | false {
-  if (overview?.availability !== 'notOpen' || !overview.opensAt) {
-    return false;
-  }
-  const delayMs =
-    Date.parse(overview.opensAt) - Date.parse(overview.serverTime);
-  return Math.min(delayMs + 1, MAX_OPENING_DELAY_MS);
-}
 
 export function useStartAttempt(
   target: AttemptStart,
 ): UseMutationResult<Attempt, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const overviewKey = attemptKeys.overview(target);
+  const overviewKey = assignmentKeys.assessmentOverview(target);
   return useMutation({
     mutationFn: () => api.post('/submissions', { body: target }),
     // Both are cached now, so that the attempt resumes even if the connection drops at once.
@@ -84,17 +42,7 @@ export function useStartAttempt(
         attemptKeys.detail(attempt.id),
         cached => cached ?? createLocalAttempt(attempt),
       );
-      queryClient.setQueryData<AssessmentOverview>(
-        overviewKey,
-        overview =>
-          overview && {
-            ...overview,
-            attempts: [
-              ...overview.attempts.filter(({ id }) => id !== attempt.id),
-              attempt,
-            ],
-          },
-      );
+      cacheAttemptSummary(queryClient, attempt);
     },
     onError: () =>
       void queryClient.invalidateQueries({ queryKey: overviewKey }),
@@ -134,7 +82,16 @@ export function useAttempt(
     queryFn: submissionId ? () => fetchAttempt(submissionId) : skipToken,
     // The device's clock may have been changed while the app was in the background.
     refetchOnWindowFocus: 'always',
+    // The socket's `connect` refetches it, so coming online neither refetches nor resumes a retry.
+    refetchOnReconnect: false,
+    networkMode: 'always',
   });
+}
+
+export function useInvalidateAttempt(submissionId: string): () => void {
+  const queryClient = useQueryClient();
+  const queryKey = attemptKeys.detail(submissionId);
+  return () => void queryClient.invalidateQueries({ queryKey });
 }
 
 type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;

@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  matchQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
@@ -15,6 +16,7 @@ import type {
 import { useApi } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
+import { attemptKeys } from './useAttempts';
 import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const notificationKeys = {
@@ -48,10 +50,12 @@ export function useUnreadCount(): number {
 export function useLiveNotifications(): void {
   const queryClient = useQueryClient();
   // A notification announces an assignment, a result or a share, which open screens must show too.
-  useSocketEvent(
-    'notification:new',
-    () => void queryClient.invalidateQueries(),
-  );
+  // An attempt has its own event, `attempt:change`.
+  useSocketEvent('notification:new', () => {
+    void queryClient.invalidateQueries({
+      predicate: query => !matchQuery({ queryKey: attemptKeys.all }, query),
+    });
+  });
   // Events that were sent during a disconnection are not delivered later.
   useSocketEvent('connect', () => {
     void queryClient.refetchQueries(

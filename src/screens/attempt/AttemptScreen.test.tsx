@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { buildSignInResult } from '../../../test/builders/accounts';
 import {
   buildAttempt,
   buildQuestion,
 } from '../../../test/builders/assessments';
+import { advanceDeviceClock } from '../../../test/clock';
 import {
   fillField,
   pressButton,
@@ -27,6 +29,7 @@ const ANSWERED_CHOICE = {
 
 async function openAttempt(overrides: Partial<Attempt> = {}) {
   const attempt = buildAttempt(overrides);
+  server.setResponse('post', '/auth/renew', buildSignInResult('student'));
   server.setResponse('get', ATTEMPT_ROUTE, attempt);
   server.setResponse('put', SAVE_ROUTE, attempt);
   server.setResponse('post', SUBMIT_ROUTE, attempt);
@@ -275,4 +278,47 @@ it('says that answers sent after the deadline are late', async () => {
   await setOnline(true);
 
   expect(await screen.findByText(/sees them as late/)).toBeOnTheScreen();
+});
+
+it('says that a submission sent after the deadline is late', async () => {
+  await openAttempt(ANSWERED_CHOICE);
+  await setOnline(false);
+  await submitAttempt();
+  advanceDeviceClock(11);
+  server.setResponse(
+    'get',
+    ATTEMPT_ROUTE,
+    buildAttempt({ ...AT_DEADLINE, isLate: true }),
+  );
+
+  await setOnline(true);
+
+  expect(await screen.findByText(/sees them as late/)).toBeOnTheScreen();
+});
+
+it('sends only its queued answer and one refetch on reconnecting', async () => {
+  await openAttempt();
+  await setOnline(false);
+  await act(async () => socketServer.setReachable(false));
+  await pressControl('radio', '12 m');
+  advanceDeviceClock(1);
+  server.clearRequests();
+
+  await setOnline(true);
+  await screen.findByText('Saved');
+  await act(async () => socketServer.setReachable(true));
+
+  expect(server.listRequestLines()).toEqual([
+    'put /submissions/submission-1/answers',
+    'get /submissions/submission-1',
+  ]);
+});
+
+it('sends no request when a notification arrives', async () => {
+  await openAttempt();
+  server.clearRequests();
+
+  await act(async () => socketServer.emitEvent('notification:new'));
+
+  expect(server.listRequestLines()).toEqual([]);
 });

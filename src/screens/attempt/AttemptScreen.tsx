@@ -1,14 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { createScreenFallback } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import {
-  attemptKeys,
   useAttempt,
-  useAttemptSyncStatus,
+  useInvalidateAttempt,
 } from '../../hooks/queries/useAttempts';
 import { usePolledValue } from '../../hooks/usePolledValue';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
@@ -20,6 +18,7 @@ import {
 import { sizes } from '../../theme';
 import { EndedAttempt } from './EndedAttempt';
 import { RunningAttempt } from './RunningAttempt';
+import { useAttemptEnding } from './useAttemptEnding';
 
 const skeleton = (
   <Skeleton>
@@ -32,23 +31,10 @@ const skeleton = (
 );
 
 function LoadedAttempt({ attempt }: { attempt: LocalAttempt }): ReactElement {
-  const queryClient = useQueryClient();
   const remainingSeconds = usePolledValue(() =>
     calculateRemainingSeconds(attempt.deadlineAt, attempt.clockOffsetMs),
   );
-  const isSubmitted = attempt.isConfirmed || attempt.status !== 'inProgress';
-  const hasEnded = isSubmitted || remainingSeconds === 0;
-  const isSynced = useAttemptSyncStatus(attempt.id) === 'saved';
-
-  // Once nothing is queued, the server's state is final. It can have late answers, or extra time
-  // that this device has missed, and it lacks a submission that was refused and then discarded.
-  useEffect(() => {
-    if (hasEnded && isSynced) {
-      void queryClient.invalidateQueries({
-        queryKey: attemptKeys.detail(attempt.id),
-      });
-    }
-  }, [hasEnded, isSynced, queryClient, attempt.id]);
+  const hasEnded = useAttemptEnding(attempt, remainingSeconds === 0);
 
   return hasEnded ? (
     <EndedAttempt attempt={attempt} />
@@ -61,9 +47,11 @@ export function AttemptScreen({
   route,
 }: MainScreenProps<'Attempt'>): ReactElement {
   const { t } = useTranslation();
-  const query = useAttempt(route.params.submissionId);
-  useSocketEvent('attempt:change', () => void query.refetch());
-  useSocketEvent('connect', () => void query.refetch());
+  const { submissionId } = route.params;
+  const query = useAttempt(submissionId);
+  const invalidateAttempt = useInvalidateAttempt(submissionId);
+  useSocketEvent('attempt:change', invalidateAttempt);
+  useSocketEvent('connect', invalidateAttempt);
   return (
     <QueryBoundary
       query={query}

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { cacheProgress } from '../../hooks/queries/progressCache';
 import { assignmentKeys } from '../../hooks/queries/useAssignments';
 import { attemptKeys } from '../../hooks/queries/useAttempts';
 import { classKeys } from '../../hooks/queries/useClasses';
@@ -76,15 +75,6 @@ export function useAttemptEditor(cachedAttempt: LocalAttempt): AttemptEditor {
 
   function submitAttempt(): void {
     updateCache(cached => ({ ...cached, isConfirmed: true }));
-    cacheProgress(queryClient, {
-      assignmentId: attempt.assignmentId,
-      activityId: attempt.assessmentId,
-      studentId: attempt.studentId,
-      percent: 100,
-      completedAt: new Date().toISOString(),
-      playedRanges: [],
-      positionSec: 0,
-    });
     enqueueRequest('post', '/submissions/{submission_id}/submit', {
       path,
       body: { answers: listAnswerSaves(attempt) },

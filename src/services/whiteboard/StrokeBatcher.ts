@@ -1,4 +1,5 @@
 import { clampValue } from '../../utils/clampValue';
+import { getMonotonicTimeMs } from '../../utils/monotonicTime';
 import type { DraftBatch, StrokeAddition, StrokeBatch } from '../api/schema';
 
 export const BATCH_INTERVAL_MS = 33;
@@ -7,9 +8,6 @@ const MAX_BATCH_INTERVAL_MS = 750;
 const INTERVAL_DECAY_FACTOR = 0.9;
 const JITTER_TOLERANCE_MS = 10;
 const MAX_ADDITION_COUNT = 20;
-
-/** React Native has this monotonic clock, which its type declarations omit. */
-declare const performance: { now: () => number };
 
 /**
  * Paces the pen's events. What is drawn while a batch is in flight joins the next one, so a busy
@@ -69,13 +67,13 @@ export class StrokeBatcher {
     this.isSending = true;
     while (this.hasPendingEvents()) {
       const remainingMs =
-        this.lastSendTimeMs + this.intervalMs - performance.now();
+        this.lastSendTimeMs + this.intervalMs - getMonotonicTimeMs();
       if (remainingMs > 0) {
         await new Promise<void>(resolve => setTimeout(resolve, remainingMs));
       } else {
-        this.lastSendTimeMs = performance.now();
+        this.lastSendTimeMs = getMonotonicTimeMs();
         await this.flushBatch();
-        this.adjustInterval(performance.now() - this.lastSendTimeMs);
+        this.adjustInterval(getMonotonicTimeMs() - this.lastSendTimeMs);
       }
     }
     this.isSending = false;

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildAssessmentOverview,
   buildAttempt,
+  buildQuestion,
 } from '../../../../test/builders/assessments';
 import { buildStudentAssignment } from '../../../../test/builders/assignments';
 import { buildActivity } from '../../../../test/builders/plans';
@@ -11,15 +12,18 @@ import { pressButton, renderScreen, setOnline } from '../../../../test/render';
 import { server } from '../../../../test/server';
 import type { AssessmentOverview, Attempt } from '../../../services/api/schema';
 
+const OVERVIEW_ROUTE =
+  '/assignments/{assignment_id}/assessments/{assessment_id}';
+const OPENS_IN_A_MINUTE = {
+  availability: 'notOpen',
+  opensAt: '2027-01-11T04:01:00Z',
+} as const;
+
 async function openAssessment(overrides: Partial<AssessmentOverview> = {}) {
   const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
   const assignment = buildStudentAssignment({ activities: [activity] });
   server.setResponse('get', '/assignments/{assignment_id}', assignment);
-  server.setResponse(
-    'get',
-    '/assignments/{assignment_id}/assessments/{assessment_id}',
-    buildAssessmentOverview(overrides),
-  );
+  server.setResponse('get', OVERVIEW_ROUTE, buildAssessmentOverview(overrides));
   await renderScreen('student', 'ActivityViewer', {
     assignmentId: assignment.id,
     activityId: activity.id,
@@ -144,12 +148,80 @@ it('offers no start after closing time', async () => {
 });
 
 it('offers to come back later before opening time', async () => {
-  await openAssessment({
-    availability: 'notOpen',
-    opensAt: '2027-01-11T05:00:00Z',
-  });
+  await openAssessment(OPENS_IN_A_MINUTE);
 
   await pressButton('Come back later');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+describe('while the student waits for opening time', () => {
+  async function advanceTimers(secondCount: number) {
+    await act(() => jest.advanceTimersByTimeAsync(secondCount * 1000));
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  it('offers Start at opening time without a request', async () => {
+    await openAssessment(OPENS_IN_A_MINUTE);
+
+    await advanceTimers(60);
+
+    expect(
+      await screen.findByRole('button', { name: 'Start quiz' }),
+    ).toBeEnabled();
+    expect(server.listRequests('get', OVERVIEW_ROUTE)).toHaveLength(1);
+  });
+
+  it("does not offer Start when the device's clock is set past opening time", async () => {
+    await openAssessment(OPENS_IN_A_MINUTE);
+
+    advanceDeviceClock(300);
+    await advanceTimers(58);
+
+    expect(screen.queryByRole('button', { name: 'Start quiz' })).toBeNull();
+  });
+
+  it('withdraws Start when the server has postponed the opening', async () => {
+    await openAssessment(OPENS_IN_A_MINUTE);
+    server.setError('post', '/submissions', 409, 'assessment_not_open');
+    server.setResponse(
+      'get',
+      OVERVIEW_ROUTE,
+      buildAssessmentOverview({
+        availability: 'notOpen',
+        serverTime: '2027-01-11T04:01:00Z',
+        opensAt: '2027-01-11T06:00:00Z',
+      }),
+    );
+    await advanceTimers(60);
+
+    await pressButton('Start quiz');
+
+    expect(await screen.findByText(/hasn't opened yet/)).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Come back later' }),
+    ).toBeVisible();
+  });
+});
+
+it('shows a submitted attempt as the last one without a refetch', async () => {
+  const attempt = buildAttempt({ questions: [buildQuestion()] });
+  server.setResponse('post', '/submissions', attempt);
+  server.setResponse('post', '/submissions/{submission_id}/submit', attempt);
+  await openAssessment();
+  server.setResponse('get', OVERVIEW_ROUTE, () => new Promise(() => {}));
+  await pressButton('Start quiz');
+  await pressButton('Submit');
+  await pressButton('Submit now');
+  await screen.findByText(/Your answers were submitted/);
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeVisible();
+  expect(
+    screen.queryByRole('button', { name: 'Start another attempt' }),
+  ).toBeNull();
 });

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { ScreenScrollView } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { useAssessmentOverview } from '../../../hooks/queries/useAttempts';
+import { useAssessmentOverview } from '../../../hooks/queries/useAssessmentOverview';
 import { findNextActivity } from '../../../utils/activityProgress';
 import { ActivityFrame } from '../ActivityFrame';
 import type { ActivityViewerProps } from '../types';

@@ -4,10 +4,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '../../../components/Button';
-import {
-  attemptKeys,
-  useStartAttempt,
-} from '../../../hooks/queries/useAttempts';
+import { cacheAttemptCompletion } from '../../../hooks/queries/progressCache';
+import { assignmentKeys } from '../../../hooks/queries/useAssignments';
+import { useStartAttempt } from '../../../hooks/queries/useAttempts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSyncEntries } from '../../../hooks/useSyncQueue';
 import type {
@@ -47,8 +46,9 @@ export function useAttemptButtonProps(
   // The server has then submitted the attempt, and may allow another.
   useEffect(() => {
     if (running && isTimeUp) {
+      cacheAttemptCompletion(queryClient, running);
       void queryClient.invalidateQueries({
-        queryKey: attemptKeys.overview(running),
+        queryKey: assignmentKeys.assessmentOverview(running),
       });
     }
   }, [running, isTimeUp, queryClient]);
