@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  type QueryClient,
+  type QueryKey,
   type UseInfiniteQueryResult,
   useQueries,
   useQueryClient,
@@ -15,6 +17,7 @@ import type {
   WhiteboardPageDetail,
   WhiteboardSummary,
 } from '../../services/api/schema';
+import { useIsSocketConnected } from '../useIsSocketConnected';
 import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
@@ -48,29 +51,29 @@ const whiteboardKeys = {
     [...whiteboardKeys.all, 'page', id, endedAt, pageIndex] as const,
 };
 
-/** Runs a query again whenever a session starts or ends, or may have while the socket was down. */
-function useStatusQuery<Data>(
-  options: Pick<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
-): UseQueryResult<Data> {
-  const queryClient = useQueryClient();
-  const filters = { queryKey: options.queryKey };
-
-  async function refetchStatus(): Promise<void> {
-    // Invalidation alone would reuse a first request that was sent before the event.
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
-  }
-
-  useSocketEvent('session:status', () => void refetchStatus());
-  useSocketEvent('connect', () => void refetchStatus());
-  return useScreenQuery({ ...options, ...uncachedOptions });
+/** Invalidation alone would reuse a first request that was sent before the status changed. */
+async function refetchStatus(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 export function useLiveWhiteboards(): UseQueryResult<WhiteboardSummary[]> {
   const api = useApi();
-  return useStatusQuery({
-    queryKey: whiteboardKeys.live(),
+  const queryClient = useQueryClient();
+  const queryKey = whiteboardKeys.live();
+  useSocketEvent(
+    'session:status',
+    () => void refetchStatus(queryClient, queryKey),
+  );
+  return useScreenQuery({
+    queryKey,
     queryFn: async () => (await api.get('/live-whiteboard-sessions')).items,
+    ...uncachedOptions,
+    // It is fetched once per connection. An earlier response could miss a `session:status`.
+    enabled: useIsSocketConnected(),
   });
 }
 
@@ -78,12 +81,20 @@ export function useClassWhiteboard(
   classId: string,
 ): UseQueryResult<ClassWhiteboard> {
   const api = useApi();
-  return useStatusQuery({
-    queryKey: whiteboardKeys.ofClass(classId),
+  const queryClient = useQueryClient();
+  const queryKey = whiteboardKeys.ofClass(classId);
+  useSocketEvent(
+    'session:status',
+    () => void refetchStatus(queryClient, queryKey),
+  );
+  useSocketEvent('connect', () => void refetchStatus(queryClient, queryKey));
+  return useScreenQuery({
+    queryKey,
     queryFn: () =>
       api.get('/classes/{class_id}/whiteboard', {
         path: { class_id: classId },
       }),
+    ...uncachedOptions,
   });
 }
 

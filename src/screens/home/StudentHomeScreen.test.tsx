@@ -2,6 +2,10 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  buildAssessmentOverview,
+  buildAttempt,
+} from '../../../test/builders/assessments';
+import {
   buildAssignment,
   buildDueActivity,
   buildStudentAssignment,
@@ -9,8 +13,10 @@ import {
 import { buildClassOverview } from '../../../test/builders/classes';
 import { buildPage } from '../../../test/builders/pages';
 import { buildActivity } from '../../../test/builders/plans';
+import { advanceDeviceClock } from '../../../test/clock';
 import { pressButton, renderTab, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
+import { socketServer } from '../../../test/socketServer';
 
 const PAST_DUE_AT = '2020-01-08T18:29:00Z';
 
@@ -113,4 +119,44 @@ it("counts work done offline in the assignment's completion", async () => {
   expect(
     await screen.findByRole('button', { name: /Fractions/ }),
   ).toHaveTextContent(/100%/);
+});
+
+it('removes a quiz from Due soon when its time runs out offline', async () => {
+  const activity = buildActivity({ id: 'assessment-1', type: 'assessment' });
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}',
+    buildStudentAssignment({ activities: [activity] }),
+  );
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}/assessments/{assessment_id}',
+    buildAssessmentOverview(),
+  );
+  server.setResponse('post', '/submissions', buildAttempt());
+  await renderHome([buildDueActivity({ activity })]);
+  await pressButton(/Halves and quarters/);
+  await pressButton('Start quiz');
+  await screen.findByRole('timer');
+  server.reset();
+  await setOnline(false);
+
+  advanceDeviceClock(11);
+  await pressButton('Done');
+  await pressButton('Finish');
+
+  expect(await screen.findByText('All caught up.')).toBeVisible();
+});
+
+it('asks for the live sessions once, when the socket has connected', async () => {
+  server.setResponse('get', '/live-whiteboard-sessions', { items: [] });
+  socketServer.setReachable(false);
+  await renderHome([]);
+  await screen.findByText('All caught up.');
+
+  await act(async () => socketServer.setReachable(true));
+
+  expect(server.listRequests('get', '/live-whiteboard-sessions')).toHaveLength(
+    1,
+  );
 });
