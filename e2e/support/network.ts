@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getE2eAddresses } from './addresses';
 
+const UUID_PATTERN = /[0-9a-f-]{36}/g;
+
 /**
  * Turns the device's network off. The app's own files stay available, as they are on a phone, so
  * `page.reload()` restarts the app offline.
@@ -18,4 +20,22 @@ export async function goOffline(page: Page) {
 
 export async function goOnline(page: Page) {
   await page.context().setOffline(false);
+}
+
+/** Returns a list that grows by a line such as "GET /plans/:id" for each API request of `page`. */
+export function recordApiRequests(page: Page) {
+  const requestLines: string[] = [];
+  page.on('request', request => {
+    const { origin, pathname } = new URL(request.url());
+    // The reachability check runs on a timer of its own.
+    if (
+      origin === getE2eAddresses().serverUrl &&
+      pathname !== '/health/reachability'
+    ) {
+      requestLines.push(
+        `${request.method()} ${pathname.replace(UUID_PATTERN, ':id')}`,
+      );
+    }
+  });
+  return requestLines;
 }
