@@ -32,6 +32,7 @@ export function ActivityFrame({
   const { gutter, isShort } = useLayout();
   const outlineSheet = useDisclosure();
   const hasOutlinePane = useWindowDimensions().width >= OUTLINE_PANE_BREAKPOINT;
+  const className = assignment.schoolClass.name;
 
   const outline = (
     <ActivityList
@@ -48,7 +49,10 @@ export function ActivityFrame({
   return (
     <StackScreen
       title={activity.title}
-      subtitle={joinDetails(assignment.schoolClass.name, assignment.title)}
+      subtitle={joinDetails(
+        className,
+        assignment.title !== className && assignment.title,
+      )}
       actions={
         !hasOutlinePane && (
           <IconButton
