@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -16,10 +18,16 @@ const PULSE_DURATION_MS = 800;
 /** Pulses a layout of `SkeletonBlock`s and announces it as loading. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
+    // An unfocused screen does not load, so its skeleton stays until the user returns.
+    if (!isFocused) {
+      return;
+    }
+    opacity.set(1);
     opacity.set(
       withRepeat(
         withTiming(opacities.disabled, { duration: PULSE_DURATION_MS }),
@@ -27,7 +35,8 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
         true,
       ),
     );
-  }, [opacity]);
+    return () => cancelAnimation(opacity);
+  }, [isFocused, opacity]);
 
   return (
     <Animated.View
