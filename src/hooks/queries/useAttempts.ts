@@ -1,4 +1,5 @@
 import {
+  onlineManager,
   skipToken,
   useMutation,
   type UseMutationResult,
@@ -7,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { Attempt, AttemptStart } from '../../services/api/schema';
+import { shouldRetryQuery } from '../../services/cache/queryClient';
 import {
   applyAttemptEntry,
   createLocalAttempt,
@@ -82,9 +84,11 @@ export function useAttempt(
     queryFn: submissionId ? () => fetchAttempt(submissionId) : skipToken,
     // The device's clock may have been changed while the app was in the background.
     refetchOnWindowFocus: 'always',
-    // The socket's `connect` refetches it, so coming online neither refetches nor resumes a retry.
+    // The socket's `connect` refetches a cached attempt, so coming online must not, nor resume a retry.
     refetchOnReconnect: false,
-    networkMode: 'always',
+    retry: (failureCount, error) =>
+      shouldRetryQuery(failureCount, error) &&
+      (onlineManager.isOnline() || !queryClient.getQueryData(queryKey)),
   });
 }
 

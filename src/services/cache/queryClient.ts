@@ -13,6 +13,10 @@ import type { CappedStorage } from './CappedStorage';
 const CACHE_FORMAT_VERSION = '4';
 const STALE_TIME_MS = 5_000;
 
+export function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  return failureCount < 1 && isRetryableError(error);
+}
+
 /** React Query resumes a paused retry on reconnecting, even if no focused screen uses `query`. */
 function cancelInactiveRetry({ query }: QueryCacheNotifyEvent): void {
   if (query.state.fetchStatus === 'paused' && !query.isActive()) {
@@ -27,8 +31,7 @@ export function createQueryClient(persister?: QueryPersister): QueryClient {
         persister,
         staleTime: STALE_TIME_MS,
         networkMode: 'offlineFirst',
-        retry: (failureCount, error) =>
-          failureCount < 1 && isRetryableError(error),
+        retry: shouldRetryQuery,
         retryDelay: 300,
       },
       // An offline mutation fails visibly. Work that must survive goes through the sync queue.
