@@ -44,11 +44,11 @@ it('marks an assessment with an incomplete question', async () => {
 it('shows the time limit that was set in the builder', async () => {
   await openEditor();
   await openBuilder();
-  server.setResponse(
-    'put',
-    ROUTE,
-    buildAssessment({ timeLimitMin: 25, version: 2 }),
-  );
+  const savedAssessment = buildAssessment({ timeLimitMin: 25, version: 2 });
+  server.setResponse('put', ROUTE, () => {
+    server.setResponse('get', ROUTE, savedAssessment);
+    return savedAssessment;
+  });
   await fillField('Time limit in minutes', '25');
 
   await pressButton('Done');

@@ -98,8 +98,12 @@ it('tells the server that a late answer was opened', async () => {
 });
 
 it('does not count a late answer as opened in a panel behind the grading screen', async () => {
-  setWindowSize(PHONE_WINDOW);
   await openGradebook(undefined, buildReview({ hasUnseenAnswers: true }));
+  await waitFor(() =>
+    expect(server.listRequests('post', SEEN_ROUTE)).toHaveLength(1),
+  );
+  await act(async () => setWindowSize(PHONE_WINDOW));
+  server.clearRequests();
   await pressButton(/^Dev Kapoor/);
 
   await act(async () => setWindowSize(TABLET_WINDOW));
