@@ -22,7 +22,8 @@ import { assignmentKeys } from './useAssignments';
 import { useScreenQuery } from './useScreenQuery';
 
 interface CachedOverview extends AssessmentOverview {
-  serverClock: ServerClock;
+  /** Absent from an overview that an earlier release stored. */
+  serverClock?: ServerClock;
 }
 
 function getAvailabilityInWindow(
@@ -36,6 +37,7 @@ function hasOpenedSinceFetch(overview: CachedOverview | undefined): boolean {
   return (
     overview?.availability === 'notOpen' &&
     overview.opensAt !== null &&
+    overview.serverClock !== undefined &&
     hasReachedTime(overview.serverClock, overview.opensAt)
   );
 }

@@ -10,7 +10,7 @@ import { isRetryableError } from '../api/ApiError';
 import type { CappedStorage } from './CappedStorage';
 
 /** Increment it when a response changes shape, so that entries in the old shape are dropped. */
-const CACHE_FORMAT_VERSION = '4';
+const CACHE_FORMAT_VERSION = '3';
 const STALE_TIME_MS = 5_000;
 
 export function shouldRetryQuery(failureCount: number, error: Error): boolean {
