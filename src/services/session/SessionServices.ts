@@ -89,6 +89,7 @@ export class SessionServices {
       token,
       membershipId,
     });
+    this.socket.on('disconnect', recheckConnectivity);
   }
 
   /** Starts the background work, and returns the function that stops it. */

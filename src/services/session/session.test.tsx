@@ -113,6 +113,15 @@ it('rechecks the connection on a return from the background', async () => {
   expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
+it('rechecks the connection when the socket drops', async () => {
+  await renderApp('student');
+  jest.mocked(NetInfo.refresh).mockClear();
+
+  await act(async () => socketServer.setReachable(false));
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
 it("applies the chosen appearance to the system's views", async () => {
   const { platform } = await renderApp();
 
