@@ -13,8 +13,7 @@ import { useMembership, useSession } from './useSession';
 type EnqueueRequest = <M extends Method, R extends Route<M>>(
   method: M,
   route: R,
-  options: RequestOptions<M, R> &
-    Pick<SyncEntry, 'key' | 'staleQueryKeys'> & { sendDelayMs?: number },
+  options: RequestOptions<M, R> & Pick<SyncEntry, 'key' | 'staleQueryKeys'>,
 ) => Promise<void>;
 
 /** Returns a function that stores a request and sends it when possible. It must be idempotent. */
@@ -23,15 +22,12 @@ export function useEnqueueRequest(): EnqueueRequest {
   const membershipId = useMembership().id;
   return useCallback<EnqueueRequest>(
     (method, route, options) =>
-      syncQueue.enqueue(
-        {
-          key: options.key,
-          staleQueryKeys: options.staleQueryKeys,
-          membershipId,
-          request: buildRequest(method, route, options),
-        },
-        options.sendDelayMs,
-      ),
+      syncQueue.enqueue({
+        key: options.key,
+        staleQueryKeys: options.staleQueryKeys,
+        membershipId,
+        request: buildRequest(method, route, options),
+      }),
     [syncQueue, membershipId],
   );
 }

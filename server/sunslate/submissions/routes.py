@@ -26,7 +26,7 @@ from sunslate.submissions.student_assessment import get_student_assessment
 blueprint = APIBlueprint("submissions", __name__)
 
 MAX_JSON_CHARACTER_BYTES = 6
-MAX_SUBMIT_BYTES = MAX_QUESTION_COUNT * MAX_ANSWER_LENGTH * MAX_JSON_CHARACTER_BYTES
+MAX_SAVE_BYTES = MAX_QUESTION_COUNT * MAX_ANSWER_LENGTH * MAX_JSON_CHARACTER_BYTES
 
 
 @blueprint.get("/assignments/<uuid:assignment_id>/assessments/<uuid:assessment_id>")
@@ -56,6 +56,7 @@ def read_attempt(submission_id: UUID) -> Attempt:
 
 
 @blueprint.put("/submissions/<uuid:submission_id>/answers")
+@allow_request_size(MAX_SAVE_BYTES)
 @blueprint.input(AttemptSave, arg_name="save")
 @blueprint.output({}, status_code=204)
 def save_answers(submission_id: UUID, save: AttemptSave) -> str:
@@ -66,7 +67,7 @@ def save_answers(submission_id: UUID, save: AttemptSave) -> str:
 
 
 @blueprint.post("/submissions/<uuid:submission_id>/submit")
-@allow_request_size(MAX_SUBMIT_BYTES)
+@allow_request_size(MAX_SAVE_BYTES)
 @blueprint.input(AttemptSave, arg_name="save")
 @blueprint.output(SubmissionSummary)
 def submit_attempt(submission_id: UUID, save: AttemptSave) -> SubmissionSummary:

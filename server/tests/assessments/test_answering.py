@@ -3,6 +3,7 @@ from decimal import Decimal
 
 from sunslate.assessments.models import QuestionType
 from sunslate.submissions import tasks
+from sunslate.submissions.schemas import MAX_ANSWER_LENGTH
 from tests.support.assessment_factories import build_question
 from tests.support.client import record_statements
 
@@ -46,6 +47,16 @@ def test_save_runs_one_statement_after_authentication(attempt):
         attempt.save_answers("b")
 
     assert len(statements) == 2
+
+
+def test_backlog_of_long_answers_may_exceed_the_default_body_limit(assign_assessment):
+    questions = [build_question(QuestionType.LONG) for _ in range(40)]
+    attempt = assign_assessment(questions).start_attempt()
+    longest_answer = "क" * MAX_ANSWER_LENGTH
+
+    attempt.save_answers(*[longest_answer] * len(questions))
+
+    assert read_first_value(attempt) == [longest_answer]
 
 
 def test_submit_carries_unsaved_answers(attempt):

@@ -31,7 +31,7 @@ async function openAttempt(overrides: Partial<Attempt> = {}) {
   const attempt = buildAttempt(overrides);
   server.setResponse('post', '/auth/renew', buildSignInResult('student'));
   server.setResponse('get', ATTEMPT_ROUTE, attempt);
-  server.setResponse('put', SAVE_ROUTE, attempt);
+  server.setResponse('put', SAVE_ROUTE, undefined);
   server.setResponse('post', SUBMIT_ROUTE, attempt);
   await renderScreen('student', 'Attempt', { submissionId: attempt.id });
   await screen.findByRole('timer');
@@ -272,7 +272,6 @@ it('says that answers sent after the deadline are late', async () => {
   server.setResponse('put', SAVE_ROUTE, () => {
     const attempt = buildAttempt({ ...AT_DEADLINE, isLate: true });
     server.setResponse('get', ATTEMPT_ROUTE, attempt);
-    return attempt;
   });
 
   await setOnline(true);
@@ -311,6 +310,31 @@ it('sends only its queued answer and one refetch on reconnecting', async () => {
   expect(server.listRequestLines()).toEqual([
     'put /submissions/submission-1/answers',
     'get /submissions/submission-1',
+  ]);
+});
+
+it('sends the latest of all offline edits in one request', async () => {
+  await openAttempt();
+  await setOnline(false);
+  await pressControl('radio', '8 m');
+  await pressControl('switch', 'Flag');
+  await pressControl('radio', '12 m');
+  await pressButton('Next');
+  await fillField('Your answer', '7.1');
+
+  await setOnline(true);
+
+  await screen.findByText('Saved');
+  expect(server.listRequests('put', SAVE_ROUTE)).toMatchObject([
+    {
+      body: {
+        answers: [
+          { questionId: 'choice', value: ['b'] },
+          { questionId: 'number', value: ['7.1'] },
+        ],
+        flaggedQuestionIds: ['choice'],
+      },
+    },
   ]);
 });
 

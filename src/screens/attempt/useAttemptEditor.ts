@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { assignmentKeys } from '../../hooks/queries/useAssignments';
 import { attemptKeys } from '../../hooks/queries/useAttempts';
 import { classKeys } from '../../hooks/queries/useClasses';
+import { useSession } from '../../hooks/useSession';
 import { useEnqueueRequest } from '../../hooks/useSyncQueue';
 import type {
   AnswerSave,
@@ -14,6 +15,7 @@ import {
   applyAttemptSave,
   buildAttemptEntryKey,
   createAnswerSave,
+  enqueueAttemptSave,
   listAnswerSaves,
   type LocalAttempt,
 } from '../../services/sync/attempts';
@@ -33,11 +35,11 @@ export interface AttemptEditor {
 
 export function useAttemptEditor(cachedAttempt: LocalAttempt): AttemptEditor {
   const queryClient = useQueryClient();
+  const { syncQueue } = useSession().services;
   const enqueueRequest = useEnqueueRequest();
   // The cache notifies asynchronously, which is too late for a controlled text input.
   const [lastAnswers, setLastAnswers] = useState<AnswerSave[]>([]);
   const attempt = applyAttemptSave(cachedAttempt, { answers: lastAnswers });
-  const path = { submission_id: attempt.id };
 
   function updateCache(update: (cached: LocalAttempt) => LocalAttempt): void {
     queryClient.setQueryData<LocalAttempt>(
@@ -46,29 +48,24 @@ export function useAttemptEditor(cachedAttempt: LocalAttempt): AttemptEditor {
     );
   }
 
-  function enqueueSave(part: string, body: AttemptSave, sendDelayMs = 0): void {
-    updateCache(cached => applyAttemptSave(cached, body));
-    enqueueRequest('put', '/submissions/{submission_id}/answers', {
-      path,
-      body,
-      key: buildAttemptEntryKey(attempt.id, part),
-      staleQueryKeys: [],
-      sendDelayMs,
-    }).catch(showErrorToast);
+  function enqueueSave(save: AttemptSave, sendDelayMs = 0): void {
+    updateCache(cached => applyAttemptSave(cached, save));
+    enqueueAttemptSave(syncQueue, attempt, save, sendDelayMs).catch(
+      showErrorToast,
+    );
   }
 
   function changeAnswer(question: QuestionPrompt, value: string[]): void {
     const answers = [createAnswerSave(attempt, question.id, value)];
     setLastAnswers(answers);
     enqueueSave(
-      question.id,
       { answers },
       isChoiceType(question.type) ? 0 : TYPING_SEND_DELAY_MS,
     );
   }
 
   function toggleFlag(questionId: string): void {
-    enqueueSave('flags', {
+    enqueueSave({
       flaggedQuestionIds: toggleItem(attempt.flaggedQuestionIds, questionId),
     });
   }
@@ -76,7 +73,7 @@ export function useAttemptEditor(cachedAttempt: LocalAttempt): AttemptEditor {
   function submitAttempt(): void {
     updateCache(cached => ({ ...cached, isConfirmed: true }));
     enqueueRequest('post', '/submissions/{submission_id}/submit', {
-      path,
+      path: { submission_id: attempt.id },
       body: { answers: listAnswerSaves(attempt) },
       key: buildAttemptEntryKey(attempt.id, 'submit'),
       staleQueryKeys: [assignmentKeys.all, classKeys.all],

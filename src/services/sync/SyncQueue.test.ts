@@ -27,7 +27,7 @@ async function enqueueBody(
       request: { method: 'put', url: '/', body },
       staleQueryKeys: [],
     },
-    sendDelayMs,
+    { sendDelayMs },
   );
   await jest.advanceTimersByTimeAsync(0);
 }

@@ -24,6 +24,13 @@ export interface SyncEntry {
   errorCode?: string;
 }
 
+interface EnqueueOptions {
+  /** Pauses sending, so that a burst of entries with one key, such as keystrokes, is one request. */
+  sendDelayMs?: number;
+  /** Returns the body to send if the entry replaces a pending one. The default is the new body. */
+  mergeBody?: (pendingBody: unknown) => unknown;
+}
+
 interface SyncState {
   entries: SyncEntry[];
 }
@@ -62,24 +69,21 @@ export class SyncQueue {
     };
   }
 
-  findEntry(key: string): SyncEntry | undefined {
-    return this.entries.find(entry => entry.key === key);
-  }
-
-  /**
-   * Resolves when the entry is stored on the device. `sendDelayMs` pauses sending, so that a burst
-   * of entries with one key, such as keystrokes, becomes one request.
-   */
+  /** Resolves when the entry is stored on the device. */
   async enqueue(
     entry: Omit<SyncEntry, 'order'>,
-    sendDelayMs = 0,
+    { sendDelayMs = 0, mergeBody }: EnqueueOptions = {},
   ): Promise<void> {
     await this.restored;
     this.delaySending(sendDelayMs);
-    const order =
-      this.findEntry(entry.key)?.order ?? (this.entries.at(-1)?.order ?? 0) + 1;
+    const pending = this.findEntry(entry.key);
+    const order = pending?.order ?? (this.entries.at(-1)?.order ?? 0) + 1;
+    const request =
+      pending && mergeBody
+        ? { ...entry.request, body: mergeBody(pending.request.body) }
+        : entry.request;
     try {
-      await this.writeEntry({ ...entry, order });
+      await this.writeEntry({ ...entry, order, request });
     } finally {
       void this.sendPendingEntries();
     }
@@ -105,6 +109,10 @@ export class SyncQueue {
 
   private get refusedEntries(): SyncEntry[] {
     return this.entries.filter(entry => entry.errorCode);
+  }
+
+  private findEntry(key: string): SyncEntry | undefined {
+    return this.entries.find(entry => entry.key === key);
   }
 
   private async restoreEntries(): Promise<void> {

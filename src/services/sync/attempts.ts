@@ -1,5 +1,8 @@
+import { buildRequest, type Route } from '../api/operations';
 import type { AnswerSave, Attempt, AttemptSave } from '../api/schema';
-import type { SyncEntry } from './SyncQueue';
+import type { SyncEntry, SyncQueue } from './SyncQueue';
+
+const SAVE_ROUTE: Route<'put'> = '/submissions/{submission_id}/answers';
 
 /** An attempt with this device's edits applied. */
 export interface LocalAttempt extends Attempt {
@@ -23,8 +26,11 @@ export function calculateRemainingSeconds(
   return Math.max(0, Math.ceil(remainingMs / 1000));
 }
 
-/** `part` is a question's id, `flags` or `submit`. */
-export function buildAttemptEntryKey(submissionId: string, part = ''): string {
+/** Without `part`, returns the prefix of all the attempt's keys. */
+export function buildAttemptEntryKey(
+  submissionId: string,
+  part: 'save' | 'submit' | '' = '',
+): string {
   return `attempt:${submissionId}:${part}`;
 }
 
@@ -52,6 +58,39 @@ export function createAnswerSave(
       Date.now() + attempt.clockOffsetMs,
     ),
   };
+}
+
+function mergeAttemptSaves(
+  pending: AttemptSave,
+  save: AttemptSave,
+): AttemptSave {
+  const answers = [...(pending.answers ?? []), ...(save.answers ?? [])];
+  const latestByQuestionId = new Map(
+    answers.map(answer => [answer.questionId, answer]),
+  );
+  return { ...pending, ...save, answers: [...latestByQuestionId.values()] };
+}
+
+/** Adds `save` to the attempt's pending one, so that a backlog of any length is one request. */
+export function enqueueAttemptSave(
+  queue: SyncQueue,
+  { id, studentId }: Attempt,
+  save: AttemptSave,
+  sendDelayMs = 0,
+): Promise<void> {
+  const entry = {
+    key: buildAttemptEntryKey(id, 'save'),
+    membershipId: studentId,
+    request: buildRequest('put', SAVE_ROUTE, {
+      path: { submission_id: id },
+      body: save,
+    }),
+    staleQueryKeys: [],
+  };
+  return queue.enqueue(entry, {
+    sendDelayMs,
+    mergeBody: pending => mergeAttemptSaves(pending as AttemptSave, save),
+  });
 }
 
 export function listAnswerSaves(attempt: Attempt): AnswerSave[] {
