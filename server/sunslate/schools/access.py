@@ -9,7 +9,7 @@ from uuid import UUID
 
 from flask import request
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, literal, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from sunslate.auth.access import get_current_session
 from sunslate.auth.models import AuthSession
@@ -25,20 +25,30 @@ MEMBERSHIP_HEADER = "X-Membership-Id"
 
 
 @cache
-def select_session() -> Select[AuthSession]:
-    """Build the statement only once, since every request runs it."""
+def select_session() -> Select[AuthSession, Membership, School]:
+    """Every request runs this, so it is built only once, and avoids the slower `joinedload`."""
     return (
-        select(AuthSession)
+        select(AuthSession, Membership, School)
+        .outerjoin(AuthSession.active_memberships)
+        .outerjoin(Membership.school)
         .where(AuthSession.token_hash == bindparam("token_hash"))
         .where(AuthSession.expires_at > bindparam("now"))
-        .options(joinedload(AuthSession.active_memberships).joinedload(Membership.school))
+        .order_by(Membership.created_at, Membership.id)
     )
 
 
 def find_session(token: str) -> AuthSession | None:
     """Return the unexpired session of `token`, with its memberships and their schools loaded."""
     parameters = {"token_hash": hash_token(token), "now": get_current_time()}
-    return db.session.scalars(select_session(), parameters).unique().one_or_none()
+    rows = db.session.execute(select_session(), parameters).all()
+    if not rows:
+        return None
+    session = rows[0][0]
+    schools_by_membership = {membership: school for _, membership, school in rows if membership}
+    set_committed_value(session, "active_memberships", list(schools_by_membership))
+    for membership, school in schools_by_membership.items():
+        set_committed_value(membership, "school", school)
+    return session
 
 
 def list_session_memberships(session: AuthSession) -> list[Membership]:
