@@ -1,12 +1,13 @@
-"""Base classes of the database models."""
+"""Base classes of the database models, and a parameter that holds many rows."""
 
 import enum
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy import DateTime, Enum, MetaData, TableValuedAlias, Text, bindparam, column, func
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column
 
 
 def list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
@@ -38,3 +39,13 @@ class Record(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+def bind_rows(name: str, *attributes: InstrumentedAttribute[Any]) -> TableValuedAlias:
+    """Return a table of the parameter `name`: a list of dicts with the keys of `attributes`.
+
+    An UPDATE that joins it is one statement, where the ORM would run one for each row.
+    """
+    columns = [column(attribute.key, attribute.type) for attribute in attributes]
+    rows = func.jsonb_to_recordset(bindparam(name, type_=JSONB))
+    return rows.table_valued(*columns).render_derived(with_types=True)

@@ -12,6 +12,7 @@ from sunslate.errors import UnauthenticatedError
 View = TypeVar("View", bound=Callable[..., Any])
 
 public_views: set[Callable[..., Any]] = set()
+deferring_views: set[Callable[..., Any]] = set()
 
 
 def allow_anonymous(view: View) -> View:
@@ -20,14 +21,26 @@ def allow_anonymous(view: View) -> View:
     return view
 
 
+def defer_authentication(view: View) -> View:
+    """Let `view` check a bearer token in its own statement. Apply it like `allow_anonymous`.
+
+    The session is loaded, or refused, only if `view` calls `get_current_session`.
+    """
+    deferring_views.add(view)
+    return view
+
+
+def get_bearer_token() -> str | None:
+    authorization = request.authorization
+    return authorization.token if authorization and authorization.type == "bearer" else None
+
+
 def configure_authentication(app: Flask, find_session: Callable[[str], AuthSession | None]) -> None:
     """Have Flask-Login pass each request's bearer token to `find_session`."""
 
-    def find_request_session(incoming_request: Request) -> AuthSession | None:
-        authorization = incoming_request.authorization
-        if authorization is None or authorization.type != "bearer" or not authorization.token:
-            return None
-        return find_session(authorization.token)
+    def find_request_session(_request: Request) -> AuthSession | None:
+        token = get_bearer_token()
+        return find_session(token) if token else None
 
     login_manager = LoginManager(app)
     login_manager.session_protection = None
@@ -39,10 +52,14 @@ def require_session() -> None:
     # Flask itself answers OPTIONS, static files and URLs that match no route.
     if request.endpoint is None or request.endpoint == "static" or request.method == "OPTIONS":
         return
-    is_public = current_app.view_functions[request.endpoint] in public_views
-    if not is_public and not current_user.is_authenticated:
-        raise UnauthenticatedError("unauthenticated", "The bearer token is missing or not valid")
+    view = current_app.view_functions[request.endpoint]
+    is_deferred = view in deferring_views and get_bearer_token()
+    if view not in public_views and not is_deferred:
+        get_current_session()
 
 
 def get_current_session() -> AuthSession:
+    """Return the session of the request's bearer token, or raise the 401."""
+    if not current_user.is_authenticated:
+        raise UnauthenticatedError("unauthenticated", "The bearer token is missing or not valid")
     return cast(AuthSession, current_user)

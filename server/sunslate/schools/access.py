@@ -37,10 +37,13 @@ def select_session() -> Select[AuthSession, Membership, School]:
     )
 
 
+def build_session_parameters(token: str) -> dict[str, object]:
+    return {"token_hash": hash_token(token), "now": get_current_time()}
+
+
 def find_session(token: str) -> AuthSession | None:
     """Return the unexpired session of `token`, with its memberships and their schools loaded."""
-    parameters = {"token_hash": hash_token(token), "now": get_current_time()}
-    rows = db.session.execute(select_session(), parameters).all()
+    rows = db.session.execute(select_session(), build_session_parameters(token)).all()
     if not rows:
         return None
     session = rows[0][0]

@@ -10,7 +10,7 @@ from sunslate.classes.models import Class
 from sunslate.errors import NotFoundError
 from sunslate.extensions import db
 from sunslate.plans.models import Activity
-from sunslate.schools.access import is_school_in_scope, load_authorised_record
+from sunslate.schools.access import is_school_in_scope, load_authorised_record, select_session
 from sunslate.schools.models import Membership
 from sunslate.submissions.models import Submission, SubmissionStatus
 
@@ -64,25 +64,36 @@ def lock_submission(
 
 @cache
 def select_own_submission() -> Select[Submission]:
+    """Questions and answers are not joined, since they can change during a wait for the lock."""
     return (
         select(Submission)
-        .filter_by(id=bindparam("own_submission_id"), student_id=bindparam("student_id"))
+        .filter_by(id=bindparam("submission_id"), student_id=bindparam("student_id"))
+        .options(
+            joinedload(Submission.assessment),
+            joinedload(Submission.assignment).joinedload(Assignment.school_class),
+        )
         .with_for_update(of=Submission)
-    )
-
-
-@cache
-def select_own_submission_with_parents() -> Select[Submission]:
-    """Questions and answers are not joined, since they can change during a wait for the lock."""
-    return select_own_submission().options(
-        joinedload(Submission.assessment),
-        joinedload(Submission.assignment).joinedload(Assignment.school_class),
     )
 
 
 def lock_own_submission(membership: Membership, submission_id: UUID) -> Submission:
     """Ignores enrolment, so that the queued answers of a student who left the class arrive."""
-    parameters = {"own_submission_id": submission_id, "student_id": membership.id}
-    submission = db.session.scalar(select_own_submission_with_parents(), parameters)
+    parameters = {"submission_id": submission_id, "student_id": membership.id}
+    submission = db.session.scalar(select_own_submission(), parameters)
     # Every save runs this, so only a refusal builds the statement that chooses 403 or 404.
     return submission or lock_submission(membership, submission_id, is_allowed=false())
+
+
+def select_running_submission_id() -> Select[UUID]:
+    """Lock `own_submission_id` if it is running, and belongs to the session of `select_session`."""
+    student_ids = select_session().with_only_columns(Membership.id).order_by(None)
+    return (
+        select(Submission.id)
+        .where(
+            Submission.id == bindparam("own_submission_id"),
+            Submission.student_id.in_(student_ids),
+            Submission.status == SubmissionStatus.IN_PROGRESS,
+            Submission.deadline_at > bindparam("now"),
+        )
+        .with_for_update()
+    )

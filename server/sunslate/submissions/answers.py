@@ -5,7 +5,7 @@ from datetime import datetime
 
 from sunslate.clock import get_current_time
 from sunslate.submissions.answer_keys import find_last_reveal_times
-from sunslate.submissions.answer_updates import update_answers
+from sunslate.submissions.answer_updates import index_newest_saves, update_answers
 from sunslate.submissions.ending import end_attempt_if_expired, end_attempts
 from sunslate.submissions.models import (
     GRACE_PERIOD,
@@ -62,9 +62,7 @@ def list_changes(
     submission: Submission, saves: Sequence[AnswerSave]
 ) -> list[tuple[Answer, AnswerSave]]:
     """Return the saves that bring a new value. One that repeats a value only moves its revision."""
-    saves_by_question_id = {
-        save.question_id: save for save in sorted(saves, key=lambda save: save.revision)
-    }
+    saves_by_question_id = index_newest_saves(saves)
     changes = []
     for answer in submission.answers:
         save = saves_by_question_id.get(answer.question_id)

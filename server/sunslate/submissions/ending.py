@@ -11,8 +11,8 @@ from sunslate.assessments.models import Assessment
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
+from sunslate.submissions.first_scoring import score_new_submissions
 from sunslate.submissions.models import Submission, SubmissionStatus
-from sunslate.submissions.scoring import score_submission
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
 
@@ -24,7 +24,7 @@ def end_attempts(submissions: Sequence[Submission]) -> None:
         for submission in submissions:
             submission.submitted_at = min(get_current_time(), submission.deadline_at)
             submission.status = SubmissionStatus.SUBMITTED
-            score_submission(submission)
+        score_new_submissions(submissions)
     complete_activities(submissions)
 
 
@@ -40,7 +40,6 @@ def end_expired_attempts(batch_size: int) -> int:
         select(Submission)
         .where(is_attempt_expired())
         .options(
-            selectinload(Submission.answers),
             selectinload(Submission.assessment).selectinload(Assessment.questions),
             selectinload(Submission.student),
             selectinload(Submission.assignment).joinedload(Assignment.school_class),

@@ -3,12 +3,13 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from sunslate.assessments.schemas import MAX_QUESTION_COUNT
+from sunslate.auth.access import defer_authentication
 from sunslate.http import NO_CONTENT, allow_request_size
 from sunslate.schemas import PageQuery
 from sunslate.schools.access import get_current_membership, require_role
 from sunslate.schools.models import Role
 from sunslate.submissions import access, answers, results, service
-from sunslate.submissions.answer_updates import try_update_single_answer
+from sunslate.submissions.answer_updates import try_update_running_attempt
 from sunslate.submissions.ending import end_attempt_if_expired
 from sunslate.submissions.rules import lock_attempt_rules
 from sunslate.submissions.schemas import (
@@ -56,13 +57,14 @@ def read_attempt(submission_id: UUID) -> Attempt:
 
 
 @blueprint.put("/submissions/<uuid:submission_id>/answers")
+@defer_authentication
 @allow_request_size(MAX_SAVE_BYTES)
 @blueprint.input(AttemptSave, arg_name="save")
 @blueprint.output({}, status_code=204)
 def save_answers(submission_id: UUID, save: AttemptSave) -> str:
-    student = get_current_membership()
-    if not try_update_single_answer(student, submission_id, save):
-        answers.save_attempt(access.lock_own_submission(student, submission_id), save)
+    if not try_update_running_attempt(submission_id, save):
+        submission = access.lock_own_submission(get_current_membership(), submission_id)
+        answers.save_attempt(submission, save)
     return NO_CONTENT
 
 

@@ -19,6 +19,14 @@ def test_older_revision_does_not_overwrite_a_newer_one(attempt):
     assert read_first_value(attempt) == ["b"]
 
 
+def test_newest_of_two_revisions_in_one_request_is_stored(attempt, student_client):
+    older, newer = (attempt.build_save([value])["answers"] for value in "ab")
+
+    student_client.put(f"{attempt.path}/answers", json={"answers": older + newer + older})
+
+    assert read_first_value(attempt) == ["b"]
+
+
 def test_unstorable_characters_do_not_lose_the_answer(assign_assessment):
     attempt = assign_assessment([build_question(QuestionType.SHORT)]).start_attempt()
 
@@ -42,11 +50,11 @@ def test_flags_beside_a_single_answer_are_stored(attempt, student_client):
     assert attempt.read_attempt()["flaggedQuestionIds"] == attempt.question_ids
 
 
-def test_save_runs_one_statement_after_authentication(attempt):
+def test_save_runs_one_statement(attempt):
     with record_statements() as statements:
         attempt.save_answers("b")
 
-    assert len(statements) == 2
+    assert len(statements) == 1
 
 
 def test_backlog_of_long_answers_may_exceed_the_default_body_limit(assign_assessment):
