@@ -1,6 +1,7 @@
 """Starts, renews and revokes sessions."""
 
 from datetime import timedelta
+from threading import Lock
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
@@ -20,16 +21,20 @@ from sunslate.usage.service import record_daily_sign_in
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 
+# A hash releases the GIL, so a class that signs in would otherwise run several on each core.
+hashing_lock = Lock()
+
 
 def authenticate_user(credentials: Credentials) -> User:
     # A concurrent password reset waits for this sign-in, and then revokes its session too.
     statement = select(User).where(User.email == credentials.email).with_for_update(read=True)
     user = db.session.scalar(statement)
-    if user is None:
-        # Hash anyway, so that the response time does not reveal whether the account exists.
-        generate_password_hash(credentials.password)
-    elif check_password_hash(user.password_hash, credentials.password):
-        return user
+    with hashing_lock:
+        if user is None:
+            # Hash anyway, so that the response time does not reveal whether the account exists.
+            generate_password_hash(credentials.password)
+        elif check_password_hash(user.password_hash, credentials.password):
+            return user
     raise UnauthenticatedError("invalid_credentials", "The email or password is incorrect")
 
 
