@@ -11,6 +11,9 @@ from sunslate.errors import UnauthenticatedError
 
 View = TypeVar("View", bound=Callable[..., Any])
 
+# A larger body is not read before its session is known to be valid.
+MAX_DEFERRED_BODY_BYTES = 64 * 1024
+
 public_views: set[Callable[..., Any]] = set()
 deferring_views: set[Callable[..., Any]] = set()
 
@@ -53,7 +56,8 @@ def require_session() -> None:
     if request.endpoint is None or request.endpoint == "static" or request.method == "OPTIONS":
         return
     view = current_app.view_functions[request.endpoint]
-    is_deferred = view in deferring_views and get_bearer_token()
+    has_small_body = 0 < (request.content_length or 0) <= MAX_DEFERRED_BODY_BYTES
+    is_deferred = view in deferring_views and has_small_body and get_bearer_token()
     if view not in public_views and not is_deferred:
         get_current_session()
 

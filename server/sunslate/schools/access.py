@@ -24,15 +24,24 @@ Model = TypeVar("Model")
 MEMBERSHIP_HEADER = "X-Membership-Id"
 
 
+def select_session_membership_ids() -> Select[UUID]:
+    """The statement takes the result of `build_session_parameters`."""
+    return (
+        select(Membership.id)
+        .select_from(AuthSession)
+        .outerjoin(AuthSession.active_memberships)
+        .where(AuthSession.token_hash == bindparam("token_hash"))
+        .where(AuthSession.expires_at > bindparam("now"))
+    )
+
+
 @cache
 def select_session() -> Select[AuthSession, Membership, School]:
     """Every request runs this, so it is built only once, and avoids the slower `joinedload`."""
     return (
-        select(AuthSession, Membership, School)
-        .outerjoin(AuthSession.active_memberships)
+        select_session_membership_ids()
         .outerjoin(Membership.school)
-        .where(AuthSession.token_hash == bindparam("token_hash"))
-        .where(AuthSession.expires_at > bindparam("now"))
+        .with_only_columns(AuthSession, Membership, School)
         .order_by(Membership.created_at, Membership.id)
     )
 

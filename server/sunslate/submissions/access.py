@@ -10,7 +10,11 @@ from sunslate.classes.models import Class
 from sunslate.errors import NotFoundError
 from sunslate.extensions import db
 from sunslate.plans.models import Activity
-from sunslate.schools.access import is_school_in_scope, load_authorised_record, select_session
+from sunslate.schools.access import (
+    is_school_in_scope,
+    load_authorised_record,
+    select_session_membership_ids,
+)
 from sunslate.schools.models import Membership
 from sunslate.submissions.models import Submission, SubmissionStatus
 
@@ -85,13 +89,12 @@ def lock_own_submission(membership: Membership, submission_id: UUID) -> Submissi
 
 
 def select_running_submission_id() -> Select[UUID]:
-    """Lock `own_submission_id` if it is running, and belongs to the session of `select_session`."""
-    student_ids = select_session().with_only_columns(Membership.id).order_by(None)
+    """Lock `own_submission_id` if it is running, and belongs to the session of `token_hash`."""
     return (
         select(Submission.id)
         .where(
             Submission.id == bindparam("own_submission_id"),
-            Submission.student_id.in_(student_ids),
+            Submission.student_id.in_(select_session_membership_ids()),
             Submission.status == SubmissionStatus.IN_PROGRESS,
             Submission.deadline_at > bindparam("now"),
         )

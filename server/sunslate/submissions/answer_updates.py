@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Update, bindparam, update
+from sqlalchemy import ColumnElement, Update, bindparam, update
 
 from sunslate.auth.access import get_bearer_token
 from sunslate.clock import get_current_time
@@ -21,51 +21,53 @@ def index_newest_saves(saves: Sequence[AnswerSave]) -> dict[UUID, AnswerSave]:
     return {save.question_id: save for save in sorted(saves, key=lambda save: save.revision)}
 
 
-@cache
-def build_answer_update() -> Update:
-    save = bind_rows("saves", Answer.question_id, Answer.value, Answer.revision).c
+def build_update(
+    question_id: ColumnElement[UUID], value: ColumnElement[list[str]], revision: ColumnElement[int]
+) -> Update:
     return (
         update(Answer)
-        .where(
-            Answer.submission_id == bindparam("own_submission_id"),
-            Answer.question_id == save.question_id,
-            Answer.revision < save.revision,
-        )
-        .values(value=save.value, revision=save.revision, received_at=bindparam("now"))
+        .filter_by(submission_id=bindparam("own_submission_id"), question_id=question_id)
+        .where(Answer.revision < revision)
+        .values(value=value, revision=revision, received_at=bindparam("now"))
     )
 
 
 @cache
-def build_authorising_answer_update() -> Update:
-    running_id = select_running_submission_id().scalar_subquery()
-    return build_answer_update().where(Answer.submission_id == running_id)
-
-
-def build_update_parameters(submission_id: UUID, saves: Sequence[AnswerSave]) -> dict[str, object]:
-    return {
-        "own_submission_id": submission_id,
-        "saves": [dict(save) for save in index_newest_saves(saves).values()],
-        "now": get_current_time(),
-    }
+def build_bulk_update() -> Update:
+    return build_update(*bind_rows("saves", Answer.question_id, Answer.value, Answer.revision).c)
 
 
 def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
     """Write `saves` to `submission`, which is locked and in progress."""
-    parameters = build_update_parameters(submission.id, saves)
-    db.session.connection().execute(build_answer_update(), parameters)
+    parameters = {
+        "own_submission_id": submission.id,
+        "saves": [dict(save) for save in index_newest_saves(saves).values()],
+        "now": get_current_time(),
+    }
+    db.session.connection().execute(build_bulk_update(), parameters)
 
 
-def try_update_running_attempt(submission_id: UUID, save: AttemptSave) -> bool:
-    """Check the bearer token, lock the attempt and write the answers, all in one statement.
+@cache
+def build_authorising_update() -> Update:
+    return build_update(
+        bindparam("saved_question_id"), bindparam("saved_value"), bindparam("saved_revision")
+    ).where(Answer.submission_id == select_running_submission_id().scalar_subquery())
 
-    Return True if that stored all of `save`. Otherwise the caller must authorise and save it in
-    full: it has flags or a repeated answer, or the attempt has ended or is not the token's.
+
+def try_update_single_answer(submission_id: UUID, save: AttemptSave) -> bool:
+    """Check the bearer token, lock its running attempt and write one new answer, in one statement.
+
+    For any other token, attempt or `save`, write nothing and return False.
     """
     token = get_bearer_token()
-    if not token or not save.answers or save.flagged_question_ids is not None:
+    if not token or len(save.answers) != 1 or save.flagged_question_ids is not None:
         return False
-    result = db.session.connection().execute(
-        build_authorising_answer_update(),
-        build_session_parameters(token) | build_update_parameters(submission_id, save.answers),
-    )
-    return result.rowcount == len(save.answers)
+    [answer] = save.answers
+    parameters = {
+        **build_session_parameters(token),
+        "own_submission_id": submission_id,
+        "saved_question_id": answer.question_id,
+        "saved_value": answer.value,
+        "saved_revision": answer.revision,
+    }
+    return db.session.connection().execute(build_authorising_update(), parameters).rowcount == 1

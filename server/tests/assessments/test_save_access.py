@@ -2,6 +2,7 @@
 
 from sqlalchemy import select, update
 
+from sunslate.auth.access import MAX_DEFERRED_BODY_BYTES
 from sunslate.auth.models import AuthSession
 from sunslate.clock import get_current_time
 from sunslate.extensions import db
@@ -48,3 +49,14 @@ def test_removed_student_cannot_save(attempt, student, student_client):
     db.session.commit()
 
     assert_save_is_refused(student_client, attempt, 403)
+
+
+def test_large_body_of_an_unknown_token_is_not_parsed(attempt, anonymous_client):
+    response = anonymous_client.put(
+        f"{attempt.path}/answers",
+        data="[" * (MAX_DEFERRED_BODY_BYTES + 1),
+        content_type="application/json",
+        headers={"Authorization": "Bearer x"},
+    )
+
+    assert response.status_code == 401
