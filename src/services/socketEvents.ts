@@ -1,4 +1,5 @@
 import type {
+  AssessmentChange,
   AttemptChange,
   DraftBatch,
   ImageChange,
@@ -17,6 +18,7 @@ import type {
 /** The payload of each event that the socket receives. */
 export interface ServerEventPayloads {
   connect: undefined;
+  'assessment:change': AssessmentChange;
   'attempt:change': AttemptChange;
   disconnect: string;
   'notification:new': NotificationCreated;

@@ -26,7 +26,7 @@ from sunslate.plans.service import require_unarchived_plan
 from sunslate.schools.models import Membership
 from sunslate.submissions.answer_keys import find_last_reveal_times
 from sunslate.submissions.models import Submission
-from sunslate.submissions.rules import extend_deadlines
+from sunslate.submissions.rules import apply_rule_change
 from sunslate.versions import require_current_version
 
 
@@ -70,7 +70,6 @@ def save_assessment(owner: Membership, target: AssessmentInPlan, save: Assessmen
     assessment.last_save_id = save.save_id
     target.activity.duration_sec = assessment.time_limit_sec
     target.plan.updated_at = get_current_time()
-    extend_deadlines(Assessment.id == assessment.id)
 
 
 def apply_settings(assessment: Assessment, save: AssessmentSave) -> None:
@@ -81,6 +80,8 @@ def apply_settings(assessment: Assessment, save: AssessmentSave) -> None:
     assessment.time_limit_min = save.time_limit_min
     assessment.attempts_allowed = save.attempts_allowed
     assessment.show_answers = save.show_answers
+    if db.session.is_modified(assessment, include_collections=False):
+        apply_rule_change(Assessment.id == assessment.id)
 
 
 def replace_questions(

@@ -8,7 +8,7 @@ from sunslate.assignments.schemas import TimeWindow
 from sunslate.extensions import db
 from sunslate.gradebook.schemas import OverrideSave
 from sunslate.schools.models import Membership
-from sunslate.submissions.rules import extend_deadlines
+from sunslate.submissions.rules import apply_rule_change
 
 
 def save_override(
@@ -22,10 +22,10 @@ def save_override(
             **dict(save),
         )
     )
-    extend_deadlines(Assignment.id == assignment.id, Assessment.id == assessment.id)
+    apply_rule_change(Assignment.id == assignment.id, Assessment.id == assessment.id)
     return override
 
 
 def save_window(assignment: Assignment, assessment: Assessment, window: TimeWindow) -> None:
     set_class_window(assignment, assessment, window)
-    extend_deadlines(Assignment.id == assignment.id, Assessment.id == assessment.id)
+    apply_rule_change(Assignment.id == assignment.id, Assessment.id == assessment.id)

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 
 from sunslate.assessments.models import Assessment
 from sunslate.assignments.assessment_models import AssessmentOverride
@@ -15,10 +15,11 @@ from sunslate.assignments.assessment_windows import (
     join_assigned_assessments,
 )
 from sunslate.assignments.models import Assignment
+from sunslate.classes.models import Enrolment
 from sunslate.extensions import db
 from sunslate.realtime.service import emit_to_memberships
 from sunslate.submissions.models import Submission, SubmissionStatus
-from sunslate.submissions.schemas import AttemptChange, AttemptRules, Availability
+from sunslate.submissions.schemas import AssessmentChange, AttemptChange, AttemptRules, Availability
 
 
 def get_availability(rules: AttemptRules, attempt_count: int, now: datetime) -> Availability:
@@ -53,11 +54,29 @@ def lock_attempt_rules(assessment_id: UUID) -> None:
     db.session.connection().execute(build_shared_lock(), {"id": assessment_id})
 
 
-def extend_deadlines(*conditions: ColumnElement[bool]) -> None:
-    """Apply changed rules to the attempts in progress, and tell their students.
+def apply_rule_change(*conditions: ColumnElement[bool]) -> None:
+    """`conditions` match the changed `Assignment` or `Assessment` rows."""
+    extend_deadlines(*conditions)
+    announce_rules(*conditions)
 
-    `conditions` match the changed `Assignment` or `Assessment` rows. A deadline never moves
-    earlier: the student has planned with the time that they were shown.
+
+def announce_rules(*conditions: ColumnElement[bool]) -> None:
+    """Have the students who are waiting to start reload the rules."""
+    rows = db.session.execute(
+        join_assigned_assessments(select(Assessment.id, func.array_agg(Enrolment.student_id)))
+        .join(Enrolment, Enrolment.class_id == Assignment.class_id)
+        .where(Enrolment.unenrolled_at.is_(None), *conditions)
+        .group_by(Assessment.id)
+    )
+    for assessment_id, student_ids in rows:
+        change = AssessmentChange(assessment_id=assessment_id)
+        emit_to_memberships("assessment:change", change, student_ids)
+
+
+def extend_deadlines(*conditions: ColumnElement[bool]) -> None:
+    """Apply the rules to the attempts in progress, and tell their students.
+
+    A deadline never moves earlier: the student has planned with the time that they were shown.
     """
     # This conflicts with `lock_attempt_rules`, so no attempt starts unseen under the old rules.
     db.session.execute(

@@ -84,6 +84,12 @@ class Attempt(SubmissionSummary):
     flagged_question_ids: list[UUID]
 
 
+class AssessmentChange(ResponseModel):
+    """The payload of the socket event `assessment:change`."""
+
+    assessment_id: UUID
+
+
 class AttemptChange(ResponseModel):
     """The payload of the socket event `attempt:change`."""
 

@@ -76,10 +76,11 @@ export function useAssessmentOverview(
     return { ...overview, serverClock: createServerClock(overview.serverTime) };
   }
 
-  useSocketEvent(
-    'attempt:change',
-    () => void queryClient.invalidateQueries({ queryKey }),
-  );
+  useSocketEvent('assessment:change', ({ assessmentId }) => {
+    if (assessmentId === target.assessmentId) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  });
   return useScreenQuery({
     queryKey,
     queryFn: fetchOverview,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   onlineManager,
   skipToken,
@@ -19,6 +20,7 @@ import {
 import type { AutosaveStatus } from '../../services/sync/Autosave';
 import { useIsOnline } from '../useIsOnline';
 import { useApi, useSession } from '../useSession';
+import { useSocketEvent } from '../useSocketEvent';
 import { useSyncEntries } from '../useSyncQueue';
 import { cacheAttemptSummary } from './useAssessmentOverview';
 import { assignmentKeys } from './useAssignments';
@@ -57,6 +59,16 @@ export function useAttempt(
 ): UseQueryResult<LocalAttempt> {
   const { api, queryClient, syncQueue } = useSession().services;
   const queryKey = attemptKeys.detail(submissionId);
+  const isFocused = useIsFocused();
+
+  // The overview under an attempt's screen has this query too, and must not refetch it again.
+  function refetchIfFocused(): void {
+    if (isFocused && submissionId) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+  useSocketEvent('attempt:change', refetchIfFocused);
+  useSocketEvent('connect', refetchIfFocused);
 
   async function fetchAttempt(id: string): Promise<LocalAttempt> {
     const previous = queryClient.getQueryData<LocalAttempt>(queryKey);

@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { createScreenFallback } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import {
-  useAttempt,
-  useInvalidateAttempt,
-} from '../../hooks/queries/useAttempts';
+import { useAttempt } from '../../hooks/queries/useAttempts';
 import { usePolledValue } from '../../hooks/usePolledValue';
-import { useSocketEvent } from '../../hooks/useSocketEvent';
 import type { MainScreenProps } from '../../navigation/types';
 import {
   calculateRemainingSeconds,
@@ -49,9 +45,6 @@ export function AttemptScreen({
   const { t } = useTranslation();
   const { submissionId } = route.params;
   const query = useAttempt(submissionId);
-  const invalidateAttempt = useInvalidateAttempt(submissionId);
-  useSocketEvent('attempt:change', invalidateAttempt);
-  useSocketEvent('connect', invalidateAttempt);
   return (
     <QueryBoundary
       query={query}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildAssessmentOverview,
@@ -10,10 +10,12 @@ import { buildActivity } from '../../../../test/builders/plans';
 import { advanceDeviceClock } from '../../../../test/clock';
 import { pressButton, renderScreen, setOnline } from '../../../../test/render';
 import { server } from '../../../../test/server';
+import { socketServer } from '../../../../test/socketServer';
 import type { AssessmentOverview, Attempt } from '../../../services/api/schema';
 
 const OVERVIEW_ROUTE =
   '/assignments/{assignment_id}/assessments/{assessment_id}';
+const ATTEMPT_ROUTE = '/submissions/{submission_id}';
 const OPENS_IN_A_MINUTE = {
   availability: 'notOpen',
   opensAt: '2027-01-11T04:01:00Z',
@@ -32,11 +34,7 @@ async function openAssessment(overrides: Partial<AssessmentOverview> = {}) {
 }
 
 async function openAttemptOffline(overrides: Partial<Attempt> = {}) {
-  server.setResponse(
-    'get',
-    '/submissions/{submission_id}',
-    buildAttempt(overrides),
-  );
+  server.setResponse('get', ATTEMPT_ROUTE, buildAttempt(overrides));
   await openAssessment({ attempts: [buildAttempt()] });
   await pressButton('Continue quiz');
   await screen.findByRole('timer');
@@ -56,7 +54,7 @@ it('starts an attempt', async () => {
 });
 
 it('resumes an attempt in progress', async () => {
-  server.setResponse('get', '/submissions/{submission_id}', buildAttempt());
+  server.setResponse('get', ATTEMPT_ROUTE, buildAttempt());
   await openAssessment({ attempts: [buildAttempt()] });
 
   await pressButton('Continue quiz');
@@ -111,6 +109,47 @@ it('warns when closing time cuts the attempt short', async () => {
   await openAssessment({ closesAt: '2027-01-11T04:04:00Z' });
 
   expect(screen.getByText(/get the full time/)).toBeVisible();
+});
+
+it('shows a time limit that the teacher changes while the student waits', async () => {
+  await openAssessment();
+  server.setResponse(
+    'get',
+    OVERVIEW_ROUTE,
+    buildAssessmentOverview({ timeLimitMin: 5 }),
+  );
+
+  await act(async () =>
+    socketServer.emitEvent('assessment:change', {
+      assessmentId: 'assessment-1',
+    }),
+  );
+
+  expect(await screen.findByText('You have 5 minutes')).toBeVisible();
+});
+
+it('resumes offline with extra time that was given on the overview', async () => {
+  const attempt = buildAttempt();
+  server.setResponse('get', ATTEMPT_ROUTE, attempt);
+  await openAssessment({ attempts: [attempt] });
+  server.clearRequests();
+  server.setResponse('get', ATTEMPT_ROUTE, {
+    ...attempt,
+    deadlineAt: '2027-01-11T04:25:00Z',
+  });
+  await act(async () =>
+    socketServer.emitEvent('attempt:change', { submissionId: attempt.id }),
+  );
+  await waitFor(() =>
+    expect(server.listRequests('get', ATTEMPT_ROUTE)).not.toEqual([]),
+  );
+  server.reset();
+  await setOnline(false);
+  advanceDeviceClock(11);
+
+  await pressButton('Continue quiz');
+
+  expect(await screen.findByText('Question 1 of 2')).toBeVisible();
 });
 
 it('needs a connection to start', async () => {
