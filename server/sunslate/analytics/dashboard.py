@@ -99,15 +99,13 @@ def count_school_students(scope: ReportScope) -> dict[UUID, int]:
 
 def count_enrolled_students(scope: ReportScope) -> dict[UUID, int]:
     """This needs no membership: a student's removal or change of role ends their enrolments."""
-    students = (
+    counts = (
         scope.select_class_ids()
-        .with_only_columns(Class.school_id, Enrolment.student_id)
+        .with_only_columns(Class.school_id, func.count(Enrolment.student_id.distinct()))
         .join_from(Class, Enrolment)
         .where(Class.archived_at.is_(None), Enrolment.unenrolled_at.is_(None))
-        .distinct()
-        .subquery()
+        .group_by(Class.school_id)
     )
-    counts = select(students.c.school_id, func.count()).group_by(students.c.school_id)
     return dict(db.session.execute(counts).all())
 
 

@@ -11,6 +11,8 @@ PLANNER_SETTINGS = {
     "random_page_cost": "1.1",
     # The planner compares this with one school's share of a scan, however many schools it reads.
     "min_parallel_index_scan_size": "128kB",
+    # Summing a rollup's narrow rows takes more CPU per page than the default of 8 MB assumes.
+    "min_parallel_table_scan_size": "512kB",
 }
 
 
