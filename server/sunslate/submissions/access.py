@@ -84,7 +84,7 @@ def lock_own_submission(membership: Membership, submission_id: UUID) -> Submissi
     """Ignores enrolment, so that the queued answers of a student who left the class arrive."""
     parameters = {"submission_id": submission_id, "student_id": membership.id}
     submission = db.session.scalar(select_own_submission(), parameters)
-    # Every save runs this, so only a refusal builds the statement that chooses 403 or 404.
+    # Every Submit runs this, so only a refusal builds the statement that chooses 403 or 404.
     return submission or lock_submission(membership, submission_id, is_allowed=false())
 
 

@@ -1,4 +1,4 @@
-"""Scores attempts as they end, with two statements for any number: a school's all end together."""
+"""Scores attempts as they end, with two statements for any number of attempts."""
 
 from collections.abc import Sequence
 from functools import cache
@@ -35,12 +35,8 @@ def score_new_submissions(submissions: Sequence[Submission]) -> None:
     """Grade `submissions`, which have no late answer, no teacher's points and no loaded answers."""
     connection = db.session.connection()
     selection = {"submission_ids": [submission.id for submission in submissions]}
-    values = {
-        (submission_id, question_id): value
-        for submission_id, question_id, value in connection.execute(
-            select_values(), selection
-        ).all()
-    }
+    rows = connection.execute(select_values(), selection).all()
+    values = {(submission_id, question_id): value for submission_id, question_id, value in rows}
     grades = []
     for submission in submissions:
         scores = []
