@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Update, bindparam, update
@@ -21,9 +22,15 @@ def index_newest_saves(saves: Sequence[AnswerSave]) -> dict[UUID, AnswerSave]:
     return {save.question_id: save for save in sorted(saves, key=lambda save: save.revision)}
 
 
-def build_update(
-    question_id: ColumnElement[UUID], value: ColumnElement[list[str]], revision: ColumnElement[int]
-) -> Update:
+@cache
+def build_update(*, is_single: bool) -> Update:
+    """A single answer is found by its primary key, which is cheaper than a join with rows."""
+    columns: Sequence[ColumnElement[Any]] = (
+        [bindparam("saved_question_id"), bindparam("saved_value"), bindparam("saved_revision")]
+        if is_single
+        else list(bind_rows("saves", Answer.question_id, Answer.value, Answer.revision).c)
+    )
+    question_id, value, revision = columns
     return (
         update(Answer)
         .filter_by(submission_id=bindparam("own_submission_id"), question_id=question_id)
@@ -33,41 +40,38 @@ def build_update(
 
 
 @cache
-def build_bulk_update() -> Update:
-    return build_update(*bind_rows("saves", Answer.question_id, Answer.value, Answer.revision).c)
+def build_authorising_update(*, is_single: bool) -> Update:
+    running_id = select_running_submission_id().scalar_subquery()
+    return build_update(is_single=is_single).where(Answer.submission_id == running_id)
+
+
+def build_update_parameters(submission_id: UUID, saves: Sequence[AnswerSave]) -> dict[str, object]:
+    values = (
+        {f"saved_{name}": value for name, value in saves[0]}
+        if len(saves) == 1
+        else {"saves": [dict(save) for save in index_newest_saves(saves).values()]}
+    )
+    return {**values, "own_submission_id": submission_id, "now": get_current_time()}
 
 
 def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
     """Write `saves` to `submission`, which is locked and in progress."""
-    parameters = {
-        "own_submission_id": submission.id,
-        "saves": [dict(save) for save in index_newest_saves(saves).values()],
-        "now": get_current_time(),
-    }
-    db.session.connection().execute(build_bulk_update(), parameters)
+    db.session.connection().execute(
+        build_update(is_single=len(saves) == 1), build_update_parameters(submission.id, saves)
+    )
 
 
-@cache
-def build_authorising_update() -> Update:
-    return build_update(
-        bindparam("saved_question_id"), bindparam("saved_value"), bindparam("saved_revision")
-    ).where(Answer.submission_id == select_running_submission_id().scalar_subquery())
+def try_update_running_attempt(submission_id: UUID, save: AttemptSave) -> bool:
+    """Check the bearer token, lock its running attempt and write new answers, in one statement.
 
-
-def try_update_single_answer(submission_id: UUID, save: AttemptSave) -> bool:
-    """Check the bearer token, lock its running attempt and write one new answer, in one statement.
-
-    For any other token, attempt or `save`, write nothing and return False.
+    For any other token or attempt, or a `save` with flags or no new answer, write nothing and
+    return False.
     """
     token = get_bearer_token()
-    if not token or len(save.answers) != 1 or save.flagged_question_ids is not None:
+    if not token or save.flagged_question_ids is not None:
         return False
-    [answer] = save.answers
-    parameters = {
-        **build_session_parameters(token),
-        "own_submission_id": submission_id,
-        "saved_question_id": answer.question_id,
-        "saved_value": answer.value,
-        "saved_revision": answer.revision,
-    }
-    return db.session.connection().execute(build_authorising_update(), parameters).rowcount == 1
+    result = db.session.connection().execute(
+        build_authorising_update(is_single=len(save.answers) == 1),
+        build_session_parameters(token) | build_update_parameters(submission_id, save.answers),
+    )
+    return result.rowcount > 0

@@ -9,7 +9,7 @@ from sunslate.schemas import PageQuery
 from sunslate.schools.access import get_current_membership, require_role
 from sunslate.schools.models import Role
 from sunslate.submissions import access, answers, results, service
-from sunslate.submissions.answer_updates import try_update_single_answer
+from sunslate.submissions.answer_updates import try_update_running_attempt
 from sunslate.submissions.ending import end_attempt_if_expired
 from sunslate.submissions.rules import lock_attempt_rules
 from sunslate.submissions.schemas import (
@@ -62,7 +62,7 @@ def read_attempt(submission_id: UUID) -> Attempt:
 @blueprint.input(AttemptSave, arg_name="save")
 @blueprint.output({}, status_code=204)
 def save_answers(submission_id: UUID, save: AttemptSave) -> str:
-    if not try_update_single_answer(submission_id, save):
+    if not try_update_running_attempt(submission_id, save):
         submission = access.lock_own_submission(get_current_membership(), submission_id)
         answers.save_attempt(submission, save)
     return NO_CONTENT

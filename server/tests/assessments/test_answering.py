@@ -57,6 +57,17 @@ def test_save_runs_one_statement(attempt):
     assert len(statements) == 1
 
 
+def test_backlog_that_repeats_an_answer_runs_one_statement(mixed_assessment):
+    attempt = mixed_assessment.start_attempt()
+    attempt.save_answers("b", revision=1)
+
+    with record_statements() as statements:
+        attempt.save_answers("b", "Because", revision=1)
+
+    assert len(statements) == 1
+    assert list(attempt.read_attempt()["answers"].values()) == [["b"], ["Because"]]
+
+
 def test_backlog_of_long_answers_may_exceed_the_default_body_limit(assign_assessment):
     questions = [build_question(QuestionType.LONG) for _ in range(40)]
     attempt = assign_assessment(questions).start_attempt()
