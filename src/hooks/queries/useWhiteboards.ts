@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  type QueryClient,
-  type QueryKey,
   type UseInfiniteQueryResult,
   useQueries,
   useQueryClient,
@@ -51,22 +49,13 @@ const whiteboardKeys = {
     [...whiteboardKeys.all, 'page', id, endedAt, pageIndex] as const,
 };
 
-/** Invalidation alone would reuse a first request that was sent before the status changed. */
-async function refetchStatus(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
 export function useLiveWhiteboards(): UseQueryResult<WhiteboardSummary[]> {
   const api = useApi();
   const queryClient = useQueryClient();
   const queryKey = whiteboardKeys.live();
   useSocketEvent(
     'session:status',
-    () => void refetchStatus(queryClient, queryKey),
+    () => void queryClient.invalidateQueries({ queryKey }),
   );
   return useScreenQuery({
     queryKey,
@@ -85,9 +74,12 @@ export function useClassWhiteboard(
   const queryKey = whiteboardKeys.ofClass(classId);
   useSocketEvent(
     'session:status',
-    () => void refetchStatus(queryClient, queryKey),
+    () => void queryClient.invalidateQueries({ queryKey }),
   );
-  useSocketEvent('connect', () => void refetchStatus(queryClient, queryKey));
+  useSocketEvent(
+    'connect',
+    () => void queryClient.invalidateQueries({ queryKey }),
+  );
   return useScreenQuery({
     queryKey,
     queryFn: () =>

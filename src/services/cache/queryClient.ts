@@ -2,12 +2,13 @@ import { experimental_createQueryPersister as createQueryPersister } from '@tans
 import {
   type Query,
   type QueryCacheNotifyEvent,
-  QueryClient,
+  type QueryClient,
   type QueryPersister,
 } from '@tanstack/react-query';
 
 import { isRetryableError } from '../api/ApiError';
 import type { CappedStorage } from './CappedStorage';
+import { RestartingQueryClient } from './RestartingQueryClient';
 
 /** Increment it when a response changes shape, so that entries in the old shape are dropped. */
 const CACHE_FORMAT_VERSION = '3';
@@ -25,7 +26,7 @@ function cancelInactiveRetry({ query }: QueryCacheNotifyEvent): void {
 }
 
 export function createQueryClient(persister?: QueryPersister): QueryClient {
-  const queryClient = new QueryClient({
+  const queryClient = new RestartingQueryClient({
     defaultOptions: {
       queries: {
         persister,

@@ -4,7 +4,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildSignInResult } from '../../../test/builders/accounts';
-import { buildDueActivity } from '../../../test/builders/assignments';
+import {
+  buildDueActivity,
+  buildStudentAssignment,
+} from '../../../test/builders/assignments';
 import { buildPage } from '../../../test/builders/pages';
 import {
   pressButton,
@@ -17,6 +20,10 @@ import {
 import { server } from '../../../test/server';
 import { socketServer } from '../../../test/socketServer';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import { startSession } from '../../store/sessionStore';
+
+const PROGRESS_ROUTE =
+  '/assignments/{assignment_id}/activities/{activity_id}/progress';
 
 function listCacheKeys() {
   return createAsyncStorage('cache-student-user').getAllKeys();
@@ -53,6 +60,37 @@ it("deletes the user's cache on sign-out", async () => {
   await signOut();
 
   expect(await listCacheKeys()).toEqual([]);
+});
+
+it('reloads a screen whose first request preceded the sending of queued work', async () => {
+  server.setResponse(
+    'get',
+    '/assignments/{assignment_id}',
+    buildStudentAssignment(),
+  );
+  await renderCachedHome();
+  await pressButton(/Halves and quarters/);
+  await pressButton('Done');
+  await signOut();
+  let sendStaleResponse;
+  const staleResponse = new Promise(resolve => {
+    sendStaleResponse = () => resolve(buildPage([buildDueActivity()]));
+  });
+  const firstRequest = new Promise(resolve =>
+    server.setResponse('get', '/due-activities', () => {
+      resolve();
+      return staleResponse;
+    }),
+  );
+  server.setResponse('put', PROGRESS_ROUTE, async () => {
+    await firstRequest;
+    server.setResponse('get', '/due-activities', buildPage([]));
+  });
+  await act(async () => startSession(buildSignInResult('student')));
+
+  await act(async () => sendStaleResponse());
+
+  expect(await screen.findByText('All caught up.')).toBeOnTheScreen();
 });
 
 it('revokes the token of an offline sign-out after reconnecting', async () => {
