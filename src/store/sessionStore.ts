@@ -60,23 +60,31 @@ export function startSession({ token, ...account }: SignInResult): void {
   }
 }
 
-/** Ignored unless `token` is current: a response can arrive after its user has signed out. */
-export function updateSession(
-  token: string,
-  changes: Partial<StoredSession>,
-): void {
-  const { session } = useSessionStore.getState();
-  if (session?.token === token) {
-    useSessionStore.setState({ session: { ...session, ...changes } });
-  }
+let startedUpdateCount = 0;
+let appliedUpdateNumber = 0;
+
+/**
+ * Call it before requesting the account, and pass the response to the returned function. That
+ * ignores a response that arrives after a newer account, or after its user has signed out.
+ */
+export function startAccountUpdate(): (account: Account) => void {
+  const updateNumber = ++startedUpdateCount;
+  return account => {
+    const { session } = useSessionStore.getState();
+    if (
+      session?.account.id === account.id &&
+      updateNumber > appliedUpdateNumber
+    ) {
+      appliedUpdateNumber = updateNumber;
+      useSessionStore.setState({ session: { ...session, account } });
+    }
+  };
 }
 
-/** Ignored unless `account` is still the one that is signed in. */
+/** Stores the result of a change, which is newer than the response to any running request. */
 export function updateAccount(account: Account): void {
-  const { session } = useSessionStore.getState();
-  if (session?.account.id === account.id) {
-    updateSession(session.token, { account });
-  }
+  const applyUpdate = startAccountUpdate();
+  applyUpdate(account);
 }
 
 /** `selectedSchoolId` matters to a group manager, whose membership has several schools. */

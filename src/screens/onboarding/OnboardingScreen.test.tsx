@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildSignInResult } from '../../../test/builders/accounts';
+import { createDeferred } from '../../../test/deferred';
 import {
   fillField,
   pressButton,
@@ -90,4 +91,26 @@ it('sends the answers of all three steps', async () => {
     school: { name: 'Maple School', timezone: 'America/New_York' },
     groupName: 'Maple Trust',
   });
+});
+
+it('keeps the new school when an earlier renewal is answered after it', async () => {
+  const renewal = createDeferred();
+  server.setResponse('post', '/auth/renew', () => renewal.promise);
+  await openGroupStep();
+  await fillField('Group name', 'Maple Trust');
+  await pressButton('Continue');
+  server.reset();
+  server.setResponse(
+    'post',
+    '/organisation',
+    buildSignInResult('groupManager', { id: 'teacher-user' }),
+  );
+  await pressButton('Create school');
+  await screen.findByRole('tab', { name: 'Roster' });
+
+  await act(async () =>
+    renewal.resolve(buildSignInResult('teacher', { memberships: [] })),
+  );
+
+  expect(screen.getByRole('tab', { name: 'Roster' })).toBeSelected();
 });

@@ -6,7 +6,7 @@ import {
 import type { Socket } from 'socket.io-client';
 
 import type { DevicePlatform } from '../../platform/types';
-import { endSession, updateSession } from '../../store/sessionStore';
+import { endSession, startAccountUpdate } from '../../store/sessionStore';
 import { showErrorToast } from '../../store/toastStore';
 import { ApiClient } from '../api/ApiClient';
 import type { ApiError } from '../api/ApiError';
@@ -122,9 +122,10 @@ export class SessionServices {
   /** Postpones the token's expiry and reloads the account. On failure the stored account stays. */
   async renewSession(): Promise<void> {
     this.renewalPeriodIndex = getRenewalPeriodIndex();
+    const applyUpdate = startAccountUpdate();
     const account = await this.api.post('/auth/renew').catch(() => null);
     if (account) {
-      updateSession(this.identity.token, { account });
+      applyUpdate(account);
     } else {
       this.renewalPeriodIndex = null;
     }

@@ -9,6 +9,7 @@ import {
   buildStudentAssignment,
 } from '../../../test/builders/assignments';
 import { buildPage } from '../../../test/builders/pages';
+import { createDeferred } from '../../../test/deferred';
 import {
   pressButton,
   pressControl,
@@ -72,23 +73,18 @@ it('reloads a screen whose first request preceded the sending of queued work', a
   await pressButton(/Halves and quarters/);
   await pressButton('Done');
   await signOut();
-  let sendStaleResponse;
-  const staleResponse = new Promise(resolve => {
-    sendStaleResponse = () => resolve(buildPage([buildDueActivity()]));
+  const [firstRequest, firstResponse] = [createDeferred(), createDeferred()];
+  server.setResponse('get', '/due-activities', () => {
+    firstRequest.resolve();
+    return firstResponse.promise;
   });
-  const firstRequest = new Promise(resolve =>
-    server.setResponse('get', '/due-activities', () => {
-      resolve();
-      return staleResponse;
-    }),
-  );
   server.setResponse('put', PROGRESS_ROUTE, async () => {
-    await firstRequest;
+    await firstRequest.promise;
     server.setResponse('get', '/due-activities', buildPage([]));
   });
   await act(async () => startSession(buildSignInResult('student')));
 
-  await act(async () => sendStaleResponse());
+  await act(async () => firstResponse.resolve(buildPage([buildDueActivity()])));
 
   expect(await screen.findByText('All caught up.')).toBeOnTheScreen();
 });
