@@ -5,6 +5,8 @@ import type { Media } from '../../services/api/schema';
 import { useSession } from '../useSession';
 import { useScreenQuery } from './useScreenQuery';
 
+export const STORED_MEDIA_KEY = ['storedMedia'] as const;
+
 /** A local URI must not outlive its file, so it is neither persisted nor kept after unmounting. */
 const localUriOptions = {
   persister: undefined,
@@ -36,7 +38,7 @@ export function useStoredMedia(media: Media): StoredMedia {
   const uriQuery = useScreenQuery({
     ...localUriOptions,
     // A new signature retries a transfer that failed with an expired one.
-    queryKey: ['storedMedia', media.url],
+    queryKey: [...STORED_MEDIA_KEY, media.url],
     queryFn: async ({ signal }) =>
       (await downloads.findMediaUri(media)) ??
       mediaCache.fetchMediaUri(media, { signal, onProgress: setReceivedBytes }),

@@ -17,6 +17,8 @@ import { useApi } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
 import { attemptKeys } from './useAttempts';
+import { STORED_MEDIA_KEY } from './useMediaFiles';
+import { IMPORT_PREVIEW_KEY } from './useRosterImport';
 import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const notificationKeys = {
@@ -47,13 +49,16 @@ export function useUnreadCount(): number {
   return useInbox(({ pages }) => pages[0]?.unreadCount).data ?? 0;
 }
 
+/** An attempt has its own event, `attempt:change`. A refetch of the others repeats a file transfer. */
+const UNAFFECTED_KEYS = [attemptKeys.all, STORED_MEDIA_KEY, IMPORT_PREVIEW_KEY];
+
 export function useLiveNotifications(): void {
   const queryClient = useQueryClient();
   // A notification announces an assignment, a result or a share, which open screens must show too.
-  // An attempt has its own event, `attempt:change`.
   useSocketEvent('notification:new', () => {
     void queryClient.invalidateQueries({
-      predicate: query => !matchQuery({ queryKey: attemptKeys.all }, query),
+      predicate: query =>
+        !UNAFFECTED_KEYS.some(queryKey => matchQuery({ queryKey }, query)),
     });
   });
   // Events that were sent during a disconnection are not delivered later.

@@ -16,6 +16,8 @@ import { useApi } from '../useSession';
 import { useRosterMutation } from './roster';
 import { useScreenQuery } from './useScreenQuery';
 
+export const IMPORT_PREVIEW_KEY = ['importPreview'] as const;
+
 /** Each fetch uploads `file`, so only a change of `options` causes one. */
 export function useImportPreview(
   file: LocalFile,
@@ -24,7 +26,7 @@ export function useImportPreview(
   const api = useApi();
   const school = useActiveSchool();
   return useScreenQuery({
-    queryKey: ['importPreview', school.id, file.uri, options],
+    queryKey: [...IMPORT_PREVIEW_KEY, school.id, file.uri, options],
     queryFn: ({ signal }) =>
       api.uploadFile('/schools/{school_id}/imports/preview', {
         path: { school_id: school.id },

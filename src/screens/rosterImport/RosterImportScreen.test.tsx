@@ -11,6 +11,7 @@ import {
   pressControl,
   renderScreen,
 } from '../../../test/render';
+import { socketServer } from '../../../test/socketServer';
 import { LANDSCAPE_PHONE_WINDOW, setWindowSize } from '../../../test/window';
 import type { ImportPreview } from '../../services/api/schema';
 import { MEGABYTE } from '../../utils/format';
@@ -56,6 +57,14 @@ it('rejects a file over 5 MB before uploading it', async () => {
 
   expect(await screen.findByText(/up to 5 MB/)).toBeOnTheScreen();
   expect(platform.files.uploadFile).not.toHaveBeenCalled();
+});
+
+it('does not upload the file again when a notification arrives', async () => {
+  await openPreview();
+
+  await act(async () => socketServer.emitEvent('notification:new'));
+
+  expect(platform.files.uploadFile).toHaveBeenCalledTimes(1);
 });
 
 it('names the line of a malformed file', async () => {

@@ -24,6 +24,17 @@ it('restarts the first fetch of an invalidated query', async () => {
   expect(observer.getCurrentResult().data).toBe('current');
 });
 
+it('restarts a refetch that was invalidated while its query was disabled', async () => {
+  const { client, observer, queryFn } = startFirstFetch();
+  client.setQueryData(queryKey, 'previous');
+  observer.setOptions({ queryKey, queryFn, enabled: false });
+  await client.invalidateQueries({ queryKey });
+
+  observer.setOptions({ queryKey, queryFn });
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
 it.each([
   ['another key', { queryKey: ['classes'] }],
   ['a predicate that excludes it', { predicate: () => false }],
