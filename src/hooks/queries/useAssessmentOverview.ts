@@ -6,9 +6,9 @@ import {
 
 import type {
   AssessmentOverview,
+  Attempt,
   AttemptStart,
   Availability,
-  SubmissionSummary,
 } from '../../services/api/schema';
 import {
   createServerClock,
@@ -19,6 +19,7 @@ import { usePolledValue } from '../usePolledValue';
 import { useApi } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { assignmentKeys } from './useAssignments';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 interface CachedOverview extends AssessmentOverview {
@@ -59,6 +60,7 @@ export function useAssessmentOverview(
   const api = useApi();
   const queryClient = useQueryClient();
   const queryKey = assignmentKeys.assessmentOverview(target);
+  const invalidateQuery = useInvalidateQuery(queryKey);
   const hasOpened = usePolledValue(() =>
     hasOpenedSinceFetch(queryClient.getQueryData(queryKey)),
   );
@@ -78,9 +80,10 @@ export function useAssessmentOverview(
 
   useSocketEvent('assessment:change', ({ assessmentId }) => {
     if (assessmentId === target.assessmentId) {
-      void queryClient.invalidateQueries({ queryKey });
+      invalidateQuery();
     }
   });
+  useSocketEvent('connect', invalidateQuery);
   return useScreenQuery({
     queryKey,
     queryFn: fetchOverview,
@@ -91,7 +94,7 @@ export function useAssessmentOverview(
 /** Shows `attempt` on its overview, which is not refetched while the attempt's screen covers it. */
 export function cacheAttemptSummary(
   queryClient: QueryClient,
-  attempt: SubmissionSummary,
+  { questions, answers, revisions, ...attempt }: Attempt,
 ): void {
   queryClient.setQueryData<CachedOverview>(
     assignmentKeys.assessmentOverview(attempt),

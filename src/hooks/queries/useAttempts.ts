@@ -24,6 +24,7 @@ import { useSocketEvent } from '../useSocketEvent';
 import { useSyncEntries } from '../useSyncQueue';
 import { cacheAttemptSummary } from './useAssessmentOverview';
 import { assignmentKeys } from './useAssignments';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 export const attemptKeys = {
@@ -37,7 +38,6 @@ export function useStartAttempt(
 ): UseMutationResult<Attempt, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const overviewKey = assignmentKeys.assessmentOverview(target);
   return useMutation({
     mutationFn: () => api.post('/submissions', { body: target }),
     // Both are cached now, so that the attempt resumes even if the connection drops at once.
@@ -48,8 +48,7 @@ export function useStartAttempt(
       );
       cacheAttemptSummary(queryClient, attempt);
     },
-    onError: () =>
-      void queryClient.invalidateQueries({ queryKey: overviewKey }),
+    onError: useInvalidateQuery(assignmentKeys.assessmentOverview(target)),
   });
 }
 
@@ -102,12 +101,6 @@ export function useAttempt(
       shouldRetryQuery(failureCount, error) &&
       (onlineManager.isOnline() || !queryClient.getQueryData(queryKey)),
   });
-}
-
-export function useInvalidateAttempt(submissionId: string): () => void {
-  const queryClient = useQueryClient();
-  const queryKey = attemptKeys.detail(submissionId);
-  return () => void queryClient.invalidateQueries({ queryKey });
 }
 
 type AttemptSyncStatus = Exclude<AutosaveStatus, 'conflict'>;

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   type UseInfiniteQueryResult,
   useQueries,
-  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,6 +18,7 @@ import { useIsSocketConnected } from '../useIsSocketConnected';
 import { useApi, useSession } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 const LIVE_PREVIEW_INTERVAL_MS = 15_000;
@@ -51,12 +51,8 @@ const whiteboardKeys = {
 
 export function useLiveWhiteboards(): UseQueryResult<WhiteboardSummary[]> {
   const api = useApi();
-  const queryClient = useQueryClient();
   const queryKey = whiteboardKeys.live();
-  useSocketEvent(
-    'session:status',
-    () => void queryClient.invalidateQueries({ queryKey }),
-  );
+  useSocketEvent('session:status', useInvalidateQuery(queryKey));
   return useScreenQuery({
     queryKey,
     queryFn: async () => (await api.get('/live-whiteboard-sessions')).items,
@@ -70,16 +66,10 @@ export function useClassWhiteboard(
   classId: string,
 ): UseQueryResult<ClassWhiteboard> {
   const api = useApi();
-  const queryClient = useQueryClient();
   const queryKey = whiteboardKeys.ofClass(classId);
-  useSocketEvent(
-    'session:status',
-    () => void queryClient.invalidateQueries({ queryKey }),
-  );
-  useSocketEvent(
-    'connect',
-    () => void queryClient.invalidateQueries({ queryKey }),
-  );
+  const invalidateQuery = useInvalidateQuery(queryKey);
+  useSocketEvent('session:status', invalidateQuery);
+  useSocketEvent('connect', invalidateQuery);
   return useScreenQuery({
     queryKey,
     queryFn: () =>

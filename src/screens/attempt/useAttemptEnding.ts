@@ -4,9 +4,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { cacheAttemptCompletion } from '../../hooks/queries/progressCache';
 import { cacheAttemptSummary } from '../../hooks/queries/useAssessmentOverview';
 import {
+  attemptKeys,
   useAttemptSyncStatus,
-  useInvalidateAttempt,
 } from '../../hooks/queries/useAttempts';
+import { useInvalidateQuery } from '../../hooks/queries/useInvalidateQuery';
 import type { LocalAttempt } from '../../services/sync/attempts';
 
 /** Returns whether `attempt` has ended, and updates the cached queries when it does. */
@@ -38,7 +39,9 @@ export function useAttemptEnding(
   );
   useEffect(() => cacheStatus(), [status]);
 
-  const refetchAttempt = useEffectEvent(useInvalidateAttempt(attempt.id));
+  const refetchAttempt = useEffectEvent(
+    useInvalidateQuery(attemptKeys.detail(attempt.id)),
+  );
 
   // Only after the deadline can the server have late answers, or extra time that this device missed.
   const refetchIfTimeUp = useEffectEvent(() => {

@@ -1,10 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { ListCard } from '../../components/ListCard';
-import { planKeys } from '../../hooks/queries/usePlans';
 import type { AssessmentDetail, PlanDetail } from '../../services/api/schema';
 import { getPlanTitle } from '../../utils/describePlan';
 import { getAssessmentTitle } from '../assessmentBuilder/describeAssessment';
@@ -26,16 +24,7 @@ interface UnsavedPlanProps {
 
 function UnsavedPlan({ planId, title, saved }: UnsavedPlanProps): ReactElement {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const { autosave, status } = usePlanAutosave(planId, saved);
-
-  // A successful save unmounts this row, and autosave does not refetch the lists.
-  useEffect(
-    () => () =>
-      void queryClient.invalidateQueries({ queryKey: planKeys.lists() }),
-    [queryClient],
-  );
-
   return (
     <UnsavedDraftRow
       title={title}

@@ -128,6 +128,21 @@ it('shows a time limit that the teacher changes while the student waits', async 
   expect(await screen.findByText('You have 5 minutes')).toBeVisible();
 });
 
+it('shows a time limit that changed while the socket was disconnected', async () => {
+  await openAssessment();
+  await screen.findByRole('button', { name: 'Start quiz' });
+  await act(async () => socketServer.setReachable(false));
+  server.setResponse(
+    'get',
+    OVERVIEW_ROUTE,
+    buildAssessmentOverview({ timeLimitMin: 5 }),
+  );
+
+  await act(async () => socketServer.setReachable(true));
+
+  expect(await screen.findByText('You have 5 minutes')).toBeVisible();
+});
+
 it('resumes offline with extra time that was given on the overview', async () => {
   const attempt = buildAttempt();
   server.setResponse('get', ATTEMPT_ROUTE, attempt);

@@ -16,6 +16,7 @@ import { AttemptsSection } from './AttemptsSection';
 import { AvailabilityNotice } from './AvailabilityNotice';
 import { RulesSection } from './RulesSection';
 import { useAttemptButtonProps } from './useAttemptButtonProps';
+import { useIsTimeUp } from './useIsTimeUp';
 
 /** An assessment's rules and attempts. A retake is not the main action, since one tap starts it. */
 export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
@@ -25,10 +26,16 @@ export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
     assessmentId: props.activity.id,
   };
   const query = useAssessmentOverview(target);
+  const running = query.data?.attempts.find(
+    ({ status }) => status === 'inProgress',
+  );
+  const isTimeUp = useIsTimeUp(running);
   const nextButtonProps = useNextButtonProps(props);
   const { startProps, resumeProps, retakeProps } = useAttemptButtonProps(
     target,
     query.data,
+    running,
+    isTimeUp,
   );
   const attemptProps = startProps ?? resumeProps;
   const canAttempt = Boolean(attemptProps ?? retakeProps);
@@ -56,7 +63,7 @@ export function AssessmentViewer(props: ActivityViewerProps): ReactElement {
               <AvailabilityNotice overview={overview} />
               <AssessmentFacts overview={overview} />
               {overview.attempts.length > 0 && (
-                <AttemptsSection overview={overview}>
+                <AttemptsSection overview={overview} isTimeUp={isTimeUp}>
                   {retakeProps && (
                     <Button
                       variant="secondary"

@@ -15,27 +15,18 @@ import type {
   SubmissionSummary,
 } from '../../../services/api/schema';
 import { joinDetails } from '../../../utils/format';
-import { useIsTimeUp } from './useIsTimeUp';
 
 interface AttemptRowProps {
   attempt: SubmissionSummary;
   result: ResultSummary | undefined;
+  isTimeUp: boolean;
 }
 
-function InProgressBadge({
+function AttemptBadge({
   attempt,
-}: {
-  attempt: SubmissionSummary;
-}): ReactElement {
-  const { t } = useTranslation();
-  return useIsTimeUp(attempt) ? (
-    <Badge tone="indigo" label={t('assessments.ended.timeUp')} />
-  ) : (
-    <Badge tone="teal" label={t('assessments.attempts.inProgress')} />
-  );
-}
-
-function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
+  result,
+  isTimeUp,
+}: AttemptRowProps): ReactElement {
   const { t } = useTranslation();
   const syncStatus = useAttemptSyncStatus(attempt.id);
   if (result) {
@@ -47,14 +38,21 @@ function AttemptBadge({ attempt, result }: AttemptRowProps): ReactElement {
   if (syncStatus !== 'saved') {
     return <Badge tone="amber" label={t('assessments.attempts.pending')} />;
   }
-  return attempt.status === 'inProgress' ? (
-    <InProgressBadge attempt={attempt} />
+  if (attempt.status !== 'inProgress') {
+    return <Badge tone="indigo" label={t('assessments.attempts.submitted')} />;
+  }
+  return isTimeUp ? (
+    <Badge tone="indigo" label={t('assessments.ended.timeUp')} />
   ) : (
-    <Badge tone="indigo" label={t('assessments.attempts.submitted')} />
+    <Badge tone="teal" label={t('assessments.attempts.inProgress')} />
   );
 }
 
-function AttemptRow({ attempt, result }: AttemptRowProps): ReactElement {
+function AttemptRow({
+  attempt,
+  result,
+  isTimeUp,
+}: AttemptRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormatter();
@@ -65,7 +63,9 @@ function AttemptRow({ attempt, result }: AttemptRowProps): ReactElement {
         dates.formatDateTime(attempt.submittedAt ?? attempt.startedAt),
         attempt.isLate && t('assessments.late'),
       )}
-      trailing={<AttemptBadge attempt={attempt} result={result} />}
+      trailing={
+        <AttemptBadge attempt={attempt} result={result} isTimeUp={isTimeUp} />
+      }
       onPress={
         result &&
         (() => navigation.navigate('Result', { submissionId: result.id }))
@@ -76,12 +76,15 @@ function AttemptRow({ attempt, result }: AttemptRowProps): ReactElement {
 
 interface AttemptsSectionProps {
   overview: AssessmentOverview;
+  /** Whether the deadline of the attempt in progress has passed. */
+  isTimeUp: boolean;
   /** Shown below the list. */
   children: ReactNode;
 }
 
 export function AttemptsSection({
   overview,
+  isTimeUp,
   children,
 }: AttemptsSectionProps): ReactElement {
   const { t } = useTranslation();
@@ -93,6 +96,7 @@ export function AttemptsSection({
             key={attempt.id}
             attempt={attempt}
             result={overview.results.find(({ id }) => id === attempt.id)}
+            isTimeUp={isTimeUp}
           />
         ))}
       </ListCard>

@@ -16,7 +16,6 @@ import type {
 } from '../../../services/api/schema';
 import { buildAttemptEntryKey } from '../../../services/sync/attempts';
 import { showErrorToast } from '../../../store/toastStore';
-import { useIsTimeUp } from './useIsTimeUp';
 
 /** At most one is set. */
 interface AttemptButtonProps {
@@ -28,16 +27,14 @@ interface AttemptButtonProps {
 export function useAttemptButtonProps(
   target: AttemptStart,
   overview: AssessmentOverview | undefined,
+  running: SubmissionSummary | undefined,
+  isTimeUp: boolean,
 ): AttemptButtonProps {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const start = useStartAttempt(target);
-  const running = overview?.attempts.find(
-    ({ status }) => status === 'inProgress',
-  );
-  const isTimeUp = useIsTimeUp(running);
   const submitKey = running && buildAttemptEntryKey(running.id, 'submit');
   const isSubmitPending = useSyncEntries(entries =>
     entries.some(({ key }) => key === submitKey),
