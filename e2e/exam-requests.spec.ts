@@ -1,3 +1,5 @@
+import { HOME_PATHS } from '../benchmarks/assessment/homePaths';
+import { createApi } from './support/api';
 import {
   assignAssessment,
   CHOICE_QUESTION,
@@ -8,20 +10,19 @@ import {
 import { expect, signIn, test } from './support/fixtures';
 import { recordApiRequests } from './support/network';
 
-const HOME_PATHS = [
-  '/notifications',
-  '/due-activities',
-  '/results',
-  '/classes',
-  '/live-whiteboard-sessions',
-];
-
 // benchmarks/assessment simulates these requests, so a change here needs the same change there.
 test('a quiz sends only the requests of its own screens', async ({
   school,
   openDevice,
 }) => {
   await assignAssessment(school, [CHOICE_QUESTION, SHORT_QUESTION]);
+  // The scheduler announces the assignment later, which would make the open screen refetch.
+  await expect
+    .poll(
+      async () =>
+        (await createApi(school.student).get('/notifications')).data.items,
+    )
+    .toHaveLength(1);
   const page = await openDevice();
   await Promise.all([
     ...HOME_PATHS.map(path => page.waitForResponse(`**${path}*`)),
@@ -30,7 +31,10 @@ test('a quiz sends only the requests of its own screens', async ({
   const requestLines = recordApiRequests(page);
 
   await openAssessment(page, 'Start quiz');
-  await page.getByRole('radio', { name: '12 m' }).click();
+  await Promise.all([
+    page.waitForResponse('**/answers'),
+    page.getByRole('radio', { name: '12 m' }).click(),
+  ]);
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('textbox', { name: 'Your answer' }).fill('hypotenuse');
   await submitAttempt(page);
