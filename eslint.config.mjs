@@ -104,6 +104,20 @@ export default defineConfig(
     'store',
   ]),
   {
+    files: ['src/**'],
+    ignores: ['src/hooks/queries/{useScreenQuery,useAllPages}.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useQuery', 'useInfiniteQuery'],
+          message: 'Use useScreenQuery.ts: only the focused screen fetches.',
+        },
+      ],
+    },
+  },
+  {
     files: ['*.config.js', '.prettierrc.js', ...JEST_FILES],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
