@@ -45,6 +45,8 @@ def configure_authentication(app: Flask, find_session: Callable[[str], AuthSessi
         token = get_bearer_token()
         return find_session(token) if token else None
 
+    # Flask-Login would otherwise read a `remember_token` cookie in place of the bearer token.
+    app.config["REMEMBER_COOKIE_NAME"] = None
     login_manager = LoginManager(app)
     login_manager.session_protection = None
     login_manager.request_loader(find_request_session)

@@ -71,3 +71,9 @@ def test_sign_out_on_other_devices_keeps_only_this_session(teacher_client, teach
 
     assert other_client.get("/plans").status_code == 401
     assert teacher_client.get("/plans").status_code == 200
+
+
+def test_remember_cookie_is_ignored(teacher_client):
+    teacher_client.set_cookie("remember_token", "1|abc")
+
+    assert teacher_client.get("/plans").status_code == 200
