@@ -1,3 +1,5 @@
+from threading import Lock
+
 from sqlalchemy import delete
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -8,9 +10,22 @@ from sunslate.extensions import db
 
 MIN_PASSWORD_LENGTH = 8
 
+# A hash releases the GIL, so a class that signs in would otherwise run several on each core.
+hashing_lock = Lock()
+
+
+def hash_password(password: str) -> str:
+    with hashing_lock:
+        return generate_password_hash(password)
+
+
+def has_password(user: User, password: str) -> bool:
+    with hashing_lock:
+        return check_password_hash(user.password_hash, password)
+
 
 def verify_password(user: User, password: str) -> None:
-    if not check_password_hash(user.password_hash, password):
+    if not has_password(user, password):
         raise InvalidInputError("incorrect_password", "The password is incorrect")
 
 
@@ -20,7 +35,7 @@ def set_password(user: User, password: str) -> None:
         raise InvalidInputError(
             "invalid_input", f"password has fewer than {MIN_PASSWORD_LENGTH} characters"
         )
-    user.password_hash = generate_password_hash(password)
+    user.password_hash = hash_password(password)
     db.session.execute(
         delete(EmailToken).where(
             EmailToken.email == user.email, EmailToken.purpose != EmailTokenPurpose.INVITATION

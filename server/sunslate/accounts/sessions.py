@@ -1,13 +1,12 @@
 """Starts, renews and revokes sessions."""
 
 from datetime import timedelta
-from threading import Lock
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
-from werkzeug.security import check_password_hash, generate_password_hash
 
 from sunslate.accounts.access import can_create_organisation
+from sunslate.accounts.passwords import has_password, hash_password
 from sunslate.accounts.schemas import Account, Credentials, SignInResult
 from sunslate.auth.models import AuthSession, User
 from sunslate.auth.tokens import generate_token, hash_token
@@ -21,20 +20,16 @@ from sunslate.usage.service import record_daily_sign_in
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 
-# A hash releases the GIL, so a class that signs in would otherwise run several on each core.
-hashing_lock = Lock()
-
 
 def authenticate_user(credentials: Credentials) -> User:
     # A concurrent password reset waits for this sign-in, and then revokes its session too.
     statement = select(User).where(User.email == credentials.email).with_for_update(read=True)
     user = db.session.scalar(statement)
-    with hashing_lock:
-        if user is None:
-            # Hash anyway, so that the response time does not reveal whether the account exists.
-            generate_password_hash(credentials.password)
-        elif check_password_hash(user.password_hash, credentials.password):
-            return user
+    if user is None:
+        # Hash anyway, so that the response time does not reveal whether the account exists.
+        hash_password(credentials.password)
+    elif has_password(user, credentials.password):
+        return user
     raise UnauthenticatedError("invalid_credentials", "The email or password is incorrect")
 
 
