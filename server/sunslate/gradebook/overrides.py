@@ -5,10 +5,11 @@ from sunslate.assignments.assessment_models import AssessmentOverride
 from sunslate.assignments.assessment_windows import set_class_window
 from sunslate.assignments.models import Assignment
 from sunslate.assignments.schemas import TimeWindow
+from sunslate.classes.models import Enrolment
 from sunslate.extensions import db
 from sunslate.gradebook.schemas import OverrideSave
 from sunslate.schools.models import Membership
-from sunslate.submissions.rules import apply_rule_change
+from sunslate.submissions.rules import announce_rules, apply_rule_change, extend_deadlines
 
 
 def save_override(
@@ -22,7 +23,9 @@ def save_override(
             **dict(save),
         )
     )
-    apply_rule_change(Assignment.id == assignment.id, Assessment.id == assessment.id)
+    conditions = (Assignment.id == assignment.id, Assessment.id == assessment.id)
+    extend_deadlines(*conditions)
+    announce_rules(*conditions, Enrolment.student_id == student.id)
     return override
 
 

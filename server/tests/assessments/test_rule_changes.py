@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import create_student_with_code
 from tests.support.assessment_requests import build_question_content, build_window
 from tests.support.factories import create_session_token
 
@@ -23,3 +24,18 @@ def test_new_time_limit_is_announced_but_a_new_prompt_is_not(assign_assessment, 
     shortened.save_content(timeLimitMin=5)
 
     assert student_socket.wait_for_event("assessment:change") == {"assessmentId": shortened.id}
+
+
+def test_override_is_not_announced_to_classmates(assign_assessment, school_class, student_socket):
+    overridden, shortened = assign_assessment(), assign_assessment()
+
+    overridden.save_override(create_student_with_code(school_class), extraAttempts=1)
+    shortened.save_content(timeLimitMin=5)
+
+    assert student_socket.wait_for_event("assessment:change") == {"assessmentId": shortened.id}
+
+
+def test_override_is_announced_to_its_student(assessment, student, student_socket):
+    assessment.save_override(student, extraAttempts=1)
+
+    assert student_socket.wait_for_event("assessment:change") == {"assessmentId": assessment.id}
