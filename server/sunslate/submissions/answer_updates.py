@@ -1,6 +1,6 @@
 """Writes the answers of a running attempt, with no read: an exam sends hundreds a second."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -23,7 +23,7 @@ def index_newest_saves(saves: Sequence[AnswerSave]) -> dict[UUID, AnswerSave]:
 
 
 @cache
-def build_update(*, is_single: bool) -> Update:
+def build_update(is_single: bool) -> Update:
     """A single answer is found by its primary key, which is cheaper than a join with rows."""
     columns: Sequence[ColumnElement[Any]] = (
         [bindparam("saved_question_id"), bindparam("saved_value"), bindparam("saved_revision")]
@@ -40,25 +40,30 @@ def build_update(*, is_single: bool) -> Update:
 
 
 @cache
-def build_authorising_update(*, is_single: bool) -> Update:
+def build_authorising_update(is_single: bool) -> Update:
     running_id = select_running_submission_id().scalar_subquery()
-    return build_update(is_single=is_single).where(Answer.submission_id == running_id)
+    return build_update(is_single).where(Answer.submission_id == running_id)
 
 
-def build_update_parameters(submission_id: UUID, saves: Sequence[AnswerSave]) -> dict[str, object]:
-    values = (
-        {f"saved_{name}": value for name, value in saves[0]}
-        if len(saves) == 1
-        else {"saves": [dict(save) for save in index_newest_saves(saves).values()]}
-    )
-    return {**values, "own_submission_id": submission_id, "now": get_current_time()}
+def execute_update(
+    build_statement: Callable[[bool], Update],
+    submission_id: UUID,
+    saves: Sequence[AnswerSave],
+    **parameters: object,
+) -> int:
+    """Return the number of answers written."""
+    is_single = len(saves) == 1
+    if is_single:
+        parameters |= {f"saved_{name}": value for name, value in saves[0]}
+    else:
+        parameters["saves"] = [dict(save) for save in index_newest_saves(saves).values()]
+    parameters |= {"own_submission_id": submission_id, "now": get_current_time()}
+    return db.session.connection().execute(build_statement(is_single), parameters).rowcount
 
 
 def update_answers(submission: Submission, saves: Sequence[AnswerSave]) -> None:
     """Write `saves` to `submission`, which is locked and in progress."""
-    db.session.connection().execute(
-        build_update(is_single=len(saves) == 1), build_update_parameters(submission.id, saves)
-    )
+    execute_update(build_update, submission.id, saves)
 
 
 def try_update_running_attempt(submission_id: UUID, save: AttemptSave) -> bool:
@@ -68,10 +73,7 @@ def try_update_running_attempt(submission_id: UUID, save: AttemptSave) -> bool:
     return False.
     """
     token = get_bearer_token()
-    if not token or save.flagged_question_ids is not None:
+    if not token or not save.answers or save.flagged_question_ids is not None:
         return False
-    result = db.session.connection().execute(
-        build_authorising_update(is_single=len(save.answers) == 1),
-        build_session_parameters(token) | build_update_parameters(submission_id, save.answers),
-    )
-    return result.rowcount > 0
+    parameters = build_session_parameters(token)
+    return execute_update(build_authorising_update, submission_id, save.answers, **parameters) > 0

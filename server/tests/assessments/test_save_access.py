@@ -1,5 +1,6 @@
 """A save to a running attempt checks its token in the statement that writes the answers."""
 
+import pytest
 from sqlalchemy import select, update
 
 from sunslate.auth.access import MAX_DEFERRED_BODY_BYTES
@@ -8,7 +9,8 @@ from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.schools.models import MembershipStatus, Role
 from sunslate.submissions.models import Answer
-from tests.support.client import create_client
+from tests.support.accounts import create_student_with_code, get_code
+from tests.support.client import create_client, record_statements
 from tests.support.factories import create_membership
 
 
@@ -17,6 +19,32 @@ def assert_save_is_refused(client, attempt, expected_status, **options):
 
     assert response.status_code == expected_status
     assert db.session.scalars(select(Answer.value)).all() == [[]]
+
+
+@pytest.fixture
+def holder(school_class):
+    return create_student_with_code(school_class)
+
+
+@pytest.fixture
+def holder_attempt(assessment, holder):
+    response = create_client().post("/auth/sign-in/access-code", json={"code": get_code(holder)})
+    assessment.student_client = create_client(token=response.json["token"])
+    return assessment.start_attempt()
+
+
+def test_access_code_session_saves_in_one_statement(holder_attempt):
+    with record_statements() as statements:
+        holder_attempt.save_answers("b")
+
+    assert len(statements) == 1
+    assert db.session.scalars(select(Answer.value)).all() == [["b"]]
+
+
+def test_session_of_a_reissued_access_code_cannot_save(holder_attempt, holder, teacher_client):
+    teacher_client.post(f"/students/{holder.id}/access-code")
+
+    assert_save_is_refused(holder_attempt.student_client, holder_attempt, 401)
 
 
 def test_classmate_cannot_save(attempt, school):
