@@ -1,6 +1,7 @@
 import type {
   AssessmentChange,
   AttemptChange,
+  CompletionChange,
   DraftBatch,
   ImageChange,
   NotificationCreated,
@@ -20,6 +21,7 @@ export interface ServerEventPayloads {
   connect: undefined;
   'assessment:change': AssessmentChange;
   'attempt:change': AttemptChange;
+  'completion:change': CompletionChange;
   disconnect: string;
   'notification:new': NotificationCreated;
   'session:status': SessionNotice;

@@ -1,14 +1,19 @@
 """Records a student's progress. Reports are idempotent, and progress never decreases."""
 
+from uuid import UUID
+
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from sunslate.assignments.models import ActivityProgress, Assignment
 from sunslate.assignments.playback import calculate_video_percent, merge_ranges
-from sunslate.assignments.schemas import ProgressReport
+from sunslate.assignments.schemas import CompletionChange, ProgressReport
+from sunslate.classes.models import ClassTeacher
 from sunslate.clock import get_current_time
 from sunslate.errors import InvalidInputError
 from sunslate.extensions import db
-from sunslate.plans.models import Activity, ActivityType
+from sunslate.plans.models import Activity, ActivityPhase, ActivityType
+from sunslate.realtime.service import emit_to_memberships
 from sunslate.schools.models import Membership
 from sunslate.usage.models import UsageEventKind
 from sunslate.usage.service import record_usage_event
@@ -32,7 +37,14 @@ def record_progress(
             grade=assignment.school_class.grade,
             subject=assignment.school_class.subject,
         )
+        if activity.phase is ActivityPhase.HOME:
+            announce_completion(assignment.class_id)
     return progress
+
+
+def announce_completion(class_id: UUID) -> None:
+    teacher_ids = db.session.scalars(select(ClassTeacher.teacher_id).filter_by(class_id=class_id))
+    emit_to_memberships("completion:change", CompletionChange(class_id=class_id), teacher_ids)
 
 
 def lock_progress(

@@ -84,6 +84,12 @@ class Progress(ResponseModel):
     position_sec: int
 
 
+class CompletionChange(ResponseModel):
+    """The payload of the socket event `completion:change`."""
+
+    class_id: UUID
+
+
 class StudentAssignment(AssignmentSummary):
     """`exemptActivityIds` are the home activities that were due, or closed, before enrolment."""
 

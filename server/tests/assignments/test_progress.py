@@ -3,7 +3,12 @@ from sqlalchemy import select
 
 from sunslate.plans.models import ActivityType
 from sunslate.usage.models import UsageEvent
-from tests.support.factories import create_activity, create_media_file, create_published_plan
+from tests.support.factories import (
+    create_activity,
+    create_media_file,
+    create_published_plan,
+    create_session_token,
+)
 from tests.support.requests import build_progress_path
 
 
@@ -56,6 +61,18 @@ def test_repeated_report_records_one_completion(student_client, assignment, prer
         student_client.put(build_progress_path(assignment, preread), json={})
 
     assert database.session.scalars(select(UsageEvent.kind)).all() == ["activityCompleted"]
+
+
+def test_completion_is_announced_to_the_teacher(
+    report_playback, assignment, teacher, connect_socket
+):
+    teacher_socket = connect_socket(create_session_token(teacher.user))
+
+    report_playback(0, 90)
+
+    assert teacher_socket.wait_for_event("completion:change") == {
+        "classId": str(assignment.class_id)
+    }
 
 
 def test_activity_of_another_plan_is_not_found(student_client, assignment, teacher):

@@ -6,6 +6,7 @@ import type {
   SchoolLabels,
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
+import { useRefetchOnCompletion } from './useRefetchOnCompletion';
 import { useScreenQuery } from './useScreenQuery';
 
 export const classKeys = {
@@ -35,8 +36,10 @@ export function useClassCompletion(
   classId: string,
 ): UseQueryResult<ClassCompletion> {
   const api = useApi();
+  const queryKey = classKeys.completion(classId);
+  useRefetchOnCompletion(classId, queryKey);
   return useScreenQuery({
-    queryKey: classKeys.completion(classId),
+    queryKey,
     queryFn: () =>
       api.get('/classes/{class_id}/completion', {
         path: { class_id: classId },

@@ -12,6 +12,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { classKeys } from './useClasses';
+import { useRefetchOnCompletion } from './useRefetchOnCompletion';
 import { useScreenQuery } from './useScreenQuery';
 
 const readinessKeys = {
@@ -23,8 +24,10 @@ export function useClassReadiness(
   classId: string,
 ): UseQueryResult<ClassReadinessSummary> {
   const api = useApi();
+  const queryKey = readinessKeys.detail(classId);
+  useRefetchOnCompletion(classId, queryKey);
   return useScreenQuery({
-    queryKey: readinessKeys.detail(classId),
+    queryKey,
     queryFn: () =>
       api.get('/classes/{class_id}/readiness', { path: { class_id: classId } }),
   });

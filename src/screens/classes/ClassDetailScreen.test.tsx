@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDueActivity } from '../../../test/builders/assignments';
 import { buildClass } from '../../../test/builders/classes';
@@ -6,6 +6,7 @@ import { buildPage } from '../../../test/builders/pages';
 import { buildActivity } from '../../../test/builders/plans';
 import { pressButton, renderScreen, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
+import { socketServer } from '../../../test/socketServer';
 import type { StudentCompletion } from '../../services/api/schema';
 
 const COMPLETION_ROUTE = '/classes/{class_id}/completion';
@@ -43,6 +44,19 @@ it.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it('shows a completion that arrives while the class is open', async () => {
+  setStudents([buildStudent('Anaya Rao', 0)]);
+  await openClass();
+  await screen.findByText('0%');
+  setStudents([buildStudent('Anaya Rao', 100)]);
+
+  await act(async () =>
+    socketServer.emitEvent('completion:change', { classId: 'class-1' }),
+  );
+
+  expect(await screen.findByText('100%')).toBeOnTheScreen();
+});
 
 it("opens a student's incomplete home activities", async () => {
   setStudents([buildStudent('Anaya Rao')]);
