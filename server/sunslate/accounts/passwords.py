@@ -19,13 +19,13 @@ def hash_password(password: str) -> str:
         return generate_password_hash(password)
 
 
-def has_password(user: User, password: str) -> bool:
+def check_password(user: User, password: str) -> bool:
     with hashing_lock:
         return check_password_hash(user.password_hash, password)
 
 
 def verify_password(user: User, password: str) -> None:
-    if not has_password(user, password):
+    if not check_password(user, password):
         raise InvalidInputError("incorrect_password", "The password is incorrect")
 
 

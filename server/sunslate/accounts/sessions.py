@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 
 from sunslate.accounts.access import can_create_organisation
-from sunslate.accounts.passwords import has_password, hash_password
+from sunslate.accounts.passwords import check_password, hash_password
 from sunslate.accounts.schemas import Account, Credentials, SignInResult
 from sunslate.auth.models import AuthSession, User
 from sunslate.auth.tokens import generate_token, hash_token
@@ -28,7 +28,7 @@ def authenticate_user(credentials: Credentials) -> User:
     if user is None:
         # Hash anyway, so that the response time does not reveal whether the account exists.
         hash_password(credentials.password)
-    elif has_password(user, credentials.password):
+    elif check_password(user, credentials.password):
         return user
     raise UnauthenticatedError("invalid_credentials", "The email or password is incorrect")
 
