@@ -14,6 +14,7 @@ import type {
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { useApi } from '../useSession';
 import { SECRET_QUERY_OPTIONS } from './secrets';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 export const accessCodeKeys = {
@@ -65,7 +66,7 @@ export function useReissueAccessCode(
       }),
     onSuccess: accessCode => queryClient.setQueryData(queryKey, accessCode),
     // The code has changed if only the response was lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    onError: useInvalidateQuery(queryKey),
   });
 }
 

@@ -18,6 +18,7 @@ import type {
 } from '../../services/api/schema';
 import { showErrorToast } from '../../store/toastStore';
 import { useApi } from '../useSession';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 export const LIVE_REFETCH_INTERVAL_MS = 15_000;
@@ -80,15 +81,13 @@ export function useReleaseResults(
   classId: string,
 ): UseMutationResult<BulkReleaseOutcome, Error, BulkRelease> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: body =>
       api.post('/classes/{class_id}/gradebook/release', {
         path: { class_id: classId },
         body,
       }),
-    onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: gradebookKeys.all }),
+    onSuccess: useInvalidateQuery(gradebookKeys.all),
   });
 }
 

@@ -17,6 +17,7 @@ import { useApi } from '../useSession';
 import { useSocketEvent } from '../useSocketEvent';
 import { flattenPages, offsetPagination } from './pagination';
 import { attemptKeys } from './useAttempts';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { STORED_MEDIA_KEY } from './useMediaFiles';
 import { IMPORT_PREVIEW_KEY } from './useRosterImport';
 import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
@@ -77,12 +78,10 @@ export function useMarkAsRead(): UseMutationResult<
   string | null
 > {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: notificationId =>
       api.post('/notifications/read', { body: { notificationId } }),
-    onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox }),
+    onSuccess: useInvalidateQuery(notificationKeys.inbox),
   });
 }
 

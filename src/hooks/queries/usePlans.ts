@@ -18,6 +18,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { flattenPages, offsetPagination } from './pagination';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenInfiniteQuery, useScreenQuery } from './useScreenQuery';
 
 export const planKeys = {
@@ -90,8 +91,7 @@ export function usePublishPlan(
       api.post('/plans/{plan_id}/publish', { path: { plan_id: planId }, body }),
     onSuccess: plan => cachePlan(queryClient, plan),
     // After `stale_version`, a second attempt needs the newer version.
-    onError: () =>
-      void queryClient.invalidateQueries({ queryKey: planKeys.detail(planId) }),
+    onError: useInvalidateQuery(planKeys.detail(planId)),
   });
 }
 
@@ -129,11 +129,9 @@ export function useDeletePlan(): UseMutationResult<
   string
 > {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: planId =>
       api.delete('/plans/{plan_id}', { path: { plan_id: planId } }),
-    onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: planKeys.all }),
+    onSuccess: useInvalidateQuery(planKeys.all),
   });
 }

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -12,6 +11,7 @@ import type {
 } from '../../services/api/schema';
 import { useApi } from '../useSession';
 import { classKeys } from './useClasses';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useRefetchOnCompletion } from './useRefetchOnCompletion';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -37,15 +37,11 @@ export function useSendReminder(
   assignment: AssignmentSummary,
 ): UseMutationResult<ReminderReceipt, Error, void> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
       api.post('/assignments/{assignment_id}/reminders', {
         path: { assignment_id: assignment.id },
       }),
-    onSettled: () =>
-      void queryClient.invalidateQueries({
-        queryKey: readinessKeys.detail(assignment.classId),
-      }),
+    onSettled: useInvalidateQuery(readinessKeys.detail(assignment.classId)),
   });
 }

@@ -19,6 +19,7 @@ import {
   LIVE_REFETCH_INTERVAL_MS,
   useInvalidateGradebook,
 } from './useGradebook';
+import { useInvalidateQuery } from './useInvalidateQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 /** Also tells the server once the submission's late answers are on screen. */
@@ -64,7 +65,7 @@ function useReviewMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: review => void queryClient.setQueryData(queryKey, review),
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    onError: useInvalidateQuery(queryKey),
     onSettled: () => void invalidateGradebook(),
   });
 }
