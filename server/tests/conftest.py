@@ -4,6 +4,7 @@ from hypothesis import settings as hypothesis_settings
 from sunslate.clock import get_current_time
 from sunslate.extensions import mailer
 from sunslate.schools.models import Role
+from tests.support.accounts import create_student_with_code
 from tests.support.client import create_client
 from tests.support.factories import create_class, create_membership, create_school
 
@@ -65,6 +66,12 @@ def anonymous_client(database):
 @pytest.fixture
 def teacher_client(teacher):
     return create_client(teacher)
+
+
+@pytest.fixture
+def holder(school_class):
+    """A student who signs in with an access code."""
+    return create_student_with_code(school_class)
 
 
 @pytest.fixture

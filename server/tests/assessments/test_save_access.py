@@ -9,7 +9,7 @@ from sunslate.clock import get_current_time
 from sunslate.extensions import db
 from sunslate.schools.models import MembershipStatus, Role
 from sunslate.submissions.models import Answer
-from tests.support.accounts import create_student_with_code, get_code
+from tests.support.accounts import get_code
 from tests.support.client import create_client, record_statements
 from tests.support.factories import create_membership
 
@@ -19,11 +19,6 @@ def assert_save_is_refused(client, attempt, expected_status, **options):
 
     assert response.status_code == expected_status
     assert db.session.scalars(select(Answer.value)).all() == [[]]
-
-
-@pytest.fixture
-def holder(school_class):
-    return create_student_with_code(school_class)
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ import {
   buildAttempt,
   buildQuestion,
 } from '../../../test/builders/assessments';
+import { createDeferred } from '../../../test/deferred';
 import { fillField, pressButton, pressControl } from '../../../test/render';
 import { server } from '../../../test/server';
 
@@ -53,16 +54,12 @@ it('keeps a newer answer when a response has an older one', async () => {
 
 it('keeps a flag that is set during a refetch', async () => {
   await openAttempt();
-  let resolveRefetch;
-  server.setResponse(
-    'get',
-    ATTEMPT_ROUTE,
-    () => new Promise(resolve => (resolveRefetch = resolve)),
-  );
+  const refetch = createDeferred();
+  server.setResponse('get', ATTEMPT_ROUTE, () => refetch.promise);
   await emitAttemptChange();
   await pressControl('switch', 'Flag');
 
-  await act(async () => resolveRefetch(buildAttempt({ title: 'Refetched' })));
+  await act(async () => refetch.resolve(buildAttempt({ title: 'Refetched' })));
 
   await screen.findByText('Refetched');
   expect(screen.getByRole('switch')).toBeChecked();

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { createDeferred } from '../../../test/deferred';
 import { ApiError, createNetworkError } from '../api/ApiError';
 import { SyncQueue } from './SyncQueue';
 
@@ -82,15 +83,13 @@ it('sends only the latest entry of a key', async () => {
 });
 
 it('sends an entry that replaced one in flight', async () => {
-  let acknowledge;
-  sendEntry.mockReturnValueOnce(
-    new Promise(resolve => (acknowledge = resolve)),
-  );
+  const acknowledgement = createDeferred();
+  sendEntry.mockReturnValueOnce(acknowledgement.promise);
   const queue = startQueue();
   await enqueueBody(queue, 'a', 'old');
   await enqueueBody(queue, 'a', 'new');
 
-  acknowledge();
+  acknowledgement.resolve();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listSentBodies()).toEqual(['old', 'new']);

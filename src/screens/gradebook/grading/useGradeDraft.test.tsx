@@ -4,6 +4,7 @@ import {
   buildGradebook,
   buildReview,
 } from '../../../../test/builders/assessments';
+import { createDeferred } from '../../../../test/deferred';
 import { openGradebook, REVIEW_ROUTE } from '../../../../test/gradebook';
 import {
   fillField,
@@ -18,13 +19,9 @@ const UNSAVED_CELL = { name: /^Anaya Rao.*Not saved$/ };
 
 /** Leaves the next save unanswered, and returns the function that answers it. */
 function deferSaveResponse() {
-  let resolveResponse;
-  server.setResponse(
-    'put',
-    REVIEW_ROUTE,
-    () => new Promise(resolve => (resolveResponse = resolve)),
-  );
-  return () => act(async () => resolveResponse(buildReview()));
+  const response = createDeferred();
+  server.setResponse('put', REVIEW_ROUTE, () => response.promise);
+  return () => act(async () => response.resolve(buildReview()));
 }
 
 beforeEach(() => setWindowSize(TABLET_WINDOW));
